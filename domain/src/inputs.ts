@@ -1,0 +1,73 @@
+import { z } from 'zod';
+import { limits } from './limits';
+import { toLatinDigits } from './text';
+
+/** The message of each input rule is one of these keys, put into words by the caller. */
+export type InputProblem =
+  | 'required'
+  | 'tooShort'
+  | 'tooLong'
+  | 'badCharacters'
+  | 'badCode'
+  | 'badLatitude'
+  | 'badLongitude'
+  | 'badDiameter'
+  | 'tooFewPoints'
+  | 'tooManyPoints';
+
+const problem = (key: InputProblem): { error: InputProblem } => ({
+  error: key,
+});
+
+// PostgreSQL cannot store NUL, and a lone surrogate has no UTF-8 form.
+const UNSTORABLE = /[\0\ud800-\udfff]/u;
+
+export function textInput(min: number, max: number): z.ZodString {
+  return z
+    .string(problem('required'))
+    .trim()
+    .min(min, problem(min > 1 ? 'tooShort' : 'required'))
+    .max(max, problem('tooLong'))
+    .refine(text => !UNSTORABLE.test(text), problem('badCharacters'));
+}
+
+export const idInput = z.guid().toLowerCase();
+
+export const timeInput = z.iso
+  .datetime({ offset: true, abort: true })
+  .overwrite(text => new Date(text).toISOString())
+  // An offset can carry year 0000 or 9999 past the range that sorts as text.
+  .regex(/^\d{4}-/);
+
+export const versionInput = z.int32().min(0);
+
+export const codeInput = z
+  .string(problem('required'))
+  .overwrite(code => toLatinDigits(code.trim()).toUpperCase())
+  .regex(
+    new RegExp(`^[A-Z0-9-]{${limits.codeMin},${limits.codeMax}}$`),
+    problem('badCode'),
+  );
+
+export const nameInput = textInput(1, limits.nameMax);
+export const zoneIdInput = textInput(1, limits.zoneIdMax);
+export const noteInput = textInput(0, limits.noteMax);
+export const titleInput = textInput(limits.titleMin, limits.titleMax);
+export const descriptionInput = textInput(0, limits.descriptionMax);
+export const updateTextInput = textInput(0, limits.updateMax);
+
+export const latitudeInput = z.number(problem('badLatitude')).min(-90).max(90);
+export const longitudeInput = z
+  .number(problem('badLongitude'))
+  .min(-180)
+  .max(180);
+export const diameterInput = z
+  .int(problem('badDiameter'))
+  .min(1)
+  .max(limits.diameterMaxMm)
+  .nullable();
+
+export const pointsInput = z
+  .array(z.object({ lat: latitudeInput, lng: longitudeInput }))
+  .min(limits.linePointsMin, problem('tooFewPoints'))
+  .max(limits.linePointsMax, problem('tooManyPoints'));

@@ -1,0 +1,22 @@
+const MINUTE_MS = 60_000;
+
+/** Every stated limit, so that forms, the server and the command line agree. */
+export const limits = {
+  codeMin: 2,
+  codeMax: 20,
+  nameMax: 120,
+  zoneIdMax: 64,
+  noteMax: 500,
+  titleMin: 3,
+  titleMax: 120,
+  descriptionMax: 2_000,
+  updateMax: 1_000,
+  linePointsMin: 2,
+  linePointsMax: 10_000,
+  diameterMaxMm: 10_000,
+  batchItems: 1_000,
+  batchBytes: 8 * 1024 * 1024,
+  recentCommands: 10,
+  clockSkewMs: 10 * MINUTE_MS,
+  offlineSessionMs: 7 * 24 * 60 * MINUTE_MS,
+} as const;

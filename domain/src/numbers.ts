@@ -1,0 +1,50 @@
+import { foldForSearch } from './text';
+
+const DECIMAL = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/;
+const PART = '(\\d+(?:\\.\\d+)?)';
+const SEXAGESIMAL = new RegExp(
+  `^([nsew+-])?\\s*${PART}\\s*[°º]?` +
+    `(?:(?:[°º:]|\\s)\\s*${PART}\\s*['′’]?` +
+    `(?:(?:['′’:]|\\s)\\s*${PART}\\s*(?:["″”]|'')?)?)?\\s*([nsew])?$`,
+);
+const LONGEST_COORDINATE = 40;
+
+export type Axis = 'lat' | 'lng';
+
+const hemisphereSigns: Record<Axis, Record<string, number | undefined>> = {
+  lat: { n: 1, s: -1, '+': 1, '-': -1 },
+  lng: { e: 1, w: -1, '+': 1, '-': -1 },
+};
+
+function plainSpelling(typed: string): string {
+  return foldForSearch(typed).replace(/[,٫،]/g, '.').replace('−', '-');
+}
+
+/** Reads a number in either script, with a decimal point or comma. NaN if it is none. */
+export function parseDecimal(typed: string): number {
+  const text = plainSpelling(typed);
+  return DECIMAL.test(text) ? Number(text) : NaN;
+}
+
+/**
+ * Reads one coordinate, as a decimal or in degrees, minutes and seconds.
+ * NaN if it is neither, or names a hemisphere of the other axis.
+ */
+export function parseCoordinate(typed: string, axis: Axis): number {
+  const decimal = parseDecimal(typed);
+  if (!Number.isNaN(decimal) || typed.length > LONGEST_COORDINATE) {
+    return decimal;
+  }
+  const parts = SEXAGESIMAL.exec(plainSpelling(typed));
+  if (!parts) {
+    return NaN;
+  }
+  const [, before, degrees, minutes = '0', seconds = '0', after] = parts;
+  if ((before && after) || Number(minutes) >= 60 || Number(seconds) >= 60) {
+    return NaN;
+  }
+  const sign = hemisphereSigns[axis][before ?? after ?? '+'] ?? NaN;
+  const magnitude =
+    Number(degrees) + Number(minutes) / 60 + Number(seconds) / 3600;
+  return sign * Number(magnitude.toFixed(9));
+}

@@ -1,0 +1,38 @@
+import type { Role, StaffMember } from './records';
+
+export type Actor = Pick<StaffMember, 'id' | 'role' | 'zoneIds'>;
+
+/** Decides both which buttons appear and what the server allows. */
+const rolesAllowedTo = {
+  operateValves: ['inspector', 'supervisor', 'manager'],
+  fileReports: ['inspector', 'supervisor', 'manager'],
+  operateWells: ['supervisor', 'manager'],
+  operateUnderMaintenance: ['supervisor', 'manager'],
+  progressReports: ['supervisor', 'manager'],
+  closeReports: ['manager'],
+  reopenReports: ['manager'],
+  editNetwork: ['manager'],
+  reviewHistory: ['manager'],
+  coverAllZones: ['manager'],
+} satisfies Record<string, Role[]>;
+
+export type Permission = keyof typeof rolesAllowedTo;
+
+export function rolesWith(permission: Permission): readonly Role[] {
+  return rolesAllowedTo[permission];
+}
+
+export function can(
+  actor: Pick<Actor, 'role'>,
+  permission: Permission,
+): boolean {
+  return rolesWith(permission).includes(actor.role);
+}
+
+export function coversAllZones(actor: Actor): boolean {
+  return actor.zoneIds.length === 0 && can(actor, 'coverAllZones');
+}
+
+export function coversZone(actor: Actor, zoneId: string): boolean {
+  return coversAllZones(actor) || actor.zoneIds.includes(zoneId);
+}

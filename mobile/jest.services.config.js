@@ -1,0 +1,5 @@
+module.exports = {
+  ...require('../jest.node'),
+  displayName: 'services',
+  testMatch: ['<rootDir>/__tests__/services/**/*.test.ts'],
+};

@@ -1,0 +1,30 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { EditTarget } from '@waterops/domain';
+
+export type TabRoutes = {
+  /** `assetId` moves the map to that asset and selects it. */
+  Map: { assetId?: string } | undefined;
+  Reports: undefined;
+  History: undefined;
+  Profile: undefined;
+};
+
+export type StackRoutes = {
+  SignIn: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  AssetDetail: { assetId: string };
+  /** With `id` it edits that record. Without, it creates one, near `lat` and `lng` if given. */
+  AssetForm:
+    | { target?: EditTarget; id?: string; lat?: number; lng?: number }
+    | undefined;
+  ReportDetail: { reportId: string };
+  ReportForm: { assetId?: string } | undefined;
+  SyncQueue: undefined;
+  OfflineMaps: undefined;
+};
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackRoutes {}
+  }
+}
