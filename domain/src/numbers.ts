@@ -7,6 +7,8 @@ const SEXAGESIMAL = new RegExp(
     `(?:(?:[°º:]|\\s)\\s*${PART}\\s*['′’]?` +
     `(?:(?:['′’:]|\\s)\\s*${PART}\\s*(?:["″”]|'')?)?)?\\s*([nsew])?$`,
 );
+// Most likely a latitude and a longitude typed into one field.
+const FRACTION_BEFORE_LAST_PART = /\.\d+\D+\d/;
 const LONGEST_COORDINATE = 40;
 
 export type Axis = 'lat' | 'lng';
@@ -35,8 +37,9 @@ export function parseCoordinate(typed: string, axis: Axis): number {
   if (!Number.isNaN(decimal) || typed.length > LONGEST_COORDINATE) {
     return decimal;
   }
-  const parts = SEXAGESIMAL.exec(plainSpelling(typed));
-  if (!parts) {
+  const text = plainSpelling(typed);
+  const parts = SEXAGESIMAL.exec(text);
+  if (!parts || FRACTION_BEFORE_LAST_PART.test(text)) {
     return NaN;
   }
   const [, before, degrees, minutes = '0', seconds = '0', after] = parts;

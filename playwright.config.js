@@ -1,0 +1,23 @@
+const path = require('node:path');
+const { defineConfig } = require('@playwright/test');
+const { launchOptions } = require('./scripts/browser');
+
+module.exports = defineConfig({
+  testDir: 'e2e',
+  outputDir: path.join(process.env.BUILD_DIR ?? '.', 'test-results'),
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: '75%',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    actionTimeout: 30_000,
+    launchOptions: launchOptions(),
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'Asia/Amman',
+    contextOptions: { reducedMotion: 'reduce' },
+    screenshot: 'only-on-failure',
+  },
+});
