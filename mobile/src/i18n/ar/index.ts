@@ -1,0 +1,25 @@
+import { assets } from './assets';
+import { auth } from './auth';
+import { common } from './common';
+import { editor } from './editor';
+import { history } from './history';
+import { map } from './map';
+import { offlineMaps } from './offlineMaps';
+import { profile } from './profile';
+import { queue } from './queue';
+import { reports } from './reports';
+import { shell } from './shell';
+
+export const ar = {
+  assets,
+  auth,
+  common,
+  editor,
+  history,
+  map,
+  offlineMaps,
+  profile,
+  queue,
+  reports,
+  shell,
+};

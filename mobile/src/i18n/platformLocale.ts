@@ -1,0 +1,17 @@
+import { I18nManager } from 'react-native';
+import { directionOf } from './languages';
+import type { PlatformLocale } from './languages';
+
+export const platformLocale: PlatformLocale = {
+  deviceTag: () => Intl.DateTimeFormat().resolvedOptions().locale,
+  adopt: language => {
+    // Both, or an Arabic phone would mirror the English app.
+    const isRtl = directionOf(language) === 'rtl';
+    I18nManager.allowRTL(isRtl);
+    I18nManager.forceRTL(isRtl);
+  },
+  layoutDirection: () => (I18nManager.isRTL ? 'rtl' : 'ltr'),
+  directionProps: () => ({}),
+  // React Native itself swaps left and right in a mirrored layout.
+  textStart: () => 'left',
+};

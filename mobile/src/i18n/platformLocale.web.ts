@@ -1,0 +1,13 @@
+import { directionOf } from './languages';
+import type { PlatformLocale } from './languages';
+
+export const platformLocale: PlatformLocale = {
+  deviceTag: () => navigator.language,
+  adopt: language => {
+    document.documentElement.lang = language;
+    document.documentElement.dir = directionOf(language);
+  },
+  layoutDirection: directionOf,
+  directionProps: direction => ({ dir: direction }),
+  textStart: direction => (direction === 'rtl' ? 'right' : 'left'),
+};

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { ViewProps } from 'react-native';
+import { corners, space, themedStyles } from '../../theme';
+
+interface CardProps extends ViewProps {
+  /** No padding, for rows that bring their own. */
+  flush?: boolean;
+}
+
+export function Card({ flush, style, ...view }: CardProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View {...view} style={[styles.card, !flush && styles.padded, style]} />
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  card: {
+    backgroundColor: colors.surface,
+    borderColor: colors.rule,
+    borderWidth: 1,
+    borderRadius: corners.card,
+  },
+  padded: { padding: space.lg, gap: space.md },
+}));

@@ -1,0 +1,80 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { corners, space } from '../../theme';
+import type { Tone } from '../../theme';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  meta?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** At the end of the row, in place of a pressable row's chevron. */
+  trailing?: ReactNode;
+  /** Under the meta line: badges or more text. */
+  children?: ReactNode;
+  onPress?(): void;
+  /** Without a card of its own, for use inside a `Card flush` or a `Sheet`. */
+  bare?: boolean;
+  testID?: string;
+}
+
+export function ListRow({
+  title,
+  meta,
+  icon,
+  tone,
+  trailing,
+  children,
+  onPress,
+  bare,
+  testID,
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {icon && (
+        <View style={children ? styles.top : null}>
+          <IconTile icon={icon} tone={tone} />
+        </View>
+      )}
+      <View style={styles.text}>
+        <AppText variant="strong">{title}</AppText>
+        {meta ? (
+          <AppText variant="caption" tone="muted">
+            {meta}
+          </AppText>
+        ) : null}
+        {children ? <View style={styles.more}>{children}</View> : null}
+      </View>
+      {trailing ?? (onPress && <Icon name="chevron-forward" size={18} />)}
+    </>
+  );
+  const row = onPress ? (
+    <Touchable onPress={onPress} style={styles.row} testID={testID}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.row} testID={testID}>
+      {content}
+    </View>
+  );
+  return bare ? row : <Card flush>{row}</Card>;
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+    borderRadius: corners.card,
+  },
+  top: { alignSelf: 'flex-start' },
+  text: { flex: 1 },
+  more: { marginTop: space.sm, gap: space.sm },
+});

@@ -1,0 +1,71 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import Modal from 'react-native-modal';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { space, themedStyles } from '../../theme';
+
+interface OverlayProps {
+  visible: boolean;
+  label: string;
+  placement: 'centre' | 'bottom';
+  onClose(): void;
+  children: ReactNode;
+}
+
+const FADE_MS = 180;
+
+/** What dialogs and sheets share: the scrim, the ways out, and room for the keyboard. */
+export function Overlay({
+  visible,
+  label,
+  placement,
+  onClose,
+  children,
+}: OverlayProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isAtBottom = placement === 'bottom';
+  return (
+    <Modal
+      isVisible={visible}
+      aria-label={label}
+      onBackButtonPress={onClose}
+      animationIn={isAtBottom ? 'slideInUp' : 'fadeIn'}
+      animationOut={isAtBottom ? 'slideOutDown' : 'fadeOut'}
+      animationInTiming={FADE_MS}
+      animationOutTiming={FADE_MS}
+      backdropTransitionInTiming={FADE_MS}
+      backdropTransitionOutTiming={FADE_MS}
+      backdropOpacity={1}
+      // The stock backdrop is an unnamed control, and would take the keyboard's focus.
+      customBackdrop={
+        <View
+          style={styles.scrim}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+      }
+      statusBarTranslucent
+      style={styles.modal}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        pointerEvents="box-none"
+        style={[
+          styles.stage,
+          isAtBottom && styles.bottom,
+          { paddingTop: insets.top + space.lg },
+        ]}
+      >
+        {children}
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  modal: { margin: 0 },
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  stage: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  bottom: { justifyContent: 'flex-end' },
+}));

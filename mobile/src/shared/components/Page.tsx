@@ -1,0 +1,119 @@
+import { useNavigation, useNavigationState } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslation } from '../../i18n';
+import { sizes, space, themedStyles } from '../../theme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+interface PageProps {
+  title: string;
+  subtitle?: string;
+  /** At the end of the header. */
+  actions?: ReactNode;
+  /** Fixed under the title, such as tabs or filters. */
+  toolbar?: ReactNode;
+  /** The bottom bar, which stays above the keyboard. */
+  footer?: ReactNode;
+  /** False for a body that fills the page itself: a `RecordList` or a map. */
+  scroll?: boolean;
+  children: ReactNode;
+}
+
+/** The centred column that keeps lines readable on a desk's screen. */
+export const column = {
+  width: '100%',
+  maxWidth: sizes.contentWidth,
+  alignSelf: 'center',
+  paddingHorizontal: space.lg,
+} as const;
+
+/** A screen's frame. A pushed screen gets its back button by itself. */
+export function Page({
+  title,
+  subtitle,
+  actions,
+  toolbar,
+  footer,
+  scroll = true,
+  children,
+}: PageProps): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isPushed = useNavigationState(state => state.type === 'stack');
+  const insets = useSafeAreaInsets();
+  const homeBar = { paddingBottom: isPushed ? insets.bottom : 0 };
+
+  return (
+    <View style={[styles.page, !footer && homeBar]}>
+      <View style={styles.header}>
+        <View style={styles.titleRow}>
+          {isPushed && (
+            <IconButton
+              icon="arrow-back"
+              variant="tinted"
+              label={t('common.back')}
+              onPress={() => navigation.goBack()}
+            />
+          )}
+          <View style={styles.fill}>
+            <AppText role="heading" variant="heading" numberOfLines={2}>
+              {title}
+            </AppText>
+            {subtitle ? (
+              <AppText variant="caption" tone="muted" numberOfLines={2}>
+                {subtitle}
+              </AppText>
+            ) : null}
+          </View>
+          {actions}
+        </View>
+        {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
+      </View>
+      {scroll ? (
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={styles.fill}>{children}</View>
+      )}
+      {footer ? (
+        <View style={[styles.footer, homeBar]}>
+          <View style={styles.footerContent}>{footer}</View>
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  header: {
+    backgroundColor: colors.surface,
+    borderBottomWidth: 1,
+    borderColor: colors.rule,
+  },
+  titleRow: {
+    ...column,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: 64,
+    paddingVertical: space.sm,
+  },
+  toolbar: { ...column, gap: space.sm, paddingBottom: space.sm },
+  content: { ...column, flexGrow: 1, gap: space.lg, paddingVertical: space.lg },
+  footer: {
+    backgroundColor: colors.surface,
+    borderTopWidth: 1,
+    borderColor: colors.rule,
+  },
+  footerContent: { ...column, gap: space.md, paddingVertical: space.md },
+}));

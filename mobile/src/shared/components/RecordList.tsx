@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import type { FlatListProps } from 'react-native';
+import { space } from '../../theme';
+import { ListSkeleton } from './ListSkeleton';
+import { column } from './Page';
+
+interface RecordListProps<Row> extends FlatListProps<Row> {
+  isLoading: boolean;
+  /** Shown when there are no rows and none are loading. */
+  empty: ReactElement;
+}
+
+/** A virtualised list of cards, as the body of a `Page scroll={false}`. Rows are keyed by `id`. */
+export function RecordList<Row extends { id: string }>({
+  isLoading,
+  empty,
+  ...list
+}: RecordListProps<Row>): ReactElement {
+  return (
+    <FlatList
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      ListEmptyComponent={isLoading ? <ListSkeleton /> : empty}
+      refreshing={false}
+      windowSize={7}
+      {...list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { ...column, flexGrow: 1, gap: space.sm, paddingVertical: space.lg },
+});

@@ -1,0 +1,4 @@
+export * from './problemText';
+export * from './useFormat';
+export * from './useLeaveGuard';
+export * from './useWideLayout';

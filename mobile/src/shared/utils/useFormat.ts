@@ -1,0 +1,58 @@
+import { SYSTEM_USER_ID } from '@waterops/domain';
+import type { Point } from '@waterops/domain';
+import { format } from 'date-fns/format';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { ar } from 'date-fns/locale/ar';
+import { enGB } from 'date-fns/locale/en-GB';
+import { useMemo } from 'react';
+import { leftToRight, useLanguage, useTranslation } from '../../i18n';
+import { useMinute } from './useMinute';
+
+/** An ISO 8601 time, or milliseconds since 1970. */
+type Time = string | number;
+
+export interface Formats {
+  dateTime(time: Time): string;
+  /** "5 minutes ago". */
+  age(time: Time): string;
+  number(value: number): string;
+  coordinates(point: Point): string;
+  /** Who did something, given their name if the staff directory has it. */
+  person(userId: string, fullName: string | null | undefined): string;
+}
+
+const MINUTE_MS = 60_000;
+const dateLocales = { en: enGB, ar };
+const dateTimePatterns = { en: 'd MMM yyyy, HH:mm', ar: 'd MMMM yyyy، HH:mm' };
+// Both languages use the digits that are stamped on the valves.
+const numbers = new Intl.NumberFormat('en', { maximumFractionDigits: 1 });
+
+/** Formats for the app's language. The caller redraws each minute, so that ages stay true. */
+export function useFormat(): Formats {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const minute = useMinute();
+
+  return useMemo(() => {
+    const locale = dateLocales[language];
+    return {
+      dateTime: time => format(time, dateTimePatterns[language], { locale }),
+      age: time => {
+        const now = Math.max(minute, Date.now());
+        return now - new Date(time).getTime() < MINUTE_MS
+          ? t('common.justNow')
+          : formatDistanceStrict(time, now, {
+              locale,
+              addSuffix: true,
+              roundingMethod: 'floor',
+            });
+      },
+      number: value => numbers.format(value),
+      coordinates: ({ lat, lng }) =>
+        leftToRight(`${lat.toFixed(6)}, ${lng.toFixed(6)}`),
+      person: (userId, fullName) =>
+        fullName ??
+        t(userId === SYSTEM_USER_ID ? 'common.system' : 'common.unknownPerson'),
+    };
+  }, [language, minute, t]);
+}
