@@ -1,0 +1,26 @@
+import { Command } from 'commander';
+import { version } from '../../../package.json';
+import { registerUserCommands } from './userCommands';
+import { registerZoneCommands } from './zoneCommands';
+
+const commandGroups: ((program: Command) => void)[] = [
+  registerZoneCommands,
+  registerUserCommands,
+  // add yours here
+];
+
+export function buildProgram(): Command {
+  const program = new Command('waterops')
+    .description('Run and administer a WaterOps server.')
+    .version(version)
+    .showHelpAfterError('Add --help to see how to use this command.')
+    .addHelpText(
+      'after',
+      `
+Environment:
+  WATEROPS_DATA  the data folder (default: ~/.waterops)
+  DATABASE_URL   a postgres:// address, to use PostgreSQL in place of SQLite`,
+    );
+  commandGroups.forEach(register => register(program));
+  return program;
+}

@@ -1,0 +1,9 @@
+import { describeFailure } from './cli/output';
+import { buildProgram } from './cli/program';
+
+buildProgram()
+  .parseAsync()
+  .catch(error => {
+    process.stderr.write(`error: ${describeFailure(error)}\n`);
+    process.exitCode = 1;
+  });

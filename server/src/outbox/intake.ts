@@ -1,0 +1,83 @@
+import { randomUUID } from 'node:crypto';
+import {
+  commandsInTimeOrder,
+  idInput,
+  itemSchema,
+  receivedAct,
+} from '@waterops/domain';
+import type { Act, Actor } from '@waterops/domain';
+import stableStringify from 'fast-json-stable-stringify';
+import { digest } from '../digest';
+
+/** Items from one user, in the order they acted. The items are checked here. */
+export interface Batch {
+  actor: Actor;
+  deviceId?: string | null;
+  items: readonly unknown[];
+  receivedAt: string;
+}
+
+export interface Entry {
+  /** Where the item stood in its batch. */
+  position: number;
+  /** The id as it was spelt, to answer with. */
+  sentId: string;
+  /** None if the item has no UUID. */
+  id?: string;
+  /** The same for two items exactly when they say the same. */
+  content: string;
+  /** None if the item is malformed. */
+  act?: Act;
+}
+
+/** A batch that has been read, with its entries in the order to judge them. */
+export interface Intake {
+  actor: Actor;
+  deviceId: string;
+  receivedAt: string;
+  entries: Entry[];
+}
+
+function fingerprintOf(malformed: object): string {
+  try {
+    return digest(stableStringify({ ...malformed, id: undefined }));
+  } catch {
+    return 'nested too deeply to read';
+  }
+}
+
+function inTimeOrder(entries: readonly Entry[]): Entry[] {
+  const sorted = commandsInTimeOrder(
+    entries.flatMap(entry => (entry.act ? [{ ...entry.act, entry }] : [])),
+  );
+  let next = 0;
+  return entries.map(entry => (entry.act ? sorted[next++].entry : entry));
+}
+
+export function readBatch(batch: Batch): Intake {
+  const { actor, receivedAt } = batch;
+  const deviceId = batch.deviceId ?? randomUUID();
+  const entries = batch.items.map((sent, position): Entry => {
+    const fields: { id?: unknown } = Object(sent);
+    const sentId = typeof fields.id === 'string' ? fields.id : '';
+    const item = itemSchema.safeParse(sent).data;
+    if (!item) {
+      const id = idInput.safeParse(sentId).data;
+      return { position, sentId, id, content: id ? fingerprintOf(fields) : '' };
+    }
+    return {
+      position,
+      sentId,
+      id: item.id,
+      // Parsing has put the keys in the schema's order.
+      content: JSON.stringify(item.payload),
+      act: receivedAct(item, actor, deviceId, receivedAt),
+    };
+  });
+  return {
+    actor,
+    deviceId,
+    receivedAt,
+    entries: batch.deviceId ? entries : inTimeOrder(entries),
+  };
+}

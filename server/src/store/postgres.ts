@@ -1,0 +1,111 @@
+import { Kysely, PostgresDialect, sql, CompiledQuery } from 'kysely';
+import { Client, Pool, TypeOverrides, types } from 'pg';
+import type { ClientConfig } from 'pg';
+import { insertSql } from './insertSql';
+import type { Tables } from './tables';
+import type { Backend, Transaction } from './types';
+
+/** Any number that no other program on this database locks. */
+const WRITE_LOCK = 0x57415452;
+const RELISTEN_MS = 1_000;
+
+// A broken connection also fails its query, which is where it gets reported.
+const ignore = (): void => {};
+
+function sessionOn(db: Kysely<Tables>): Transaction {
+  return {
+    db,
+    isAnyOf: (column, values) => sql`${sql.ref(column)} = any(${[...values]})`,
+    async selectCells(query) {
+      const { rows } = await db.executeQuery(query.compile());
+      return rows.map(Object.values);
+    },
+    async insertRows(table, rows, overwrite) {
+      if (rows.length === 0) {
+        return;
+      }
+      const text = insertSql(
+        table,
+        Object.keys(rows[0]),
+        columnList =>
+          `select ${columnList} from json_populate_recordset(null::"${table}", $1)`,
+        overwrite,
+      );
+      await db.executeQuery(CompiledQuery.raw(text, [JSON.stringify(rows)]));
+    },
+  };
+}
+
+/** A trigger on the counter row notifies this channel at each commit. */
+function listen(
+  config: ClientConfig,
+  onChange: () => void,
+): () => Promise<void> {
+  let client: Client;
+  let retry: NodeJS.Timeout | undefined;
+  let stopped = false;
+  const connect = (): void => {
+    client = new Client({ ...config, application_name: 'waterops-server' });
+    client.on('error', ignore).on('notification', onChange);
+    client.once('end', () => {
+      retry = stopped ? undefined : setTimeout(connect, RELISTEN_MS);
+    });
+    client
+      .connect()
+      .then(() => client.query('listen waterops_changes'))
+      .then(onChange, () => client.end());
+  };
+  connect();
+  return () => {
+    stopped = true;
+    clearTimeout(retry);
+    return client.end();
+  };
+}
+
+export function openPostgres(url: string): Backend {
+  const parsers = new TypeOverrides();
+  parsers.setTypeParser(types.builtins.INT8, Number);
+  const config: ClientConfig = {
+    connectionString: url,
+    application_name: 'waterops',
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    types: parsers,
+  };
+  const pool = new Pool(config);
+  pool.on('error', ignore).on('connect', client => client.on('error', ignore));
+  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+
+  return {
+    dialect: 'postgres',
+    reader: sessionOn(db),
+    pollMs: 2_000,
+    async hasTable(reader, name) {
+      // Unlike to_regclass, the catalogue shows a table made while we waited for the lock.
+      const found = await sql`
+        select 1 from pg_tables
+        where schemaname = current_schema() and tablename = ${name}
+      `.execute(reader.db);
+      return found.rows.length > 0;
+    },
+    snapshot: work =>
+      db
+        .transaction()
+        .setIsolationLevel('repeatable read')
+        .setAccessMode('read only')
+        .execute(transaction => work(sessionOn(transaction))),
+    exclusively: work =>
+      db
+        .transaction()
+        .setIsolationLevel('read committed')
+        .execute(async transaction => {
+          await sql`select pg_advisory_xact_lock(${WRITE_LOCK})`.execute(
+            transaction,
+          );
+          return work(sessionOn(transaction));
+        }),
+    listen: onChange => listen(config, onChange),
+    close: () => db.destroy(),
+  };
+}

@@ -1,0 +1,57 @@
+import { fieldsOf, fromStored } from '@waterops/domain';
+import type { Collection, RecordOf, Stored } from '@waterops/domain';
+import type { Kysely, SelectQueryBuilder } from 'kysely';
+import type { Reader } from './types';
+
+/** Kysely cannot follow a table chosen at run time, so such queries see only this much. */
+type AnyCollection = Record<string, Record<string, unknown>>;
+
+export type CollectionQuery<Row = object> = SelectQueryBuilder<
+  AnyCollection,
+  string,
+  Row
+>;
+
+export function fromCollection(
+  { db }: Reader,
+  collection: Collection,
+): CollectionQuery {
+  return (db as unknown as Kysely<AnyCollection>).selectFrom(
+    collection as string,
+  );
+}
+
+/** Selects the fields that every device may see, and none of the server's own columns. */
+export function selectStored<C extends Collection>(
+  reader: Reader,
+  collection: C,
+): CollectionQuery<Stored<RecordOf<C>>> {
+  return fromCollection(reader, collection)
+    .select(fieldsOf(collection) as string[])
+    .$castTo<Stored<RecordOf<C>>>();
+}
+
+export async function readRecords<C extends Collection>(
+  reader: Reader,
+  collection: C,
+  narrow: (query: CollectionQuery) => CollectionQuery = query => query,
+): Promise<RecordOf<C>[]> {
+  const query = selectStored(reader, collection) as CollectionQuery;
+  const rows = (await narrow(query).execute()) as Stored<RecordOf<C>>[];
+  return rows.map(row => fromStored(collection, row));
+}
+
+/** The records whose `column` holds one of `values`. */
+export async function findRecords<C extends Collection>(
+  reader: Reader,
+  collection: C,
+  column: keyof RecordOf<C> & string,
+  values: Iterable<string>,
+): Promise<RecordOf<C>[]> {
+  const wanted = [...values];
+  return wanted.length === 0
+    ? []
+    : readRecords(reader, collection, query =>
+        query.where(reader.isAnyOf(column, wanted)),
+      );
+}
