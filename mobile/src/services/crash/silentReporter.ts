@@ -1,0 +1,6 @@
+import type { CrashReporter } from './types';
+
+export const silentReporter: CrashReporter = {
+  identify() {},
+  record() {},
+};
