@@ -1,11 +1,17 @@
 import { Command } from 'commander';
 import { version } from '../../../package.json';
+import { registerBackupCommands } from '../backup/command';
+import { registerExportCommand } from '../export/command';
+import { registerImportCommand } from '../import/command';
 import { registerUserCommands } from './userCommands';
 import { registerZoneCommands } from './zoneCommands';
 
 const commandGroups: ((program: Command) => void)[] = [
   registerZoneCommands,
   registerUserCommands,
+  registerImportCommand,
+  registerExportCommand,
+  registerBackupCommands,
   // add yours here
 ];
 

@@ -1,0 +1,56 @@
+import type { Command } from 'commander';
+import { print } from '../cli/output';
+import { withStore } from '../cli/withStore';
+import { markAsRestored } from '../store/counter';
+import { configuredLocation } from '../store/location';
+
+const AFTER_RESTORE = `Everyone is signed out. Each device will load the network again, and keeps its unsent work.
+Recheck the accounts with "waterops user list": passwords, roles and deactivations are back as they were in the backup.`;
+
+function sqliteFile(stepsOnPostgres: string): string {
+  const location = configuredLocation();
+  if ('url' in location) {
+    throw new Error(`DATABASE_URL selects PostgreSQL. ${stepsOnPostgres}`);
+  }
+  return location.file;
+}
+
+export function registerBackupCommands(program: Command): void {
+  program
+    .command('backup')
+    .description('copy the SQLite database, also while the server runs')
+    .argument('<file>', 'a file that does not exist yet')
+    .action(async (file: string) => {
+      const live = sqliteFile(
+        'Back it up with: pg_dump --format=custom --file=FILE "$DATABASE_URL"',
+      );
+      const { backUp } = await import('./backUp');
+      await backUp(live, file);
+      print(`Backed up to ${file}. It holds password hashes: keep it private.`);
+    });
+
+  program
+    .command('restore')
+    .description('replace the SQLite database with a backup, server stopped')
+    .argument('<file>', 'a file that "waterops backup" wrote')
+    .action(async (file: string) => {
+      const live = sqliteFile(
+        'Restore it with pg_restore, then run: waterops mark-restored',
+      );
+      const { restore } = await import('./restore');
+      const kept = await restore(live, file);
+      print(`Restored ${live} from ${file}.`);
+      if (kept) {
+        print(`The database that it replaced is kept as ${kept}.`);
+      }
+      print(AFTER_RESTORE);
+    });
+
+  program
+    .command('mark-restored')
+    .description('run after pg_restore, or any other return to an older copy')
+    .action(async () => {
+      await withStore(store => store.write(markAsRestored));
+      print(AFTER_RESTORE);
+    });
+}

@@ -1,0 +1,115 @@
+import { InvalidArgumentError, Option } from 'commander';
+import type { Command } from 'commander';
+import { print } from '../cli/output';
+import { withStore } from '../cli/withStore';
+import {
+  diameterUnits,
+  importKinds,
+  importLimits,
+  mappableFields,
+} from './options';
+import type { ImportOptions } from './options';
+import { describeInvalid, describeSummary, isRefused } from './summary';
+
+function splitPair(text: string): [string, string] {
+  const [, name, value] = /^([^=]+)=(.*)$/s.exec(text) ?? [];
+  if (!name) {
+    throw new InvalidArgumentError('Write it with "=" between the two parts.');
+  }
+  return [name, value];
+}
+
+function addMapping(
+  text: string,
+  map: ImportOptions['map'],
+): ImportOptions['map'] {
+  const [name, column] = splitPair(text);
+  const field = mappableFields.find(other => other === name.toLowerCase());
+  if (!field || !column) {
+    throw new InvalidArgumentError(
+      `Give a column to one of the fields ${mappableFields.join(', ')}.`,
+    );
+  }
+  return { ...map, [field]: column };
+}
+
+function addCondition(
+  text: string,
+  where: ImportOptions['where'] = [],
+): ImportOptions['where'] {
+  return [...where, splitPair(text)];
+}
+
+function knownEncoding(name: string): string {
+  try {
+    return new TextDecoder(name).encoding;
+  } catch {
+    throw new InvalidArgumentError(
+      'Use a name such as utf-8, utf-16le or windows-1256.',
+    );
+  }
+}
+
+async function runImport(file: string, options: ImportOptions): Promise<void> {
+  const { importFile } = await import('./importFile');
+  const summary = await withStore(store =>
+    importFile(store, file, options, process.stderr),
+  );
+  for (const line of describeInvalid(summary.invalid, options)) {
+    process.stderr.write(`${line}\n`);
+  }
+  describeSummary(summary).forEach(line => print(line));
+  if (isRefused(summary, options)) {
+    throw new Error(
+      'Nothing was written. Correct the invalid rows, or give --skip-invalid to import the others.',
+    );
+  }
+  if (options.dryRun) {
+    print('Dry run: nothing was written.');
+  }
+}
+
+export function registerImportCommand(program: Command): void {
+  program
+    .command('import')
+    .description('add or update valves, wells, lines or zones from a file')
+    .argument('<file>', 'GeoJSON, a zipped shapefile, KML, KMZ, CSV or xlsx')
+    .addOption(
+      new Option('--as <kind>', 'what the rows are')
+        .choices(importKinds)
+        .makeOptionMandatory(),
+    )
+    .option('--zone <id>', 'the zone of rows that name none')
+    .option('--default-zone <id>', 'the zone of new rows outside every polygon')
+    .option(
+      '--map <field=column>',
+      `the column for one of ${mappableFields.join(', ')} (repeatable)`,
+      addMapping,
+    )
+    .option(
+      '--where <column=value>',
+      'import only rows with exactly this value (repeatable)',
+      addCondition,
+    )
+    .option('--code-prefix <text>', 'put this before each code')
+    .option('--crs <EPSG:N>', "the coordinate system, in place of the file's")
+    .option('--encoding <name>', 'such as windows-1256', knownEncoding)
+    .addOption(
+      new Option(
+        '--diameter-unit <unit>',
+        'the unit of bare numbers (default: mm)',
+      ).choices(diameterUnits),
+    )
+    .option('--layer <name>', 'the sheet or shapefile, if there are several')
+    .option(
+      '--allow-far',
+      `accept rows over ${importLimits.distanceKm} km from the network`,
+    )
+    .option('--skip-invalid', 'import the valid rows and list the others')
+    .option('--dry-run', 'print the summary and write nothing')
+    .addHelpText(
+      'after',
+      `\nLimits: ${importLimits.fileMegabytes} MB a file, ${importLimits.unzippedMegabytes} MB unzipped, ${importLimits.rows} rows.`,
+    )
+    .action(runImport);
+}

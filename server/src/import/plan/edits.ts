@@ -1,0 +1,49 @@
+import { randomUUID } from 'node:crypto';
+import type { EditTarget } from '@waterops/domain';
+import { isoTime } from '../../clock';
+import { applyBatch, systemActor } from '../../outbox/applyBatches';
+import type { Writer } from '../../store/types';
+import { inChunks } from '../progress';
+import type { ProgressStream } from '../progress';
+
+export interface PlannedEdit {
+  row: number;
+  targetId: string;
+  baseVersion: number;
+  changes: object;
+}
+
+/** The device that the server's record shows for an import. */
+const IMPORT_DEVICE = 'import';
+
+/**
+ * Sends the edits down the path that the app's take. They were valid when
+ * planned, so a refusal means that someone has edited the same record since.
+ */
+export function writeEdits(
+  writer: Writer,
+  target: EditTarget,
+  edits: readonly PlannedEdit[],
+  issuedAt: string,
+  progress?: ProgressStream,
+): Promise<void> {
+  return inChunks('Writing ', edits, progress, async chunk => {
+    const { results } = await applyBatch(writer, {
+      actor: systemActor,
+      deviceId: IMPORT_DEVICE,
+      receivedAt: isoTime(Date.now()),
+      items: chunk.map(({ targetId, baseVersion, changes }) => ({
+        id: randomUUID(),
+        kind: 'assetEdit',
+        payload: { target, targetId, baseVersion, changes, issuedAt },
+      })),
+    });
+    const refused = results.findIndex(({ status }) => status !== 'accepted');
+    if (refused >= 0) {
+      const { reason, detail } = results[refused];
+      throw new Error(
+        `Row ${chunk[refused].row} clashes with an edit made while the import ran (${detail ?? reason}). Nothing was written. Run the import again.`,
+      );
+    }
+  });
+}

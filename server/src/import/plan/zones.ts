@@ -1,0 +1,69 @@
+import { saveZones } from '../../accounts/zones';
+import { quoted, RowProblem, tryRow } from '../problems';
+import type { InvalidRow } from '../problems';
+import type { ZoneEntry } from '../rows/interpret';
+import { distanceCheck, readZones } from './city';
+import type { Job, Plan } from './plan';
+import { ZoneFinder } from './zoneFinder';
+import type { BoundedZone } from './zoneFinder';
+
+/** A zone in several pieces often comes as several rows. */
+function merge(zones: Map<string, ZoneEntry>, entry: ZoneEntry): void {
+  const earlier = zones.get(entry.id);
+  if (!earlier) {
+    zones.set(entry.id, entry);
+    return;
+  }
+  if (earlier.name && entry.name && earlier.name !== entry.name) {
+    throw new RowProblem(
+      `zone ${quoted(entry.id)} is named ${quoted(earlier.name)} in an earlier row`,
+    );
+  }
+  earlier.name ??= entry.name;
+  earlier.boundary.push(...entry.boundary);
+}
+
+export async function planZones(job: Job): Promise<Plan> {
+  const { interpreter } = job;
+  const standingZones = await readZones(job.store);
+  const checkDistance = await distanceCheck(
+    job,
+    new ZoneFinder(standingZones),
+    row => interpreter.zone(row).points,
+  );
+  const invalid: InvalidRow[] = [];
+  const entries = new Map<string, ZoneEntry>();
+  for (const row of job.rows) {
+    tryRow(row.number, invalid, () => {
+      const entry = interpreter.zone(row);
+      checkDistance(entry.points);
+      merge(entries, entry);
+    });
+  }
+
+  const standingById = new Map(standingZones.map(zone => [zone.id, zone]));
+  const toSave = [...entries.values()].flatMap(({ id, name, boundary }) => {
+    const standing = standingById.get(id);
+    const zone: BoundedZone = {
+      id,
+      name: name ?? standing?.name ?? id,
+      boundary: boundary.length > 0 ? boundary : (standing?.boundary ?? []),
+    };
+    return JSON.stringify(zone) === JSON.stringify(standing) ? [] : [zone];
+  });
+  const changed = toSave.filter(({ id }) => standingById.has(id)).length;
+  return {
+    added: toSave.length - changed,
+    changed,
+    unchanged: entries.size - toSave.length,
+    invalid,
+    write: writer =>
+      saveZones(
+        writer,
+        toSave.map(zone => ({
+          ...zone,
+          boundary: JSON.stringify(zone.boundary),
+        })),
+      ),
+  };
+}

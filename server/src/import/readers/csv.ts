@@ -1,0 +1,34 @@
+import Papa from 'papaparse';
+import type { ImportOptions } from '../options';
+import { decodeText } from './source';
+import type { Source } from './source';
+import { findHeader, HEADER_SEARCH_ROWS, tableSource } from './table';
+
+const SEPARATORS = [',', ';', '\t', '|'];
+const HEADER_SEARCH_CHARACTERS = 100_000;
+
+/** Counting separators is misled by decimal commas and titles, so the best header decides. */
+function findSeparator(text: string, options: ImportOptions): string {
+  const head = text.slice(0, HEADER_SEARCH_CHARACTERS);
+  const scores = SEPARATORS.map(delimiter => {
+    const { data } = Papa.parse<string[]>(head, {
+      delimiter,
+      preview: HEADER_SEARCH_ROWS,
+    });
+    return findHeader(data, options).score;
+  });
+  return SEPARATORS[scores.indexOf(Math.max(...scores))];
+}
+
+export function readCsv(bytes: Uint8Array, options: ImportOptions): Source {
+  const text = decodeText(bytes, options).replace(/\r\n?/g, '\n');
+  const { data, errors } = Papa.parse<string[]>(text, {
+    delimiter: findSeparator(text, options),
+  });
+  if (errors.length > 0) {
+    throw new Error(
+      `Row ${(errors[0].row ?? 0) + 1} has a quotation mark out of place, so the rows after it cannot be told apart. Inside a quoted value, write " as "".`,
+    );
+  }
+  return tableSource(data, options);
+}

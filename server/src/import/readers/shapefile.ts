@@ -1,0 +1,70 @@
+import { parseDbf, parseShp } from 'shpjs';
+import type { ImportOptions } from '../options';
+import { unzipMatching } from './archive';
+import { featureSource } from './features';
+import { chooseLayer, ENCODING_ADVICE, readingAs } from './source';
+import type { Source } from './source';
+
+const UNDECODED = '\ufffd';
+const DELETED_MARK = '*'.charCodeAt(0);
+
+/** A GIS may leave a deleted record in place with a mark, which the parser passes over. */
+function deletionTest(dbf: Uint8Array): (recordNumber: number) => boolean {
+  const header = new DataView(dbf.buffer, dbf.byteOffset);
+  const headerLength = header.getUint16(8, true);
+  const recordLength = header.getUint16(10, true);
+  return recordNumber =>
+    dbf[headerLength + (recordNumber - 1) * recordLength] === DELETED_MARK;
+}
+
+/** The parser replaces bytes that it cannot decode. One at the very end is a letter cut by the field's width. */
+function checkDecoded({ columns, rows }: Source): void {
+  const isGarbled = (text: string): boolean =>
+    text.slice(0, -1).includes(UNDECODED);
+  if (columns.some(isGarbled) || rows.some(row => row.cells.some(isGarbled))) {
+    throw new Error(
+      `The shapefile's text is not in the encoding that was assumed. ${ENCODING_ADVICE}`,
+    );
+  }
+}
+
+export async function readShapefile(
+  bytes: Uint8Array,
+  options: ImportOptions,
+): Promise<Source> {
+  const files = await unzipMatching(bytes, /\.(shp|dbf|prj|cpg)$/i);
+  const paths = Object.keys(files);
+  const layers = paths.flatMap(path => /^(.+)\.shp$/i.exec(path)?.[1] ?? []);
+  if (layers.length === 0) {
+    throw new Error('The archive holds no .shp file.');
+  }
+  const layer = chooseLayer(layers, options.layer);
+  const [shp, dbf, prj, cpg] = ['shp', 'dbf', 'prj', 'cpg'].map(extension => {
+    const wanted = `${layer}.${extension}`.toLowerCase();
+    const path = paths.find(other => other.toLowerCase() === wanted);
+    return path === undefined ? undefined : files[path];
+  });
+  if (!shp || !dbf) {
+    throw new Error(`The archive lacks ${layer}.dbf, which holds the columns.`);
+  }
+  const [shapes, records] = await readingAs(
+    'a shapefile',
+    () => [parseShp(shp), parseDbf(dbf, options.encoding ?? cpg)] as const,
+  );
+  if (shapes.length !== records.length) {
+    throw new Error(
+      `The shapefile is damaged: it has ${shapes.length} shapes for ${records.length} records.`,
+    );
+  }
+  const source = featureSource(
+    records.map((properties, index) => ({
+      properties,
+      geometry: shapes[index],
+    })),
+    new TextDecoder().decode(prj).trim() || undefined,
+  );
+  const isDeleted = deletionTest(dbf);
+  source.rows = source.rows.filter(row => !isDeleted(row.number));
+  checkDecoded(source);
+  return source;
+}

@@ -1,0 +1,82 @@
+import type { ImportOptions } from '../options';
+import { listed, quoted } from '../problems';
+
+export interface SourceRow {
+  /** As a spreadsheet numbers it, or the feature's place in the file from 1. */
+  number: number;
+  /** Trimmed, in the order of the columns. */
+  cells: string[];
+  /** Unchecked GeoJSON, in the file's own coordinates. */
+  geometry?: unknown;
+  /** Why the reader could not make sense of the row. */
+  fault?: string;
+}
+
+/** What every format is read into. */
+export interface Source {
+  columns: string[];
+  rows: SourceRow[];
+  /** Whether rows carry a geometry apart from their columns. */
+  spatial: boolean;
+  /** The coordinate system that the file declares, by name or as WKT. */
+  crs?: string;
+}
+
+export type Reader = (
+  bytes: Uint8Array,
+  options: ImportOptions,
+) => Source | Promise<Source>;
+
+export function cellText(value: unknown): string {
+  if (value === null || value === undefined || Number.isNaN(value)) {
+    return '';
+  }
+  return typeof value === 'object'
+    ? JSON.stringify(value)
+    : String(value).trim();
+}
+
+export const ENCODING_ADVICE =
+  'Name the encoding with --encoding, such as --encoding windows-1256 for Arabic Windows or --encoding utf-16le for Unicode Text.';
+
+export function decodeText(
+  bytes: Uint8Array,
+  { encoding = 'utf-8' }: ImportOptions,
+): string {
+  try {
+    return new TextDecoder(encoding, { fatal: true }).decode(bytes);
+  } catch {
+    throw new Error(`The file is not ${encoding} text. ${ENCODING_ADVICE}`);
+  }
+}
+
+/** Gives a library's failure a message that says what was being read. */
+export async function readingAs<T>(
+  format: string,
+  read: () => T | Promise<T>,
+): Promise<T> {
+  try {
+    return await read();
+  } catch (error) {
+    throw new Error(
+      `The file could not be read as ${format}: ${(error as Error).message}`,
+    );
+  }
+}
+
+/** The one sheet or layer to import, of those that a file holds. */
+export function chooseLayer(
+  names: readonly string[],
+  wanted: string | undefined,
+): string {
+  const matches = names.filter(
+    name => !wanted || name.toLowerCase() === wanted.toLowerCase(),
+  );
+  if (matches.length !== 1) {
+    const found = wanted ? `no layer ${quoted(wanted)}` : 'several layers';
+    throw new Error(
+      `The file has ${found}. Give --layer one of ${listed(names)}.`,
+    );
+  }
+  return matches[0];
+}

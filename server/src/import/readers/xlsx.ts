@@ -1,0 +1,31 @@
+import readWorkbook from 'read-excel-file/universal';
+import type { ImportOptions } from '../options';
+import { checkUnzippedSize } from './archive';
+import { cellText, chooseLayer, readingAs } from './source';
+import type { Source } from './source';
+import { findHeader, tableSource } from './table';
+
+export async function readXlsx(
+  bytes: Uint8Array,
+  options: ImportOptions,
+): Promise<Source> {
+  await checkUnzippedSize(bytes);
+  const workbook = await readingAs('an Excel workbook', () =>
+    readWorkbook(new Blob([bytes])),
+  );
+  const sheets = workbook.map(({ sheet, data }) => {
+    const grid = data.map(cells => cells.map(cellText));
+    return { name: sheet, grid, score: findHeader(grid, options).score };
+  });
+  // A cover page or a sheet of notes names one field at most.
+  const neededScore = Math.min(
+    2,
+    Math.max(...sheets.map(({ score }) => score)),
+  );
+  const offered = sheets.filter(
+    ({ score }) => options.layer || score >= neededScore,
+  );
+  const names = offered.map(({ name }) => name);
+  const chosen = names.indexOf(chooseLayer(names, options.layer));
+  return tableSource(offered[chosen].grid, options);
+}

@@ -1,0 +1,66 @@
+import { wktToGeoJSON } from '@terraformer/wkt';
+import { parseCoordinate } from '@waterops/domain';
+import type { Axis } from '@waterops/domain';
+import { missingColumn } from '../columns';
+import type { Columns } from '../columns';
+import type { ImportOptions } from '../options';
+import { quoted, RowProblem } from '../problems';
+import type { Source, SourceRow } from '../readers/source';
+
+type GeometryOf = (row: SourceRow) => unknown;
+
+const axisNames: Record<Axis, string> = { lat: 'latitude', lng: 'longitude' };
+
+function readCoordinate(text: string | undefined, axis: Axis): number {
+  if (!text) {
+    throw new RowProblem(`has no ${axisNames[axis]}`);
+  }
+  const value = parseCoordinate(text, axis);
+  if (Number.isNaN(value)) {
+    throw new RowProblem(
+      `${axisNames[axis]} ${quoted(text)} is not a coordinate. Write it like 31.95, with no thousands separator`,
+    );
+  }
+  return value;
+}
+
+function readWkt(text: string | undefined): unknown {
+  try {
+    return text && wktToGeoJSON(text.toUpperCase());
+  } catch {
+    throw new RowProblem(
+      `geometry ${quoted(text ?? '')} is not WKT, such as LINESTRING (35.91 31.95, 35.92 31.96)`,
+    );
+  }
+}
+
+/** Where each row's geometry is: in two columns, in one as WKT, or in the feature itself. */
+export function geometrySource(
+  source: Source,
+  { lat, lng, geometry }: Columns,
+  { as: kind, map = {} }: ImportOptions,
+): GeometryOf {
+  if (lat !== undefined && lng !== undefined && !map.geometry) {
+    return ({ cells }) => ({
+      type: 'Point',
+      coordinates: [
+        readCoordinate(cells[lng], 'lng'),
+        readCoordinate(cells[lat], 'lat'),
+      ],
+    });
+  }
+  if (geometry !== undefined) {
+    return ({ cells }) => readWkt(cells[geometry]);
+  }
+  if (kind === 'zone' || (source.spatial && !map.lat && !map.lng)) {
+    return row => row.geometry;
+  }
+  const wktOption = '--map geometry=COLUMN for WKT';
+  throw missingColumn(
+    'the position',
+    source.columns,
+    kind === 'line'
+      ? `Use ${wktOption}.`
+      : `Use --map lat=COLUMN --map lng=COLUMN, or ${wktOption}.`,
+  );
+}
