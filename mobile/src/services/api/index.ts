@@ -1,0 +1,3 @@
+export { failureKind } from './failure';
+export type { FailureKind } from './failure';
+export type { ServerApi } from './serverApi';

@@ -1,0 +1,68 @@
+import { densePageSchema, outboxAnswerSchema } from '@waterops/domain';
+import type { DensePage, ItemKind, OutboxAnswer } from '@waterops/domain';
+import type { ZodType } from 'zod';
+import type { Send } from './transport';
+
+// A full page has to fit through the slowest mobile link.
+const PAGE_TIMEOUT_MS = 120_000;
+
+/** An item whose payload is the JSON text that the outbox holds. */
+export interface EncodedItem {
+  id: string;
+  kind: ItemKind;
+  payload: string;
+}
+
+/** The calls that need a sign-in. */
+export interface ServerApi {
+  get<Body>(
+    path: string,
+    schema: ZodType<Body>,
+    params?: object,
+  ): Promise<Body>;
+  syncPage(since: string | null, signal: AbortSignal): Promise<DensePage>;
+  sendItems(
+    deviceId: string | null,
+    items: readonly EncodedItem[],
+    signal: AbortSignal,
+  ): Promise<OutboxAnswer>;
+}
+
+function batchBody(
+  deviceId: string | null,
+  items: readonly EncodedItem[],
+): string {
+  const encoded = items.map(
+    ({ id, kind, payload }) =>
+      `{"id":"${id}","kind":"${kind}","payload":${payload}}`,
+  );
+  return `{"deviceId":${JSON.stringify(deviceId)},"items":[${encoded}]}`;
+}
+
+export function serverApi(send: Send): ServerApi {
+  return {
+    get: (url, schema, params) => send({ url, params }, schema),
+    syncPage: (since, signal) =>
+      send(
+        {
+          url: '/sync',
+          params: { since, encoding: 'dense' },
+          timeout: PAGE_TIMEOUT_MS,
+          signal,
+        },
+        densePageSchema,
+      ),
+    sendItems: (deviceId, items, signal) =>
+      send(
+        {
+          method: 'POST',
+          url: '/outbox',
+          data: batchBody(deviceId, items),
+          headers: { 'Content-Type': 'application/json' },
+          transformRequest: [],
+          signal,
+        },
+        outboxAnswerSchema,
+      ),
+  };
+}

@@ -1,0 +1,100 @@
+import { problemSchema } from '@waterops/domain';
+import type { Problem } from '@waterops/domain';
+import axios from 'axios';
+import type { AxiosAdapter, AxiosRequestConfig, AxiosResponse } from 'axios';
+import type { ZodType } from 'zod';
+import { ApiFailure } from './failure';
+import type { FailureKind } from './failure';
+
+const REQUEST_TIMEOUT_MS = 30_000;
+const PROBE_TIMEOUT_MS = 5_000;
+const NO_CONTENT = 204;
+const CAPTIVE_PORTAL = 511;
+
+export interface TransportOptions {
+  serverUrl: string;
+  adapter?: AxiosAdapter;
+  uptime(): number;
+  /** Told after each call whether it was our server that answered. */
+  onReach(reached: boolean): void;
+  onServerTime(serverTime: string, roundTripMs: number): void;
+}
+
+/** Makes a call and returns its checked body. With a null schema it expects none. */
+export type Send = <Body = void>(
+  request: AxiosRequestConfig,
+  schema: ZodType<Body> | null,
+) => Promise<Body>;
+
+function kindOf(status: number, problem: Problem | undefined): FailureKind {
+  // A proxy in front of our server gives these in its own words.
+  if (status >= 500 && status !== CAPTIVE_PORTAL) {
+    return 'server';
+  }
+  if (status === 413 || status === 429) {
+    return status === 413 ? 'too_large' : 'throttled';
+  }
+  if (!problem || status < 400 || status === CAPTIVE_PORTAL) {
+    return 'unreachable';
+  }
+  if (status === 403) {
+    return problem.code === 'not_activated' ? 'not_activated' : 'forbidden';
+  }
+  return status === 401 ? 'unauthorised' : 'bad_request';
+}
+
+export function createTransport(options: TransportOptions): Send {
+  const http = axios.create({
+    baseURL: options.serverUrl,
+    adapter: options.adapter,
+    timeout: REQUEST_TIMEOUT_MS,
+    transitional: { clarifyTimeoutError: true },
+    validateStatus: null,
+  });
+
+  function answersProbe(): Promise<boolean> {
+    return http.get('/health', { timeout: PROBE_TIMEOUT_MS }).then(
+      ({ status }) => status === NO_CONTENT,
+      () => false,
+    );
+  }
+
+  async function exchange(request: AxiosRequestConfig): Promise<AxiosResponse> {
+    try {
+      return await http.request(request);
+    } catch (error) {
+      // A network that swallows every packet also ends in a timeout.
+      const reached =
+        axios.isAxiosError(error) &&
+        error.code === 'ETIMEDOUT' &&
+        (await answersProbe());
+      if (!request.signal?.aborted) {
+        options.onReach(reached);
+      }
+      throw new ApiFailure(reached ? 'timeout' : 'unreachable');
+    }
+  }
+
+  return async <Body>(
+    request: AxiosRequestConfig,
+    schema: ZodType<Body> | null,
+  ) => {
+    const sentAt = options.uptime();
+    const { status, data } = await exchange(request);
+    const parsed = status === 200 ? schema?.safeParse(data) : undefined;
+    if (schema ? parsed?.success : status === NO_CONTENT) {
+      if (typeof data?.serverTime === 'string') {
+        options.onServerTime(data.serverTime, options.uptime() - sentAt);
+      }
+      options.onReach(true);
+      return parsed?.data as Body;
+    }
+    const problem = problemSchema.safeParse(data).data;
+    const kind = kindOf(status, problem);
+    // A proxy's error on a write says too little: a read settles whether the server is up.
+    if (problem || kind === 'unreachable' || !request.data) {
+      options.onReach(problem !== undefined && kind !== 'unreachable');
+    }
+    throw new ApiFailure(kind);
+  };
+}

@@ -1,0 +1,66 @@
+import { Mutex } from 'async-mutex';
+import { migrations } from './migrations';
+import { viewDefinitions } from './tables';
+import type { LocalDatabase, SqlDriver, SqlRunner } from './types';
+
+/** A later release of the app wrote this database. It has not been touched. */
+export class NewerDatabaseError extends Error {
+  override name = 'NewerDatabaseError';
+
+  constructor(version: number) {
+    super(
+      `The data on this device has format ${version}, and this app knows only up to ${migrations.length}. Update the app.`,
+    );
+  }
+}
+
+async function transact<Result>(
+  driver: SqlDriver,
+  work: (sql: SqlRunner) => Promise<Result>,
+): Promise<Result> {
+  await driver.execute([{ sql: 'BEGIN IMMEDIATE' }]);
+  try {
+    const result = await work(driver);
+    await driver.execute([{ sql: 'COMMIT' }]);
+    return result;
+  } catch (error) {
+    // After some faults, such as a full disk, SQLite has already rolled back.
+    await driver.execute([{ sql: 'ROLLBACK' }]).catch(() => undefined);
+    throw error;
+  }
+}
+
+async function migrate(driver: SqlDriver): Promise<void> {
+  const [{ user_version: version }] = await driver.query<{
+    user_version: number;
+  }>('PRAGMA user_version');
+  if (version > migrations.length) {
+    throw new NewerDatabaseError(version);
+  }
+  await driver.query('PRAGMA journal_mode = WAL');
+  await driver.execute([{ sql: 'PRAGMA synchronous = FULL' }]);
+  if (version < migrations.length) {
+    const steps = [
+      ...migrations.slice(version).flat(),
+      ...viewDefinitions(),
+      `PRAGMA user_version = ${migrations.length}`,
+    ];
+    await transact(driver, () => driver.execute(steps.map(sql => ({ sql }))));
+  }
+}
+
+/** Brings the database up to date. If that fails, the driver is closed. */
+export async function openDatabase(driver: SqlDriver): Promise<LocalDatabase> {
+  try {
+    await migrate(driver);
+  } catch (error) {
+    await driver.close();
+    throw error;
+  }
+  const turn = new Mutex();
+  return {
+    query: (sql, params) => turn.runExclusive(() => driver.query(sql, params)),
+    transaction: work => turn.runExclusive(() => transact(driver, work)),
+    close: () => turn.runExclusive(() => driver.close()),
+  };
+}

@@ -1,0 +1,64 @@
+import { fieldsOf, fromStored, toStored } from '@waterops/domain';
+import type {
+  Cell,
+  Collection,
+  DenseTable,
+  RecordOf,
+  Stored,
+} from '@waterops/domain';
+import { overlaidTables } from './tables';
+import type { OverlaidCollection } from './tables';
+import type { SqlRunner } from './types';
+
+/** Whether a row on screen rests on work that the server has not answered for. */
+export type Unsent = 'pending' | 'failed' | null;
+
+/** A record with the user's unsent work laid over it. `version` is still the server's. */
+export type Shown<T> = T & { unsent: Unsent };
+
+type Reader = Pick<SqlRunner, 'query'>;
+
+/** The server's rows alone. `clause` follows the table's name: `WHERE … ORDER BY …`. */
+export async function readStored<C extends Collection>(
+  db: Reader,
+  collection: C,
+  clause = '',
+  params: readonly Cell[] = [],
+): Promise<RecordOf<C>[]> {
+  const rows = await db.query<Stored<RecordOf<C>>>(
+    `SELECT ${fieldsOf(collection)} FROM ${collection} ${clause}`,
+    params,
+  );
+  return rows.map(row => fromStored(collection, row));
+}
+
+/** What the screens show. Zones and users have no unsent work. */
+export async function readShown<C extends Collection>(
+  db: Reader,
+  collection: C,
+  clause = '',
+  params: readonly Cell[] = [],
+): Promise<Shown<RecordOf<C>>[]> {
+  const source =
+    collection in overlaidTables
+      ? `unsent FROM ${overlaidTables[collection as OverlaidCollection].view}`
+      : `NULL AS unsent FROM ${collection}`;
+  const rows = await db.query<Stored<RecordOf<C>>>(
+    `SELECT ${fieldsOf(collection)}, ${source} ${clause}`,
+    params,
+  );
+  return rows.map(row => fromStored(collection, row) as Shown<RecordOf<C>>);
+}
+
+export function toDense<C extends Collection>(
+  collection: C,
+  records: readonly RecordOf<C>[],
+  ownColumns: readonly string[] = [],
+): DenseTable {
+  const fields = [...fieldsOf(collection), ...ownColumns];
+  const rows = records.map(record => {
+    const stored = toStored(collection, record) as Record<string, Cell>;
+    return fields.map(field => stored[field]);
+  });
+  return { fields, rows };
+}

@@ -1,0 +1,7 @@
+import type { User } from '@waterops/domain';
+import { metaEntry } from '../database/meta';
+import type { Ending } from './slice';
+
+export const storedSession = metaEntry<{ user: User; ending: Ending | null }>(
+  'session',
+);

@@ -1,0 +1,56 @@
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import type { Store, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
+import createSagaMiddleware from 'redux-saga';
+import { sessionSlice } from '../session/slice';
+import { syncSlice } from '../sync/slice';
+import { localApi } from './localApi';
+import { standardPorts } from './ports';
+import type { PlatformPorts, StandardPorts } from './ports';
+import { rootSaga } from './rootSaga';
+import { createServices } from './services';
+import type { Services } from './types';
+
+const reducer = combineSlices(sessionSlice, syncSlice, localApi);
+
+export type RootState = ReturnType<typeof reducer>;
+export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
+export type EnginePorts = PlatformPorts & Partial<StandardPorts>;
+
+export interface Engine {
+  store: Store<RootState> & { dispatch: AppDispatch };
+  /** Ends every loop, call and timer. The database stays open. */
+  stop(): void;
+}
+
+/** Starts at once: the session is `restoring` until the device has been read. */
+export function createEngine(ports: EnginePorts): Engine {
+  const services: Services = createServices(
+    { ...standardPorts, ...ports },
+    {
+      dispatch: action => store.dispatch(action),
+      getState: () => store.getState(),
+    },
+  );
+  const sagas = createSagaMiddleware({
+    onError: error => ports.crashReporter.record(error),
+  });
+  const store: Engine['store'] = configureStore({
+    reducer,
+    devTools: false,
+    middleware: standard =>
+      standard({
+        thunk: { extraArgument: services },
+        // Both walk the whole cache on every action, and it holds a map's worth of rows.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(localApi.middleware, sagas),
+  });
+  const root = sagas.run(rootSaga, services);
+  return {
+    store,
+    stop() {
+      root.cancel();
+      store.dispatch(localApi.util.resetApiState());
+    },
+  };
+}

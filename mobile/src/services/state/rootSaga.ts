@@ -1,0 +1,99 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+import { buffers, eventChannel } from 'redux-saga';
+import {
+  all,
+  call,
+  fork,
+  put,
+  select,
+  take,
+  takeLatest,
+} from 'typed-redux-saga';
+import {
+  keepOfflineLimit,
+  restoreSession,
+  tendSignIns,
+} from '../session/sagas';
+import { selectUser, sessionEnded, sessionStarted } from '../session/slice';
+import { drainOutbox } from '../sync/drainSaga';
+import { stayLive } from '../sync/liveSaga';
+import { releaseWaiting } from '../sync/outbox';
+import { pullChanges } from '../sync/pullSaga';
+import {
+  foregrounded,
+  networkAttached,
+  networkDetached,
+  selectAttached,
+  timerFired,
+} from '../sync/slice';
+import { sleep, succeeds } from './effects';
+import type { Saga } from './effects';
+import type { Services } from './types';
+
+const TIMER_MS = 60_000;
+
+function* relayPlatform({ connectivity, foreground }: Services): Saga {
+  const events = eventChannel<UnknownAction>(emit => {
+    let wasAttached = true;
+    const subscriptions = [
+      connectivity.subscribe(attached => {
+        if (attached !== wasAttached) {
+          wasAttached = attached;
+          emit(attached ? networkAttached() : networkDetached());
+        }
+      }),
+      foreground.subscribe(() => emit(foregrounded())),
+    ];
+    return () => subscriptions.forEach(unsubscribe => unsubscribe());
+  }, buffers.expanding());
+  try {
+    while (true) {
+      yield* put(yield* take(events));
+    }
+  } finally {
+    events.close();
+  }
+}
+
+function* runTimer(services: Services): Saga {
+  while (true) {
+    yield* sleep(services, TIMER_MS);
+    yield* put(timerFired());
+  }
+}
+
+/** Begun afresh for each user and each network, so nothing waits on a dead connection. */
+function* work(services: Services): Saga {
+  const user = yield* select(selectUser);
+  if (!user) {
+    return;
+  }
+  yield* fork(keepOfflineLimit, services, user.id);
+  yield* succeeds(() =>
+    services.commitAs(user.id, tx => releaseWaiting(tx, user.id)),
+  );
+  if (!(yield* select(selectAttached))) {
+    return;
+  }
+  const calls = new AbortController();
+  try {
+    yield* all([
+      call(drainOutbox, services, user, calls.signal),
+      call(pullChanges, services, user, calls.signal),
+      call(stayLive, services, user),
+    ]);
+  } finally {
+    calls.abort();
+  }
+}
+
+export function* rootSaga(services: Services): Saga {
+  yield* fork(relayPlatform, services);
+  yield* fork(runTimer, services);
+  yield* fork(tendSignIns, services);
+  yield* takeLatest(
+    [sessionStarted, sessionEnded, networkAttached, networkDetached],
+    () => work(services),
+  );
+  yield* call(restoreSession, services);
+}

@@ -1,0 +1,57 @@
+import { authApi } from '../api/auth';
+import { serverApi } from '../api/serverApi';
+import { createTransport } from '../api/transport';
+import { Credentials } from '../session/credentials';
+import { mapTokenRenewed, signInRefused } from '../session/slice';
+import { ServerClock } from '../sync/serverClock';
+import { serverLost, serverRegained } from '../sync/slice';
+import { createCommitter } from './committer';
+import type { StoreAccess } from './committer';
+import type { PlatformPorts, StandardPorts } from './ports';
+import type { Services } from './types';
+
+export function createServices(
+  ports: PlatformPorts & StandardPorts,
+  store: StoreAccess,
+): Services {
+  const serverClock = new ServerClock(ports.clock);
+  const send = createTransport({
+    serverUrl: ports.serverUrl,
+    adapter: ports.httpAdapter,
+    uptime: () => ports.clock.uptime(),
+    onServerTime: (time, roundTripMs) => serverClock.learn(time, roundTripMs),
+    onReach(reached) {
+      if (store.getState().sync.reached !== reached) {
+        store.dispatch(reached ? serverRegained() : serverLost());
+      }
+    },
+  });
+  const auth = authApi(send);
+  const credentials = new Credentials(ports.vault, auth, {
+    onRenewed: mapToken => store.dispatch(mapTokenRenewed(mapToken)),
+    onRefused: ending => store.dispatch(signInRefused(ending)),
+    onVaultFault: error => ports.crashReporter.record(error),
+  });
+  const api = serverApi((request, schema) =>
+    credentials.authorise(accessToken =>
+      send(
+        {
+          ...request,
+          headers: {
+            ...request.headers,
+            Authorization: `Bearer ${accessToken}`,
+          },
+        },
+        schema,
+      ),
+    ),
+  );
+  return {
+    ...ports,
+    ...createCommitter(ports, store),
+    auth,
+    api,
+    credentials,
+    serverClock,
+  };
+}

@@ -1,0 +1,144 @@
+import { createAction, createSelector, createSlice } from '@reduxjs/toolkit';
+import type { PayloadAction } from '@reduxjs/toolkit';
+import { sessionEnded } from '../session/slice';
+
+export interface QueueCounts {
+  /** Pending or being sent. */
+  queued: number;
+  failed: number;
+  rejected: number;
+  /** Rejections that the user has not been shown. */
+  unacknowledged: number;
+}
+
+/** How far this device has followed the server's changes. */
+export interface Position {
+  cursor: string | null;
+  /** Whether it holds the whole network. False again after a reset. */
+  complete: boolean;
+  progress: number;
+  lastSyncAt: string | null;
+}
+
+export interface SyncState {
+  attached: boolean;
+  /** Whether our server answered the last call. */
+  reached: boolean;
+  sending: boolean;
+  pulling: boolean;
+  storageFault: boolean;
+  position: Position;
+  counts: QueueCounts;
+}
+
+export interface Connection extends QueueCounts {
+  online: boolean;
+  /** Work that is worth showing: routine checks for changes are not. */
+  syncing: boolean;
+  hasSynced: boolean;
+  /** From 0 to 1 until the device holds the whole network, and then null. */
+  firstSyncProgress: number | null;
+  lastSyncAt: string | null;
+  errors: number;
+  storageFault: boolean;
+}
+
+const initialState: SyncState = {
+  attached: true,
+  reached: true,
+  sending: false,
+  pulling: false,
+  storageFault: false,
+  position: { cursor: null, complete: false, progress: 0, lastSyncAt: null },
+  counts: { queued: 0, failed: 0, rejected: 0, unacknowledged: 0 },
+};
+
+function isOnline({ attached, reached }: SyncState): boolean {
+  return attached && reached;
+}
+
+function describe(state: SyncState): Connection {
+  const { position, counts, storageFault } = state;
+  return {
+    ...counts,
+    online: isOnline(state),
+    syncing: isOnline(state) && (state.sending || state.pulling),
+    hasSynced: position.complete,
+    firstSyncProgress: position.complete ? null : position.progress,
+    lastSyncAt: position.lastSyncAt,
+    errors: counts.failed + counts.rejected,
+    storageFault,
+  };
+}
+
+function setter<Field extends keyof SyncState>(
+  field: Field,
+): (state: SyncState, action: PayloadAction<SyncState[Field]>) => void {
+  return (state, { payload }) => {
+    state[field] = payload;
+  };
+}
+
+const idle = { sending: false, pulling: false };
+
+export const syncSlice = createSlice({
+  name: 'sync',
+  initialState,
+  reducers: {
+    networkAttached: state => ({ ...state, attached: true }),
+    networkDetached: state => ({
+      ...state,
+      ...idle,
+      attached: false,
+      reached: false,
+    }),
+    serverRegained: state => ({ ...state, reached: true }),
+    serverLost: state => ({ ...state, reached: false }),
+    /** Sends and fetches at once, whatever the back-off says. */
+    syncNow: state => ({ ...state, pulling: state.attached }),
+    itemQueued(state) {
+      state.counts.queued += 1;
+    },
+    sendingChanged: setter('sending'),
+    pullingChanged: setter('pulling'),
+    storageChecked: setter('storageFault'),
+    positionChanged: setter('position'),
+    queueCounted: setter('counts'),
+  },
+  extraReducers: builder =>
+    builder.addCase(sessionEnded, state => ({ ...state, ...idle })),
+  selectors: {
+    selectAttached: state => state.attached,
+    selectOnline: isOnline,
+    selectPosition: state => state.position,
+    selectConnection: createSelector([(state: SyncState) => state], describe),
+  },
+});
+
+export const {
+  networkAttached,
+  networkDetached,
+  serverRegained,
+  serverLost,
+  syncNow,
+  itemQueued,
+  sendingChanged,
+  pullingChanged,
+  storageChecked,
+  positionChanged,
+  queueCounted,
+} = syncSlice.actions;
+
+export const {
+  selectAttached,
+  selectOnline,
+  selectPosition,
+  selectConnection,
+} = syncSlice.selectors;
+
+export const foregrounded = createAction('sync/foregrounded');
+export const timerFired = createAction('sync/timerFired');
+export const itemsRetried = createAction('sync/itemsRetried');
+export const pullWanted = createAction('sync/pullWanted');
+/** A live event brought its row, so the cursor can catch up at leisure. */
+export const cursorFellBehind = createAction('sync/cursorFellBehind');
