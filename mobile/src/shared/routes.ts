@@ -10,7 +10,6 @@ export type TabRoutes = {
 };
 
 export type StackRoutes = {
-  SignIn: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   AssetDetail: { assetId: string };
   /** With `id` it edits that record. Without, it creates one, near `lat` and `lng` if given. */

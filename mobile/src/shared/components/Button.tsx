@@ -19,6 +19,8 @@ interface ButtonProps {
   disabled?: boolean;
   /** Takes an equal share of a `ButtonRow`. */
   grow?: boolean;
+  /** For a screen's main action in the field. */
+  large?: boolean;
   /** A fuller name, where several buttons share a label. */
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
@@ -33,6 +35,7 @@ export function Button({
   icon,
   busy,
   grow,
+  large,
   style,
   ...touchable
 }: ButtonProps): ReactElement {
@@ -55,14 +58,24 @@ export function Button({
       aria-busy={busy}
       {...touchable}
       onPress={() => busy || onPress()}
-      style={[styles.button, fills[variant], grow && styles.grow, style]}
+      style={[
+        styles.button,
+        fills[variant],
+        grow && styles.grow,
+        large && styles.large,
+        style,
+      ]}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={color} />
       ) : (
         icon && <Icon name={icon} color={color} />
       )}
-      <AppText variant="control" centered style={[styles.label, { color }]}>
+      <AppText
+        variant={large ? 'subheading' : 'control'}
+        centered
+        style={[styles.label, { color }]}
+      >
         {label}
       </AppText>
     </Touchable>
@@ -80,5 +93,6 @@ const styles = StyleSheet.create({
     borderRadius: corners.control,
   },
   grow: { flexGrow: 1, flexBasis: 120 },
+  large: { minHeight: 56 },
   label: { flexShrink: 1 },
 });

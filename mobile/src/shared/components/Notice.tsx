@@ -14,6 +14,8 @@ interface NoticeProps {
   message?: string;
   /** Under the message, such as a button. */
   children?: ReactNode;
+  /** From edge to edge, as a strip above a screen. */
+  flush?: boolean;
   style?: StyleProp<ViewStyle>;
   testID?: string;
 }
@@ -34,6 +36,7 @@ export function Notice({
   title,
   message,
   children,
+  flush,
   style,
   testID,
 }: NoticeProps): ReactElement {
@@ -43,7 +46,12 @@ export function Notice({
     <View
       role={isUrgent ? 'alert' : undefined}
       aria-live="polite"
-      style={[styles.notice, { backgroundColor: tint }, style]}
+      style={[
+        styles.notice,
+        flush && styles.flush,
+        { backgroundColor: tint },
+        style,
+      ]}
       testID={testID}
     >
       <Icon name={icon ?? toneIcons[tone]} size={22} color={ink} />
@@ -67,6 +75,7 @@ const styles = StyleSheet.create({
     padding: space.md,
     borderRadius: corners.control,
   },
+  flush: { paddingHorizontal: space.lg, borderRadius: 0 },
   text: { flex: 1 },
   more: { marginTop: space.sm, gap: space.sm },
 });

@@ -13,6 +13,7 @@ type Time = string | number;
 
 export interface Formats {
   dateTime(time: Time): string;
+  time(time: Time): string;
   /** "5 minutes ago". */
   age(time: Time): string;
   number(value: number): string;
@@ -37,6 +38,7 @@ export function useFormat(): Formats {
     const locale = dateLocales[language];
     return {
       dateTime: time => format(time, dateTimePatterns[language], { locale }),
+      time: time => format(time, 'HH:mm:ss'),
       age: time => {
         const now = Math.max(minute, Date.now());
         return now - new Date(time).getTime() < MINUTE_MS

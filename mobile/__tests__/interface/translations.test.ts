@@ -1,0 +1,106 @@
+import { ar } from '../../src/i18n/ar';
+import { en } from '../../src/i18n/en';
+import { languageOf } from '../../src/i18n/languages';
+import { joinFacts, leftToRight, translator } from '../../src/i18n/translator';
+
+const PLURAL_FORM = /_(zero|one|two|few|many|other)$/;
+
+function flatten(tree, prefix = '') {
+  return Object.entries(tree).flatMap(([key, value]) =>
+    typeof value === 'string'
+      ? [[prefix + key, value]]
+      : flatten(value, `${prefix}${key}.`),
+  );
+}
+
+const texts = { en: new Map(flatten(en)), ar: new Map(flatten(ar)) };
+
+/** Every key that a language needs: those of either, with its own plural forms. */
+function keysNeeded(language) {
+  const forms = new Intl.PluralRules(language).resolvedOptions()
+    .pluralCategories;
+  return [...texts.en.keys(), ...texts.ar.keys()].flatMap(key =>
+    PLURAL_FORM.test(key)
+      ? forms.map(form => key.replace(PLURAL_FORM, `_${form}`))
+      : key,
+  );
+}
+
+// A plural form may spell its number out, so the count is not compared.
+function placeholders(text) {
+  const names = [...text.matchAll(/{{(\w+)/g)].map(match => match[1]);
+  return [...new Set(names)]
+    .filter(name => name !== 'count')
+    .sort()
+    .join();
+}
+
+test.each(['en', 'ar'])('%s has every key and plural form', language => {
+  expect(keysNeeded(language).filter(key => !texts[language].get(key))).toEqual(
+    [],
+  );
+});
+
+test('both languages fill in the same values', () => {
+  const differing = [...texts.en].filter(
+    ([key, text]) =>
+      placeholders(text) !== placeholders(texts.ar.get(key) ?? ''),
+  );
+  expect(differing).toEqual([]);
+});
+
+test('no English sentence stands in for an Arabic one', () => {
+  const untranslated = [...texts.ar].filter(
+    ([, text]) =>
+      !/\p{Script=Arabic}/u.test(text) &&
+      /[a-z]{4}/.test(text.replace(/{{.*?}}/g, '')),
+  );
+  expect(untranslated).toEqual([]);
+});
+
+test('Arabic keeps six plural forms on an engine without Intl.PluralRules', () => {
+  const { PluralRules } = Intl;
+  delete Intl.PluralRules;
+  try {
+    jest.isolateModules(() => {
+      const t = require('../../src/i18n/translator').translator.getFixedT('ar');
+      expect(
+        [0, 1, 2, 3, 11, 100].map(count => t('queue.banner.errors', { count })),
+      ).toEqual([
+        'لا أخطاء مزامنة',
+        'خطأ مزامنة واحد',
+        'خطآ مزامنة',
+        '3 أخطاء مزامنة',
+        '11 خطأً في المزامنة',
+        '100 خطأ مزامنة',
+      ]);
+    });
+  } finally {
+    Intl.PluralRules = PluralRules;
+  }
+});
+
+test('a device in any Arabic locale starts in Arabic, and any other in English', () => {
+  expect(
+    ['ar', 'ar-JO', 'AR-u-nu-arab', 'arn-CL', 'fr-FR'].map(languageOf),
+  ).toEqual(['ar', 'ar', 'ar', 'en', 'en']);
+});
+
+describe('text in the other script', () => {
+  afterEach(() => translator.changeLanguage('en'));
+
+  test('is isolated inside Arabic', async () => {
+    await translator.changeLanguage('ar');
+    expect(translator.t('queue.item.command.close', { code: '12-V' })).toBe(
+      'إغلاق \u206812-V\u2069',
+    );
+    expect(leftToRight('-31.95, 35.91')).toBe('\u2066-31.95, 35.91\u2069');
+  });
+
+  test('is isolated inside English, which is otherwise left as it is', () => {
+    expect(joinFacts('V-12', null, 'الشمال')).toBe('V-12 · \u2068الشمال\u2069');
+    expect(translator.t('queue.item.report', { code: '<b>&' })).toBe(
+      'New report on <b>&',
+    );
+  });
+});

@@ -1,0 +1,5 @@
+module.exports = {
+  ...require('../jest.node'),
+  displayName: 'interface',
+  testMatch: ['<rootDir>/__tests__/interface/**/*.test.ts'],
+};

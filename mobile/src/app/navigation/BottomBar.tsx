@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslation } from '../../i18n';
+import { AppText, Icon, Touchable } from '../../shared/components';
+import { corners, space, themedStyles, useTheme } from '../../theme';
+import { tabIcon, useTabs } from './tabs';
+import type { TabBarProps } from './tabs';
+
+export function BottomBar({ current, onSelect }: TabBarProps): ReactElement {
+  const styles = useStyles();
+  const tabs = useTabs();
+  const { t } = useTranslation();
+  const { colors, tones } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      role="tablist"
+      aria-label={t('shell.navigation')}
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
+      {tabs.map(tab => {
+        const isActive = tab === current;
+        return (
+          <Touchable
+            key={tab}
+            role="tab"
+            aria-selected={isActive}
+            aria-label={t(`shell.tabs.${tab}`)}
+            onPress={() => onSelect(tab)}
+            style={styles.tab}
+          >
+            <View style={[styles.icon, isActive && styles.active]}>
+              <Icon
+                name={tabIcon(tab, isActive)}
+                size={22}
+                color={isActive ? tones.brand.ink : colors.muted}
+              />
+            </View>
+            <AppText
+              variant="micro"
+              tone={isActive ? 'brand' : 'muted'}
+              numberOfLines={1}
+            >
+              {t(`shell.tabs.${tab}`)}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors, tones }) => ({
+  bar: {
+    flexDirection: 'row',
+    backgroundColor: colors.surface,
+    borderTopWidth: 1,
+    borderColor: colors.rule,
+  },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingTop: 6,
+    paddingBottom: space.xs,
+  },
+  icon: {
+    width: 56,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: corners.pill,
+  },
+  active: { backgroundColor: tones.brand.tint },
+}));

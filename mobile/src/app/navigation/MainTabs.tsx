@@ -1,0 +1,45 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ComponentType, ReactElement } from 'react';
+import { HistoryScreen } from '../../features/history';
+import { MapScreen } from '../../features/map';
+import { AccountScreen } from '../../features/profile';
+import { ReportListScreen } from '../../features/reports';
+import type { TabRoutes } from '../../shared/routes';
+import { useWideLayout } from '../../shared/utils';
+import { BottomBar } from './BottomBar';
+import { useTabs } from './tabs';
+import type { TabName } from './tabs';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+const screens: Record<TabName, ComponentType> = {
+  Map: MapScreen,
+  Reports: ReportListScreen,
+  History: HistoryScreen,
+  Profile: AccountScreen,
+};
+
+function bottomBar({ state, navigation }: BottomTabBarProps): ReactElement {
+  return (
+    <BottomBar
+      current={state.routes[state.index].name}
+      onSelect={tab => navigation.navigate(tab)}
+    />
+  );
+}
+
+export function MainTabs(): ReactElement {
+  const tabs = useTabs();
+  const isWide = useWideLayout();
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={props => !isWide && bottomBar(props)}
+    >
+      {tabs.map(tab => (
+        <Tabs.Screen key={tab} name={tab} component={screens[tab]} />
+      ))}
+    </Tabs.Navigator>
+  );
+}

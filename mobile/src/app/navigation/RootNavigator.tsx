@@ -1,0 +1,86 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { can } from '@waterops/domain';
+import type { User } from '@waterops/domain';
+import { useEffect, useMemo, useRef } from 'react';
+import type { ReactElement } from 'react';
+import { AssetDetailScreen } from '../../features/assets';
+import { SignInScreen } from '../../features/auth';
+import { AssetFormScreen } from '../../features/editor';
+import { OfflineMapsScreen } from '../../features/offline-maps';
+import { SyncQueueScreen } from '../../features/queue';
+import { ReportDetailScreen, ReportFormScreen } from '../../features/reports';
+import { useDirection, useTranslation } from '../../i18n';
+import { selectSessionStatus, selectUser } from '../../services/session';
+import { useAppSelector } from '../../services/state';
+import type { StackRoutes } from '../../shared/routes';
+import { useTheme } from '../../theme';
+import { Splash } from '../providers/Splash';
+import { forgetAddress } from './forgetAddress';
+import { linking } from './linking';
+import { MainTabs } from './MainTabs';
+import { SignedInFrame } from './SignedInFrame';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+function frame(props: Parameters<typeof SignedInFrame>[0]): ReactElement {
+  return <SignedInFrame {...props} />;
+}
+
+function SignedInScreens({ user }: { user: User }): ReactElement {
+  const { t } = useTranslation();
+  const direction = useDirection();
+  const { isDark, colors } = useTheme();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: { ...DefaultTheme.colors, background: colors.page },
+    }),
+    [isDark, colors],
+  );
+  return (
+    <NavigationContainer
+      linking={linking}
+      direction={direction}
+      theme={theme}
+      documentTitle={{ formatter: () => t('common.appName') }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }} layout={frame}>
+        <Stack.Screen name="Tabs" component={MainTabs} />
+        <Stack.Screen name="AssetDetail" component={AssetDetailScreen} />
+        <Stack.Screen name="ReportDetail" component={ReportDetailScreen} />
+        <Stack.Screen name="ReportForm" component={ReportFormScreen} />
+        <Stack.Screen name="SyncQueue" component={SyncQueueScreen} />
+        <Stack.Screen name="OfflineMaps" component={OfflineMapsScreen} />
+        {can(user, 'editNetwork') && (
+          <Stack.Screen name="AssetForm" component={AssetFormScreen} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+/**
+ * While signed out there is no navigator, so no link reaches a screen. The
+ * address stays as it was, and is followed after signing in.
+ */
+export function RootNavigator(): ReactElement {
+  const user = useAppSelector(selectUser);
+  const isRestoring = useAppSelector(
+    state => selectSessionStatus(state) === 'restoring',
+  );
+  const wasSignedIn = useRef(false);
+
+  useEffect(() => {
+    if (wasSignedIn.current && !user) {
+      forgetAddress();
+    }
+    wasSignedIn.current = user !== null;
+  }, [user]);
+
+  if (isRestoring) {
+    return <Splash />;
+  }
+  return user ? <SignedInScreens user={user} /> : <SignInScreen />;
+}

@@ -1,0 +1,62 @@
+import {
+  getFocusedRouteNameFromRoute,
+  StackActions,
+} from '@react-navigation/native';
+import type {
+  NavigationHelpers,
+  ParamListBase,
+  StackNavigationState,
+} from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { LastDayNotice } from '../../features/auth';
+import {
+  ConnectionBanner,
+  RejectionNotice,
+  StorageNotice,
+} from '../../features/queue';
+import { useWideLayout } from '../../shared/utils';
+import { TopBar } from './TopBar';
+
+interface SignedInFrameProps {
+  state: StackNavigationState<ParamListBase>;
+  navigation: NavigationHelpers<ParamListBase>;
+  children: ReactNode;
+}
+
+/** What stays above every screen: the connection, anything urgent, and on a desk the tabs. */
+export function SignedInFrame({
+  state,
+  navigation,
+  children,
+}: SignedInFrameProps): ReactElement {
+  const isWide = useWideLayout();
+  const isOnQueue = state.routes[state.index].name === 'SyncQueue';
+  const openQueue = (): void => navigation.navigate('SyncQueue');
+  return (
+    <View style={styles.fill}>
+      <View role="banner">
+        {isWide ? (
+          <TopBar
+            current={getFocusedRouteNameFromRoute(state.routes[0]) ?? 'Map'}
+            onSelect={screen =>
+              navigation.dispatch(StackActions.popTo('Tabs', { screen }))
+            }
+          >
+            <ConnectionBanner shape="pill" onPress={openQueue} />
+          </TopBar>
+        ) : (
+          <ConnectionBanner shape="strip" onPress={openQueue} />
+        )}
+        <StorageNotice />
+        <LastDayNotice />
+        {!isOnQueue && <RejectionNotice onReview={openQueue} />}
+      </View>
+      <View role="main" style={styles.fill}>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,27 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import type { StackRoutes } from '../../shared/routes';
+
+export const linking: LinkingOptions<StackRoutes> = {
+  // Only the browser has addresses: no link from outside opens the phone app.
+  prefixes: [],
+  config: {
+    // Puts the map beneath a linked screen, so that Back has somewhere to go.
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          Map: 'map',
+          Reports: 'reports',
+          History: 'history',
+          Profile: 'profile',
+        },
+      },
+      AssetDetail: 'assets/:assetId',
+      AssetForm: { path: 'edit', parse: { lat: Number, lng: Number } },
+      ReportDetail: 'reports/:reportId',
+      ReportForm: 'new-report',
+      SyncQueue: 'queue',
+      OfflineMaps: 'offline-maps',
+    },
+  },
+};

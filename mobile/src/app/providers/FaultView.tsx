@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useTranslation } from '../../i18n';
+import { Button, EmptyView } from '../../shared/components';
+import type { IconName } from '../../shared/components';
+import type { StartFault } from '../store/startApp';
+
+type Fault = StartFault | 'crash';
+
+interface FaultViewProps {
+  fault: Fault;
+  onRetry(): void;
+}
+
+const icons: Record<Fault, IconName> = {
+  otherTab: 'browsers-outline',
+  insecurePage: 'lock-open-outline',
+  newerDatabase: 'arrow-up-circle-outline',
+  storage: 'server-outline',
+  crash: 'construct-outline',
+};
+
+export function FaultView({ fault, onRetry }: FaultViewProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ScrollView role="main" contentContainerStyle={styles.content}>
+      <EmptyView
+        icon={icons[fault]}
+        title={t(`shell.fault.${fault}.title`)}
+        hint={t(`shell.fault.${fault}.hint`)}
+      >
+        <Button
+          icon="refresh"
+          label={t('shell.fault.tryAgain')}
+          onPress={onRetry}
+        />
+      </EmptyView>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });

@@ -1,0 +1,35 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, StatusBar, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { platformLocale, useDirection } from '../../i18n';
+import { ToastHost } from '../../shared/components';
+import { themedStyles, useTheme } from '../../theme';
+
+/** What every screen stands on: direction, the notch's sides, room for the keyboard, and toasts. */
+export function Surface({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const { isDark } = useTheme();
+  const direction = useDirection();
+  return (
+    <GestureHandlerRootView style={styles.surface}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      <SafeAreaProvider>
+        <SafeAreaView edges={['left', 'right']} style={styles.surface}>
+          <KeyboardAvoidingView behavior="padding" style={styles.surface}>
+            <View
+              {...platformLocale.directionProps(direction)}
+              style={styles.surface}
+            >
+              <ToastHost>{children}</ToastHost>
+            </View>
+          </KeyboardAvoidingView>
+        </SafeAreaView>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  surface: { flex: 1, backgroundColor: colors.page },
+}));

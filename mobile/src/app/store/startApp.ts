@@ -1,0 +1,61 @@
+import { serverUrl } from '../../config';
+import { crashReporter } from '../../services/crash';
+import { NewerDatabaseError, openDatabase } from '../../services/database';
+import {
+  DatabaseUnavailableError,
+  openDriver,
+} from '../../services/database/drivers';
+import {
+  connectivity,
+  disk,
+  foreground,
+  newId,
+  vault,
+} from '../../services/device';
+import { createEngine } from '../../services/state';
+import type { Engine } from '../../services/state';
+import { restoreLanguage } from './language';
+
+export type StartFault =
+  DatabaseUnavailableError['reason'] | 'newerDatabase' | 'storage';
+
+export type Start =
+  | { ok: true; store: Engine['store']; stop(): Promise<void> }
+  | { ok: false; fault: StartFault };
+
+function faultOf(error: unknown): StartFault {
+  if (error instanceof DatabaseUnavailableError) {
+    return error.reason;
+  }
+  crashReporter.record(error);
+  return error instanceof NewerDatabaseError ? 'newerDatabase' : 'storage';
+}
+
+/** Joins the sync engine to this platform's database, network and keystore. */
+export async function startApp(): Promise<Start> {
+  try {
+    await restoreLanguage();
+    const database = await openDatabase(await openDriver());
+    // Not awaited: a browser may put the question to its user.
+    disk.keepData().catch(crashReporter.record);
+    const engine = createEngine({
+      database,
+      serverUrl,
+      connectivity,
+      foreground,
+      vault,
+      crashReporter,
+      newId,
+    });
+    return {
+      ok: true,
+      store: engine.store,
+      stop: () => {
+        engine.stop();
+        return database.close();
+      },
+    };
+  } catch (error) {
+    return { ok: false, fault: faultOf(error) };
+  }
+}

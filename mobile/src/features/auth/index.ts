@@ -1,0 +1,2 @@
+export { LastDayNotice } from './components/LastDayNotice';
+export { SignInScreen } from './screens/SignInScreen';

@@ -1,0 +1,44 @@
+import { coversAllZones } from '@waterops/domain';
+import type { User } from '@waterops/domain';
+import { joinFacts, useTranslation } from '../../../i18n';
+import { selectUser, signOut } from '../../../services/session';
+import { useAppDispatch, useAppSelector } from '../../../services/state';
+import { selectConnection } from '../../../services/sync';
+import { useToast } from '../../../shared/components';
+import { useZoneNamesQuery } from '../queries';
+
+interface Account {
+  user: User;
+  zones: string;
+  lastSyncAt: string | null;
+  /** Everything in the user's queue, which signing out would remove. */
+  queueLength: number;
+  signOut(): Promise<void>;
+}
+
+/** Null for the moment between signing out and leaving the screen. */
+export function useAccount(): Account | null {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const toast = useToast();
+  const user = useAppSelector(selectUser);
+  const { lastSyncAt, queued, errors } = useAppSelector(selectConnection);
+  const { data: zoneNames } = useZoneNamesQuery();
+  if (!user) {
+    return null;
+  }
+  return {
+    user,
+    zones: coversAllZones(user)
+      ? t('profile.allZones')
+      : joinFacts(...user.zoneIds.map(id => zoneNames?.[id] ?? id)) ||
+        t('profile.noZones'),
+    lastSyncAt,
+    queueLength: queued + errors,
+    signOut: async () => {
+      if (!(await dispatch(signOut()))) {
+        toast(t('profile.signOutFailed'), 'danger');
+      }
+    },
+  };
+}

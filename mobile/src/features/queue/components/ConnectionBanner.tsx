@@ -1,0 +1,145 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslation } from '../../../i18n';
+import type { TFunction } from '../../../i18n';
+import { useAppSelector } from '../../../services/state';
+import { selectConnection } from '../../../services/sync';
+import type { Connection } from '../../../services/sync';
+import {
+  AppText,
+  Badge,
+  Icon,
+  Touchable,
+  WrapRow,
+} from '../../../shared/components';
+import type { IconName } from '../../../shared/components';
+import { corners, space, themedStyles, useTheme } from '../../../theme';
+import type { Tone } from '../../../theme';
+
+interface ConnectionBannerProps {
+  /** Across the top of a phone, or inside the top bar. */
+  shape: 'strip' | 'pill';
+  onPress(): void;
+}
+
+interface Look {
+  word: string;
+  icon: IconName;
+  /** None when all is well, so that colour always means something. */
+  tone?: Tone;
+}
+
+function lookOf(
+  t: TFunction,
+  { online, syncing, firstSyncProgress, queued, errors }: Connection,
+): Look {
+  if (!online) {
+    return {
+      word: t('queue.banner.offline'),
+      icon: 'cloud-offline',
+      tone: 'warning',
+    };
+  }
+  if (firstSyncProgress !== null) {
+    return {
+      word: t('queue.banner.firstSync', {
+        percent: Math.floor(firstSyncProgress * 100),
+      }),
+      icon: 'cloud-download',
+      tone: 'brand',
+    };
+  }
+  if (syncing) {
+    return { word: t('queue.banner.syncing'), icon: 'sync', tone: 'brand' };
+  }
+  return queued + errors > 0
+    ? { word: t('queue.banner.online'), icon: 'cloud-outline' }
+    : { word: t('queue.banner.synced'), icon: 'cloud-done-outline' };
+}
+
+export function ConnectionBanner({
+  shape,
+  onPress,
+}: ConnectionBannerProps): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { colors, tones } = useTheme();
+  const insets = useSafeAreaInsets();
+  const connection = useAppSelector(selectConnection);
+  const { word, icon, tone } = lookOf(t, connection);
+  const { queued, errors, firstSyncProgress } = connection;
+  const ink = tone ? tones[tone].ink : colors.muted;
+  const queuedWords = queued > 0 && t('queue.banner.queued', { count: queued });
+  const errorWords = errors > 0 && t('queue.banner.errors', { count: errors });
+
+  return (
+    <View
+      style={[
+        styles[shape],
+        shape === 'strip' && { paddingTop: insets.top },
+        { backgroundColor: tone ? tones[tone].tint : colors.surface },
+      ]}
+    >
+      <Touchable
+        testID="connection-banner"
+        aria-label={[word, queuedWords, errorWords, t('queue.title')]
+          .filter(Boolean)
+          .join('. ')}
+        onPress={onPress}
+        style={styles.button}
+      >
+        <Icon name={icon} color={ink} />
+        <WrapRow style={styles.words}>
+          <AppText variant="label" tone={tone ?? 'muted'}>
+            {word}
+          </AppText>
+          {queuedWords && (
+            <>
+              <View style={[styles.dot, { backgroundColor: ink }]} />
+              <AppText variant="label" tone={tone}>
+                {queuedWords}
+              </AppText>
+            </>
+          )}
+          {errorWords && (
+            <Badge tone="danger" icon="alert-circle" label={errorWords} />
+          )}
+        </WrapRow>
+        <Icon name="chevron-forward" size={16} color={ink} />
+      </Touchable>
+      {firstSyncProgress !== null && (
+        <View
+          style={[styles.progress, { width: `${firstSyncProgress * 100}%` }]}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors, tones }) => ({
+  strip: { borderBottomWidth: 1, borderColor: colors.rule },
+  pill: {
+    maxWidth: '100%',
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.rule,
+    borderRadius: corners.control,
+  },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+  },
+  words: { flexGrow: 1, flexShrink: 1, rowGap: 0 },
+  dot: { width: 4, height: 4, borderRadius: corners.pill },
+  progress: {
+    position: 'absolute',
+    start: 0,
+    bottom: 0,
+    height: 3,
+    backgroundColor: tones.brand.base,
+  },
+}));

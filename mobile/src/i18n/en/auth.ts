@@ -1,0 +1,40 @@
+export const auth = {
+  tagline: 'Valves, wells and water lines',
+  form: 'Your account',
+  email: 'E-mail',
+  password: 'Password',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  signIn: 'Sign in',
+  staffOnly:
+    'For municipal staff. Accounts and passwords come from system administration.',
+  problem: {
+    bad_credentials: 'Wrong e-mail or password.',
+    not_activated: 'Account not activated. Contact system administration.',
+    throttled: 'Too many failed attempts. Wait 15 minutes and try again.',
+    no_connection: 'No connection to the server. Signing in needs one.',
+    server_fault: 'The server has a problem. Try again shortly.',
+    storage:
+      'This device could not store the sign-in. Free some space and try again.',
+  },
+  ending: {
+    refused: { title: 'Session expired', hint: 'Sign in again to continue.' },
+    offline_too_long: {
+      title: 'Offline for 7 days',
+      hint: 'Connect and sign in again to continue.',
+    },
+    deactivated: {
+      title: 'Account deactivated',
+      hint: 'Contact system administration.',
+    },
+  },
+  kept_one: '{{count}} queued action is kept, and will be sent when you do.',
+  kept_other:
+    '{{count}} queued actions are kept, and will be sent when you do.',
+  frozen_one:
+    '{{count}} queued action is frozen until the account is active and you sign in again.',
+  frozen_other:
+    '{{count}} queued actions are frozen until the account is active and you sign in again.',
+  lastDay_one: 'Connect within the hour to stay signed in.',
+  lastDay_other: 'Connect within {{count}} hours to stay signed in.',
+};

@@ -1,0 +1,32 @@
+export const shell = {
+  navigation: 'Main navigation',
+  tabs: {
+    Map: 'Map',
+    Reports: 'Reports',
+    History: 'History',
+    Profile: 'Profile',
+  },
+  fault: {
+    tryAgain: 'Try again',
+    otherTab: {
+      title: 'WaterOps is open in another tab',
+      hint: 'Only one tab can hold this device’s data. Use that tab, or close it and try again.',
+    },
+    insecurePage: {
+      title: 'This address is not secure',
+      hint: 'Browsers keep offline data only over HTTPS. Ask system administration for the secure address.',
+    },
+    newerDatabase: {
+      title: 'Update the app',
+      hint: 'A newer version wrote the data on this device. Nothing has been changed, and your queued actions are kept.',
+    },
+    storage: {
+      title: 'This device’s storage cannot be opened',
+      hint: 'Free some space and try again. In a browser, leave private browsing and allow this site to store data.',
+    },
+    crash: {
+      title: 'Something went wrong',
+      hint: 'Your queued actions are safe, and are still being sent.',
+    },
+  },
+};
