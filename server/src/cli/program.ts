@@ -1,12 +1,16 @@
 import { Command } from 'commander';
 import { version } from '../../../package.json';
 import { registerBackupCommands } from '../backup/command';
+import { registerDemoCommand } from '../demo/command';
 import { registerExportCommand } from '../export/command';
 import { registerImportCommand } from '../import/command';
+import { registerServeCommand } from './serveCommand';
 import { registerUserCommands } from './userCommands';
 import { registerZoneCommands } from './zoneCommands';
 
 const commandGroups: ((program: Command) => void)[] = [
+  registerServeCommand,
+  registerDemoCommand,
   registerZoneCommands,
   registerUserCommands,
   registerImportCommand,

@@ -1,0 +1,57 @@
+import { blankColours } from '@waterops/domain';
+import type { BasemapLook } from '@waterops/domain';
+import { useMemo } from 'react';
+import { everywhereBut } from './rectangles';
+import { renderer } from './renderer';
+import type { Basemap, TileSource } from './types';
+import { NO_OFFER, useOffer } from './useOffer';
+
+/** What to draw beneath the network. Show no map while it is undefined. */
+export function useBasemap({
+  scheme,
+  language,
+}: BasemapLook): Basemap | undefined {
+  const { state, isOnline } = useOffer();
+  // With nothing saved, a Mapbox style would never load, and markers wait for the style.
+  const drawn =
+    (isOnline || state?.saved.length ? state?.offer : null) ?? NO_OFFER;
+  const styled = useMemo(
+    () => renderer.styleOf(drawn, { scheme, language }, isOnline),
+    [drawn, scheme, language, isOnline],
+  );
+
+  return useMemo(() => {
+    const source = renderer.sourceOf(drawn);
+    return (
+      state && {
+        ...styled,
+        attribution: source?.attribution ?? '',
+        bounds: source?.bounds ?? null,
+        // Tiles once browsed, and the edges of saved ones, would pass for a saved area.
+        mask: source && !isOnline ? everywhereBut(state.saved) : null,
+        blankColour: blankColours[scheme],
+        problem: state.offer && renderer.problemOf(state.offer),
+      }
+    );
+  }, [state, drawn, styled, scheme, isOnline]);
+}
+
+export interface SourceStatus {
+  /** Undefined while unknown, and null if the server offers this device no tiles. */
+  source: TileSource | null | undefined;
+  problem: Basemap['problem'];
+  isOnline: boolean;
+}
+
+/** What this device could save. */
+export function useTileSource(): SourceStatus {
+  const { state, isOnline } = useOffer();
+  return useMemo(() => {
+    const offer = state?.offer;
+    return {
+      source: offer ? renderer.sourceOf(offer) : undefined,
+      problem: offer ? renderer.problemOf(offer) : null,
+      isOnline,
+    };
+  }, [state?.offer, isOnline]);
+}
