@@ -61,12 +61,7 @@ export async function usersOfSignIns(
   return new Map(rows.map(row => [row.signInId, userFromRow(row)]));
 }
 
-/** Why the user behind a token, if any, is not let in. */
-export function admissionProblem(
-  user: User | undefined,
-): ApiProblem | undefined {
-  if (!user) {
-    return new ApiProblem('unauthorized');
-  }
-  return user.active ? undefined : new ApiProblem('not_activated');
+/** For a token that has no active user behind it. */
+export function admissionProblem(user: User | undefined): ApiProblem {
+  return new ApiProblem(user ? 'not_activated' : 'unauthorized');
 }

@@ -8,6 +8,7 @@ import { generatePassword, hashPassword } from '../accounts/passwords';
 import { replacePassword, signOutEverywhere } from '../accounts/signIns';
 import { addUser, changeUser, listUsers, requireUser } from '../accounts/users';
 import type { Writer } from '../store/types';
+import { parseList } from './listenOptions';
 import { print, printColumns } from './output';
 import { withStore } from './withStore';
 
@@ -38,7 +39,7 @@ const zonesOption = (): Option =>
   new Option(
     '--zones <ids>',
     'zone ids with commas between; "" is all zones for a manager and none for others',
-  ).argParser(list => list.split(',').flatMap(id => id.trim() || []));
+  ).argParser(parseList);
 
 const passwordOption = (): Option =>
   new Option('--password-stdin', 'read the password from standard input');

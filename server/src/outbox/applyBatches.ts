@@ -7,20 +7,18 @@ import {
 import type {
   Actor,
   Command,
-  Item,
   ItemResult,
   RecordSet,
   ReportUpdate,
   Verdict,
 } from '@waterops/domain';
-import { findRecords } from '../store/records';
 import type { JudgedItemRow } from '../store/tables';
-import type { Reader, Writer } from '../store/types';
-import { readBatch } from './intake';
+import type { Writer } from '../store/types';
+import { idsOf, itemsOf, readBatch } from './intake';
 import type { Batch, Entry, Intake } from './intake';
 import { loadLedger } from './loadLedger';
 import { originalsOf, saveChanges } from './saveChanges';
-import { touchedRows } from './touchedRows';
+import { byId, loadOwnRows, touchedRows } from './touchedRows';
 
 /** The command line, which may do anything that a manager of all zones may. */
 export const systemActor: Actor = {
@@ -35,33 +33,20 @@ export interface Outcome {
   changed: RecordSet;
 }
 
-export function itemsOf(entries: readonly Entry[]): Item[] {
-  return entries.flatMap(({ act }) => act?.item ?? []);
-}
-
-const byId = <T extends { id: string }>(rows: T[]): Map<string, T> =>
-  new Map(rows.map(row => [row.id, row]));
-
-function judgedBefore(
-  reader: Reader,
-  entries: readonly Entry[],
-): Promise<JudgedItemRow[]> {
-  const ids = entries.flatMap(({ id }) => id ?? []);
-  return reader.db
-    .selectFrom('judgedItems')
-    .selectAll()
-    .where(reader.isAnyOf('id', ids))
-    .execute();
-}
-
 /** The one write path: judges the batches in turn and stores the outcome set-wise. */
 export async function applyIntakes(
   writer: Writer,
   intakes: readonly Intake[],
 ): Promise<Outcome[]> {
   const entries = intakes.flatMap(intake => intake.entries);
-  const judged = byId(await judgedBefore(writer, entries));
-  const resentIds = [...judged.keys()];
+  const judged = byId(
+    await writer.db
+      .selectFrom('judgedItems')
+      .select(['id', 'userId', 'content', 'verdict'])
+      .where(writer.isAnyOf('id', idsOf(entries)))
+      .execute(),
+  );
+  const own = await loadOwnRows(writer, [...judged.keys()]);
   const ledger = await loadLedger(writer, itemsOf(entries));
   const originals = originalsOf(ledger);
   const records: JudgedItemRow[] = [];
@@ -81,10 +66,11 @@ export async function applyIntakes(
         ? JSON.parse(first.verdict)
         : refusedFor('id_reused');
     }
-    const judgement = act && judgeAct(act, ledger, receivedAt);
-    const verdict = judgement?.verdict ?? refusedFor('invalid');
-    commands.push(...(judgement?.changes.commands ?? []));
-    reportUpdates.push(...(judgement?.changes.reportUpdates ?? []));
+    const { verdict, changes } = act
+      ? judgeAct(act, ledger, receivedAt)
+      : { verdict: refusedFor('invalid') };
+    commands.push(...(changes?.commands ?? []));
+    reportUpdates.push(...(changes?.reportUpdates ?? []));
     const record: JudgedItemRow = {
       id,
       userId: actor.id,
@@ -101,37 +87,23 @@ export async function applyIntakes(
     return verdict;
   }
 
-  const judgedIntakes = intakes.map(intake => {
+  const answers = intakes.map(intake => {
     const results = new Array<ItemResult>(intake.entries.length);
     for (const entry of intake.entries) {
-      results[entry.position] = {
-        id: entry.sentId,
-        ...verdictOn(entry, intake),
-      };
+      const verdict = verdictOn(entry, intake);
+      results[entry.position] = { id: entry.sentId, ...verdict };
     }
-    // The rows under a reused id are someone else's doing.
-    const own = intake.entries.filter(
-      ({ position }) => results[position].detail !== 'id_reused',
-    );
-    return { results, items: itemsOf(own) };
+    return results;
   });
 
   await saveChanges(writer, ledger, originals, { commands, reportUpdates });
   await writer.insertRows('judgedItems', records);
 
-  const ownRows = {
-    commands: byId([
-      ...commands,
-      ...(await findRecords(writer, 'commands', 'id', resentIds)),
-    ]),
-    reportUpdates: byId([
-      ...reportUpdates,
-      ...(await findRecords(writer, 'reportUpdates', 'id', resentIds)),
-    ]),
-  };
-  return judgedIntakes.map(({ results, items }) => ({
+  commands.forEach(row => own.commands.set(row.id, row));
+  reportUpdates.forEach(row => own.reportUpdates.set(row.id, row));
+  return answers.map((results, index) => ({
     results,
-    changed: touchedRows(items, ledger, ownRows),
+    changed: touchedRows(intakes[index], results, ledger, own),
   }));
 }
 

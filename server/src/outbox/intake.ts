@@ -5,7 +5,7 @@ import {
   itemSchema,
   receivedAct,
 } from '@waterops/domain';
-import type { Act, Actor } from '@waterops/domain';
+import type { Act, Actor, Item } from '@waterops/domain';
 import stableStringify from 'fast-json-stable-stringify';
 import { digest } from '../digest';
 
@@ -36,6 +36,14 @@ export interface Intake {
   deviceId: string;
   receivedAt: string;
   entries: Entry[];
+}
+
+export function itemsOf(entries: readonly Entry[]): Item[] {
+  return entries.flatMap(({ act }) => act?.item ?? []);
+}
+
+export function idsOf(entries: readonly Entry[]): string[] {
+  return entries.flatMap(({ id }) => id ?? []);
 }
 
 function fingerprintOf(malformed: object): string {

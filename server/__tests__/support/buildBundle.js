@@ -1,0 +1,3 @@
+const { buildServer } = require('../../../scripts/build');
+
+module.exports = async () => buildServer();

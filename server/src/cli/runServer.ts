@@ -1,0 +1,73 @@
+import { readFile } from 'node:fs/promises';
+import type { AddressInfo } from 'node:net';
+import { isIPv6 } from 'node:net';
+import { join } from 'node:path';
+import type { FastifyInstance, FastifyPluginAsync } from 'fastify';
+import { destination } from 'pino';
+import { buildServer } from '../http/buildServer';
+import type { ServerOptions } from '../http/buildServer';
+import { createLogger } from '../http/logging';
+import type { Store } from '../store/types';
+import type { ListenOptions } from './listenOptions';
+import { print } from './output';
+
+const STOP_WITHIN_MS = 10_000;
+const MOST_UNWRITTEN_LOG_BYTES = 16 * 1024 * 1024;
+/** Room for a whole fleet that reconnects at once. */
+const CONNECTION_BACKLOG = 4_096;
+const stopSignals = ['SIGINT', 'SIGTERM'];
+
+async function readTls({
+  tlsCert,
+  tlsKey,
+}: ListenOptions): Promise<ServerOptions['tls']> {
+  if (tlsCert && tlsKey) {
+    return { cert: await readFile(tlsCert), key: await readFile(tlsKey) };
+  }
+  if (tlsCert || tlsKey) {
+    throw new Error('HTTPS needs both --tls-cert and --tls-key.');
+  }
+  return undefined;
+}
+
+async function stopOnSignal(app: FastifyInstance): Promise<void> {
+  // The handlers stay, because npm passes on a Ctrl-C that we have already had.
+  await new Promise(resolve =>
+    stopSignals.forEach(signal => process.on(signal, resolve)),
+  );
+  app.log.info('stopping');
+  // Nothing unanswered has been promised, so a device simply sends it again.
+  setTimeout(() => process.exit(), STOP_WITHIN_MS).unref();
+  await app.close();
+}
+
+/** Resolves once listening. `stopped` follows when a signal has come and requests have finished. */
+export async function runServer(
+  store: Store,
+  options: ListenOptions & { plugins?: FastifyPluginAsync[] },
+): Promise<{ url: string; stopped: Promise<void> }> {
+  const { host, port, plugins } = options;
+  const tls = await readTls(options);
+  const app = buildServer({
+    store,
+    tls,
+    plugins,
+    trustedProxies: options.trustProxy,
+    webRoot: join(__dirname, '../web'),
+    logger: createLogger(
+      options.logLevel,
+      destination({ sync: false, maxLength: MOST_UNWRITTEN_LOG_BYTES }),
+    ),
+  });
+  try {
+    await app.listen({ host, port, backlog: CONNECTION_BACKLOG });
+  } catch (error) {
+    await app.close();
+    throw error;
+  }
+  const stopped = stopOnSignal(app);
+  const bound = app.server.address() as AddressInfo;
+  const url = `${tls ? 'https' : 'http'}://${isIPv6(host) ? `[${host}]` : host}:${bound.port}`;
+  print(`Listening on ${url}`);
+  return { url, stopped };
+}

@@ -1,0 +1,83 @@
+import {
+  commandStates,
+  coversAllZones,
+  fieldsOf,
+  idInput,
+  nameInput,
+  timeInput,
+  zoneIdInput,
+} from '@waterops/domain';
+import type { Actor, HistoryPage } from '@waterops/domain';
+import { z } from 'zod';
+import type { Reader } from '../store/types';
+
+const CURSOR = /^([\dT:.-]{23}Z)_([\da-f-]{36})$/;
+
+const timeOrDay = (timeOfDay: string): z.ZodType<string, string> =>
+  z.union([timeInput, z.iso.date().overwrite(day => `${day}T${timeOfDay}Z`)]);
+
+export const historyQuerySchema = z.object({
+  assetId: idInput.optional(),
+  userId: nameInput.optional(),
+  zoneId: zoneIdInput.optional(),
+  state: z.enum(commandStates).optional(),
+  from: timeOrDay('00:00:00.000').optional(),
+  to: timeOrDay('23:59:59.999').optional(),
+  cursor: z.string().regex(CURSOR).optional(),
+  limit: z.coerce.number().int().min(1).max(1_000).default(100),
+});
+
+/** Commands on assets that are now in the reviewer's zones, newest first. */
+export async function readHistory(
+  reader: Reader,
+  reviewer: Actor,
+  filter: z.infer<typeof historyQuerySchema>,
+): Promise<HistoryPage> {
+  const [, beforeTime, beforeId] = CURSOR.exec(filter.cursor ?? '') ?? [];
+  let query = reader.db
+    .selectFrom('commands')
+    .select(fieldsOf('commands'))
+    .orderBy('issuedAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(filter.limit + 1);
+
+  const comparisons = [
+    ['assetId', '=', filter.assetId],
+    ['issuedBy', '=', filter.userId],
+    ['state', '=', filter.state],
+    ['issuedAt', '>=', filter.from],
+    ['issuedAt', '<=', filter.to],
+    ['issuedAt', '<=', beforeTime],
+  ] as const;
+  for (const [column, operator, value] of comparisons) {
+    query = value ? query.where(column, operator, value) : query;
+  }
+  if (beforeId) {
+    query = query.where(eb =>
+      eb('issuedAt', '<', beforeTime).or('id', '<', beforeId),
+    );
+  }
+  const zoneLimits = [
+    ...(coversAllZones(reviewer) ? [] : [reviewer.zoneIds]),
+    ...(filter.zoneId ? [[filter.zoneId]] : []),
+  ];
+  for (const zoneIds of zoneLimits) {
+    query = query.where(({ exists, selectFrom }) =>
+      exists(
+        selectFrom('assets')
+          .select('assets.id')
+          .whereRef('assets.id', '=', 'commands.assetId')
+          .where(reader.isAnyOf('zoneId', zoneIds)),
+      ),
+    );
+  }
+
+  const found = await query.execute();
+  const commands = found.slice(0, filter.limit);
+  const last = commands.at(-1);
+  return {
+    commands,
+    cursor: last ? `${last.issuedAt}_${last.id}` : null,
+    hasMore: found.length > filter.limit,
+  };
+}

@@ -1,0 +1,107 @@
+import type { Collection, RecordOf, ServerMessage } from '@waterops/domain';
+import { changedSince, readCounter } from '../store/counter';
+import type { Counter } from '../store/counter';
+import { readRecords } from '../store/records';
+import type { Reader, Store } from '../store/types';
+import { collectionsChanged, within } from '../sync/changes';
+
+/** Beyond this many changes, a page is cheaper than an event for each. */
+const MOST_EVENTS = 200;
+
+export const SYNC_NEEDED: ServerMessage = { type: 'sync.needed' };
+
+const eventFor: {
+  [C in Collection]?: (record: RecordOf<C>) => ServerMessage;
+} = {
+  assets: asset => ({ type: 'asset.changed', asset }),
+  reports: report => ({ type: 'report.changed', report }),
+  commands: command => ({ type: 'command.result', command }),
+};
+
+export interface Audience {
+  isEmpty(): boolean;
+  /** Drops those whose account or sign-in no longer lets them listen. */
+  recheck(): Promise<void>;
+  broadcast(messages: readonly ServerMessage[]): void;
+}
+
+async function eventsOf<C extends Collection>(
+  reader: Reader,
+  collection: C,
+  after: number,
+  through: number,
+): Promise<ServerMessage[]> {
+  const toEvent = eventFor[collection];
+  if (!toEvent) {
+    return [SYNC_NEEDED];
+  }
+  const records = await readRecords(reader, collection, query =>
+    within(query, { after, through }).orderBy('seq'),
+  );
+  return records.map(record => toEvent(record));
+}
+
+async function eventsSince(
+  reader: Reader,
+  counter: Counter,
+  after: number,
+): Promise<ServerMessage[]> {
+  const names = collectionsChanged(counter, after);
+  if (names.length > 0 && counter.head - after > MOST_EVENTS) {
+    return [SYNC_NEEDED];
+  }
+  const events = new Set<ServerMessage>();
+  for (const name of names) {
+    for (const event of await eventsOf(reader, name, after, counter.head)) {
+      events.add(event);
+    }
+  }
+  return [...events];
+}
+
+/**
+ * Turns the change counter into events, alike for this process's writes and
+ * any other's. Resolves with a way to stop.
+ */
+export async function followChanges(
+  store: Store,
+  audience: Audience,
+  onFailure: (error: unknown) => void,
+): Promise<() => Promise<void>> {
+  let seen = (await readCounter(store)).head;
+  let behind = false;
+  let running: Promise<void> | undefined;
+
+  async function publish(): Promise<void> {
+    const { counter, events } = await store.read(async reader => {
+      const now = await readCounter(reader);
+      const news = audience.isEmpty() ? [] : eventsSince(reader, now, seen);
+      return { counter: now, events: await news };
+    });
+    if (
+      changedSince(counter, 'users', seen) ||
+      changedSince(counter, 'signIns', seen)
+    ) {
+      await audience.recheck();
+    }
+    audience.broadcast(events);
+    seen = counter.head;
+  }
+
+  async function catchUp(): Promise<void> {
+    while (behind) {
+      behind = false;
+      await publish().catch(onFailure);
+    }
+    running = undefined;
+  }
+
+  const stopWatching = store.watch(() => {
+    behind = true;
+    running ??= catchUp();
+  });
+  return async () => {
+    await stopWatching();
+    await running;
+  };
+}

@@ -1,0 +1,101 @@
+import { limits } from '@waterops/domain';
+import { admissionProblem, usersOfSignIns } from '../accounts/callers';
+import { isoTime } from '../clock';
+import type { Clock } from '../clock';
+import { ApiProblem } from '../problems';
+import type { Store, Writer } from '../store/types';
+import { applyIntakes } from './applyBatches';
+import type { Outcome } from './applyBatches';
+import { readBatch } from './intake';
+import type { Batch, Intake } from './intake';
+import { applyOneByOne } from './isolateFailures';
+
+const ITEMS_PER_COMMIT = 4 * limits.batchItems;
+
+type Submission = Pick<Batch, 'deviceId' | 'items'> & { signInId: string };
+
+interface Waiting extends Submission {
+  resolve(outcome: Outcome): void;
+  reject(error: unknown): void;
+}
+
+type Apply = (writer: Writer, intakes: Intake[]) => Promise<Outcome[]>;
+
+/**
+ * Gives the way to submit a batch. Batches that arrive together share one
+ * commit, and none is answered until that commit is on disk.
+ */
+export function createCommitQueue(
+  store: Store,
+  clock: Clock,
+  onFailure: (error: unknown) => void,
+): (submission: Submission) => Promise<Outcome> {
+  const queue: Waiting[] = [];
+  let draining = false;
+
+  async function commit(group: Waiting[], apply: Apply): Promise<void> {
+    const admitted: Waiting[] = [];
+    const outcomes = await store.write(async writer => {
+      // Read under the lock: an account can change while its batch waits.
+      const signInIds = group.map(({ signInId }) => signInId);
+      const users = await usersOfSignIns(writer, signInIds);
+      const receivedAt = isoTime(clock());
+      const intakes: Intake[] = [];
+      for (const waiting of group) {
+        const actor = users.get(waiting.signInId);
+        if (actor?.active) {
+          admitted.push(waiting);
+          intakes.push(readBatch({ ...waiting, actor, receivedAt }));
+        } else {
+          waiting.reject(admissionProblem(actor));
+        }
+      }
+      return apply(writer, intakes);
+    });
+    admitted.forEach((waiting, index) => waiting.resolve(outcomes[index]));
+  }
+
+  const applyWithCare: Apply = async (writer, intakes) => {
+    const outcomes: Outcome[] = [];
+    for (const intake of intakes) {
+      outcomes.push(await applyOneByOne(writer, intake, onFailure));
+    }
+    return outcomes;
+  };
+
+  function nextGroup(): Waiting[] {
+    let items = 0;
+    const overflow = queue.findIndex(
+      waiting => (items += waiting.items.length) > ITEMS_PER_COMMIT,
+    );
+    return queue.splice(0, overflow < 0 ? queue.length : overflow);
+  }
+
+  async function drain(): Promise<void> {
+    const group = nextGroup();
+    try {
+      await commit(group, applyIntakes).catch(() =>
+        commit(group, applyWithCare),
+      );
+    } catch (cause) {
+      const problem = new ApiProblem('unavailable', { cause });
+      group.forEach(waiting => waiting.reject(problem));
+    }
+    draining = false;
+    schedule();
+  }
+
+  function schedule(): void {
+    if (!draining && queue.length > 0) {
+      draining = true;
+      // Lets the other requests that have already arrived join this commit.
+      setImmediate(drain);
+    }
+  }
+
+  return submission =>
+    new Promise((resolve, reject) => {
+      queue.push({ ...submission, resolve, reject });
+      schedule();
+    });
+}

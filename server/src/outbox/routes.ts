@@ -1,0 +1,47 @@
+import {
+  itemSchema,
+  limits,
+  outboxAnswerSchema,
+  textInput,
+} from '@waterops/domain';
+import { z } from 'zod';
+import { isoTime } from '../clock';
+import type { Routes } from '../http/types';
+import { ApiProblem } from '../problems';
+import { createCommitQueue } from './commitQueue';
+
+const envelopeSchema = z.object({
+  deviceId: textInput(1, 128).nullish(),
+  items: z.array(z.unknown()),
+});
+
+const documentedBody = envelopeSchema.extend({
+  items: z.array(itemSchema).max(limits.batchItems),
+});
+
+export const outboxRoutes: Routes = async (app, { store, clock }) => {
+  const submit = createCommitQueue(store, clock, err =>
+    app.log.error({ err }, 'item not stored'),
+  );
+
+  app.post(
+    '/outbox',
+    {
+      bodyLimit: limits.batchBytes,
+      // Only the envelope can fail the request. A bad item gets a verdict of its own.
+      config: { documentedBody },
+      schema: {
+        summary: 'Submit what a user did, in the order they did it',
+        body: envelopeSchema,
+        response: { 200: outboxAnswerSchema },
+      },
+    },
+    async ({ body, caller }) => {
+      if (body.items.length > limits.batchItems) {
+        throw new ApiProblem('too_large');
+      }
+      const outcome = await submit({ ...body, signInId: caller.signInId });
+      return { ...outcome, serverTime: isoTime(clock()) };
+    },
+  );
+};

@@ -1,0 +1,108 @@
+import { collections } from '@waterops/domain';
+import type { Collection } from '@waterops/domain';
+import { sql } from 'kysely';
+import { changedSince } from '../store/counter';
+import type { Counter } from '../store/counter';
+import { fromCollection } from '../store/records';
+import type { CollectionQuery } from '../store/records';
+import type { Reader } from '../store/types';
+
+/** A stretch of the change counter: above `after`, up to and including `through`. */
+export interface Span {
+  after: number;
+  through: number;
+}
+
+const PAGE_TEXT_BYTES = 2 * 1024 * 1024;
+/** So few rows are a small page, however long their text. */
+const FEW_ROWS = 16;
+
+const longText: Partial<Record<Collection, string>> = {
+  waterLines: 'points',
+  reports: 'description',
+  reportUpdates: 'text',
+  commands: 'note',
+};
+
+export function collectionsChanged(
+  counter: Counter,
+  after: number,
+): Collection[] {
+  return collections.filter(name => changedSince(counter, name, after));
+}
+
+export function within<Row>(
+  query: CollectionQuery<Row>,
+  { after, through }: Span,
+): CollectionQuery<Row> {
+  return query.where('seq', '>', after).where('seq', '<=', through);
+}
+
+/** The rows of a collection that sync carries. */
+export function syncedRows(
+  reader: Reader,
+  collection: Collection,
+  span: Span,
+): CollectionQuery {
+  const rows = within(fromCollection(reader, collection), span);
+  // A literal, because a partial index does not serve a bound value.
+  return collection === 'commands'
+    ? rows.where('recent', '=', sql.lit(1))
+    : rows;
+}
+
+/** Counts rows rather than numbers, since most old numbers have been overwritten. */
+async function lastOfRows(
+  reader: Reader,
+  names: Collection[],
+  span: Span,
+  rows: number,
+): Promise<number> {
+  if (span.through - span.after <= rows || names.length === 0) {
+    return span.through;
+  }
+  const [last, next] = await reader.selectCells(
+    names
+      .map(name => syncedRows(reader, name, span).select('seq'))
+      .reduce((all, query) => all.unionAll(query))
+      .orderBy('seq')
+      .limit(2)
+      .offset(rows - 1),
+  );
+  return next ? Number(last[0]) : span.through;
+}
+
+async function textBytes(
+  reader: Reader,
+  names: Collection[],
+  span: Span,
+): Promise<number> {
+  let total = 0;
+  for (const name of names) {
+    const column = longText[name];
+    if (column) {
+      const bytes = sql`sum(octet_length(${sql.ref(column)}))`.as('bytes');
+      const [[sum]] = await reader.selectCells(
+        syncedRows(reader, name, span).select(bytes),
+      );
+      total += Number(sum);
+    }
+  }
+  return total;
+}
+
+/** The next page's stretch: at most `rows` rows, and fewer where they are long. */
+export async function nextSpan(
+  reader: Reader,
+  counter: Counter,
+  after: number,
+  rows: number,
+): Promise<Span> {
+  const names = collectionsChanged(counter, after);
+  const rest = { after, through: counter.head };
+  const span = { after, through: await lastOfRows(reader, names, rest, rows) };
+  const fits =
+    Math.min(rows, span.through - after) <= FEW_ROWS ||
+    (await textBytes(reader, names, span)) <= PAGE_TEXT_BYTES;
+  return fits ? span : nextSpan(reader, counter, after, Math.ceil(rows / 2));
+}

@@ -1,0 +1,35 @@
+import { densePageSchema, syncPageSchema } from '@waterops/domain';
+import { z } from 'zod';
+import { isoTime } from '../clock';
+import type { Routes } from '../http/types';
+import { readPage } from './pages';
+
+const querySchema = z.object({
+  since: z.string().optional().describe("The last page's cursor."),
+  encoding: z.enum(['records', 'dense']).default('records'),
+  limit: z.coerce
+    .number()
+    .int()
+    .min(1)
+    .max(20_000)
+    .optional()
+    .describe('The most rows that the page may hold.'),
+});
+
+export const syncRoutes: Routes = async (app, { store, clock }) => {
+  app.get(
+    '/sync',
+    {
+      schema: {
+        summary: 'Read the next page of changes',
+        querystring: querySchema,
+        response: { 200: z.union([syncPageSchema, densePageSchema]) },
+      },
+    },
+    async ({ query, caller }) => ({
+      ...(await store.read(reader => readPage(reader, query))),
+      serverTime: isoTime(clock()),
+      me: caller.user,
+    }),
+  );
+};
