@@ -1,0 +1,50 @@
+import type { Asset } from '@waterops/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { joinFacts, useTranslation } from '../../../i18n';
+import type { Shown } from '../../../services/database';
+import { markerImageOf } from '../../../services/map';
+import { AppText, Touchable } from '../../../shared/components';
+import { space } from '../../../theme';
+import { MarkerIcon } from './MarkerIcon';
+
+interface AssetRowProps {
+  asset: Shown<Asset>;
+  onPress(): void;
+}
+
+export function AssetRow({ asset, onPress }: AssetRowProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      <MarkerIcon
+        image={markerImageOf(asset)}
+        ringed={asset.underMaintenance}
+      />
+      <View style={styles.text}>
+        <AppText variant="strong" numberOfLines={2}>
+          {joinFacts(asset.code, asset.name !== asset.code && asset.name)}
+        </AppText>
+        <AppText variant="caption" tone="muted">
+          {joinFacts(
+            t(`common.type.${asset.type}`),
+            t(`common.status.${asset.status}`),
+            asset.underMaintenance && t('common.underMaintenance'),
+            asset.unsent && t(`common.unsent.${asset.unsent}`),
+          )}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.lg,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+  text: { flex: 1 },
+});

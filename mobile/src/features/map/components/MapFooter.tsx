@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../../i18n';
+import { Button, Card, IconButton } from '../../../shared/components';
+import { corners, shadows } from '../../../theme';
+import type { MapScreenModel } from '../hooks/useMapScreen';
+import { useHasAssetsQuery } from '../queries';
+import { AssetRow } from './AssetRow';
+
+interface MapFooterProps {
+  screen: MapScreenModel;
+}
+
+export function MapFooter({ screen }: MapFooterProps): ReactElement {
+  const { t } = useTranslation();
+  const { data: hasAssets } = useHasAssetsQuery();
+  const { filters, selected, addAsset } = screen;
+  return (
+    <>
+      {filters.hidden?.length ? (
+        // The chip that hides something may have scrolled out of sight.
+        <Button
+          variant="tinted"
+          tone="warning"
+          icon="eye-off-outline"
+          label={t('map.filters.showAll')}
+          onPress={filters.showAll}
+          style={styles.floating}
+        />
+      ) : null}
+      {addAsset && hasAssets && (
+        <Button
+          icon="add"
+          label={t('map.addAsset')}
+          onPress={() => addAsset()}
+          style={styles.floating}
+        />
+      )}
+      {selected && !screen.isWide && (
+        <Card flush style={styles.selection}>
+          <View style={styles.asset}>
+            <AssetRow
+              asset={selected}
+              onPress={() => screen.taps.chooseAsset(selected)}
+            />
+          </View>
+          <IconButton
+            icon="close"
+            label={t('map.clearSelection')}
+            onPress={screen.clearSelection}
+          />
+        </Card>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  floating: {
+    alignSelf: 'flex-start',
+    borderRadius: corners.pill,
+    ...shadows.raised,
+  },
+  selection: { flexDirection: 'row', alignItems: 'center', ...shadows.raised },
+  asset: { flex: 1 },
+});

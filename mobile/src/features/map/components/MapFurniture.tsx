@@ -1,0 +1,111 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useTranslation } from '../../../i18n';
+import type { Basemap } from '../../../services/basemap';
+import {
+  AppText,
+  Button,
+  IconButton,
+  Notice,
+} from '../../../shared/components';
+import { corners, shadows, sizes, space, themedStyles } from '../../../theme';
+
+interface MapFurnitureProps {
+  basemap: Basemap | undefined;
+  controls: ReactNode;
+  children: ReactNode;
+  onZoom(step: number): void;
+  /** Present when the network could not be read. */
+  onRetry?(): void;
+}
+
+/** What stands along the bottom of every map: notices, buttons and the attribution. */
+export function MapFurniture({
+  basemap,
+  controls,
+  children,
+  onZoom,
+  onRetry,
+}: MapFurnitureProps): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  return (
+    <View style={styles.edge}>
+      <View style={styles.row}>
+        <View style={styles.messages}>
+          {basemap?.problem === 'missingToken' && (
+            <Notice tone="warning" message={t('map.missingToken')} />
+          )}
+          {onRetry && (
+            <Notice tone="danger" title={t('common.loadFailed.title')}>
+              <Button
+                tone="danger"
+                label={t('common.retry')}
+                onPress={onRetry}
+              />
+            </Notice>
+          )}
+          {children}
+        </View>
+        <View style={styles.buttons}>
+          {controls}
+          <View style={styles.zoom}>
+            <IconButton
+              icon="add"
+              label={t('map.zoomIn')}
+              onPress={() => onZoom(1)}
+            />
+            <View style={styles.rule} />
+            <IconButton
+              icon="remove"
+              label={t('map.zoomOut')}
+              onPress={() => onZoom(-1)}
+            />
+          </View>
+        </View>
+      </View>
+      {basemap?.attribution ? (
+        <AppText variant="micro" tone="muted" style={styles.attribution}>
+          {basemap.attribution}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  edge: {
+    position: 'absolute',
+    start: 0,
+    end: 0,
+    bottom: 0,
+    pointerEvents: 'box-none',
+  },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    gap: space.md,
+    padding: space.md,
+    pointerEvents: 'box-none',
+  },
+  messages: {
+    flex: 1,
+    maxWidth: sizes.dialogWidth,
+    gap: space.sm,
+    pointerEvents: 'box-none',
+  },
+  buttons: { gap: space.sm, pointerEvents: 'box-none' },
+  zoom: {
+    borderRadius: corners.pill,
+    backgroundColor: colors.surface,
+    ...shadows.raised,
+  },
+  rule: { height: 1, marginHorizontal: space.md, backgroundColor: colors.rule },
+  attribution: {
+    alignSelf: 'flex-end',
+    paddingHorizontal: space.sm,
+    borderTopStartRadius: corners.small,
+    backgroundColor: colors.surface,
+  },
+}));

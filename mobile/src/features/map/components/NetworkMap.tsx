@@ -1,0 +1,132 @@
+import type { Point } from '@waterops/domain';
+import { useMemo, useRef, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useLanguage, useTranslation } from '../../../i18n';
+import { useBasemap } from '../../../services/basemap';
+import type { MapFilter } from '../../../services/database/map';
+import {
+  hitsAt,
+  MapCanvas,
+  networkLayers,
+  withinZoomLimit,
+} from '../../../services/map';
+import type { Focus, Hits, Viewport } from '../../../services/map';
+import { themedStyles, useTheme } from '../../../theme';
+import { NONE_HIDDEN } from '../hooks/useFilters';
+import { useNetwork } from '../hooks/useNetwork';
+import { useOpeningFocus } from '../hooks/useOpeningFocus';
+import { useShapes } from '../hooks/useShapes';
+import type { Extras } from '../hooks/useShapes';
+import { MapFurniture } from './MapFurniture';
+
+interface NetworkMapProps extends Extras {
+  /** The map moves whenever this is a new object. Without one it opens where the main map was left. */
+  focus?: Focus;
+  hidden?: readonly MapFilter[];
+  /** Room at the top that the caller's own controls cover. */
+  topInset?: number;
+  /** Round buttons to stand above the zoom buttons. */
+  controls?: ReactNode;
+  /** Beside the zoom buttons, along the bottom edge. */
+  footer?: ReactNode;
+  onPress?(point: Point, hits: Hits): void;
+  onLongPress?(point: Point): void;
+  onViewportChange?(viewport: Viewport): void;
+}
+
+/** The basemap with the network on it. It fills its parent. */
+export function NetworkMap({
+  focus,
+  hidden = NONE_HIDDEN,
+  topInset = 0,
+  controls,
+  footer,
+  onPress,
+  onLongPress,
+  onViewportChange,
+  ...extras
+}: NetworkMapProps): ReactElement {
+  const styles = useStyles();
+  const theme = useTheme();
+  const { t } = useTranslation();
+  const basemap = useBasemap({
+    scheme: theme.isDark ? 'dark' : 'light',
+    language: useLanguage(),
+  });
+  const network = useNetwork(hidden);
+  const shapes = useShapes(network, basemap?.mask, extras);
+  const viewport = useRef<Viewport>(undefined);
+
+  const opening = useOpeningFocus(basemap);
+  const asked = focus ?? opening;
+  const [move, setMove] = useState<{ asked?: Focus; target?: Focus }>({});
+  if (asked && asked !== move.asked) {
+    setMove({ asked, target: withinZoomLimit(asked) });
+  }
+
+  const { blankColour, labelFont } = basemap ?? {};
+  const layers = useMemo(
+    () =>
+      blankColour &&
+      labelFont &&
+      networkLayers(theme, { blankColour, labelFont }),
+    [theme, blankColour, labelFont],
+  );
+
+  const zoomBy = (step: number): void => {
+    if (viewport.current) {
+      const { centre, zoom } = viewport.current;
+      setMove({ asked, target: { centre, zoom: Math.round(zoom) + step } });
+    }
+  };
+  const press = (point: Point): void => {
+    if (viewport.current) {
+      const { zoom } = viewport.current;
+      onPress?.(
+        point,
+        hitsAt(point, zoom, network.assets, network.lines.lines),
+      );
+    }
+  };
+  const settle = (settled: Viewport): void => {
+    viewport.current = settled;
+    network.follow(settled);
+    onViewportChange?.(settled);
+  };
+
+  return (
+    <View
+      style={styles.frame}
+      aria-busy={network.isLoading}
+      testID="network-map"
+    >
+      {basemap && layers && move.target ? (
+        <MapCanvas
+          basemapStyle={basemap.style}
+          layers={layers}
+          shapes={shapes}
+          focus={move.target}
+          topInset={topInset}
+          label={t('map.canvas')}
+          onPress={press}
+          onLongPress={point => onLongPress?.(point)}
+          onPan={network.follow}
+          onSettle={settle}
+        />
+      ) : null}
+      <MapFurniture
+        basemap={basemap}
+        controls={controls}
+        onZoom={zoomBy}
+        onRetry={network.hasFailed ? network.retry : undefined}
+      >
+        {footer}
+      </MapFurniture>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  frame: { flex: 1, overflow: 'hidden', backgroundColor: colors.page },
+}));

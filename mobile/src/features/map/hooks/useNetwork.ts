@@ -1,0 +1,50 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useCallback, useState } from 'react';
+import type {
+  DrawnAssets,
+  DrawnLines,
+  MapFilter,
+  MapWindow,
+} from '../../../services/database/map';
+import { nextWindow } from '../../../services/map';
+import type { Viewport } from '../../../services/map';
+import { useDrawnAssetsQuery, useDrawnLinesQuery } from '../queries';
+import { useIsFilling } from './useIsFilling';
+
+export interface Network {
+  assets: DrawnAssets;
+  lines: DrawnLines;
+  isLoading: boolean;
+  hasFailed: boolean;
+  follow(viewport: Viewport): void;
+  retry(): void;
+}
+
+const NO_ASSETS: DrawnAssets = { markers: [], clusters: [] };
+const NO_LINES: DrawnLines = { lines: [], sketch: '[]' };
+
+/** The part of the network around the view. What is drawn stays until its replacement is read. */
+export function useNetwork(hidden: readonly MapFilter[]): Network {
+  const [window, setWindow] = useState<MapWindow>();
+  const isFilling = useIsFilling();
+  const showsLines = !hidden.includes('waterLine');
+  const wanted = isFilling ? undefined : window;
+  const assets = useDrawnAssetsQuery(
+    wanted ? { window: wanted, hidden } : skipToken,
+  );
+  const lines = useDrawnLinesQuery(wanted && showsLines ? wanted : skipToken);
+  const queries = [assets, lines];
+
+  return {
+    assets: assets.data ?? NO_ASSETS,
+    lines: (showsLines && lines.data) || NO_LINES,
+    isLoading: !wanted || queries.some(query => query.isFetching),
+    hasFailed: queries.some(query => query.isError),
+    follow: useCallback(
+      viewport => setWindow(loaded => nextWindow(loaded, viewport)),
+      [],
+    ),
+    retry: () =>
+      queries.filter(query => query.isError).forEach(query => query.refetch()),
+  };
+}

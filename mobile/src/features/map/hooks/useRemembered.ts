@@ -1,0 +1,28 @@
+import { useCallback, useEffect, useState } from 'react';
+import { crashReporter } from '../../../services/crash';
+import { settings } from '../../../services/device';
+import { selectUser } from '../../../services/session';
+import { useAppSelector } from '../../../services/state';
+
+/**
+ * The signed-in user's preference as it stood when the screen opened
+ * (undefined while it is read, null if there is none), and a way to store it.
+ */
+export function useRemembered<Value>(
+  name: string,
+): [Value | null | undefined, (value: Value) => void] {
+  const key = `map.${name}.${useAppSelector(selectUser)?.id}`;
+  const [stored, setStored] = useState<Value | null>();
+
+  useEffect(() => {
+    settings.read<Value>(key).then(setStored, () => setStored(null));
+  }, [key]);
+
+  const store = useCallback(
+    (value: Value) => {
+      settings.write(key, value).catch(crashReporter.record);
+    },
+    [key],
+  );
+  return [stored, store];
+}

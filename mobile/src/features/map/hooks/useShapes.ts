@@ -1,0 +1,75 @@
+import type { Feature, FeatureCollection } from 'geojson';
+import { useMemo } from 'react';
+import type { Basemap } from '../../../services/basemap';
+import type { DrawnLine, Marker } from '../../../services/database/map';
+import {
+  assetFeatures,
+  collectionOf,
+  labelFeatures,
+  lineFeature,
+  lineFeatures,
+  markerFeature,
+  positionFeatures,
+} from '../../../services/map';
+import type { Fix, Overlay, Shapes } from '../../../services/map';
+import type { Network } from './useNetwork';
+
+/** What is drawn besides the network itself. */
+export interface Extras {
+  overlay?: Overlay;
+  selectedAsset?: Marker;
+  selectedLine?: DrawnLine;
+  fix?: Fix;
+}
+
+const NOTHING = collectionOf([]);
+
+/** Each collection keeps its identity until its own input changes, and so is not sent again. */
+function useCollection<Input>(
+  input: Input | null | undefined,
+  featuresOf: (input: Input) => Feature | Feature[],
+): FeatureCollection {
+  return useMemo(
+    () => (input ? collectionOf([featuresOf(input)].flat()) : NOTHING),
+    [input, featuresOf],
+  );
+}
+
+const itself = <Value>(value: Value): Value => value;
+
+export function useShapes(
+  network: Pick<Network, 'assets' | 'lines'>,
+  basemapMask: Basemap['mask'] | undefined,
+  extras: Extras,
+): Shapes {
+  const { overlay = NOTHING } = extras;
+  const mask = useCollection(basemapMask, itself);
+  const lines = useCollection(network.lines, lineFeatures);
+  const assets = useCollection(network.assets, assetFeatures);
+  const labels = useCollection(network.assets, labelFeatures);
+  const selectedLine = useCollection(extras.selectedLine, lineFeature);
+  const selectedAsset = useCollection(extras.selectedAsset, markerFeature);
+  const position = useCollection(extras.fix, positionFeatures);
+  return useMemo(
+    () => ({
+      mask,
+      lines,
+      selectedLine,
+      overlay,
+      position,
+      assets,
+      selectedAsset,
+      labels,
+    }),
+    [
+      mask,
+      lines,
+      selectedLine,
+      overlay,
+      position,
+      assets,
+      selectedAsset,
+      labels,
+    ],
+  );
+}

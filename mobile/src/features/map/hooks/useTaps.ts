@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { can, coversZone } from '@waterops/domain';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import type {
+  Cluster,
+  DrawnLine,
+  Marker,
+} from '../../../services/database/map';
+import type { Hits } from '../../../services/map';
+import { selectUser } from '../../../services/session';
+import { useAppSelector } from '../../../services/state';
+
+export interface Taps {
+  isSheetOpen: boolean;
+  /** What the sheet shows: one line, or else everything that the tap reached. */
+  line: DrawnLine | undefined;
+  hits: Hits | undefined;
+  tap(hits: Hits): void;
+  chooseAsset(asset: Pick<Marker, 'id' | 'lat' | 'lng'>): void;
+  chooseLine(line: DrawnLine): void;
+  /** Present when the user may edit the line in the sheet. */
+  editLine?(): void;
+  closeSheet(): void;
+}
+
+/** Decides what a tap on the map opens. */
+export function useTaps(
+  openAsset: Taps['chooseAsset'],
+  openCluster: (cluster: Cluster) => void,
+): Taps {
+  const navigation = useNavigation();
+  const user = useAppSelector(selectUser);
+  // The content outlives the sheet, which still shows it while sliding away.
+  const [content, setContent] = useState<{ hits?: Hits; line?: DrawnLine }>({});
+  const [isSheetOpen, setSheetOpen] = useState(false);
+  const { hits, line } = content;
+
+  const closeSheet = (): void => setSheetOpen(false);
+  const show = (next: typeof content): void => {
+    setContent(next);
+    setSheetOpen(true);
+  };
+
+  const tap = (reached: Hits): void => {
+    const { assets, lines, cluster } = reached;
+    Keyboard.dismiss();
+    if (cluster) {
+      openCluster(cluster);
+    } else if (assets.length === 1) {
+      // A valve always sits on a line, so lines do not compete with it.
+      openAsset(assets[0]);
+    } else if (assets.length === 0 && lines.length === 1) {
+      show({ line: lines[0] });
+    } else if (assets.length + lines.length > 1) {
+      show({ hits: reached });
+    }
+  };
+
+  const mayEdit =
+    line && user && can(user, 'editNetwork') && coversZone(user, line.zoneId);
+  return {
+    isSheetOpen,
+    line,
+    hits,
+    tap,
+    closeSheet,
+    chooseLine: chosen => show({ line: chosen }),
+    chooseAsset: asset => {
+      closeSheet();
+      openAsset(asset);
+    },
+    editLine: mayEdit
+      ? () => {
+          closeSheet();
+          navigation.navigate('AssetForm', {
+            target: 'waterLine',
+            id: line.id,
+          });
+        }
+      : undefined,
+  };
+}

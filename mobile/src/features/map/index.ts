@@ -1,0 +1,3 @@
+export { NetworkMap } from './components/NetworkMap';
+export { MapScreen } from './screens/MapScreen';
+export { selectionHistory } from './selectionHistory';

@@ -1,0 +1,136 @@
+import { Camera, Images, MapView, Style } from '@rnmapbox/maps';
+import type { CameraStop, MapState } from '@rnmapbox/maps';
+import { toPoint, toPosition } from '@waterops/domain';
+import type { Position } from '@waterops/domain';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import type { ComponentProps, ComponentRef, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { markerImages } from './markerImages';
+import { sourcesOf } from './shapes';
+import type { Focus, MapCanvasProps, Viewport } from './types';
+import { fitPadding, MOVE_MS, zooms } from './viewport';
+
+type StyleJson = ComponentProps<typeof Style>['json'];
+
+/** `onMapIdle` waits for tiles, which may never come, so rest is judged by the camera alone. */
+const REST_MS = 120;
+// The Mapbox logo and its credits sit above our own line of attribution.
+const LOGO_POSITION = { bottom: 28, left: 8 };
+const CREDITS_POSITION = { bottom: 28, left: 96 };
+
+function stopFor(focus: Focus, topInset: number): CameraStop {
+  // The camera keeps a padding until it is given another.
+  const { top, right, bottom, left } =
+    'bounds' in focus
+      ? fitPadding(topInset)
+      : { top: 0, right: 0, bottom: 0, left: 0 };
+  const padding = {
+    paddingTop: top,
+    paddingRight: right,
+    paddingBottom: bottom,
+    paddingLeft: left,
+  };
+  if ('bounds' in focus) {
+    const [west, south, east, north] = focus.bounds;
+    return { padding, bounds: { sw: [west, south], ne: [east, north] } };
+  }
+  return {
+    padding,
+    centerCoordinate: toPosition(focus.centre),
+    zoomLevel: focus.zoom,
+  };
+}
+
+function viewportOf({ properties }: MapState): Viewport {
+  const { center, zoom, bounds } = properties;
+  return {
+    centre: toPoint(center as Position),
+    zoom,
+    bbox: [bounds.sw[0], bounds.sw[1], bounds.ne[0], bounds.ne[1]],
+  };
+}
+
+export function MapCanvas({
+  basemapStyle,
+  layers,
+  shapes,
+  focus,
+  topInset,
+  label,
+  onPress,
+  onLongPress,
+  onPan,
+  onSettle,
+}: MapCanvasProps): ReactElement {
+  const camera = useRef<ComponentRef<typeof Camera>>(null);
+  const [opening] = useState(() => stopFor(focus, topInset));
+  const shownFocus = useRef(focus);
+  const restTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const isMapboxStyle = typeof basemapStyle === 'string';
+
+  const base = useMemo(
+    () =>
+      typeof basemapStyle === 'string'
+        ? { styleURL: basemapStyle }
+        : { styleJSON: JSON.stringify(basemapStyle) },
+    [basemapStyle],
+  );
+  // `Style` gives its sources no children, so an unchanged one is not serialised again.
+  const network = useMemo(
+    () => ({ sources: sourcesOf(shapes), layers }) as unknown as StyleJson,
+    [shapes, layers],
+  );
+
+  useEffect(() => {
+    if (shownFocus.current !== focus) {
+      shownFocus.current = focus;
+      camera.current?.setCamera({
+        ...stopFor(focus, topInset),
+        animationDuration: MOVE_MS,
+      });
+    }
+  }, [focus, topInset]);
+
+  useEffect(() => () => clearTimeout(restTimer.current), []);
+
+  const followCamera = (state: MapState): void => {
+    const viewport = viewportOf(state);
+    if (state.gestures.isGestureActive) {
+      onPan(viewport);
+    }
+    clearTimeout(restTimer.current);
+    restTimer.current = setTimeout(() => onSettle(viewport), REST_MS);
+  };
+
+  return (
+    <MapView
+      {...base}
+      style={StyleSheet.absoluteFill}
+      accessibilityLabel={label}
+      projection="mercator"
+      rotateEnabled={false}
+      pitchEnabled={false}
+      scaleBarEnabled={false}
+      logoEnabled={isMapboxStyle}
+      logoPosition={LOGO_POSITION}
+      attributionEnabled={isMapboxStyle}
+      attributionPosition={CREDITS_POSITION}
+      onCameraChanged={followCamera}
+      onMapIdle={followCamera}
+      onPress={({ geometry }) =>
+        onPress(toPoint(geometry.coordinates as Position))
+      }
+      onLongPress={({ geometry }) =>
+        onLongPress(toPoint(geometry.coordinates as Position))
+      }
+    >
+      <Camera
+        ref={camera}
+        defaultSettings={opening}
+        maxZoomLevel={zooms.closest}
+      />
+      <Images images={markerImages} />
+      <Style json={network} />
+    </MapView>
+  );
+}

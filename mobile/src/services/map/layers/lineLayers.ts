@@ -1,0 +1,100 @@
+import type {
+  ExpressionSpecification,
+  LayerSpecification,
+} from '@maplibre/maplibre-gl-style-spec';
+import type { Theme } from '../../../theme/palette';
+import { zooms } from '../viewport';
+
+/** Widths at street zoom, each from its diameter upwards. An unknown diameter counts as 0. */
+export const lineClasses = [
+  { fromMm: 0, width: 2 },
+  { fromMm: 150, width: 3.5 },
+  { fromMm: 300, width: 6 },
+] as const;
+
+const [narrow, medium, wide] = lineClasses;
+const rounded = { 'line-cap': 'round', 'line-join': 'round' } as const;
+const isSent: ExpressionSpecification = ['==', ['get', 'unsent'], ''];
+
+function byDiameter(
+  value: (lineClass: (typeof lineClasses)[number]) => number,
+): ExpressionSpecification {
+  return [
+    'step',
+    ['get', 'diameter'],
+    value(narrow),
+    medium.fromMm,
+    value(medium),
+    wide.fromMm,
+    value(wide),
+  ];
+}
+
+function lineWidth(extra: number): ExpressionSpecification {
+  const scaled = (scale: number): ExpressionSpecification =>
+    byDiameter(({ width }) => width * scale + extra);
+  return [
+    'interpolate',
+    ['linear'],
+    ['zoom'],
+    11,
+    scaled(0.3),
+    zooms.street,
+    scaled(0.7),
+    zooms.asset,
+    scaled(1.1),
+  ];
+}
+
+export function lineLayers({ colors, tones }: Theme): LayerSpecification[] {
+  const colour = tones.brand.base;
+  return [
+    {
+      id: 'line-sketch',
+      type: 'line',
+      source: 'lines',
+      filter: ['has', 'sketch'],
+      paint: { 'line-color': colour, 'line-opacity': 0.35, 'line-width': 0.8 },
+    },
+    {
+      id: 'selectedLine-halo',
+      type: 'line',
+      source: 'selectedLine',
+      layout: rounded,
+      paint: {
+        'line-color': colour,
+        'line-opacity': 0.3,
+        'line-width': lineWidth(14),
+      },
+    },
+    {
+      id: 'line',
+      type: 'line',
+      source: 'lines',
+      filter: isSent,
+      layout: rounded,
+      paint: {
+        'line-color': colour,
+        'line-width': lineWidth(0),
+        'line-opacity': byDiameter(({ width }) => 0.5 + width / 15),
+      },
+    },
+    {
+      id: 'line-unsent',
+      type: 'line',
+      source: 'lines',
+      filter: ['all', ['has', 'unsent'], ['!', isSent]],
+      paint: {
+        'line-color': [
+          'match',
+          ['get', 'unsent'],
+          'failed',
+          tones.danger.base,
+          colors.text,
+        ],
+        'line-width': lineWidth(1),
+        'line-dasharray': [2, 1.5],
+      },
+    },
+  ];
+}

@@ -1,0 +1,110 @@
+import { rulerAt, toPosition } from '@waterops/domain';
+import type { Point } from '@waterops/domain';
+import type {
+  Feature,
+  FeatureCollection,
+  GeoJsonProperties,
+  Geometry,
+} from 'geojson';
+import type {
+  DrawnAssets,
+  DrawnLine,
+  DrawnLines,
+  Marker,
+} from '../database/map';
+import { markerImageOf } from './markerImages';
+import type { Fix } from './types';
+
+const CIRCLE_SIDES = 48;
+
+export function collectionOf(features: Feature[]): FeatureCollection {
+  return { type: 'FeatureCollection', features };
+}
+
+function feature(geometry: Geometry, properties: GeoJsonProperties): Feature {
+  return { type: 'Feature', geometry, properties };
+}
+
+function pointFeature(point: Point, properties: GeoJsonProperties): Feature {
+  return feature({ type: 'Point', coordinates: toPosition(point) }, properties);
+}
+
+export function markerFeature(marker: Marker): Feature {
+  return pointFeature(marker, {
+    code: marker.code,
+    image: markerImageOf(marker),
+    locked: marker.underMaintenance,
+    unsent: marker.unsent ?? '',
+  });
+}
+
+export function assetFeatures({ markers, clusters }: DrawnAssets): Feature[] {
+  return [
+    ...markers.map(markerFeature),
+    ...clusters.map(cluster =>
+      pointFeature(cluster, {
+        count: cluster.count,
+        closed: cluster.hasClosed,
+        locked: cluster.hasLocked,
+        unsent: cluster.unsent ?? '',
+      }),
+    ),
+  ];
+}
+
+/** Text has a source of its own, so that a font that fails to load holds up no marker. */
+export function labelFeatures({ markers, clusters }: DrawnAssets): Feature[] {
+  return [
+    ...markers.map(marker => pointFeature(marker, { code: marker.code })),
+    ...clusters.map(cluster => pointFeature(cluster, { count: cluster.count })),
+  ];
+}
+
+export function lineFeature(line: DrawnLine): Feature {
+  return feature(
+    { type: 'LineString', coordinates: JSON.parse(line.points) },
+    {
+      code: line.code,
+      diameter: line.diameterMm ?? 0,
+      unsent: line.unsent ?? '',
+    },
+  );
+}
+
+export function lineFeatures({ lines, sketch }: DrawnLines): Feature[] {
+  const strokes = JSON.parse(sketch);
+  const features = lines.map(lineFeature);
+  return strokes.length > 0
+    ? [
+        feature(
+          { type: 'MultiLineString', coordinates: strokes },
+          { sketch: true },
+        ),
+        ...features,
+      ]
+    : features;
+}
+
+/** The user's position, and the circle that they are surely within. */
+export function positionFeatures({ point, accuracyMetres }: Fix): Feature[] {
+  const ring = Array.from({ length: CIRCLE_SIDES + 1 }, (_, side) =>
+    rulerAt(point).destination(
+      toPosition(point),
+      accuracyMetres,
+      (360 * (side % CIRCLE_SIDES)) / CIRCLE_SIDES,
+    ),
+  );
+  return [
+    feature({ type: 'Polygon', coordinates: [ring] }, {}),
+    pointFeature(point, {}),
+  ];
+}
+
+/** The sources in the form of the style specification. */
+export function sourcesOf(
+  shapes: Record<string, FeatureCollection>,
+): Record<string, { type: 'geojson'; data: FeatureCollection }> {
+  return Object.fromEntries(
+    Object.entries(shapes).map(([id, data]) => [id, { type: 'geojson', data }]),
+  );
+}

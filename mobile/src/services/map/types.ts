@@ -1,0 +1,62 @@
+import type { LayerSpecification } from '@maplibre/maplibre-gl-style-spec';
+import type { Bbox, Point } from '@waterops/domain';
+import type { FeatureCollection, Geometry } from 'geojson';
+import type { Basemap } from '../basemap';
+import type { Cluster, DrawnLine, Marker } from '../database/map';
+
+export interface Camera {
+  centre: Point;
+  zoom: number;
+}
+
+export interface Viewport extends Camera {
+  bbox: Bbox;
+}
+
+/** Where to move the map. */
+export type Focus = Camera | { bounds: Bbox };
+
+export interface Fix {
+  point: Point;
+  accuracyMetres: number;
+}
+
+export type OverlayLook = 'draft' | 'area' | 'highlight' | 'warning';
+export type Overlay = FeatureCollection<Geometry, { look: OverlayLook }>;
+
+/** What lies within a thumb's reach of a tap, nearest first. */
+export interface Hits {
+  assets: Marker[];
+  lines: DrawnLine[];
+  cluster: Cluster | undefined;
+}
+
+export type SourceId =
+  | 'mask'
+  | 'lines'
+  | 'selectedLine'
+  | 'overlay'
+  | 'position'
+  | 'assets'
+  | 'selectedAsset'
+  | 'labels';
+
+/** A renderer resends only the collections whose identity has changed. */
+export type Shapes = Record<SourceId, FeatureCollection>;
+
+/** What the phone's and the web's renderer both take. */
+export interface MapCanvasProps {
+  basemapStyle: Basemap['style'];
+  layers: LayerSpecification[];
+  shapes: Shapes;
+  /** The map opens here, and moves again whenever this is a new object. */
+  focus: Focus;
+  /** Room at the top that controls cover. */
+  topInset: number;
+  label: string;
+  onPress(point: Point): void;
+  onLongPress(point: Point): void;
+  /** Called on every frame of a drag. */
+  onPan(viewport: Viewport): void;
+  onSettle(viewport: Viewport): void;
+}

@@ -1,0 +1,100 @@
+import type { Bbox, Point } from '@waterops/domain';
+import type { MapWindow } from '../database/map';
+import type { Focus, Viewport } from './types';
+
+export const zooms = {
+  world: 1,
+  /** From here on every asset and line is drawn by itself. */
+  street: 15,
+  codes: 16,
+  /** Where the map goes to show one asset. */
+  asset: 17,
+  closest: 22,
+} as const;
+
+export const MOVE_MS = 450;
+
+const WORLD_PIXELS_AT_ZOOM_0 = 512;
+const EQUATOR_METRES = 40_075_017;
+const CLUSTER_CELL_PIXELS = 72;
+const MARGIN_CELLS = 3;
+const FIT_MARGIN_PIXELS = 40;
+/** Cells are squared for a multiple of this latitude, so that a pan keeps the grid. */
+const LATITUDE_STEP = 10;
+
+const cosine = (degrees: number): number => Math.cos((degrees * Math.PI) / 180);
+
+const worldPixels = (zoom: number): number =>
+  WORLD_PIXELS_AT_ZOOM_0 * 2 ** zoom;
+
+export function metresPerPixel({ lat }: Point, zoom: number): number {
+  return (EQUATOR_METRES * cosine(lat)) / worldPixels(zoom);
+}
+
+export function fitPadding(
+  topInset: number,
+): Record<'top' | 'right' | 'bottom' | 'left', number> {
+  const side = FIT_MARGIN_PIXELS;
+  return { top: topInset + side, right: side, bottom: side, left: side };
+}
+
+/** Bounds too small to fit, such as those of one asset, become a camera on their middle. */
+export function withinZoomLimit(focus: Focus): Focus {
+  if (!('bounds' in focus)) {
+    return focus;
+  }
+  const [west, south, east, north] = focus.bounds;
+  const degrees = Math.max(east - west, north - south);
+  const pixels = (degrees / 360) * worldPixels(zooms.asset);
+  const centre = { lat: (south + north) / 2, lng: (west + east) / 2 };
+  return pixels < 3 * CLUSTER_CELL_PIXELS
+    ? { centre, zoom: zooms.asset }
+    : focus;
+}
+
+export function contains(outer: Bbox, inner: Bbox): boolean {
+  return (
+    outer[0] <= inner[0] &&
+    outer[1] <= inner[1] &&
+    outer[2] >= inner[2] &&
+    outer[3] >= inner[3]
+  );
+}
+
+/** What to load for a view: whole grid cells, with a margin to pan into. */
+export function windowFor({ bbox, centre, zoom }: Viewport): MapWindow {
+  const level = Math.floor(zoom);
+  const width = (360 * CLUSTER_CELL_PIXELS) / worldPixels(level);
+  const height =
+    width * cosine(Math.trunc(centre.lat / LATITUDE_STEP) * LATITUDE_STEP);
+  const edge = (
+    degrees: number,
+    origin: number,
+    size: number,
+    cellsOut: number,
+  ): number =>
+    origin + size * (Math.floor((degrees - origin) / size) + cellsOut);
+  const [west, south, east, north] = bbox;
+  return {
+    bbox: [
+      edge(west, -180, width, -MARGIN_CELLS),
+      edge(south, -90, height, -MARGIN_CELLS),
+      edge(east, -180, width, MARGIN_CELLS + 1),
+      edge(north, -90, height, MARGIN_CELLS + 1),
+    ],
+    cell: level < zooms.street ? { width, height } : null,
+  };
+}
+
+/** Keeps the loaded window for as long as it serves the view. */
+export function nextWindow(
+  loaded: MapWindow | undefined,
+  viewport: Viewport,
+): MapWindow {
+  const needed = windowFor(viewport);
+  return loaded &&
+    loaded.cell?.width === needed.cell?.width &&
+    contains(loaded.bbox, viewport.bbox)
+    ? loaded
+    : needed;
+}
