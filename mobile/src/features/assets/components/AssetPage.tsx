@@ -1,0 +1,116 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from '../../../i18n';
+import {
+  AppText,
+  Button,
+  ButtonRow,
+  Notice,
+  Page,
+  Section,
+} from '../../../shared/components';
+import { ReportRow } from '../../reports';
+import { useAssetDetail } from '../hooks/useAssetDetail';
+import type { AssetRecords } from '../hooks/useAssetDetail';
+import { AssetFacts } from './AssetFacts';
+import { LockNotice, NotSentNotice, VerifyNotice } from './AssetNotices';
+import { CommandBar } from './CommandBar';
+import { CommandSheet } from './CommandSheet';
+import { RecentCommands } from './RecentCommands';
+import { StatusCard } from './StatusCard';
+
+interface AssetPageProps {
+  records: AssetRecords;
+  /** Only a panel has one, and a panel has the map beside it already. */
+  closeButton: ReactNode;
+}
+
+export function AssetPage({
+  records,
+  closeButton,
+}: AssetPageProps): ReactElement {
+  const { t } = useTranslation();
+  const detail = useAssetDetail(records);
+  const { asset, openReports, commands } = records;
+  const { user, actions, operation, toVerify } = detail;
+  const canOperate = actions.length > 0;
+
+  return (
+    <Page
+      title={asset.code}
+      subtitle={asset.name}
+      actions={
+        <>
+          {detail.canEdit && (
+            <Button
+              variant="tinted"
+              label={t('common.edit')}
+              onPress={detail.edit}
+            />
+          )}
+          {closeButton}
+        </>
+      }
+      footer={
+        canOperate && (
+          <CommandBar
+            user={user}
+            asset={asset}
+            actions={actions}
+            onPress={action => operation.begin(asset, action)}
+          />
+        )
+      }
+    >
+      {asset.retired && (
+        <Notice
+          tone="neutral"
+          icon="archive"
+          title={t('common.retired')}
+          message={t('assets.retired')}
+        />
+      )}
+      <StatusCard asset={asset} />
+      {asset.unsent === 'failed' && <NotSentNotice />}
+      {toVerify && (
+        <VerifyNotice
+          refused={toVerify}
+          onConfirm={canOperate ? detail.confirmStatus : undefined}
+        />
+      )}
+      {asset.underMaintenance && (
+        <LockNotice user={user} holders={openReports} />
+      )}
+      {!asset.retired && (
+        <ButtonRow>
+          <Button
+            grow
+            variant="outline"
+            icon="add"
+            label={t('reports.newReport')}
+            onPress={detail.newReport}
+          />
+          {!closeButton && (
+            <Button
+              grow
+              variant="outline"
+              icon="map-outline"
+              label={t('assets.showOnMap')}
+              onPress={detail.showOnMap}
+            />
+          )}
+        </ButtonRow>
+      )}
+      <AssetFacts asset={asset} />
+      <Section title={t('assets.openReports')}>
+        {openReports.map(report => (
+          <ReportRow key={report.id} report={report} />
+        ))}
+        {openReports.length === 0 && (
+          <AppText tone="muted">{t('assets.noOpenReports')}</AppText>
+        )}
+      </Section>
+      <RecentCommands commands={commands} />
+      <CommandSheet operation={operation} />
+    </Page>
+  );
+}

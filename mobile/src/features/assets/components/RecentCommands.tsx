@@ -1,0 +1,69 @@
+import { statusAfter } from '@waterops/domain';
+import type { Command } from '@waterops/domain';
+import type { ReactElement } from 'react';
+import { joinFacts, useTranslation } from '../../../i18n';
+import {
+  AppText,
+  CommandStateBadge,
+  ListRow,
+  Section,
+  statusIcons,
+} from '../../../shared/components';
+import { useFormat } from '../../../shared/utils';
+import { statusTones } from '../../../theme';
+import { useNames } from '../../reports';
+
+interface RecentCommandsProps {
+  commands: readonly Command[];
+}
+
+export function RecentCommands({
+  commands,
+}: RecentCommandsProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('assets.commands')}>
+      {commands.map(command => (
+        <CommandRow key={command.id} command={command} />
+      ))}
+      {commands.length === 0 && (
+        <AppText tone="muted">{t('assets.noCommands')}</AppText>
+      )}
+    </Section>
+  );
+}
+
+function CommandRow({ command }: { command: Command }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const names = useNames();
+  const { action, state, note, rejectReason, rejectDetail } = command;
+  const status = statusAfter[action];
+  return (
+    <ListRow
+      testID="asset-command"
+      icon={statusIcons[status]}
+      tone={rejectReason ? 'neutral' : statusTones[status]}
+      title={t(`common.action.${action}`)}
+      meta={joinFacts(
+        format.dateTime(command.issuedAt),
+        names.person(command.issuedBy),
+      )}
+      trailing={<CommandStateBadge state={state} />}
+    >
+      {(rejectReason || note) && (
+        <>
+          {rejectReason && (
+            <AppText variant="label" tone="danger">
+              {joinFacts(
+                t(`common.rejectReason.${rejectReason}`),
+                rejectDetail && t(`common.block.${rejectDetail}`),
+              )}
+            </AppText>
+          )}
+          {note && <AppText>{note}</AppText>}
+        </>
+      )}
+    </ListRow>
+  );
+}

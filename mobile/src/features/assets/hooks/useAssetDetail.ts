@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import {
+  actionsOffered,
+  can,
+  commandToVerify,
+  coversZone,
+  reportRefusal,
+  statusAfter,
+} from '@waterops/domain';
+import type {
+  Actor,
+  Asset,
+  Command,
+  CommandAction,
+  Report,
+} from '@waterops/domain';
+import { useTranslation } from '../../../i18n';
+import type { Shown } from '../../../services/database';
+import { useUser } from '../../../services/state';
+import { useToast } from '../../../shared/components';
+import type { StackRoutes } from '../../../shared/routes';
+import { useOperation } from './useOperation';
+import type { Operation } from './useOperation';
+
+export interface AssetRecords {
+  asset: Shown<Asset>;
+  openReports: Shown<Report>[];
+  commands: Command[];
+}
+
+interface AssetDetail {
+  user: Actor;
+  actions: readonly CommandAction[];
+  operation: Operation;
+  /** A refused command that may have been carried out all the same. */
+  toVerify: Command | undefined;
+  canEdit: boolean;
+  confirmStatus(): void;
+  newReport(): void;
+  edit(): void;
+  showOnMap(): void;
+}
+
+export function useAssetDetail({ asset, commands }: AssetRecords): AssetDetail {
+  const { t } = useTranslation();
+  const navigation = useNavigation<NativeStackNavigationProp<StackRoutes>>();
+  const toast = useToast();
+  const user = useUser();
+  const operation = useOperation();
+  const actions = actionsOffered(user, asset.type);
+  const assetId = asset.id;
+
+  return {
+    user,
+    actions,
+    operation,
+    toVerify: asset.retired ? undefined : commandToVerify(asset, commands),
+    canEdit: can(user, 'editNetwork') && !asset.retired,
+    confirmStatus: () =>
+      operation.verify(
+        asset,
+        actions.find(action => statusAfter[action] === asset.status) ??
+          actions[0],
+      ),
+    newReport: () => {
+      const refusal = reportRefusal(user, asset);
+      if (refusal) {
+        toast(t(`common.block.${refusal}`), 'warning');
+      } else {
+        navigation.navigate('ReportForm', { assetId });
+      }
+    },
+    edit: () => {
+      if (coversZone(user, asset.zoneId)) {
+        navigation.navigate('AssetForm', { target: 'asset', id: assetId });
+      } else {
+        toast(t('common.block.zone'), 'warning');
+      }
+    },
+    showOnMap: () =>
+      navigation.popTo('Tabs', { screen: 'Map', params: { assetId } }),
+  };
+}

@@ -1,0 +1,74 @@
+import { commandBlock, commandRefusal } from '@waterops/domain';
+import type { Asset, Block, CommandAction } from '@waterops/domain';
+import { useState } from 'react';
+import { useTranslation } from '../../../i18n';
+import { useSubmit, useUser } from '../../../services/state';
+import type { Submitter } from '../../../services/state';
+import { useToast } from '../../../shared/components';
+
+interface Request {
+  asset: Asset;
+  action: CommandAction;
+  verifying: boolean;
+}
+
+export interface Operation extends Pick<Submitter, 'isSaving' | 'problem'> {
+  /** It outlives the sheet's closing, so that the words stay while the sheet slides away. */
+  request: (Request & { isOpen: boolean }) | undefined;
+  /** Opens the `CommandSheet`, or says why the action is blocked. */
+  begin(asset: Asset, action: CommandAction): void;
+  /** The same for a status found on site, which may be the one already shown. */
+  verify(asset: Asset, action: CommandAction): void;
+  confirm(note: string): void;
+  cancel(): void;
+}
+
+/** Operates any asset, through one `CommandSheet`. */
+export function useOperation(): Operation {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const user = useUser();
+  const { submit, isSaving, problem, forgetProblem } = useSubmit();
+  const [request, setRequest] = useState<Operation['request']>();
+
+  const ask = (next: Request, block: Block | undefined): void => {
+    if (block) {
+      toast(t(`common.block.${block}`), 'warning');
+    } else {
+      forgetProblem();
+      setRequest({ ...next, isOpen: true });
+    }
+  };
+  const close = (): void =>
+    setRequest(asked => asked && { ...asked, isOpen: false });
+
+  return {
+    request,
+    isSaving,
+    problem,
+    begin: (asset, action) =>
+      ask(
+        { asset, action, verifying: false },
+        commandBlock(user, asset, action),
+      ),
+    verify: (asset, action) =>
+      ask(
+        { asset, action, verifying: true },
+        commandRefusal(user, asset, action),
+      ),
+    confirm: async note => {
+      if (request) {
+        const { asset, action, verifying } = request;
+        const submission = await submit({
+          kind: 'command',
+          payload: { assetId: asset.id, action, note },
+          confirmsStatus: verifying,
+        });
+        if (submission?.ok) {
+          close();
+        }
+      }
+    },
+    cancel: close,
+  };
+}

@@ -1,0 +1,4 @@
+export { AssetDetailPanel } from './components/AssetDetailPanel';
+export { CommandSheet } from './components/CommandSheet';
+export { useOperation } from './hooks/useOperation';
+export { AssetDetailScreen } from './screens/AssetDetailScreen';

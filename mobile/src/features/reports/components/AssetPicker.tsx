@@ -1,0 +1,75 @@
+import type { Asset } from '@waterops/domain';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from '../../../i18n';
+import {
+  AppText,
+  Button,
+  Field,
+  SearchField,
+} from '../../../shared/components';
+import { useAssetChoicesQuery } from '../queries';
+import { AssetRow } from './AssetRow';
+
+interface AssetPickerProps {
+  asset: Asset | null | undefined;
+  error: string | undefined;
+  /** An empty id clears the choice. */
+  onChange(assetId: string): void;
+}
+
+// Few enough to stay above the keyboard.
+const MOST_SHOWN = 5;
+
+export function AssetPicker({
+  asset,
+  error,
+  onChange,
+}: AssetPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState('');
+  const { data: matches = [], isFetching } = useAssetChoicesQuery(search);
+  const hasNoMatch = search.trim() !== '' && !isFetching && !matches.length;
+
+  return (
+    <Field
+      label={t('reports.form.asset')}
+      error={error}
+      hint={!asset && hasNoMatch ? t('common.noMatch') : undefined}
+    >
+      {asset ? (
+        <AssetRow
+          asset={asset}
+          trailing={
+            <Button
+              variant="plain"
+              label={t('reports.form.changeAsset')}
+              onPress={() => onChange('')}
+            />
+          }
+        />
+      ) : (
+        <>
+          <SearchField
+            label={t('reports.form.search')}
+            value={search}
+            onChangeText={setSearch}
+            invalid={Boolean(error)}
+          />
+          {matches.slice(0, MOST_SHOWN).map(match => (
+            <AssetRow
+              key={match.id}
+              asset={match}
+              onPress={() => onChange(match.id)}
+            />
+          ))}
+          {matches.length > MOST_SHOWN && (
+            <AppText variant="caption" tone="muted">
+              {t('common.searchForMore')}
+            </AppText>
+          )}
+        </>
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from '../../../i18n';
+import {
+  AppText,
+  Button,
+  ButtonRow,
+  Card,
+  FactRow,
+  Notice,
+  Page,
+} from '../../../shared/components';
+import { useNames } from '../hooks/useNames';
+import { useReportDetail } from '../hooks/useReportDetail';
+import type { ReportRecords } from '../hooks/useReportDetail';
+import { stepTo } from '../steps';
+import { AssetRow } from './AssetRow';
+import { ReportBadges } from './ReportBadges';
+import { Timeline } from './Timeline';
+import { UpdateSheets } from './UpdateSheets';
+
+interface ReportPageProps {
+  records: ReportRecords;
+}
+
+export function ReportPage({ records }: ReportPageProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const names = useNames();
+  const detail = useReportDetail(records);
+  const { report, asset, updates } = records;
+  // The sheet of people closes on a choice, so the page has to say that it was not saved.
+  const assigningFailure =
+    detail.entry.change?.to === 'assigned' && detail.failure;
+
+  return (
+    <Page
+      title={t('reports.detail.title')}
+      subtitle={asset.code}
+      footer={
+        <>
+          {assigningFailure && (
+            <Notice tone="danger" message={assigningFailure} />
+          )}
+          <Button
+            variant={detail.isInMyZones ? 'solid' : 'tinted'}
+            tone={detail.isInMyZones ? 'brand' : 'neutral'}
+            icon="chatbox-outline"
+            label={t('reports.detail.addUpdate')}
+            onPress={() => detail.begin()}
+          />
+        </>
+      }
+    >
+      <Card>
+        <AppText role="heading" aria-level={2} variant="subheading">
+          {report.title}
+        </AppText>
+        <ReportBadges report={report} />
+        {report.description ? (
+          <AppText selectable>{report.description}</AppText>
+        ) : null}
+        <FactRow
+          icon="person-outline"
+          label={t('reports.detail.assignee')}
+          value={
+            report.assigneeId
+              ? names.person(report.assigneeId)
+              : t('reports.unassigned')
+          }
+        />
+      </Card>
+      {detail.transitions.length > 0 && (
+        <ButtonRow>
+          {detail.transitions.map(to => (
+            <Button
+              key={to}
+              grow
+              variant="outline"
+              label={t(`reports.steps.${stepTo(report, to)}`)}
+              onPress={() => detail.begin(to)}
+            />
+          ))}
+        </ButtonRow>
+      )}
+      <AssetRow
+        asset={asset}
+        onPress={() =>
+          navigation.navigate('AssetDetail', { assetId: asset.id })
+        }
+      />
+      <Timeline report={report} updates={updates} />
+      <UpdateSheets records={records} detail={detail} />
+    </Page>
+  );
+}

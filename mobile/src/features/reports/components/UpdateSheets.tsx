@@ -1,0 +1,63 @@
+import { updateTextInput } from '@waterops/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from '../../../i18n';
+import { AppText, ChoiceSheet, NoteSheet } from '../../../shared/components';
+import type { ReportDetail, ReportRecords } from '../hooks/useReportDetail';
+import { effectsOf } from '../steps';
+
+interface UpdateSheetsProps {
+  records: ReportRecords;
+  detail: ReportDetail;
+}
+
+const requiredText = updateTextInput.min(1, 'required');
+
+export function UpdateSheets({
+  records,
+  detail,
+}: UpdateSheetsProps): ReactElement {
+  const { t } = useTranslation();
+  const { report } = records;
+  const { sheet, change } = detail.entry;
+  const title = t(
+    change ? `reports.steps.${change.step}` : 'reports.detail.addUpdate',
+  );
+  return (
+    <>
+      <NoteSheet
+        visible={sheet === 'note'}
+        title={title}
+        subtitle={report.title}
+        note={
+          change
+            ? { label: t('reports.detail.note'), input: updateTextInput }
+            : { label: t('reports.detail.update'), input: requiredText }
+        }
+        confirm={{
+          label: t(change ? 'common.confirm' : 'common.save'),
+          busy: detail.isSaving,
+        }}
+        failure={detail.failure}
+        onConfirm={detail.save}
+        onClose={detail.close}
+      >
+        {change &&
+          effectsOf(change.step, records).map(effect => (
+            <AppText key={effect}>{t(`reports.effects.${effect}`)}</AppText>
+          ))}
+      </NoteSheet>
+      <ChoiceSheet
+        visible={sheet === 'assignee'}
+        title={title}
+        choices={detail.assignees.map(({ id, fullName, role }) => ({
+          value: id,
+          label: fullName,
+          meta: t(`common.role.${role}`),
+        }))}
+        value={report.assigneeId}
+        onChange={assigneeId => detail.save('', assigneeId)}
+        onClose={detail.close}
+      />
+    </>
+  );
+}

@@ -1,0 +1,97 @@
+import {
+  canBeAssigned,
+  coversZone,
+  transitionsOffered,
+} from '@waterops/domain';
+import type {
+  Asset,
+  Report,
+  ReportStatus,
+  ReportUpdate,
+  StaffMember,
+} from '@waterops/domain';
+import { useState } from 'react';
+import { useTranslation } from '../../../i18n';
+import type { Shown } from '../../../services/database';
+import { useStaffQuery, useSubmit, useUser } from '../../../services/state';
+import { useToast } from '../../../shared/components';
+import { stepTo } from '../steps';
+import type { Step } from '../steps';
+
+export interface ReportRecords {
+  report: Shown<Report>;
+  asset: Asset;
+  updates: Shown<ReportUpdate>[];
+  /** Whether it is the only open report on its asset. */
+  isLastOpen: boolean;
+}
+
+/** An update being written: text alone, or a change of status. */
+interface Entry {
+  sheet: 'note' | 'assignee' | null;
+  change?: { to: ReportStatus; step: Step };
+  /** The report's version when the user chose, so that a change they have not seen is not overruled. */
+  baseVersion?: number;
+}
+
+export interface ReportDetail {
+  isInMyZones: boolean;
+  transitions: ReportStatus[];
+  assignees: StaffMember[];
+  entry: Entry;
+  failure: string | undefined;
+  isSaving: boolean;
+  /** Without a status, it begins a plain update. */
+  begin(to?: ReportStatus): void;
+  save(text: string, assigneeId?: string): void;
+  close(): void;
+}
+
+export function useReportDetail({
+  report,
+  asset,
+}: ReportRecords): ReportDetail {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const user = useUser();
+  const { data: staff = [] } = useStaffQuery();
+  const { submit, isSaving, problem, forgetProblem } = useSubmit();
+  const [entry, setEntry] = useState<Entry>({ sheet: null });
+  const isInMyZones = coversZone(user, asset.zoneId);
+  const close = (): void => setEntry(begun => ({ ...begun, sheet: null }));
+
+  return {
+    isInMyZones,
+    transitions: transitionsOffered(user, report.status),
+    assignees: staff.filter(member => canBeAssigned(member, asset.zoneId)),
+    entry,
+    failure: problem && t(`common.block.${problem}`),
+    isSaving,
+    begin: to => {
+      if (!isInMyZones) {
+        toast(t('common.block.zone'), 'warning');
+        return;
+      }
+      forgetProblem();
+      setEntry({
+        sheet: to === 'assigned' ? 'assignee' : 'note',
+        change: to && { to, step: stepTo(report, to) },
+        baseVersion: report.version,
+      });
+    },
+    save: async (text, assigneeId) => {
+      const statusChange = entry.change?.to;
+      const submission =
+        entry.sheet &&
+        (await submit({
+          kind: 'reportUpdate',
+          payload: { reportId: report.id, text, statusChange, assigneeId },
+          baseVersion: entry.baseVersion,
+        }));
+      if (submission?.ok) {
+        close();
+      }
+    },
+    close,
+  };
+}

@@ -1,0 +1,83 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import {
+  can,
+  locksAsset,
+  reportFieldsSchema,
+  reportRefusal,
+} from '@waterops/domain';
+import type { Asset, ReportFields } from '@waterops/domain';
+import { useController, useForm, useWatch } from 'react-hook-form';
+import type { Control } from 'react-hook-form';
+import type { z } from 'zod';
+import { useTranslation } from '../../../i18n';
+import { useAssetQuery, useSubmit, useUser } from '../../../services/state';
+import { useToast } from '../../../shared/components';
+import { useLeaveGuard } from '../../../shared/utils';
+import type { LeaveGuard } from '../../../shared/utils';
+
+interface ReportForm {
+  control: Control<z.input<typeof reportFieldsSchema>, unknown, ReportFields>;
+  asset: Asset | null | undefined;
+  assetError: string | undefined;
+  chooseAsset(assetId: string): void;
+  /** Whom the chosen priority will lock out. */
+  lockWarning: 'locksYou' | 'locksInspectors' | undefined;
+  failure: string | undefined;
+  isSaving: boolean;
+  guard: LeaveGuard;
+  file(): void;
+}
+
+export function useReportForm(presetAssetId = ''): ReportForm {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const toast = useToast();
+  const user = useUser();
+  const { submit, isSaving, problem } = useSubmit();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(reportFieldsSchema),
+    defaultValues: {
+      assetId: presetAssetId,
+      title: '',
+      description: '',
+      priority: 'medium',
+    },
+  });
+  const [title, description, priority] = useWatch({
+    control,
+    name: ['title', 'description', 'priority'],
+  });
+  const { field, fieldState } = useController({ control, name: 'assetId' });
+  const { currentData: asset } = useAssetQuery(field.value);
+  const guard = useLeaveGuard(Boolean(title.trim() || description?.trim()));
+
+  const refusal = asset && reportRefusal(user, asset);
+  const unchosen = fieldState.invalid
+    ? t('reports.form.chooseAsset')
+    : undefined;
+  const lockedOut = can(user, 'operateUnderMaintenance')
+    ? 'locksInspectors'
+    : 'locksYou';
+
+  return {
+    control,
+    asset,
+    assetError: refusal ? t(`common.block.${refusal}`) : unchosen,
+    chooseAsset: field.onChange,
+    lockWarning: locksAsset(priority) ? lockedOut : undefined,
+    failure: problem && t(`common.block.${problem}`),
+    isSaving,
+    guard,
+    file: handleSubmit(async payload => {
+      // The form can still be tapped while it slides away.
+      const submission =
+        navigation.isFocused() && (await submit({ kind: 'report', payload }));
+      if (submission && submission.ok) {
+        toast(t('reports.form.filed'), 'success');
+        guard.release();
+        navigation.goBack();
+      }
+    }),
+  };
+}

@@ -1,0 +1,6 @@
+export { ReportRow } from './components/ReportRow';
+export { useNames } from './hooks/useNames';
+export { readOpenReports } from './reportRows';
+export { ReportDetailScreen } from './screens/ReportDetailScreen';
+export { ReportFormScreen } from './screens/ReportFormScreen';
+export { ReportListScreen } from './screens/ReportListScreen';

@@ -1,0 +1,48 @@
+import { readShown } from '../../services/database';
+import { searchAssets } from '../../services/database/map';
+import { localApi, localQuery, readAsset } from '../../services/state';
+import { readOpenReports, readReportPage } from './reportRows';
+import type { Bookmark, ReportPage, ReportTab } from './reportRows';
+
+export const {
+  useAssetChoicesQuery,
+  useReportDetailQuery,
+  useReportPagesInfiniteQuery,
+} = localApi.injectEndpoints({
+  endpoints: build => ({
+    assetChoices: localQuery(build, ['assets'], searchAssets),
+    reportPages: build.infiniteQuery<ReportPage, ReportTab, Bookmark | null>({
+      infiniteQueryOptions: {
+        initialPageParam: null,
+        getNextPageParam: page => page.next,
+      },
+      query:
+        ({ queryArg, pageParam }) =>
+        (db, { user }) =>
+          readReportPage(db, queryArg, user.id, pageParam),
+      providesTags: ['reports', 'assets'],
+    }),
+    reportDetail: localQuery(
+      build,
+      ['reports', 'reportUpdates', 'assets'],
+      async (db, id: string) => {
+        const [report] = await readShown(db, 'reports', 'WHERE id = ?', [id]);
+        const asset = report && (await readAsset(db, report.assetId));
+        if (!asset) {
+          return null;
+        }
+        const [updates, openReports] = await Promise.all([
+          readShown(
+            db,
+            'reportUpdates',
+            'WHERE reportId = ? ORDER BY createdAt DESC, id DESC',
+            [id],
+          ),
+          readOpenReports(db, asset.id),
+        ]);
+        const isLastOpen = openReports.length === 1 && openReports[0].id === id;
+        return { report, asset, updates, isLastOpen };
+      },
+    ),
+  }),
+});

@@ -1,0 +1,45 @@
+export const assets = {
+  title: 'Asset',
+  missing: 'Asset not found',
+  closePanel: 'Hide details',
+  showOnMap: 'Show on map',
+  noStatusChange: 'No change recorded yet',
+  retired: 'It keeps its history, and takes no commands, edits or new reports.',
+  notSent: {
+    title: 'Your change has not reached the server',
+    message: 'Other crews cannot see it yet.',
+    openQueue: 'Open Sync Queue',
+  },
+  lock: {
+    forInspectors:
+      'You cannot operate it until these reports are resolved. Ask a supervisor.',
+    forSupervisors:
+      'Inspectors cannot operate it until these reports are resolved.',
+  },
+  verify: {
+    title: 'Verify on site',
+    message:
+      '{{person}} recorded “{{action}}” on {{time}}. The maintenance lock refused it, but it may have been done all the same.',
+    confirm: 'Confirm status',
+    found: 'Status found on site',
+  },
+  confirm: {
+    open: 'Open {{code}}?',
+    close: 'Close {{code}}?',
+    start: 'Start {{code}}?',
+    stop: 'Stop {{code}}?',
+    recordOnly:
+      'This records what you did on site. It does not move any equipment.',
+    note: 'Note (optional)',
+  },
+  openReports: 'Open reports',
+  noOpenReports: 'No open reports',
+  details: {
+    title: 'Details',
+    zone: 'Zone',
+    position: 'Position',
+    lastChange: 'Last change',
+  },
+  commands: 'Recent commands',
+  noCommands: 'No commands yet',
+};

@@ -1,0 +1,40 @@
+import type { Block } from '@waterops/domain';
+import { useRef, useState } from 'react';
+import type { Draft, Submission } from '../sync/enqueue';
+import { submitItem } from '../sync/thunks';
+import { useAppDispatch } from './hooks';
+
+export interface Submitter {
+  /** Gives nothing, and queues nothing, while an earlier call is being saved. */
+  submit(draft: Draft): Promise<Submission | undefined>;
+  isSaving: boolean;
+  /** Why the last call saved nothing. */
+  problem: Block | 'storage' | undefined;
+  forgetProblem(): void;
+}
+
+export function useSubmit(): Submitter {
+  const dispatch = useAppDispatch();
+  const [isSaving, setSaving] = useState(false);
+  const [problem, setProblem] = useState<Submitter['problem']>();
+  // A second tap can come before the first has been drawn.
+  const isUnderWay = useRef(false);
+
+  return {
+    isSaving,
+    problem,
+    forgetProblem: () => setProblem(undefined),
+    submit: async draft => {
+      if (isUnderWay.current) {
+        return undefined;
+      }
+      isUnderWay.current = true;
+      setSaving(true);
+      const submission = await dispatch(submitItem(draft));
+      isUnderWay.current = false;
+      setSaving(false);
+      setProblem(submission.ok ? undefined : submission.problem);
+      return submission;
+    },
+  };
+}

@@ -1,0 +1,110 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { z } from 'zod';
+import { useTranslation } from '../../i18n';
+import type { Tone } from '../../theme';
+import { useLeaveGuard } from '../utils';
+import { Button } from './Button';
+import { Notice } from './Notice';
+import { Sheet } from './Sheet';
+import { FormTextField } from './TextField';
+
+interface NoteSheetProps {
+  visible: boolean;
+  title: string;
+  subtitle?: string;
+  note: { label: string; input: z.ZodString };
+  confirm: { label: string; tone?: Tone; busy: boolean };
+  /** Why the last try saved nothing, in words. */
+  failure?: string;
+  onConfirm(note: string): void;
+  onClose(): void;
+  /** Above the note. */
+  children?: ReactNode;
+}
+
+/** Confirms one action with a note, and asks before it drops typed text. */
+export function NoteSheet({
+  note,
+  confirm,
+  failure,
+  onConfirm,
+  onClose,
+  children,
+  ...sheet
+}: NoteSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const [isAsking, setAsking] = useState(false);
+  const { control, handleSubmit, reset } = useForm({
+    resolver: zodResolver(z.object({ text: note.input })),
+    defaultValues: { text: '' },
+  });
+  const hasText = useWatch({ control, name: 'text' }).trim() !== '';
+  const guard = useLeaveGuard(sheet.visible && hasText);
+  useEffect(() => {
+    if (sheet.visible) {
+      reset();
+      setAsking(false);
+    }
+  }, [sheet.visible, reset]);
+
+  const askOrClose = (): void => (hasText ? setAsking(true) : onClose());
+  const stay = (): void => {
+    setAsking(false);
+    guard.stay();
+  };
+  const leave = (): void => {
+    onClose();
+    guard.leave();
+  };
+
+  // The harmless choice is lowest, where a second tap on the button that opened the sheet lands.
+  const footer =
+    isAsking || guard.isAsking ? (
+      <>
+        <Notice
+          tone="warning"
+          title={t('common.leaveForm.title')}
+          message={t('common.leaveForm.message')}
+        />
+        <Button
+          variant="tinted"
+          tone="danger"
+          label={t('common.leaveForm.leave')}
+          onPress={leave}
+        />
+        <Button label={t('common.leaveForm.stay')} onPress={stay} />
+      </>
+    ) : (
+      <>
+        {failure && <Notice tone="danger" message={failure} />}
+        <Button
+          large
+          {...confirm}
+          // A sheet that is sliding away can still be tapped.
+          onPress={handleSubmit(({ text }) => sheet.visible && onConfirm(text))}
+        />
+        <Button
+          variant="outline"
+          tone="neutral"
+          label={t('common.cancel')}
+          onPress={askOrClose}
+        />
+      </>
+    );
+
+  return (
+    <Sheet {...sheet} onClose={askOrClose} footer={footer}>
+      {children}
+      <FormTextField
+        control={control}
+        name="text"
+        label={note.label}
+        max={note.input.maxLength ?? undefined}
+        multiline
+      />
+    </Sheet>
+  );
+}
