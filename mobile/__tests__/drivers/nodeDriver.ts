@@ -46,10 +46,19 @@ export function openNodeDriver(file = ':memory:') {
     return [];
   }
 
+  function query(sql, params) {
+    try {
+      return run(sql, params);
+    } catch (error) {
+      // Jest does not take native code's errors for errors.
+      throw new Error(`${error.message}\n${sql}`);
+    }
+  }
+
   return {
-    query: async (sql, params = undefined) => run(sql, params),
+    query: async (sql, params = undefined) => query(sql, params),
     async execute(statements) {
-      statements.forEach(({ sql, params }) => run(sql, params));
+      statements.forEach(({ sql, params }) => query(sql, params));
     },
     async close() {
       database.close();

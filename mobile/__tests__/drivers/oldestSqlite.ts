@@ -27,7 +27,7 @@ export function checkSuitsOldestSqlite(sql) {
   const bare = sql.replace(/'[^']*'|"[^"]*"|--.*/g, 'x');
   for (const [feature, pattern] of Object.entries(unsupported)) {
     if (pattern.test(bare)) {
-      throw new Error(`Older Android phones lack ${feature}: ${sql}`);
+      throw new Error(`Older Android phones lack ${feature}.`);
     }
   }
 }

@@ -1,0 +1,105 @@
+const assert = require('node:assert/strict');
+const path = require('node:path');
+const { parse: parseProject } = require('@bacons/xcode/json');
+const { parse: parsePlist } = require('plist');
+const { name: componentName } = require('../../mobile/app.json');
+const {
+  assertExists,
+  filesIn,
+  mobile,
+  packageFolder,
+  parseXml,
+  read,
+} = require('./tools');
+
+const project = path.join(mobile, 'ios');
+const app = path.join(project, 'WaterOps');
+
+/** Where the files in a group lie. CocoaPods writes the Pods group later. */
+function filesUnder(objects, id, folder) {
+  const { children, path: own = '', sourceTree } = objects[id];
+  if (sourceTree !== '<group>' || own === 'Pods') {
+    return [];
+  }
+  const location = path.join(folder, own);
+  return children
+    ? children.flatMap(child => filesUnder(objects, child, location))
+    : [location];
+}
+
+/** Gives the names of the files that the build copies into the app. */
+function checkXcodeProject() {
+  const source = read(project, 'WaterOps.xcodeproj/project.pbxproj');
+  const { objects, rootObject } = parseProject(source);
+  for (const [id] of source.matchAll(/\b[0-9A-F]{24}\b/g)) {
+    assert(objects[id], `The Xcode project refers to ${id}, which it lacks.`);
+  }
+  filesUnder(objects, objects[rootObject].mainGroup, project).forEach(file =>
+    assertExists(file),
+  );
+  assertExists(project, 'scripts/configure-app.sh');
+  parseXml(
+    project,
+    'WaterOps.xcodeproj/xcshareddata/xcschemes/WaterOps.xcscheme',
+  );
+
+  return Object.values(objects)
+    .find(({ isa }) => isa === 'PBXResourcesBuildPhase')
+    .files.map(id => objects[objects[id].fileRef])
+    .map(file => file.name ?? file.path);
+}
+
+function checkInfo(resources) {
+  const info = parsePlist(read(app, 'Info.plist'));
+  assert(
+    Object.values(info.NSAppTransportSecurity).every(value => value === false),
+    'A release must not allow plain HTTP.',
+  );
+  assert(info.NSLocationWhenInUseUsageDescription);
+  parseXml(app, `${info.UILaunchStoryboardName}.storyboard`);
+
+  for (const language of info.CFBundleLocalizations) {
+    const words = read(app, `${language}.lproj/InfoPlist.strings`);
+    assert.match(words, /^"CFBundleDisplayName" = ".+";$/m);
+    assert.match(words, /^"NSLocationWhenInUseUsageDescription" = ".+";$/m);
+  }
+
+  const ownFonts = filesIn(path.join(mobile, 'src/assets/fonts'), /\.ttf$/);
+  const iconFonts = filesIn(
+    path.join(packageFolder('@react-native-vector-icons/ionicons'), 'fonts'),
+    /\.ttf$/,
+  );
+  assert.deepEqual(info.UIAppFonts.sort(), [...ownFonts, ...iconFonts].sort());
+  for (const file of [
+    ...ownFonts,
+    'InfoPlist.strings',
+    'PrivacyInfo.xcprivacy',
+  ]) {
+    assert(resources.includes(file), `${file} is not copied into the app.`);
+  }
+}
+
+function checkImages() {
+  const catalogue = path.join(app, 'Images.xcassets');
+  for (const listing of filesIn(catalogue, /Contents\.json$/)) {
+    const { images = [] } = JSON.parse(read(catalogue, listing));
+    images.forEach(({ filename }) =>
+      assertExists(catalogue, path.dirname(listing), filename),
+    );
+  }
+}
+
+function checkIosProject() {
+  checkInfo(checkXcodeProject());
+  checkImages();
+  assert(
+    parsePlist(read(app, 'PrivacyInfo.xcprivacy')).NSPrivacyAccessedAPITypes,
+  );
+  assert(
+    read(app, 'AppDelegate.swift').includes(
+      `withModuleName: "${componentName}"`,
+    ),
+  );
+}
+
+module.exports = { checkIosProject };
