@@ -26,13 +26,9 @@ function keysNeeded(language) {
   );
 }
 
-// A plural form may spell its number out, so the count is not compared.
 function placeholders(text) {
   const names = [...text.matchAll(/{{(\w+)/g)].map(match => match[1]);
-  return [...new Set(names)]
-    .filter(name => name !== 'count')
-    .sort()
-    .join();
+  return [...new Set(names)].sort().join();
 }
 
 test.each(['en', 'ar'])('%s has every key and plural form', language => {
@@ -42,10 +38,13 @@ test.each(['en', 'ar'])('%s has every key and plural form', language => {
 });
 
 test('both languages fill in the same values', () => {
-  const differing = [...texts.en].filter(
-    ([key, text]) =>
-      placeholders(text) !== placeholders(texts.ar.get(key) ?? ''),
-  );
+  // Arabic spells out the number one.
+  const differing = [...texts.en]
+    .filter(([key]) => !key.endsWith('_one'))
+    .filter(
+      ([key, text]) =>
+        placeholders(text) !== placeholders(texts.ar.get(key) ?? ''),
+    );
   expect(differing).toEqual([]);
 });
 

@@ -18,7 +18,7 @@ export function EngineProvider({
     const starting = startApp();
     starting.then(setStart);
     return () => {
-      starting.then(ended => ended.ok && ended.stop());
+      starting.then(ended => (ended.ok ? ended.stop() : undefined));
     };
   }, [attempt]);
 

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, StatusBar, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { platformLocale, useDirection } from '../../i18n';
 import { ToastHost } from '../../shared/components';
 import { themedStyles, useTheme } from '../../theme';
+import { GestureRoot } from './GestureRoot';
 
 /** What every screen stands on: direction, the notch's sides, room for the keyboard, and toasts. */
 export function Surface({ children }: { children: ReactNode }): ReactElement {
@@ -12,7 +12,7 @@ export function Surface({ children }: { children: ReactNode }): ReactElement {
   const { isDark } = useTheme();
   const direction = useDirection();
   return (
-    <GestureHandlerRootView style={styles.surface}>
+    <GestureRoot style={styles.surface}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <SafeAreaProvider>
         <SafeAreaView edges={['left', 'right']} style={styles.surface}>
@@ -26,7 +26,7 @@ export function Surface({ children }: { children: ReactNode }): ReactElement {
           </KeyboardAvoidingView>
         </SafeAreaView>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

@@ -1,1 +1,1 @@
-export const HistoryScreen = (): null => null;
+export { HistoryScreen } from './screens/HistoryScreen';

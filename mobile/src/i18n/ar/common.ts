@@ -21,6 +21,7 @@ export const common = {
   unknownPerson: 'شخص غير معروف',
   underMaintenance: 'قيد الصيانة',
   retired: 'خارج الخدمة',
+  notSynced: 'ليس على هذا الجهاز. إن كان جديدًا فسيظهر بعد المزامنة التالية.',
   loadFailed: {
     title: 'تعذّرت قراءة بيانات هذا الجهاز',
     hint: 'إجراءاتك المنتظرة محفوظة. حاول مرة أخرى.',

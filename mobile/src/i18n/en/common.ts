@@ -23,6 +23,8 @@ export const common = {
   unknownPerson: 'Unknown person',
   underMaintenance: 'Under maintenance',
   retired: 'Retired',
+  notSynced:
+    'It is not on this device. If it is new, it will appear after the next sync.',
   loadFailed: {
     title: 'Could not read this device’s data',
     hint: 'Your queued actions are kept. Try again.',

@@ -7,6 +7,7 @@ import { Card } from './Card';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { WrapRow } from './Row';
 import { Touchable } from './Touchable';
 
 interface ListRowProps {
@@ -16,6 +17,8 @@ interface ListRowProps {
   tone?: Tone;
   /** At the end of the row, in place of a pressable row's chevron. */
   trailing?: ReactNode;
+  /** Beside the title, leaving the lines below their full width. It too replaces the chevron. */
+  badge?: ReactNode;
   /** Under the meta line: badges or more text. */
   children?: ReactNode;
   onPress?(): void;
@@ -30,6 +33,7 @@ export function ListRow({
   icon,
   tone,
   trailing,
+  badge,
   children,
   onPress,
   bare,
@@ -43,7 +47,12 @@ export function ListRow({
         </View>
       )}
       <View style={styles.text}>
-        <AppText variant="strong">{title}</AppText>
+        <WrapRow style={styles.titleLine}>
+          <AppText variant="strong" style={styles.title}>
+            {title}
+          </AppText>
+          {badge}
+        </WrapRow>
         {meta ? (
           <AppText variant="caption" tone="muted">
             {meta}
@@ -51,7 +60,8 @@ export function ListRow({
         ) : null}
         {children ? <View style={styles.more}>{children}</View> : null}
       </View>
-      {trailing ?? (onPress && <Icon name="chevron-forward" size={18} />)}
+      {trailing ??
+        (onPress && !badge && <Icon name="chevron-forward" size={18} />)}
     </>
   );
   const row = onPress ? (
@@ -76,5 +86,7 @@ const styles = StyleSheet.create({
   },
   top: { alignSelf: 'flex-start' },
   text: { flex: 1 },
+  titleLine: { justifyContent: 'space-between', rowGap: 0 },
+  title: { flexShrink: 1 },
   more: { marginTop: space.sm, gap: space.sm },
 });

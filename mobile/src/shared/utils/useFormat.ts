@@ -13,6 +13,7 @@ type Time = string | number;
 
 export interface Formats {
   dateTime(time: Time): string;
+  date(time: Time): string;
   time(time: Time): string;
   /** "5 minutes ago". */
   age(time: Time): string;
@@ -24,7 +25,11 @@ export interface Formats {
 
 const MINUTE_MS = 60_000;
 const dateLocales = { en: enGB, ar };
-const dateTimePatterns = { en: 'd MMM yyyy, HH:mm', ar: 'd MMMM yyyy، HH:mm' };
+const datePatterns = { en: 'd MMM yyyy', ar: 'd MMMM yyyy' };
+const dateTimePatterns = {
+  en: `${datePatterns.en}, HH:mm`,
+  ar: `${datePatterns.ar}، HH:mm`,
+};
 // Both languages use the digits that are stamped on the valves.
 const numbers = new Intl.NumberFormat('en', { maximumFractionDigits: 1 });
 
@@ -38,6 +43,7 @@ export function useFormat(): Formats {
     const locale = dateLocales[language];
     return {
       dateTime: time => format(time, dateTimePatterns[language], { locale }),
+      date: time => format(time, datePatterns[language], { locale }),
       time: time => format(time, 'HH:mm:ss'),
       age: time => {
         const now = Math.max(minute, Date.now());

@@ -5,7 +5,7 @@ import { selectUser, signOut } from '../../../services/session';
 import { useAppDispatch, useAppSelector } from '../../../services/state';
 import { selectConnection } from '../../../services/sync';
 import { useToast } from '../../../shared/components';
-import { useZoneNamesQuery } from '../queries';
+import { useNames } from '../../reports';
 
 interface Account {
   user: User;
@@ -23,7 +23,7 @@ export function useAccount(): Account | null {
   const toast = useToast();
   const user = useAppSelector(selectUser);
   const { lastSyncAt, queued, errors } = useAppSelector(selectConnection);
-  const { data: zoneNames } = useZoneNamesQuery();
+  const names = useNames();
   if (!user) {
     return null;
   }
@@ -31,8 +31,7 @@ export function useAccount(): Account | null {
     user,
     zones: coversAllZones(user)
       ? t('profile.allZones')
-      : joinFacts(...user.zoneIds.map(id => zoneNames?.[id] ?? id)) ||
-        t('profile.noZones'),
+      : joinFacts(...user.zoneIds.map(names.zone)) || t('profile.noZones'),
     lastSyncAt,
     queueLength: queued + errors,
     signOut: async () => {

@@ -61,6 +61,7 @@ export function QueueRow({
       tone={isError ? 'danger' : 'brand'}
       title={action}
       meta={format.dateTime(entry.madeAt)}
+      badge={<CommandStateBadge state={badges[state]} />}
     >
       {content.length > 0 && (
         <View style={styles.quote}>
@@ -71,7 +72,7 @@ export function QueueRow({
           ))}
         </View>
       )}
-      <CommandStateBadge state={badges[state]} />
+
       <AppText variant="caption" tone={isError ? 'danger' : 'muted'}>
         {describeState(t, format, entry, isOnline)}
       </AppText>

@@ -1,0 +1,129 @@
+import {
+  button,
+  commandRows,
+  openAsset,
+  operate,
+  sheet,
+  statusCard,
+} from './support/assets';
+import { expect, goOnline, test } from './support/fixtures';
+import {
+  banner,
+  closeOffline,
+  historyRows,
+  queueRows,
+  synced,
+  tab,
+} from './support/frame';
+
+test('acceptance 5: a command made offline is superseded by a later one, and its author is told', async ({
+  openDevice,
+  server,
+}) => {
+  const valve = await server.addAsset('V-1', { status: 'unknown' });
+  const [first, second] = await Promise.all([
+    openDevice('inspector'),
+    openDevice('colleague'),
+  ]);
+  await closeOffline(first, [valve], { note: 'Burst at the corner' });
+  await synced(second);
+  await openAsset(second, valve);
+  await operate(second, 'Open');
+  await expect(commandRows(second)).toHaveText([/Accepted/]);
+
+  await goOnline(first);
+  const notice = first.getByTestId('rejection-notice');
+  await expect(notice).toContainText(
+    /Rejected: Close V-1.*Superseded: Night Inspector changed it on/,
+  );
+  await expect(statusCard(first)).toContainText('Open');
+  await expect(statusCard(second)).toContainText('Open');
+  await expect(banner(first)).toContainText('1 sync error');
+
+  await button(notice, 'Review').click();
+  await expect(queueRows(first)).toHaveText([
+    /Close V-1.*Rejected.*Burst at the corner.*Superseded/,
+  ]);
+  await button(first, 'Discard').click();
+  await button(sheet(first), 'Cancel').click();
+  await button(first, 'Back').click();
+  await expect(notice).toBeHidden();
+
+  await banner(first).click();
+  await button(queueRows(first), 'Discard').click();
+  await button(sheet(first), 'Discard').click();
+  await expect(first.getByText('Nothing waiting')).toBeVisible();
+  await synced(first);
+});
+
+test('acceptance 11: a command delivered twice has one history entry', async ({
+  openDevice,
+  server,
+}) => {
+  const valve = await server.addAsset('V-1', { status: 'open' });
+  const page = await openDevice('manager', { serviceWorkers: 'block' });
+  await synced(page);
+  const deliveries = [];
+  await page.route('**/outbox', async route => {
+    deliveries.push(route.request().postDataJSON().items[0].id);
+    const response = await route.fetch();
+    // The first reply is lost after the server has stored the command.
+    await (deliveries.length === 1
+      ? route.abort()
+      : route.fulfill({ response }));
+  });
+
+  await openAsset(page, valve);
+  await operate(page, 'Close');
+  await expect.poll(() => deliveries.length).toBe(2);
+  await synced(page);
+
+  expect(deliveries[1]).toBe(deliveries[0]);
+  await expect(commandRows(page)).toHaveCount(1);
+  await button(page, 'Back').click();
+  await tab(page, 'History').click();
+  await expect(historyRows(page)).toHaveText([/Close V-1.*Accepted/]);
+});
+
+test('the queue says why each action waits, and a failed one goes on Retry', async ({
+  openDevice,
+  server,
+}) => {
+  const valve = await server.addAsset('V-1', { status: 'open' });
+  const page = await openDevice('inspector', { serviceWorkers: 'block' });
+  await synced(page);
+  await page.route('**/outbox', route =>
+    route.fulfill({ status: 500, json: { code: 'internal', message: '' } }),
+  );
+  await openAsset(page, valve);
+  await operate(page, 'Close');
+  await banner(page).click();
+  await expect(queueRows(page)).toHaveText([
+    /Close V-1.*Queued.*The server had a problem\. Attempt \d+ of 10 is at/,
+  ]);
+
+  await expect(async () => {
+    await button(page, 'Retry').click();
+    await expect(queueRows(page)).toContainText('Stopped after 10 attempts', {
+      timeout: 700,
+    });
+  }).toPass({ intervals: [0] });
+  await expect(banner(page)).toContainText('1 sync error');
+
+  await button(page, 'Back').click();
+  await operate(page, 'Open');
+  await banner(page).click();
+  await expect(queueRows(page)).toHaveText([
+    /Close V-1.*Not sent/,
+    /Open V-1.*Waiting behind an earlier action on V-1/,
+  ]);
+
+  await page.unroute('**/outbox');
+  await button(page, 'Retry').click();
+  await synced(page);
+  const { commands } = await server.call('manager', '/commands');
+  expect(commands).toMatchObject([
+    { action: 'open', state: 'accepted' },
+    { action: 'close', state: 'accepted' },
+  ]);
+});
