@@ -1,3 +1,4 @@
+export { AssetPicker } from './components/AssetPicker';
 export { ReportRow } from './components/ReportRow';
 export { useNames } from './hooks/useNames';
 export { readOpenReports } from './reportRows';

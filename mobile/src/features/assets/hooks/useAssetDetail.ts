@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import {
   actionsOffered,
   can,
@@ -19,7 +18,6 @@ import { useTranslation } from '../../../i18n';
 import type { Shown } from '../../../services/database';
 import { useUser } from '../../../services/state';
 import { useToast } from '../../../shared/components';
-import type { StackRoutes } from '../../../shared/routes';
 import { useOperation } from './useOperation';
 import type { Operation } from './useOperation';
 
@@ -44,7 +42,7 @@ interface AssetDetail {
 
 export function useAssetDetail({ asset, commands }: AssetRecords): AssetDetail {
   const { t } = useTranslation();
-  const navigation = useNavigation<NativeStackNavigationProp<StackRoutes>>();
+  const navigation = useNavigation();
   const toast = useToast();
   const user = useUser();
   const operation = useOperation();
@@ -79,6 +77,10 @@ export function useAssetDetail({ asset, commands }: AssetRecords): AssetDetail {
       }
     },
     showOnMap: () =>
-      navigation.popTo('Tabs', { screen: 'Map', params: { assetId } }),
+      navigation.navigate(
+        'Tabs',
+        { screen: 'Map', params: { assetId } },
+        { pop: true },
+      ),
   };
 }

@@ -1,0 +1,1 @@
+export { AssetFormScreen } from './screens/AssetFormScreen';
