@@ -67,44 +67,60 @@ async function startSelfHosted(area: OfflineArea): Promise<Transfer> {
   return { pack, latestStatus: () => pack.status() };
 }
 
+function progressOf(status: NativeStatus): Progress {
+  return {
+    done: status.completedResourceCount,
+    total: status.requiredResourceCount,
+    bytes: status.completedResourceSize,
+  };
+}
+
+// The library's own `state` says complete above 99%, and at 0 of 0.
+const isWhole = ({ done, total }: Progress): boolean =>
+  total > 0 && done >= total;
+
+/** False if it was told to stop, or nothing arrived for a while. */
 async function followUntilWhole(
-  { pack, latestStatus }: Transfer,
+  { latestStatus }: Transfer,
   report: (progress: Progress) => Promise<void>,
   signal: AbortSignal,
-): Promise<void> {
+): Promise<boolean> {
   let done = 0;
-  let idlePolls = 0;
-  while (!signal.aborted && idlePolls < POLLS_UNTIL_STALLED) {
+  for (let idle = 0; idle < POLLS_UNTIL_STALLED && !signal.aborted; idle++) {
     await new Promise(resolve => setTimeout(resolve, POLL_MS));
-    // A pack that was whole from the start sends no event, so ask before giving up.
-    const isLastChance = ++idlePolls === POLLS_UNTIL_STALLED;
-    const status = await (isLastChance ? pack.status() : latestStatus());
-    if (status && status.completedResourceCount > done) {
-      done = status.completedResourceCount;
-      idlePolls = 0;
-      const total = status.requiredResourceCount;
-      await report({ done, total, bytes: status.completedResourceSize });
-      // Its own `state` says complete above 99%, and at 0 of 0.
-      if (done >= total) {
-        return;
+    const status = await latestStatus();
+    const progress = status && progressOf(status);
+    if (progress && progress.done > done) {
+      [done, idle] = [progress.done, 0];
+      await report(progress);
+      if (isWhole(progress)) {
+        return true;
       }
     }
   }
-  throw new Error('The download stopped before it was whole.');
+  return false;
 }
 
 export const packs: Packs = {
   async download(area, report, signal) {
-    const transfer = await (isHosted(area) ? startHosted : startSelfHosted)(
-      area,
-    );
+    const start = isHosted(area) ? startHosted : startSelfHosted;
+    const transfer = await start(area);
+    let hasFinished = false;
     try {
-      await followUntilWhole(transfer, report, signal);
-    } catch (error) {
-      await transfer.pack.pause();
-      throw error;
+      hasFinished = await followUntilWhole(transfer, report, signal);
     } finally {
       offlineManager.unsubscribe(area.id);
+      if (!hasFinished) {
+        await transfer.pack.pause();
+      }
+    }
+    if (!hasFinished) {
+      // A pack that was whole from the start sends no event.
+      const last = progressOf(await transfer.pack.status());
+      if (!isWhole(last)) {
+        throw new Error('The download stopped before it was whole.');
+      }
+      await report(last);
     }
   },
 

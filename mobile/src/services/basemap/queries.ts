@@ -13,7 +13,7 @@ export interface BasemapState {
 export const { useBasemapStateQuery, useOfflineAreasQuery } =
   localApi.injectEndpoints({
     endpoints: build => ({
-      offlineAreas: localQuery(build, ['offlineAreas'], readAreas),
+      offlineAreas: localQuery(build, ['offlineAreas'], db => readAreas(db)),
       basemapState: localQuery(
         build,
         ['offlineAreas'],

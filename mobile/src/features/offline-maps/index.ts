@@ -1,0 +1,1 @@
+export { OfflineMapsScreen } from './screens/OfflineMapsScreen';
