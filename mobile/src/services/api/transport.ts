@@ -91,9 +91,12 @@ export function createTransport(options: TransportOptions): Send {
     }
     const problem = problemSchema.safeParse(data).data;
     const kind = kindOf(status, problem);
-    // A proxy's error on a write says too little: a read settles whether the server is up.
-    if (problem || kind === 'unreachable' || !request.data) {
-      options.onReach(problem !== undefined && kind !== 'unreachable');
+    if (kind === 'unreachable' || (!problem && !request.data)) {
+      // A proxy's error on a write says too little, but on a read it means that we are down.
+      options.onReach(false);
+    } else if (problem && kind !== 'unauthorised') {
+      // After a 401 comes a refresh, whose outcome decides.
+      options.onReach(true);
     }
     throw new ApiFailure(kind);
   };

@@ -1,7 +1,15 @@
 import { limits } from '@waterops/domain';
 import type { OutboxAnswer, User } from '@waterops/domain';
 import { buffers } from 'redux-saga';
-import { actionChannel, call, flush, put, race, take } from 'typed-redux-saga';
+import {
+  actionChannel,
+  call,
+  flush,
+  put,
+  race,
+  take,
+  takeEvery,
+} from 'typed-redux-saga';
 import { failureKind } from '../api/failure';
 import type { FailureKind } from '../api/failure';
 import { retryDelay, sleep } from '../state/effects';
@@ -40,7 +48,7 @@ const sendErrorOf: Partial<Record<FailureKind, SendError>> = {
   too_large: 'too_large',
 };
 
-const hurries = [foregrounded, syncNow, serverRegained];
+const hurries = [foregrounded, syncNow];
 
 interface Drain {
   services: Services;
@@ -48,6 +56,8 @@ interface Drain {
   signal: AbortSignal;
   /** Halved when a batch proves too much, until the queue is empty. */
   batchItems: number;
+  /** Whether the server has come back since the last attempt. */
+  regained: boolean;
 }
 
 function firstBatch(due: readonly BatchRow[], maxItems: number): BatchRow[] {
@@ -118,7 +128,8 @@ function* sendBatch(drain: Drain, batch: readonly BatchRow[]): Saga<boolean> {
 /** Sends all that is due. Gives the time until more is, or null if it was stopped short. */
 function* sendDue(drain: Drain, hurried: boolean): Saga<number | null> {
   const { services, user } = drain;
-  if (hurried) {
+  if (hurried || drain.regained) {
+    drain.regained = false;
     yield* call(() =>
       services.commitAs(user.id, tx => releaseWaiting(tx, user.id)),
     );
@@ -142,6 +153,7 @@ function* sendDue(drain: Drain, hurried: boolean): Saga<number | null> {
     if (!(yield* sendBatch(drain, firstBatch(due, drain.batchItems)))) {
       return null;
     }
+    drain.regained = false;
   }
 }
 
@@ -151,9 +163,18 @@ export function* drainOutbox(
   user: User,
   signal: AbortSignal,
 ): Saga {
-  const drain = { services, user, signal, batchItems: limits.batchItems };
+  const drain: Drain = {
+    services,
+    user,
+    signal,
+    batchItems: limits.batchItems,
+    regained: false,
+  };
+  yield* takeEvery(serverRegained, () => {
+    drain.regained = true;
+  });
   const wakes = yield* actionChannel(
-    [itemQueued, itemsRetried, timerFired, ...hurries],
+    [itemQueued, itemsRetried, timerFired, serverRegained, ...hurries],
     buffers.sliding(1),
   );
   const hurryings = yield* actionChannel(hurries, buffers.sliding(1));
