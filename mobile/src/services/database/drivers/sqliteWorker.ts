@@ -88,8 +88,9 @@ async function open(): Promise<void> {
   const files = await openFiles(sqlite);
   database = new files.OpfsSAHPoolDb(DATABASE_NAME);
   execute([
-    ...connectionSettings,
+    // This comes first: with no shared memory, a file in WAL mode opens no other way.
     { sql: 'PRAGMA locking_mode = EXCLUSIVE' },
+    ...connectionSettings,
     { sql: 'PRAGMA journal_mode = WAL' },
     { sql: 'PRAGMA cache_size = -65536' },
   ]);
