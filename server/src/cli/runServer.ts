@@ -12,6 +12,7 @@ import type { ListenOptions } from './listenOptions';
 import { print } from './output';
 
 const STOP_WITHIN_MS = 10_000;
+const IDLE_CHECK_MS = 50;
 const MOST_UNWRITTEN_LOG_BYTES = 16 * 1024 * 1024;
 /** Room for a whole fleet that reconnects at once. */
 const CONNECTION_BACKLOG = 4_096;
@@ -38,7 +39,10 @@ async function stopOnSignal(app: FastifyInstance): Promise<void> {
   app.log.info('stopping');
   // Nothing unanswered has been promised, so a device simply sends it again.
   setTimeout(() => process.exit(), STOP_WITHIN_MS).unref();
+  // A connection that was busy would otherwise be kept alive after its answer.
+  setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_MS).unref();
   await app.close();
+  app.log.info('stopped');
 }
 
 /** Resolves once listening. `stopped` follows when a signal has come and requests have finished. */

@@ -19,9 +19,7 @@ async function whenUnlocked(step: () => void): Promise<void> {
     try {
       return step();
     } catch (error) {
-      const isLocked =
-        error instanceof Database.SqliteError &&
-        error.code.startsWith('SQLITE_BUSY');
+      const isLocked = /^SQLITE_BUSY/.test(Object(error).code);
       if (!isLocked || waited >= LOCK_PATIENCE_MS) {
         throw error;
       }

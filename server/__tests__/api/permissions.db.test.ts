@@ -1,0 +1,196 @@
+import {
+  command,
+  edit,
+  inWord,
+  newAsset,
+  newLine,
+  report,
+  update,
+} from '../support/items';
+import { startTestServer } from '../support/testServer';
+
+const ROLES = ['inspector', 'supervisor', 'manager'];
+const EVERYONE = ROLES;
+const SENIOR = ['supervisor', 'manager'];
+const MANAGER = ['manager'];
+
+/** Stated here on their own, so that a slip in the product's table shows. */
+const deeds = {
+  'open a valve': {
+    by: EVERYONE,
+    operates: true,
+    item: s => command(s.asset, 'open'),
+  },
+  'close a valve': {
+    by: EVERYONE,
+    operates: true,
+    item: s => command(s.asset, 'close'),
+  },
+  'start a well': {
+    by: SENIOR,
+    operates: true,
+    type: 'well',
+    item: s => command(s.asset, 'start'),
+  },
+  'stop a well': {
+    by: SENIOR,
+    operates: true,
+    type: 'well',
+    item: s => command(s.asset, 'stop'),
+  },
+  'file a report': { by: EVERYONE, item: s => report(s.asset) },
+  'edit an asset': {
+    by: MANAGER,
+    item: s => edit(s.asset, { name: 'Renamed' }),
+  },
+  'retire an asset': {
+    by: MANAGER,
+    item: s => edit(s.asset, { retired: true }),
+  },
+  'add text to a report': {
+    by: EVERYONE,
+    outlivesAsset: true,
+    item: s => update(s.open, { text: 'Seen' }),
+  },
+  'assign a report': {
+    by: SENIOR,
+    outlivesAsset: true,
+    item: s =>
+      update(s.open, { statusChange: 'assigned', assigneeId: s.assigneeId }),
+  },
+  'start on a report': {
+    by: SENIOR,
+    outlivesAsset: true,
+    item: s => update(s.open, { statusChange: 'in_progress' }),
+  },
+  'resolve a report': {
+    by: SENIOR,
+    outlivesAsset: true,
+    item: s => update(s.open, { statusChange: 'resolved' }),
+  },
+  'close a report': {
+    by: MANAGER,
+    outlivesAsset: true,
+    item: s => update(s.open, { statusChange: 'closed' }),
+  },
+};
+
+const postings = {
+  'its zone': ['north'],
+  'another zone': ['south'],
+  'no zones': [],
+};
+const STATES = ['in service', 'under maintenance', 'retired'];
+
+function expectedVerdict(role, posting, deed, state) {
+  if (state === 'retired' && !deed.outlivesAsset) {
+    return 'retired';
+  }
+  if (!deed.by.includes(role)) {
+    return 'role';
+  }
+  if (
+    posting === 'another zone' ||
+    (posting === 'no zones' && role !== 'manager')
+  ) {
+    return 'zone';
+  }
+  return state === 'under maintenance' && deed.operates && role === 'inspector'
+    ? 'under_maintenance'
+    : 'accepted';
+}
+
+let server, owner;
+beforeAll(async () => {
+  server = await startTestServer();
+  owner = await server.signIn('manager');
+});
+
+function scene(deed, state) {
+  const creation = newAsset({ type: deed.type ?? 'valve' });
+  const asset = { id: creation.payload.targetId, version: 1 };
+  const open = report(asset, {
+    priority: state === 'under maintenance' ? 'urgent' : 'low',
+  });
+  const retirement =
+    state === 'retired' ? [edit(asset, { retired: true })] : [];
+  const later = { issuedAt: '2026-03-01T12:01:00Z' };
+  const item = deed.item({ asset, open, assigneeId: owner.user.id });
+  Object.assign(item.payload, item.payload.issuedAt && later);
+  return { setUp: [creation, open, ...retirement], item };
+}
+
+describe.each(ROLES)('%s', role => {
+  test.each(Object.keys(postings))(
+    'with %s: every action on an asset in every state',
+    async posting => {
+      const actor = await server.signIn(role, { zoneIds: postings[posting] });
+      const cases = Object.entries(deeds).flatMap(([name, deed]) =>
+        STATES.map(state => ({
+          name: `${name}, ${state}`,
+          expected: expectedVerdict(role, posting, deed, state),
+          ...scene(deed, state),
+        })),
+      );
+      const setUp = await owner.verdicts(...cases.flatMap(c => c.setUp));
+      expect(new Set(setUp)).toEqual(new Set(['accepted']));
+
+      const { results } = await actor.send(...cases.map(c => c.item));
+      expect(cases.map((c, i) => `${c.name}: ${inWord(results[i])}`)).toEqual(
+        cases.map(c => `${c.name}: ${c.expected}`),
+      );
+      for (const result of results.filter(r => r.detail)) {
+        expect(result).toMatchObject({
+          status: 'rejected',
+          reason: 'not permitted',
+        });
+      }
+    },
+  );
+
+  test('creating, editing a line and reopening a report are for managers', async () => {
+    const actor = await server.signIn(role, { zoneIds: ['north'] });
+    const line = await owner.save(newLine());
+    const filed = await owner.save(report(await owner.save(newAsset())));
+    const resolved = await owner.save(
+      update(filed, { statusChange: 'resolved' }),
+    );
+
+    const verdicts = await actor.verdicts(
+      newAsset(),
+      newLine(),
+      edit(line, { diameterMm: 200 }),
+      update(resolved, { statusChange: 'in_progress' }),
+    );
+    expect(verdicts).toEqual(
+      Array(4).fill(role === 'manager' ? 'accepted' : 'role'),
+    );
+  });
+});
+
+test('moving an asset needs both zones', async () => {
+  const valve = await owner.save(newAsset());
+  const verdictWith = async zoneIds =>
+    (await server.signIn('manager', { zoneIds })).verdicts(
+      edit(valve, { zoneId: 'south' }),
+    );
+  expect(await verdictWith(['north'])).toEqual(['zone']);
+  expect(await verdictWith(['south'])).toEqual(['zone']);
+  expect(await verdictWith(['north', 'south'])).toEqual(['accepted']);
+});
+
+test('a change of role or zones holds from the next request', async () => {
+  const well = await owner.save(newAsset({ type: 'well' }));
+  const user = await server.signIn('supervisor');
+  const start = async () => (await user.verdicts(command(well, 'start')))[0];
+
+  expect(await start()).toBe('accepted');
+  await server.change(user, { zoneIds: ['south'] });
+  expect(await start()).toBe('zone');
+  await server.change(user, { role: 'inspector' });
+  expect(await start()).toBe('role');
+  expect((await user.sync()).me).toMatchObject({
+    role: 'inspector',
+    zoneIds: ['south'],
+  });
+});

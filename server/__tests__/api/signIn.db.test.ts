@@ -1,0 +1,250 @@
+import { sessionGrantSchema } from '@waterops/domain';
+import { accountEventsOf } from '../../src/accounts/events';
+import { hashPassword } from '../../src/accounts/passwords';
+import { replacePassword } from '../../src/accounts/signIns';
+import { recordFailure } from '../../src/accounts/throttle';
+import { outcome } from '../support/client';
+import { at, MINUTE, NOON } from '../support/items';
+import { PASSWORD } from '../support/staff';
+import { startTestServer } from '../support/testServer';
+
+const EMAIL = 'inspector@example.org';
+const DAY = 24 * 60 * MINUTE;
+
+let passwordHash, server, inspector;
+beforeAll(async () => {
+  passwordHash = await hashPassword(PASSWORD);
+});
+beforeEach(async () => {
+  server = await startTestServer();
+  inspector = await server.signIn('inspector', { email: EMAIL, passwordHash });
+});
+
+const logIn = (body = {}, on = server, headers = {}) =>
+  on.call('/auth/login', {
+    body: { email: EMAIL, password: PASSWORD, ...body },
+    headers,
+  });
+const guess = (body = {}, on = server, headers = {}) =>
+  logIn({ password: 'a wrong guess', ...body }, on, headers);
+const refresh = ({ refreshToken }) =>
+  server.call('/auth/refresh', { body: { refreshToken } });
+const refreshed = async grant =>
+  sessionGrantSchema.parse((await refresh(grant)).body);
+const syncWith = async ({ accessToken }) =>
+  outcome(await server.call('/sync', { token: accessToken }));
+const atOnce = async (count, request) =>
+  (await Promise.all(Array.from({ length: count }, (_, i) => request(i))))
+    .map(outcome)
+    .sort();
+
+describe('signing in', () => {
+  test('takes the address in any case and with stray spaces', async () => {
+    const { body } = await logIn({ email: ' Inspector@Example.ORG ' });
+    expect(sessionGrantSchema.parse(body)).toEqual(body);
+    expect(body).toMatchObject({ user: inspector.user, serverTime: at(0) });
+    expect(await syncWith(body)).toBe('200');
+  });
+
+  test('answers alike for a wrong password, an unknown address and an account with no password', async () => {
+    const { user } = await server.signIn('manager');
+    const wrong = await guess();
+    expect(outcome(wrong)).toBe('401 bad_credentials');
+    for (const email of [
+      'nobody@example.org',
+      user.email,
+      'a\0b@example.org',
+      '',
+    ]) {
+      expect(await logIn({ email })).toMatchObject({
+        status: 401,
+        body: wrong.body,
+      });
+    }
+  });
+
+  test('tells of an inactive account only with the right password', async () => {
+    await server.change(inspector, { active: false });
+    expect(outcome(await guess())).toBe('401 bad_credentials');
+    expect(outcome(await logIn())).toBe('403 not_activated');
+  });
+
+  test('leaves no password or token in the database', async () => {
+    await guess({ email: PASSWORD });
+    const { body } = await logIn();
+    const tables = [
+      'users',
+      'tokens',
+      'signIns',
+      'signInFailures',
+      'accountEvents',
+    ];
+    const stored = JSON.stringify(
+      await Promise.all(
+        tables.map(table =>
+          server.store.db.selectFrom(table).selectAll().execute(),
+        ),
+      ),
+    );
+    expect(stored).toContain('$argon2id$');
+    for (const secret of [
+      PASSWORD,
+      body.accessToken,
+      body.refreshToken.slice(0, 20),
+      body.mapToken,
+    ]) {
+      expect(stored).not.toContain(secret);
+    }
+  });
+});
+
+describe('throttling', () => {
+  test('allows ten failures across instances, even at once, and lifts after 15 minutes', async () => {
+    const instances = [
+      server,
+      await startTestServer({ database: server.database }),
+    ];
+    expect(await atOnce(14, i => guess({}, instances[i % 2]))).toEqual([
+      ...Array(10).fill('401 bad_credentials'),
+      ...Array(4).fill('429 throttled'),
+    ]);
+    server.advance(14 * MINUTE);
+    expect(await logIn({ email: EMAIL.toUpperCase() })).toMatchObject({
+      status: 429,
+      headers: { 'retry-after': '60' },
+    });
+    server.advance(MINUTE);
+    expect(outcome(await logIn())).toBe('200');
+  });
+
+  test('does not count sign-ins that succeed', async () => {
+    expect(await atOnce(12, () => logIn())).toEqual(Array(12).fill('200'));
+  });
+
+  const failBefore = (count, attempt) =>
+    server.store.write(async writer => {
+      for (let i = 0; i < count; i++) {
+        await recordFailure(
+          writer,
+          { address: '127.0.0.1', email: EMAIL, ...attempt(i) },
+          NOON,
+        );
+      }
+    });
+
+  test('caps a whole address more loosely, and never stops a crew that is signed in', async () => {
+    await failBefore(99, i => ({ email: `guess-${i % 9}@example.org` }));
+    expect(outcome(await logIn())).toBe('200');
+    await guess();
+    expect(outcome(await logIn())).toBe('429 throttled');
+
+    expect(await syncWith(await refreshed(inspector.grant))).toBe('200');
+    expect(await inspector.verdicts()).toEqual([]);
+  });
+
+  test('believes a forwarded address only from a named proxy', async () => {
+    const behindProxy = await startTestServer({
+      database: server.database,
+      trustedProxies: ['127.0.0.1'],
+    });
+    const forwarded = { 'x-forwarded-for': '192.0.2.7' };
+    await failBefore(10, () => ({}));
+    expect(outcome(await logIn({}, server, forwarded))).toBe('429 throttled');
+    expect(outcome(await logIn({}, behindProxy, forwarded))).toBe('200');
+  });
+});
+
+describe('tokens', () => {
+  test('an access token lasts 15 minutes', async () => {
+    server.advance(15 * MINUTE - 1);
+    expect(await syncWith(inspector.grant)).toBe('200');
+    server.advance(1);
+    expect(await syncWith(inspector.grant)).toBe('401 unauthorized');
+  });
+
+  test('a refresh token lasts 30 days, and each replacement 30 more', async () => {
+    server.advance(30 * DAY - 1);
+    const second = await refreshed(inspector.grant);
+    server.advance(30 * DAY - 1);
+    const third = await refreshed(second);
+    expect(third.mapToken).toBe(inspector.grant.mapToken);
+    server.advance(30 * DAY);
+    expect(outcome(await refresh(third))).toBe('401 refused');
+  });
+
+  test.each([0, 1])(
+    'a refresh can be repeated, and reply %i carries on',
+    async kept => {
+      const replies = [
+        await refreshed(inspector.grant),
+        await refreshed(inspector.grant),
+      ];
+      expect(replies[kept].refreshToken).not.toBe(inspector.grant.refreshToken);
+      expect(await syncWith(await refreshed(replies[kept]))).toBe('200');
+    },
+  );
+
+  test('presenting a token after its replacement was used ends that sign-in alone', async () => {
+    const otherPhone = (await logIn()).body;
+    const latest = await refreshed(await refreshed(inspector.grant));
+
+    expect(outcome(await refresh(inspector.grant))).toBe('401 refused');
+    expect(outcome(await refresh(latest))).toBe('401 refused');
+    expect(await syncWith(latest)).toBe('401 unauthorized');
+    expect(await syncWith(otherPhone)).toBe('200');
+  });
+
+  test('signing out ends the sign-in, and may be repeated', async () => {
+    const logOut = async () =>
+      outcome(await server.call('/auth/logout', { body: inspector.grant }));
+    expect([await logOut(), await logOut()]).toEqual(['204', '204']);
+    expect(await syncWith(inspector.grant)).toBe('401 unauthorized');
+    expect(outcome(await refresh(inspector.grant))).toBe('401 refused');
+  });
+
+  test('a new password ends every sign-in', async () => {
+    const otherPhone = (await logIn()).body;
+    const newHash = await hashPassword('كلمة مرور جديدة');
+    await server.store.write(writer => replacePassword(writer, EMAIL, newHash));
+
+    expect(await syncWith(inspector.grant)).toBe('401 unauthorized');
+    expect(outcome(await refresh(otherPhone))).toBe('401 refused');
+    expect(outcome(await logIn())).toBe('401 bad_credentials');
+    expect(outcome(await logIn({ password: 'كلمة مرور جديدة' }))).toBe('200');
+  });
+
+  test('deactivation holds from the next request', async () => {
+    await server.change(inspector, { active: false });
+    const answers = [
+      await inspector.call('/sync'),
+      await inspector.call('/outbox', { items: [] }),
+      await inspector.call('/commands'),
+      await refresh(inspector.grant),
+    ];
+    expect(answers.map(outcome)).toEqual(Array(4).fill('403 not_activated'));
+  });
+
+  test('expired ones are cleared away', async () => {
+    server.advance(31 * DAY);
+    await logIn();
+    const kept = await server.store.db
+      .selectFrom('tokens')
+      .select('kind')
+      .orderBy('kind')
+      .execute();
+    expect(kept.map(({ kind }) => kind)).toEqual(['access', 'map', 'refresh']);
+  });
+});
+
+test("account changes and sign-ins go into the server's record", async () => {
+  const { body } = await logIn();
+  await server.change(inspector, { role: 'supervisor' });
+  await server.call('/auth/logout', { body });
+  expect(await accountEventsOf(server.store, inspector.user.id)).toMatchObject([
+    { event: 'created' },
+    { event: 'signed_in' },
+    { event: 'signed_in', detail: '127.0.0.1', at: at(0) },
+    { event: 'changed', detail: expect.stringContaining('supervisor') },
+    { event: 'signed_out' },
+  ]);
+});
