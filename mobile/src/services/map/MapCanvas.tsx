@@ -8,7 +8,7 @@ import { StyleSheet } from 'react-native';
 import { markerImages } from './markerImages';
 import { sourcesOf } from './shapes';
 import type { Focus, MapCanvasProps, Viewport } from './types';
-import { fitPadding, MOVE_MS, zooms } from './viewport';
+import { FIT_MARGIN_PIXELS, MOVE_MS, zooms } from './viewport';
 
 type StyleJson = ComponentProps<typeof Style>['json'];
 
@@ -18,17 +18,14 @@ const REST_MS = 120;
 const LOGO_POSITION = { bottom: 28, left: 8 };
 const CREDITS_POSITION = { bottom: 28, left: 96 };
 
-function stopFor(focus: Focus, topInset: number): CameraStop {
+function stopFor(focus: Focus): CameraStop {
   // The camera keeps a padding until it is given another.
-  const { top, right, bottom, left } =
-    'bounds' in focus
-      ? fitPadding(topInset)
-      : { top: 0, right: 0, bottom: 0, left: 0 };
+  const margin = 'bounds' in focus ? FIT_MARGIN_PIXELS : 0;
   const padding = {
-    paddingTop: top,
-    paddingRight: right,
-    paddingBottom: bottom,
-    paddingLeft: left,
+    paddingTop: margin,
+    paddingRight: margin,
+    paddingBottom: margin,
+    paddingLeft: margin,
   };
   if ('bounds' in focus) {
     const [west, south, east, north] = focus.bounds;
@@ -55,7 +52,6 @@ export function MapCanvas({
   layers,
   shapes,
   focus,
-  topInset,
   label,
   onPress,
   onLongPress,
@@ -63,7 +59,7 @@ export function MapCanvas({
   onSettle,
 }: MapCanvasProps): ReactElement {
   const camera = useRef<ComponentRef<typeof Camera>>(null);
-  const [opening] = useState(() => stopFor(focus, topInset));
+  const [opening] = useState(() => stopFor(focus));
   const shownFocus = useRef(focus);
   const restTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const isMapboxStyle = typeof basemapStyle === 'string';
@@ -85,11 +81,11 @@ export function MapCanvas({
     if (shownFocus.current !== focus) {
       shownFocus.current = focus;
       camera.current?.setCamera({
-        ...stopFor(focus, topInset),
+        ...stopFor(focus),
         animationDuration: MOVE_MS,
       });
     }
-  }, [focus, topInset]);
+  }, [focus]);
 
   useEffect(() => () => clearTimeout(restTimer.current), []);
 

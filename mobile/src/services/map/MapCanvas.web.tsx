@@ -7,10 +7,10 @@ import { createWebMap, viewportOf, watchPresses } from './webMap';
 import type { WebMap } from './webMap';
 import { sourcesOf } from './shapes';
 import type { MapCanvasProps, Shapes, SourceId } from './types';
-import { fitPadding, MOVE_MS } from './viewport';
+import { FIT_MARGIN_PIXELS, MOVE_MS } from './viewport';
 
 export function MapCanvas(props: MapCanvasProps): ReactElement {
-  const { basemapStyle, layers, shapes, focus, topInset, label } = props;
+  const { basemapStyle, layers, shapes, focus, label } = props;
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<WebMap>();
   const sent = useRef<Partial<Shapes>>({});
@@ -28,11 +28,7 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
   });
 
   useEffect(() => {
-    const created = createWebMap(
-      container.current!,
-      latest().focus,
-      latest().topInset,
-    );
+    const created = createWebMap(container.current!, latest().focus);
     const settle = (): void => {
       // A screen beneath another has no size, and so no view to report.
       if (created.getContainer().clientWidth > 0) {
@@ -74,7 +70,7 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
     map.resize();
     if ('bounds' in focus) {
       map.fitBounds(focus.bounds, {
-        padding: fitPadding(topInset),
+        padding: FIT_MARGIN_PIXELS,
         duration: MOVE_MS,
         linear: true,
       });
@@ -85,7 +81,7 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
         duration: MOVE_MS,
       });
     }
-  }, [map, focus, topInset]);
+  }, [map, focus]);
 
   useEffect(
     () => map?.getCanvas().setAttribute('aria-label', label),

@@ -5,4 +5,4 @@ export { markerImageOf, markerImages } from './markerImages';
 export type { MarkerImage } from './markerImages';
 export * from './shapes';
 export type * from './types';
-export { nextWindow, withinZoomLimit, zooms } from './viewport';
+export { closerOn, nextWindow, withinZoomLimit, zooms } from './viewport';

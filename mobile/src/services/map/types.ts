@@ -39,7 +39,8 @@ export type SourceId =
   | 'position'
   | 'assets'
   | 'selectedAsset'
-  | 'labels';
+  | 'labels'
+  | 'selectedLabel';
 
 /** A renderer resends only the collections whose identity has changed. */
 export type Shapes = Record<SourceId, FeatureCollection>;
@@ -51,8 +52,6 @@ export interface MapCanvasProps {
   shapes: Shapes;
   /** The map opens here, and moves again whenever this is a new object. */
   focus: Focus;
-  /** Room at the top that controls cover. */
-  topInset: number;
   label: string;
   onPress(point: Point): void;
   onLongPress(point: Point): void;

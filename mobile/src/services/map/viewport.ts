@@ -1,6 +1,6 @@
 import type { Bbox, Point } from '@waterops/domain';
 import type { MapWindow } from '../database/map';
-import type { Focus, Viewport } from './types';
+import type { Camera, Focus, Viewport } from './types';
 
 export const zooms = {
   world: 1,
@@ -13,12 +13,14 @@ export const zooms = {
 } as const;
 
 export const MOVE_MS = 450;
+export const FIT_MARGIN_PIXELS = 40;
 
 const WORLD_PIXELS_AT_ZOOM_0 = 512;
 const EQUATOR_METRES = 40_075_017;
 const CLUSTER_CELL_PIXELS = 72;
 const MARGIN_CELLS = 3;
-const FIT_MARGIN_PIXELS = 40;
+const SMALLEST_FIT_PIXELS = 200;
+const CLUSTER_SHARE_OF_VIEW = 0.7;
 /** Cells are squared for a multiple of this latitude, so that a pan keeps the grid. */
 const LATITUDE_STEP = 10;
 
@@ -31,11 +33,8 @@ export function metresPerPixel({ lat }: Point, zoom: number): number {
   return (EQUATOR_METRES * cosine(lat)) / worldPixels(zoom);
 }
 
-export function fitPadding(
-  topInset: number,
-): Record<'top' | 'right' | 'bottom' | 'left', number> {
-  const side = FIT_MARGIN_PIXELS;
-  return { top: topInset + side, right: side, bottom: side, left: side };
+function middleOf([west, south, east, north]: Bbox): Point {
+  return { lat: (south + north) / 2, lng: (west + east) / 2 };
 }
 
 /** Bounds too small to fit, such as those of one asset, become a camera on their middle. */
@@ -45,14 +44,28 @@ export function withinZoomLimit(focus: Focus): Focus {
   }
   const [west, south, east, north] = focus.bounds;
   const degrees = Math.max(east - west, north - south);
-  const pixels = (degrees / 360) * worldPixels(zooms.asset);
-  const centre = { lat: (south + north) / 2, lng: (west + east) / 2 };
-  return pixels < 3 * CLUSTER_CELL_PIXELS
-    ? { centre, zoom: zooms.asset }
+  return (degrees / 360) * worldPixels(zooms.asset) < SMALLEST_FIT_PIXELS
+    ? { centre: middleOf(focus.bounds), zoom: zooms.asset }
     : focus;
 }
 
-export function contains(outer: Bbox, inner: Bbox): boolean {
+/** The camera for a tapped cluster: around its members, and always at least a level closer. */
+export function closerOn(bounds: Bbox, { bbox, zoom }: Viewport): Camera {
+  const share = Math.max(
+    (bounds[2] - bounds[0]) / (bbox[2] - bbox[0]),
+    (bounds[3] - bounds[1]) / (bbox[3] - bbox[1]),
+  );
+  const fitting = Math.min(
+    zoom + Math.log2(CLUSTER_SHARE_OF_VIEW / share),
+    zooms.asset,
+  );
+  return {
+    centre: middleOf(bounds),
+    zoom: Math.max(fitting, Math.floor(zoom) + 1),
+  };
+}
+
+function contains(outer: Bbox, inner: Bbox): boolean {
   return (
     outer[0] <= inner[0] &&
     outer[1] <= inner[1] &&

@@ -6,7 +6,7 @@ import { TAPPABLE_LAYERS } from './layers';
 import { IMAGE_PIXELS, markerImages } from './markerImages';
 import type { MarkerImage } from './markerImages';
 import type { Focus, Viewport } from './types';
-import { fitPadding, zooms } from './viewport';
+import { FIT_MARGIN_PIXELS, zooms } from './viewport';
 
 export type { WebMap };
 
@@ -34,17 +34,13 @@ for (const name of Object.keys(markerImages) as MarkerImage[]) {
   bitmaps.set(name, loadBitmap(name));
 }
 
-export function createWebMap(
-  container: HTMLElement,
-  focus: Focus,
-  topInset: number,
-): WebMap {
+export function createWebMap(container: HTMLElement, focus: Focus): WebMap {
   const map = new WebMap({
     container,
     ...('bounds' in focus
       ? {
           bounds: focus.bounds,
-          fitBoundsOptions: { padding: fitPadding(topInset) },
+          fitBoundsOptions: { padding: FIT_MARGIN_PIXELS },
         }
       : { center: toPosition(focus.centre), zoom: focus.zoom }),
     maxZoom: zooms.closest,

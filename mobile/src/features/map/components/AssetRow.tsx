@@ -22,9 +22,16 @@ export function AssetRow({ asset, onPress }: AssetRowProps): ReactElement {
         ringed={asset.underMaintenance}
       />
       <View style={styles.text}>
-        <AppText variant="strong" numberOfLines={2}>
-          {joinFacts(asset.code, asset.name !== asset.code && asset.name)}
-        </AppText>
+        <View style={styles.title}>
+          <AppText variant="strong" ltr>
+            {asset.code}
+          </AppText>
+          {asset.name !== asset.code && (
+            <AppText numberOfLines={1} style={styles.name}>
+              {asset.name}
+            </AppText>
+          )}
+        </View>
         <AppText variant="caption" tone="muted">
           {joinFacts(
             t(`common.type.${asset.type}`),
@@ -47,4 +54,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   text: { flex: 1 },
+  title: { flexDirection: 'row', gap: space.sm },
+  name: { flex: 1 },
 });

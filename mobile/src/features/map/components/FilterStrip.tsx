@@ -4,7 +4,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslation } from '../../../i18n';
 import type { MarkerImage } from '../../../services/map';
-import { assetIcons, Chip, ChipStrip } from '../../../shared/components';
+import {
+  assetIcons,
+  Chip,
+  ChipStrip,
+  WrapRow,
+} from '../../../shared/components';
+import { useWideLayout } from '../../../shared/utils';
 import { space } from '../../../theme';
 import type { Filters } from '../hooks/useFilters';
 import { MarkerIcon } from './MarkerIcon';
@@ -26,8 +32,11 @@ const statusImages: Record<AssetStatus, MarkerImage> = {
 export function FilterStrip({ filters }: FilterStripProps): ReactElement {
   const { t } = useTranslation();
   const { hidden = [], toggle } = filters;
-  return (
-    <ChipStrip label={t('map.filters.label')} contentStyle={styles.strip}>
+  const isWide = useWideLayout();
+  const label = t('map.filters.label');
+  const chips = (
+    <>
+      {' '}
       {kinds.map(kind => (
         <Chip
           key={kind}
@@ -46,10 +55,21 @@ export function FilterStrip({ filters }: FilterStripProps): ReactElement {
           onPress={() => toggle(status)}
         />
       ))}
+    </>
+  );
+  // A mouse cannot swipe a strip sideways.
+  return isWide ? (
+    <WrapRow role="group" aria-label={label} style={styles.wrapped}>
+      {chips}
+    </WrapRow>
+  ) : (
+    <ChipStrip label={label} contentStyle={styles.strip}>
+      {chips}
     </ChipStrip>
   );
 }
 
 const styles = StyleSheet.create({
+  wrapped: { flex: 1, rowGap: 0, paddingEnd: space.md },
   strip: { paddingHorizontal: space.md },
 });

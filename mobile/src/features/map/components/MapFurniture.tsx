@@ -73,7 +73,7 @@ export function MapFurniture({
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const useStyles = themedStyles(({ colors, isDark }) => ({
   edge: {
     position: 'absolute',
     start: 0,
@@ -95,8 +95,10 @@ const useStyles = themedStyles(({ colors }) => ({
     gap: space.sm,
     pointerEvents: 'box-none',
   },
-  buttons: { gap: space.sm, pointerEvents: 'box-none' },
+  buttons: { alignItems: 'center', gap: space.sm, pointerEvents: 'box-none' },
   zoom: {
+    borderWidth: 1,
+    borderColor: isDark ? colors.outline : colors.rule,
     borderRadius: corners.pill,
     backgroundColor: colors.surface,
     ...shadows.raised,

@@ -24,8 +24,6 @@ interface NetworkMapProps extends Extras {
   /** The map moves whenever this is a new object. Without one it opens where the main map was left. */
   focus?: Focus;
   hidden?: readonly MapFilter[];
-  /** Room at the top that the caller's own controls cover. */
-  topInset?: number;
   /** Round buttons to stand above the zoom buttons. */
   controls?: ReactNode;
   /** Beside the zoom buttons, along the bottom edge. */
@@ -39,7 +37,6 @@ interface NetworkMapProps extends Extras {
 export function NetworkMap({
   focus,
   hidden = NONE_HIDDEN,
-  topInset = 0,
   controls,
   footer,
   onPress,
@@ -107,7 +104,6 @@ export function NetworkMap({
           layers={layers}
           shapes={shapes}
           focus={move.target}
-          topInset={topInset}
           label={t('map.canvas')}
           onPress={press}
           onLongPress={point => onLongPress?.(point)}

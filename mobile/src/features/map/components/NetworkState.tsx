@@ -10,7 +10,7 @@ import {
   EmptyView,
   ProgressBar,
 } from '../../../shared/components';
-import { shadows, sizes, space } from '../../../theme';
+import { shadows, sizes } from '../../../theme';
 import { useHasAssetsQuery } from '../queries';
 
 interface NetworkStateProps {
@@ -60,8 +60,9 @@ export function NetworkState({
 
 const styles = StyleSheet.create({
   card: {
-    maxWidth: sizes.dialogWidth - 2 * space.md,
-    marginHorizontal: space.md,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.dialogWidth,
     ...shadows.raised,
   },
 });

@@ -6,12 +6,14 @@ import type { Asset, Point } from '@waterops/domain';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { Cluster } from '../../../services/database/map';
 import type { Shown } from '../../../services/database';
-import { zooms } from '../../../services/map';
+import { closerOn, zooms } from '../../../services/map';
 import type { Camera, Focus, Viewport } from '../../../services/map';
 import { selectUser } from '../../../services/session';
 import { useAppSelector, useAssetQuery } from '../../../services/state';
 import type { StackRoutes, TabRoutes } from '../../../shared/routes';
 import { useWideLayout } from '../../../shared/utils';
+import { useAssetSearch } from './useAssetSearch';
+import type { AssetSearch } from './useAssetSearch';
 import { useFilters } from './useFilters';
 import type { Filters } from './useFilters';
 import { useMyLocation } from './useMyLocation';
@@ -28,7 +30,7 @@ export interface MapScreenModel {
   filters: Filters;
   location: MyLocation;
   taps: Taps;
-  showAsset(asset: Asset): void;
+  search: AssetSearch;
   clearSelection(): void;
   openOfflineMaps(): void;
   /** Present for those who may edit the network. Without a point, the form opens on the current view. */
@@ -46,7 +48,7 @@ export function useMapScreen(): MapScreenModel {
   const isWide = useWideLayout();
   const [, rememberView] = useRemembered<Camera>('view');
   const [focus, setFocus] = useState<Focus>();
-  const zoom = useRef<number>(zooms.asset);
+  const view = useRef<Viewport>(undefined);
   const tappedId = useRef<string>(undefined);
 
   const selectedId = params?.assetId;
@@ -56,7 +58,7 @@ export function useMapScreen(): MapScreenModel {
   const closeIn = ({ lat, lng }: Point): void =>
     setFocus({
       centre: { lat, lng },
-      zoom: Math.max(zoom.current, zooms.asset),
+      zoom: Math.max(view.current?.zoom ?? 0, zooms.asset),
     });
 
   // An asset that was tapped is in view already. One named by an address, Back or a search is not.
@@ -75,14 +77,15 @@ export function useMapScreen(): MapScreenModel {
       navigation.navigate('AssetDetail', { assetId: id });
       return;
     }
-    if (!selectedId) {
+    if (!selectedId && view.current) {
       // The panel is about to take part of the map, perhaps the part with this marker.
-      setFocus({ centre: { lat, lng }, zoom: zoom.current });
+      setFocus({ centre: { lat, lng }, zoom: view.current.zoom });
     }
     tappedId.current = id;
     navigation.navigate('Map', { assetId: id });
   };
-  const openCluster = ({ bounds }: Cluster): void => setFocus({ bounds });
+  const openCluster = ({ bounds }: Cluster): void =>
+    setFocus(view.current && closerOn(bounds, view.current));
 
   return {
     isWide,
@@ -92,7 +95,9 @@ export function useMapScreen(): MapScreenModel {
     filters: useFilters(),
     location: useMyLocation(closeIn),
     taps: useTaps(openAsset, openCluster),
-    showAsset: ({ id }) => navigation.navigate('Map', { assetId: id }),
+    search: useAssetSearch(({ id }) =>
+      navigation.navigate('Map', { assetId: id }),
+    ),
     clearSelection: () => navigation.navigate('Map', {}),
     openOfflineMaps: () => navigation.navigate('OfflineMaps'),
     addAsset:
@@ -100,7 +105,7 @@ export function useMapScreen(): MapScreenModel {
         ? point => navigation.navigate('AssetForm', point)
         : undefined,
     followViewport: viewport => {
-      zoom.current = viewport.zoom;
+      view.current = viewport;
       if (viewport.zoom >= LEAST_REMEMBERED_ZOOM) {
         rememberView({ centre: viewport.centre, zoom: viewport.zoom });
       }

@@ -60,6 +60,7 @@ export function useShapes(
       assets,
       selectedAsset,
       labels,
+      selectedLabel: selectedAsset,
     }),
     [
       mask,

@@ -2,26 +2,26 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../../i18n';
-import { IconButton } from '../../../shared/components';
-import { sizes, space, themedStyles } from '../../../theme';
+import { IconButton, SearchField } from '../../../shared/components';
+import { space, themedStyles } from '../../../theme';
 import { AssetDetailPanel } from '../../assets';
-import { AssetSearch } from '../components/AssetSearch';
 import { FilterStrip } from '../components/FilterStrip';
 import { LegendSheet } from '../components/LegendSheet';
 import { MapFooter } from '../components/MapFooter';
 import { NetworkMap } from '../components/NetworkMap';
 import { NetworkState } from '../components/NetworkState';
+import { SearchResults } from '../components/SearchResults';
 import { TapSheet } from '../components/TapSheet';
 import { useMapScreen } from '../hooks/useMapScreen';
 
 const PANEL_WIDTH = 400;
-const SEARCH_HEIGHT = space.md + sizes.target + space.sm;
+const SEARCH_WIDTH = 380;
 
 export function MapScreen(): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const screen = useMapScreen();
-  const { filters, location, taps, selectedId } = screen;
+  const { filters, location, taps, search, selectedId, isWide } = screen;
   const [isLegendOpen, setLegendOpen] = useState(false);
 
   const controls = (
@@ -53,37 +53,50 @@ export function MapScreen(): ReactElement {
 
   return (
     <View style={styles.screen}>
-      <View style={styles.stage}>
-        {filters.hidden && (
-          <NetworkMap
-            focus={screen.focus}
-            hidden={filters.hidden}
-            selectedAsset={screen.selected}
-            selectedLine={taps.isSheetOpen ? taps.line : undefined}
-            fix={location.fix}
-            topInset={SEARCH_HEIGHT + sizes.target}
-            controls={controls}
-            footer={<MapFooter screen={screen} />}
-            onPress={(_point, hits) => taps.tap(hits)}
-            onLongPress={screen.addAsset}
-            onViewportChange={screen.followViewport}
+      <View style={[styles.header, isWide && styles.wideHeader]}>
+        <View style={[styles.search, isWide && styles.searchColumn]}>
+          <SearchField
+            label={t('map.search')}
+            value={search.text}
+            onChangeText={search.setText}
+            onSubmitEditing={search.chooseFirst}
           />
-        )}
-        <View style={styles.belowSearch}>
-          <FilterStrip filters={filters} />
-          <NetworkState onAddAsset={screen.addAsset} />
         </View>
-        <AssetSearch onChoose={screen.showAsset} />
+        <FilterStrip filters={filters} />
       </View>
-      {screen.isWide && selectedId ? (
-        <View style={styles.panel}>
-          <AssetDetailPanel
-            key={selectedId}
-            assetId={selectedId}
-            onClose={screen.clearSelection}
-          />
+      <View style={styles.body}>
+        <View style={styles.stage}>
+          {filters.hidden && (
+            <NetworkMap
+              focus={screen.focus}
+              hidden={filters.hidden}
+              selectedAsset={screen.selected}
+              selectedLine={taps.isSheetOpen ? taps.line : undefined}
+              fix={location.fix}
+              controls={controls}
+              footer={<MapFooter screen={screen} />}
+              onPress={(_point, hits) => taps.tap(hits)}
+              onLongPress={screen.addAsset}
+              onViewportChange={screen.followViewport}
+            />
+          )}
+          <View style={styles.over}>
+            <NetworkState onAddAsset={screen.addAsset} />
+          </View>
+          <View style={[styles.over, isWide && styles.searchColumn]}>
+            <SearchResults search={search} />
+          </View>
         </View>
-      ) : null}
+        {isWide && selectedId ? (
+          <View style={styles.panel}>
+            <AssetDetailPanel
+              key={selectedId}
+              assetId={selectedId}
+              onClose={screen.clearSelection}
+            />
+          </View>
+        ) : null}
+      </View>
       <TapSheet taps={taps} />
       <LegendSheet
         visible={isLegendOpen}
@@ -94,14 +107,31 @@ export function MapScreen(): ReactElement {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  screen: { flex: 1, flexDirection: 'row', backgroundColor: colors.page },
+  screen: { flex: 1, backgroundColor: colors.page },
+  header: {
+    gap: space.xs,
+    paddingTop: space.sm,
+    paddingBottom: space.xs,
+    borderBottomWidth: 1,
+    borderColor: colors.rule,
+    backgroundColor: colors.surface,
+  },
+  wideHeader: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingBottom: space.sm,
+  },
+  search: { paddingHorizontal: space.md },
+  searchColumn: { width: SEARCH_WIDTH },
+  body: { flex: 1, flexDirection: 'row' },
   stage: { flex: 1 },
-  belowSearch: {
+  over: {
     position: 'absolute',
-    top: SEARCH_HEIGHT,
+    top: 0,
+    bottom: 0,
     start: 0,
-    maxWidth: '100%',
-    gap: space.sm,
+    width: '100%',
+    padding: space.md,
     pointerEvents: 'box-none',
   },
   panel: { width: PANEL_WIDTH, borderStartWidth: 1, borderColor: colors.rule },

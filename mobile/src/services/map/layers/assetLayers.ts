@@ -22,6 +22,14 @@ const unsentImage: ExpressionSpecification = [
 const alwaysDrawn = { 'icon-allow-overlap': true } as const;
 const BADGE_SIZE = 20 / IMAGE_PIXELS;
 
+/** Open valves are most of a network, so they shrink the most and leave the exceptions standing out. */
+const crowdedScale: ExpressionSpecification = [
+  'case',
+  ['any', isLocked, isUnsent, ['!=', ['get', 'image'], 'valve-open']],
+  0.72,
+  0.48,
+];
+
 /** Markers shrink where they crowd, around the zoom at which clusters end. */
 function markerScale(atFullSize: number): ExpressionSpecification {
   return [
@@ -29,7 +37,7 @@ function markerScale(atFullSize: number): ExpressionSpecification {
     ['linear'],
     ['zoom'],
     zooms.street,
-    atFullSize * 0.75,
+    ['*', atFullSize, crowdedScale],
     zooms.asset,
     atFullSize,
   ];
@@ -57,7 +65,10 @@ function ringPaint({ tones }: Theme): CircleLayerSpecification['paint'] {
   };
 }
 
-function markerLayers(source: SourceId, theme: Theme): LayerSpecification[] {
+export function markerLayers(
+  source: SourceId,
+  theme: Theme,
+): LayerSpecification[] {
   return [
     {
       id: `${source}-ring`,
@@ -75,8 +86,12 @@ function markerLayers(source: SourceId, theme: Theme): LayerSpecification[] {
         ...alwaysDrawn,
         'icon-image': ['get', 'image'],
         'icon-size': markerScale(34 / IMAGE_PIXELS),
-        // Where markers overlap, a closed valve is the one to see.
-        'symbol-sort-key': ['match', ['get', 'image'], 'valve-closed', 1, 0],
+        // Where markers overlap, the exception is the one to see.
+        'symbol-sort-key': [
+          '+',
+          crowdedScale,
+          ['match', ['get', 'image'], 'valve-closed', 1, 0],
+        ],
       },
     },
     {
@@ -99,7 +114,7 @@ function markerLayers(source: SourceId, theme: Theme): LayerSpecification[] {
   ];
 }
 
-function clusterLayers(theme: Theme): LayerSpecification[] {
+export function clusterLayers(theme: Theme): LayerSpecification[] {
   return [
     {
       id: 'cluster-ring',
@@ -117,7 +132,7 @@ function clusterLayers(theme: Theme): LayerSpecification[] {
         'circle-radius': clusterRadius(0),
         'circle-color': theme.tones.brand.base,
         'circle-stroke-color': theme.colors.surface,
-        'circle-stroke-width': 2,
+        'circle-stroke-width': 2.5,
       },
     },
     {
@@ -135,71 +150,17 @@ function clusterLayers(theme: Theme): LayerSpecification[] {
   ];
 }
 
-function labelLayers(theme: Theme, font: string[]): LayerSpecification[] {
-  return [
-    {
-      id: 'cluster-count',
-      type: 'symbol',
-      source: 'labels',
-      filter: isCluster,
-      layout: {
-        'text-field': ['to-string', ['get', 'count']],
-        'text-font': font,
-        'text-size': ['step', ['get', 'count'], 14, 10_000, 12],
-        'text-allow-overlap': true,
-      },
-      paint: {
-        'text-color': theme.tones.brand.onBase,
-        'text-halo-color': theme.tones.brand.onBase,
-        'text-halo-width': 0.25,
-      },
+export function selectionHalo({ tones }: Theme): LayerSpecification {
+  return {
+    id: 'selectedAsset-halo',
+    type: 'circle',
+    source: 'selectedAsset',
+    paint: {
+      'circle-radius': markerScale(30),
+      'circle-color': tones.brand.tint,
+      'circle-opacity': 0.6,
+      'circle-stroke-color': tones.brand.base,
+      'circle-stroke-width': 3,
     },
-    {
-      id: 'code',
-      type: 'symbol',
-      source: 'labels',
-      minzoom: zooms.codes,
-      filter: ['has', 'code'],
-      layout: {
-        'text-field': ['get', 'code'],
-        'text-font': font,
-        'text-size': 13,
-        'text-max-width': 20,
-        'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
-        'text-radial-offset': 1.75,
-      },
-      paint: {
-        'text-color': theme.colors.text,
-        'text-halo-color': theme.colors.surface,
-        'text-halo-width': 1.6,
-      },
-    },
-  ];
-}
-
-/** Renderers place the upper layers first, so codes go beneath the markers and keep clear of them. */
-export function assetLayers(
-  theme: Theme,
-  font: string[],
-): LayerSpecification[] {
-  const [counts, codes] = labelLayers(theme, font);
-  return [
-    codes,
-    ...clusterLayers(theme),
-    counts,
-    ...markerLayers('assets', theme),
-    {
-      id: 'selectedAsset-halo',
-      type: 'circle',
-      source: 'selectedAsset',
-      paint: {
-        'circle-radius': markerScale(31),
-        'circle-color': theme.tones.brand.base,
-        'circle-opacity': 0.2,
-        'circle-stroke-color': theme.tones.brand.base,
-        'circle-stroke-width': 3,
-      },
-    },
-    ...markerLayers('selectedAsset', theme),
-  ];
+  };
 }

@@ -1,7 +1,8 @@
 import type { LayerSpecification } from '@maplibre/maplibre-gl-style-spec';
 import type { Theme } from '../../../theme/palette';
 import type { Basemap } from '../../basemap';
-import { assetLayers } from './assetLayers';
+import { clusterLayers, markerLayers, selectionHalo } from './assetLayers';
+import { clusterCounts, codes, selectedCode } from './labelLayers';
 import { lineLayers } from './lineLayers';
 import { dotLayers, groundLayers } from './overlayLayers';
 
@@ -23,7 +24,14 @@ export function networkLayers(
     },
     ...lineLayers(theme),
     ...groundLayers(theme),
-    ...assetLayers(theme, labelFont),
+    // Upper layers are placed first, so codes beneath the markers keep clear of them.
+    codes(theme, labelFont),
+    ...clusterLayers(theme),
+    clusterCounts(theme, labelFont),
+    ...markerLayers('assets', theme),
+    selectionHalo(theme),
+    ...markerLayers('selectedAsset', theme),
+    selectedCode(theme, labelFont),
     ...dotLayers(theme),
   ];
 }

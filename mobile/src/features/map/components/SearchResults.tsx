@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useTranslation } from '../../../i18n';
+import { SEARCH_LIMIT } from '../../../services/database/map';
+import {
+  AppText,
+  Card,
+  EmptyView,
+  LoadFailure,
+} from '../../../shared/components';
+import { shadows, space } from '../../../theme';
+import type { AssetSearch } from '../hooks/useAssetSearch';
+import { AssetRow } from './AssetRow';
+
+interface SearchResultsProps {
+  search: AssetSearch;
+}
+
+export function SearchResults({
+  search,
+}: SearchResultsProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { results, hasFailed } = search;
+  if (!results && !hasFailed) {
+    return null;
+  }
+  return (
+    <Card flush role="region" aria-label={t('map.results')} style={styles.card}>
+      {hasFailed ? (
+        <LoadFailure onRetry={search.retry} />
+      ) : (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.list}
+        >
+          {results?.map(asset => (
+            <AssetRow
+              key={asset.id}
+              asset={asset}
+              onPress={() => search.choose(asset)}
+            />
+          ))}
+          {results?.length === 0 && (
+            <EmptyView
+              icon="search"
+              title={t('common.noMatch')}
+              hint={t('map.noMatchHint')}
+            />
+          )}
+          {results?.length === SEARCH_LIMIT && (
+            <AppText variant="caption" tone="muted" centered>
+              {t('map.moreResults')}
+            </AppText>
+          )}
+        </ScrollView>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexShrink: 1, overflow: 'hidden', ...shadows.overlay },
+  list: { paddingVertical: space.sm },
+});
