@@ -1,0 +1,27 @@
+import NativeModules from 'react-native/Libraries/BatchedBridge/NativeModules';
+import {
+  NativeRNFBTurboApp,
+  NativeRNFBTurboCrashlytics,
+} from './fakes/firebase';
+import { PermissionsAndroid, RNCGeolocation } from './fakes/location';
+import { Networking, RNCNetInfo, WebSocketModule } from './fakes/network';
+import { SQLite } from './fakes/sqlite';
+import {
+  RNAsyncStorage,
+  RNDeviceInfo,
+  RNKeychainManager,
+} from './fakes/storage';
+
+Object.assign(NativeModules, {
+  NativeRNFBTurboApp,
+  NativeRNFBTurboCrashlytics,
+  Networking,
+  PermissionsAndroid,
+  RNAsyncStorage,
+  RNCGeolocation,
+  RNCNetInfo,
+  RNDeviceInfo,
+  RNKeychainManager,
+  SQLite,
+  WebSocketModule,
+});
