@@ -115,7 +115,7 @@ export async function readOpenReports(
     db,
     'reports',
     `WHERE assetId = ? AND +status IN (${openReportStatuses.map(() => '?')})
-      ORDER BY createdAt DESC`,
+      ORDER BY createdAt DESC, id DESC`,
     [assetId, ...openReportStatuses],
   );
   return urgentFirst.flatMap(priority =>

@@ -13,8 +13,7 @@ export const assets = {
   lock: {
     forInspectors:
       'You cannot operate it until these reports are resolved. Ask a supervisor.',
-    forSupervisors:
-      'Inspectors cannot operate it until these reports are resolved.',
+    forOthers: 'It is locked for inspectors until these reports are resolved.',
   },
   verify: {
     title: 'Verify on site',

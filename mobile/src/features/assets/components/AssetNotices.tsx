@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { can } from '@waterops/domain';
-import type { Actor, Command, Report } from '@waterops/domain';
+import type { Command, Report } from '@waterops/domain';
 import type { ReactElement } from 'react';
-import { joinFacts, useTranslation } from '../../../i18n';
+import { useTranslation } from '../../../i18n';
 import { AppText, Button, Notice } from '../../../shared/components';
 import { useFormat } from '../../../shared/utils';
 import { useNames } from '../../reports';
@@ -14,7 +13,7 @@ interface VerifyNoticeProps {
 }
 
 interface LockNoticeProps {
-  user: Actor;
+  locksUserOut: boolean;
   holders: readonly Report[];
 }
 
@@ -47,7 +46,10 @@ export function VerifyNotice({
 }
 
 /** Every open report holds the lock, whatever its priority: only the last to be resolved lifts it. */
-export function LockNotice({ user, holders }: LockNoticeProps): ReactElement {
+export function LockNotice({
+  locksUserOut,
+  holders,
+}: LockNoticeProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Notice
@@ -56,14 +58,14 @@ export function LockNotice({ user, holders }: LockNoticeProps): ReactElement {
       icon="construct"
       title={t('common.underMaintenance')}
       message={t(
-        can(user, 'operateUnderMaintenance')
-          ? 'assets.lock.forSupervisors'
-          : 'assets.lock.forInspectors',
+        locksUserOut ? 'assets.lock.forInspectors' : 'assets.lock.forOthers',
       )}
     >
-      <AppText variant="control" tone="warning" numberOfLines={3}>
-        {joinFacts(...holders.map(report => report.title))}
-      </AppText>
+      {holders.map(({ id, title }) => (
+        <AppText key={id} variant="control" tone="warning" numberOfLines={1}>
+          {title}
+        </AppText>
+      ))}
     </Notice>
   );
 }

@@ -1,3 +1,4 @@
+import { can } from '@waterops/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from '../../../i18n';
 import {
@@ -74,11 +75,16 @@ export function AssetPage({
       {toVerify && (
         <VerifyNotice
           refused={toVerify}
-          onConfirm={canOperate ? detail.confirmStatus : undefined}
+          onConfirm={
+            canOperate ? () => detail.confirmStatus(toVerify) : undefined
+          }
         />
       )}
       {asset.underMaintenance && (
-        <LockNotice user={user} holders={openReports} />
+        <LockNotice
+          locksUserOut={canOperate && !can(user, 'operateUnderMaintenance')}
+          holders={openReports}
+        />
       )}
       {!asset.retired && (
         <ButtonRow>

@@ -1,6 +1,6 @@
 import { actionsOffered, noteInput, statusAfter } from '@waterops/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from '../../../i18n';
+import { joinFacts, useTranslation } from '../../../i18n';
 import { useUser } from '../../../services/state';
 import {
   AppText,
@@ -33,7 +33,7 @@ export function CommandSheet({
           ? t('assets.verify.confirm')
           : t(`assets.confirm.${action}`, { code: asset.code })
       }
-      subtitle={asset.name}
+      subtitle={joinFacts(verifying && asset.code, asset.name)}
       note={{ label: t('assets.confirm.note'), input: noteInput }}
       confirm={{
         label: t('common.confirm'),

@@ -1,6 +1,7 @@
 import { statusAfter } from '@waterops/domain';
 import type { Command } from '@waterops/domain';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { joinFacts, useTranslation } from '../../../i18n';
 import {
   AppText,
@@ -8,6 +9,7 @@ import {
   ListRow,
   Section,
   statusIcons,
+  WrapRow,
 } from '../../../shared/components';
 import { useFormat } from '../../../shared/utils';
 import { statusTones } from '../../../theme';
@@ -49,21 +51,23 @@ function CommandRow({ command }: { command: Command }): ReactElement {
         format.dateTime(command.issuedAt),
         names.person(command.issuedBy),
       )}
-      trailing={<CommandStateBadge state={state} />}
     >
-      {(rejectReason || note) && (
-        <>
-          {rejectReason && (
-            <AppText variant="label" tone="danger">
-              {joinFacts(
-                t(`common.rejectReason.${rejectReason}`),
-                rejectDetail && t(`common.block.${rejectDetail}`),
-              )}
-            </AppText>
-          )}
-          {note && <AppText>{note}</AppText>}
-        </>
-      )}
+      <WrapRow>
+        <CommandStateBadge state={state} />
+        {rejectReason && (
+          <AppText variant="label" tone="danger" style={styles.reason}>
+            {joinFacts(
+              t(`common.rejectReason.${rejectReason}`),
+              rejectDetail && t(`common.block.${rejectDetail}`),
+            )}
+          </AppText>
+        )}
+      </WrapRow>
+      {note && <AppText>{note}</AppText>}
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({
+  reason: { flexShrink: 1 },
+});

@@ -6,7 +6,7 @@ import type { Shown } from '../../../services/database';
 import {
   AppText,
   Card,
-  IconTile,
+  Icon,
   statusIcons,
   UnsentBadge,
   WrapRow,
@@ -19,36 +19,33 @@ interface StatusCardProps {
   asset: Shown<Asset>;
 }
 
-/** The status by colour, shape and word, large enough to read at arm's length. */
+/** The status by colour, shape and word, bold enough that no button below is taken for it. */
 export function StatusCard({ asset }: StatusCardProps): ReactElement {
   const { t } = useTranslation();
   const { tones } = useTheme();
   const format = useFormat();
   const names = useNames();
   const { status, statusAt, statusBy } = asset;
-  const tone = asset.retired ? 'neutral' : statusTones[status];
-  const edge = tones[asset.underMaintenance ? 'warning' : tone];
+  const { base, onBase } =
+    tones[asset.retired ? 'neutral' : statusTones[status]];
+  const edge = asset.underMaintenance ? tones.warning.base : base;
   return (
     <Card
       testID="asset-status"
       aria-live="polite"
-      style={[
-        styles.card,
-        asset.underMaintenance && styles.ringed,
-        { backgroundColor: tones[tone].tint, borderColor: edge.base },
-      ]}
+      style={[styles.card, { backgroundColor: base, borderColor: edge }]}
     >
-      <IconTile icon={statusIcons[status]} tone={tone} size={64} round solid />
+      <Icon name={statusIcons[status]} size={64} color={onBase} />
       <View style={styles.text}>
         <WrapRow>
-          <AppText variant="title" tone={tone} style={styles.word}>
+          <AppText variant="title" style={[styles.word, { color: onBase }]}>
             {t(`common.status.${status}`)}
           </AppText>
           <View>
             <UnsentBadge unsent={asset.unsent} />
           </View>
         </WrapRow>
-        <AppText variant="caption" tone={tone}>
+        <AppText variant="label" style={{ color: onBase }}>
           {statusAt && statusBy
             ? joinFacts(format.age(statusAt), names.person(statusBy))
             : t('assets.noStatusChange')}
@@ -59,8 +56,13 @@ export function StatusCard({ asset }: StatusCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
-  ringed: { borderWidth: 4, padding: space.lg - 3 },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+    borderWidth: 5,
+  },
   text: { flex: 1 },
   word: { fontSize: 28, lineHeight: 42 },
 });

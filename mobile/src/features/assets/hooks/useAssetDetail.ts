@@ -34,7 +34,8 @@ interface AssetDetail {
   /** A refused command that may have been carried out all the same. */
   toVerify: Command | undefined;
   canEdit: boolean;
-  confirmStatus(): void;
+  /** Offers the status shown, or for an unknown one what the refused command would have set. */
+  confirmStatus(refused: Command): void;
   newReport(): void;
   edit(): void;
   showOnMap(): void;
@@ -55,11 +56,11 @@ export function useAssetDetail({ asset, commands }: AssetRecords): AssetDetail {
     operation,
     toVerify: asset.retired ? undefined : commandToVerify(asset, commands),
     canEdit: can(user, 'editNetwork') && !asset.retired,
-    confirmStatus: () =>
+    confirmStatus: refused =>
       operation.verify(
         asset,
         actions.find(action => statusAfter[action] === asset.status) ??
-          actions[0],
+          refused.action,
       ),
     newReport: () => {
       const refusal = reportRefusal(user, asset);

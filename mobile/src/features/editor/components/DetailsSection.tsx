@@ -2,7 +2,6 @@ import { limits, statusesOf } from '@waterops/domain';
 import type { Zone } from '@waterops/domain';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 import { useTranslation } from '../../../i18n';
 import {
   assetIcons,
@@ -42,62 +41,60 @@ export function DetailsSection({
 
   return (
     <Section title={t('editor.details')}>
-      <View>
-        {isNew && (
-          <ChoiceField
-            label={t('editor.type')}
-            choices={formTypes.map(value => ({
-              value,
-              label: t(`common.type.${value}`),
-              icon: assetIcons[value],
-            }))}
-            value={type}
-            onChange={changeType}
-          />
-        )}
+      {isNew && (
+        <ChoiceField
+          label={t('editor.type')}
+          choices={formTypes.map(value => ({
+            value,
+            label: t(`common.type.${value}`),
+            icon: assetIcons[value],
+          }))}
+          value={type}
+          onChange={changeType}
+        />
+      )}
+      <FormTextField
+        control={control}
+        name="code"
+        label={t('editor.code')}
+        hint={t('editor.codeHint')}
+        max={limits.codeMax}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        ltr
+      />
+      {type === 'waterLine' ? (
         <FormTextField
+          key="diameter"
           control={control}
-          name="code"
-          label={t('editor.code')}
-          hint={t('editor.codeHint')}
-          max={limits.codeMax}
-          autoCapitalize="characters"
-          autoComplete="off"
-          autoCorrect={false}
+          name="diameterMm"
+          label={t('editor.diameter')}
+          inputMode="numeric"
           ltr
         />
-        {type === 'waterLine' ? (
-          <FormTextField
-            key="diameter"
-            control={control}
-            name="diameterMm"
-            label={t('editor.diameter')}
-            inputMode="numeric"
-            ltr
-          />
-        ) : (
-          <FormTextField
-            key="name"
-            control={control}
-            name="name"
-            label={t('editor.name')}
-            max={limits.nameMax}
-            autoComplete="off"
-          />
-        )}
-        <ZoneField fields={fields} zones={zones} />
-        {type !== 'waterLine' && (
-          <FormChoiceField
-            control={control}
-            name="status"
-            label={t('editor.status')}
-            choices={statusesOf(type).map(value => ({
-              value,
-              label: t(`common.status.${value}`),
-            }))}
-          />
-        )}
-      </View>
+      ) : (
+        <FormTextField
+          key="name"
+          control={control}
+          name="name"
+          label={t('editor.name')}
+          max={limits.nameMax}
+          autoComplete="off"
+        />
+      )}
+      <ZoneField fields={fields} zones={zones} />
+      {type !== 'waterLine' && (
+        <FormChoiceField
+          control={control}
+          name="status"
+          label={t('editor.status')}
+          choices={statusesOf(type).map(value => ({
+            value,
+            label: t(`common.status.${value}`),
+          }))}
+        />
+      )}
     </Section>
   );
 }

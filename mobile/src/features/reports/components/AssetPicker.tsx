@@ -1,6 +1,7 @@
 import type { Asset } from '@waterops/domain';
 import { useState } from 'react';
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
+import type { TextInput } from 'react-native';
 import { useTranslation } from '../../../i18n';
 import {
   AppText,
@@ -16,6 +17,8 @@ interface AssetPickerProps {
   error: string | undefined;
   /** An empty id clears the choice. */
   onChange(assetId: string): void;
+  /** Lets a form move the focus here when no asset was chosen. */
+  searchRef?: Ref<TextInput>;
 }
 
 // Few enough to stay above the keyboard.
@@ -25,6 +28,7 @@ export function AssetPicker({
   asset,
   error,
   onChange,
+  searchRef,
 }: AssetPickerProps): ReactElement {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
@@ -51,6 +55,7 @@ export function AssetPicker({
       ) : (
         <>
           <SearchField
+            ref={searchRef}
             label={t('reports.form.search')}
             value={search}
             onChangeText={setSearch}

@@ -8,7 +8,7 @@ import {
 } from '@waterops/domain';
 import type { Asset, ReportFields } from '@waterops/domain';
 import { useController, useForm, useWatch } from 'react-hook-form';
-import type { Control } from 'react-hook-form';
+import type { Control, RefCallBack } from 'react-hook-form';
 import type { z } from 'zod';
 import { useTranslation } from '../../../i18n';
 import { useAssetQuery, useSubmit, useUser } from '../../../services/state';
@@ -20,6 +20,7 @@ interface ReportForm {
   control: Control<z.input<typeof reportFieldsSchema>, unknown, ReportFields>;
   asset: Asset | null | undefined;
   assetError: string | undefined;
+  assetSearchRef: RefCallBack;
   chooseAsset(assetId: string): void;
   /** Whom the chosen priority will lock out. */
   lockWarning: 'locksYou' | 'locksInspectors' | undefined;
@@ -64,6 +65,7 @@ export function useReportForm(presetAssetId = ''): ReportForm {
     control,
     asset,
     assetError: refusal ? t(`common.block.${refusal}`) : unchosen,
+    assetSearchRef: field.ref,
     chooseAsset: field.onChange,
     lockWarning: locksAsset(priority) ? lockedOut : undefined,
     failure: problem && t(`common.block.${problem}`),

@@ -36,11 +36,12 @@ export function ReportFormScreen(): ReactElement {
         </>
       }
     >
-      <View>
+      <View style={styles.fields}>
         <AssetPicker
           asset={form.asset}
           error={form.assetError}
           onChange={form.chooseAsset}
+          searchRef={form.assetSearchRef}
         />
         <FormChoiceField
           control={control}
@@ -82,5 +83,6 @@ export function ReportFormScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  warning: { marginBottom: space.lg },
+  fields: { gap: space.sm },
+  warning: { marginBottom: space.sm },
 });
