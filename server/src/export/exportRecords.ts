@@ -1,5 +1,5 @@
 import { pipeline } from 'node:stream/promises';
-import { geojsonToWKT } from '@terraformer/wkt';
+import { geoJSONToWkt } from 'betterknown';
 import { stringify } from 'csv-stringify/sync';
 import type { Options } from 'csv-stringify/sync';
 import type { Reader, Store } from '../store/types';
@@ -29,7 +29,7 @@ async function* asCsv(
   for await (const page of readPages(reader, subject)) {
     const records = page.map(({ properties, geometry }) =>
       isLines
-        ? { ...properties, geometry: geojsonToWKT(geometry) }
+        ? { ...properties, geometry: geoJSONToWkt(geometry) }
         : properties,
     );
     yield stringify(records, { ...csvOptions, columns });

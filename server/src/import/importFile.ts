@@ -10,6 +10,15 @@ import { Interpreter } from './rows/interpret';
 import { isRefused } from './summary';
 import type { ImportSummary } from './summary';
 
+async function openRows(
+  path: string,
+  options: ImportOptions,
+): Promise<Pick<Job, 'interpreter' | 'rows'>> {
+  const { rows, ...layout } = await readSource(path, options);
+  const interpreter = new Interpreter(layout, options);
+  return { interpreter, rows: interpreter.select(rows) };
+}
+
 function planJob(job: Job): Promise<Plan> {
   const { interpreter, options } = job;
   const kind = options.as;
@@ -40,8 +49,7 @@ export async function importFile(
   options: ImportOptions,
   progress?: ProgressStream,
 ): Promise<ImportSummary> {
-  const interpreter = new Interpreter(await readSource(path, options), options);
-  const rows = interpreter.selectedRows();
+  const { interpreter, rows } = await openRows(path, options);
   const { write, ...outcome } = await planJob({
     store,
     options,

@@ -4,13 +4,13 @@ import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 /** Where progress is drawn. Without one, the import is silent. */
 export type ProgressStream = NodeJS.WritableStream & { isTTY?: boolean };
 
-const CHUNK_SIZE = 2_000;
+const CHUNK_SIZE = 500;
 const LONG_JOB = 5_000;
 
-/** Works through a list in chunks, and shows a bar if the list is long. */
-export async function inChunks<T>(
+/** Works through a list in chunks, emptying it to free memory, and shows a bar if it is long. */
+export async function drainInChunks<T>(
   label: string,
-  list: readonly T[],
+  list: T[],
   stream: ProgressStream | undefined,
   work: (chunk: T[]) => void | Promise<void>,
 ): Promise<void> {
@@ -25,8 +25,8 @@ export async function inChunks<T>(
       : undefined;
   bar?.start(list.length, 0);
   try {
-    for (let start = 0; start < list.length; start += CHUNK_SIZE) {
-      const chunk = list.slice(start, start + CHUNK_SIZE);
+    while (list.length > 0) {
+      const chunk = list.splice(0, CHUNK_SIZE);
       await work(chunk);
       bar?.increment(chunk.length);
       await yieldToEventLoop();

@@ -7,6 +7,7 @@ import type {
   WaterLine,
 } from '@waterops/domain';
 import { quoted, RowProblem } from '../problems';
+import { tidyText } from '../readers/source';
 import type { AssetEntry, LineEntry } from '../rows/interpret';
 
 export type FieldChanges<F> = Partial<F> & { retired?: true };
@@ -41,12 +42,15 @@ export function assetChanges(
   zoneId: string,
   standing: Asset | undefined,
 ): FieldChanges<AssetFields> {
-  const { type, code, name = standing?.name ?? code, status } = entry;
+  const { type, code, status } = entry;
+  const keepsName =
+    standing && (!entry.name || entry.name === tidyText(standing.name));
+  const name = keepsName ? standing.name : (entry.name ?? code);
   const [point] = entry.points;
   if (standing && standing.type !== type) {
     throw new RowProblem(`code ${code} already belongs to a ${standing.type}`);
   }
-  if (name !== standing?.name && LOST_LETTERS.test(name)) {
+  if (!keepsName && LOST_LETTERS.test(name)) {
     throw new RowProblem(
       `name ${quoted(name)} has lost its letters. Save the file again as "CSV UTF-8" or .xlsx`,
     );

@@ -51,13 +51,13 @@ export async function distanceCheck(
   zones: ZoneFinder,
   pointsOf: (row: SourceRow) => Point[],
 ): Promise<(points: readonly Point[]) => void> {
-  if (options.allowFar) {
-    return () => {};
-  }
   const sample: Point[] = [];
   const step = Math.ceil(rows.length / SAMPLE_SIZE);
   for (let index = 0; index < rows.length; index += step) {
     tryRow(0, [], () => sample.push(...pointsOf(rows[index]).slice(0, 1)));
   }
-  return reachCheck(await networkCorners(store, zones), sample);
+  const network = await networkCorners(store, zones);
+  return options.allowFar || network.length + sample.length === 0
+    ? () => {}
+    : reachCheck(network, sample);
 }

@@ -3,12 +3,13 @@ import type { EditTarget } from '@waterops/domain';
 import { isoTime } from '../../clock';
 import { applyBatch, systemActor } from '../../outbox/applyBatches';
 import type { Writer } from '../../store/types';
-import { inChunks } from '../progress';
+import { drainInChunks } from '../progress';
 import type { ProgressStream } from '../progress';
 
 export interface PlannedEdit {
   row: number;
-  targetId: string;
+  /** None for a new record. */
+  targetId?: string;
   baseVersion: number;
   changes: object;
 }
@@ -23,16 +24,16 @@ const IMPORT_DEVICE = 'import';
 export function writeEdits(
   writer: Writer,
   target: EditTarget,
-  edits: readonly PlannedEdit[],
+  edits: PlannedEdit[],
   issuedAt: string,
   progress?: ProgressStream,
 ): Promise<void> {
-  return inChunks('Writing ', edits, progress, async chunk => {
+  return drainInChunks('Writing ', edits, progress, async chunk => {
     const { results } = await applyBatch(writer, {
       actor: systemActor,
       deviceId: IMPORT_DEVICE,
       receivedAt: isoTime(Date.now()),
-      items: chunk.map(({ targetId, baseVersion, changes }) => ({
+      items: chunk.map(({ targetId = randomUUID(), baseVersion, changes }) => ({
         id: randomUUID(),
         kind: 'assetEdit',
         payload: { target, targetId, baseVersion, changes, issuedAt },

@@ -1,10 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import type { EditTarget, RecordOf } from '@waterops/domain';
 import { isoTime } from '../../clock';
 import { findRecords } from '../../store/records';
 import { RowProblem, tryRow } from '../problems';
 import type { InvalidRow } from '../problems';
-import { inChunks } from '../progress';
+import { drainInChunks } from '../progress';
 import type { SourceRow } from '../readers/source';
 import type { Entry } from '../rows/interpret';
 import { distanceCheck, readZones } from './city';
@@ -56,7 +55,7 @@ export async function planRecords<
   const edits: PlannedEdit[] = [];
   let unchanged = 0;
 
-  await inChunks('Checking', job.rows, progress, async rows => {
+  await drainInChunks('Checking', job.rows, progress, async rows => {
     const entriesByRow = new Map<number, E[]>();
     for (const row of rows) {
       tryRow(row.number, invalid, () => {
@@ -81,10 +80,9 @@ export async function planRecords<
           if (Object.keys(changes).length === 0) {
             return [];
           }
-          const targetId = standing?.id ?? randomUUID();
           return {
             row,
-            targetId,
+            targetId: standing?.id,
             baseVersion: standing?.version ?? 0,
             changes,
           };

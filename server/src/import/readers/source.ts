@@ -12,14 +12,17 @@ export interface SourceRow {
   fault?: string;
 }
 
-/** What every format is read into. */
-export interface Source {
+export interface Layout {
   columns: string[];
-  rows: SourceRow[];
   /** Whether rows carry a geometry apart from their columns. */
   spatial: boolean;
   /** The coordinate system that the file declares, by name or as WKT. */
   crs?: string;
+}
+
+/** What every format is read into. */
+export interface Source extends Layout {
+  rows: SourceRow[];
 }
 
 export type Reader = (
@@ -27,13 +30,21 @@ export type Reader = (
   options: ImportOptions,
 ) => Source | Promise<Source>;
 
+/** Pasting and saving bring in spaces and line ends that look the same as plain ones. */
+export function tidyText(text: string): string {
+  return text
+    .trim()
+    .replace(/[\u00a0\u202f]/g, ' ')
+    .replace(/\r\n?/g, '\n');
+}
+
 export function cellText(value: unknown): string {
   if (value === null || value === undefined || Number.isNaN(value)) {
     return '';
   }
   return typeof value === 'object'
     ? JSON.stringify(value)
-    : String(value).trim();
+    : tidyText(String(value));
 }
 
 export const ENCODING_ADVICE =

@@ -1,6 +1,7 @@
 import { unguardFormulas } from '../../export/formulaGuard';
 import { headerScorer } from '../columns';
 import type { ImportOptions } from '../options';
+import { tidyText } from './source';
 import type { Source, SourceRow } from './source';
 
 /** How far down a header is looked for, past titles and notes. */
@@ -34,10 +35,10 @@ export function findHeader(
 /** The rows under the header, without empty ones and repeats of the header. */
 export function tableSource(grid: string[][], options: ImportOptions): Source {
   const { index: headerIndex } = findHeader(grid, options);
-  const columns = (grid[headerIndex] ?? []).map(name => name.trim());
+  const columns = (grid[headerIndex] ?? []).map(tidyText);
   const rows: SourceRow[] = [];
   for (let index = headerIndex + 1; index < grid.length; index++) {
-    const cells = grid[index].map(cell => unguardFormulas(cell.trim()));
+    const cells = grid[index].map(cell => unguardFormulas(tidyText(cell)));
     if (
       !cells.some(Boolean) ||
       columns.every((name, column) => name === cells[column])

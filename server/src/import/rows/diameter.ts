@@ -11,7 +11,7 @@ import { isMissing } from './words';
 const MILLIMETRES: Record<DiameterUnit, number> = { mm: 1, in: 25.4 };
 const LONGEST_DIAMETER = 30;
 const DIAMETER =
-  /^(?:(?<nominal>dn|od)|[ø⌀φ])?\s*(?<amount>[\d.,٫/ -]+?)\s*(?:(?<mm>mm|مم|ملم)|(?<inches>["”“]|′′|''|in\.?|inch|inches|بوصه|انش))?$/;
+  /^(?:(?<nominal>dn|od)|[ø⌀φ])?\s*(?<amount>[\d.,٫/ e+-]+?)\s*(?:(?<mm>mm|مم|ملم)|(?<inches>["”“]|′′|''|in\.?|inch|inches|بوصه|انش))?$/;
 const FRACTION = /^(?:(\d+)[ -])?(\d+)\/(\d+)$/;
 const THOUSANDS_OR_DECIMALS = /^[1-9][.,]\d{3}$/;
 

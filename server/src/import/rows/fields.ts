@@ -1,5 +1,6 @@
 import {
   codeInput,
+  foldForSearch,
   limits,
   nameInput,
   pointsInput,
@@ -26,7 +27,8 @@ export function readCode(text: string): string {
   const advice = text.length < limits.codeMin ? '. Use --code-prefix' : '';
   return checked(
     codeInput,
-    text,
+    // Drops the invisible direction marks that an Arabic sheet leaves around Latin text.
+    foldForSearch(text).toUpperCase(),
     'code',
     `${limits.codeMin} to ${limits.codeMax} of A-Z, 0-9 and "-"${advice}`,
   );

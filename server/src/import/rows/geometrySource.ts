@@ -1,15 +1,19 @@
-import { wktToGeoJSON } from '@terraformer/wkt';
+import { wktToGeoJSON } from 'betterknown';
 import { parseCoordinate } from '@waterops/domain';
 import type { Axis } from '@waterops/domain';
 import { missingColumn } from '../columns';
 import type { Columns } from '../columns';
 import type { ImportOptions } from '../options';
 import { quoted, RowProblem } from '../problems';
-import type { Source, SourceRow } from '../readers/source';
+import type { Layout, SourceRow } from '../readers/source';
 
 type GeometryOf = (row: SourceRow) => unknown;
 
 const axisNames: Record<Axis, string> = { lat: 'latitude', lng: 'longitude' };
+
+/** GDAL and PostGIS write a third number without the Z that the parser expects. */
+const UNDECLARED_HEIGHT =
+  /^([a-z]+)(?<![zm])(?= ?\(+[^\s,()]+ [^\s,()]+ [^\s,()]+[,)])/i;
 
 function readCoordinate(text: string | undefined, axis: Axis): number {
   if (!text) {
@@ -26,7 +30,7 @@ function readCoordinate(text: string | undefined, axis: Axis): number {
 
 function readWkt(text: string | undefined): unknown {
   try {
-    return text && wktToGeoJSON(text.toUpperCase());
+    return text && wktToGeoJSON(text.replace(UNDECLARED_HEIGHT, '$1 Z'));
   } catch {
     throw new RowProblem(
       `geometry ${quoted(text ?? '')} is not WKT, such as LINESTRING (35.91 31.95, 35.92 31.96)`,
@@ -36,7 +40,7 @@ function readWkt(text: string | undefined): unknown {
 
 /** Where each row's geometry is: in two columns, in one as WKT, or in the feature itself. */
 export function geometrySource(
-  source: Source,
+  source: Layout,
   { lat, lng, geometry }: Columns,
   { as: kind, map = {} }: ImportOptions,
 ): GeometryOf {

@@ -4,7 +4,7 @@ import { findColumns, missingColumn, namedColumn } from '../columns';
 import type { Columns, Field } from '../columns';
 import type { ImportOptions } from '../options';
 import { RowProblem } from '../problems';
-import type { Source, SourceRow } from '../readers/source';
+import type { Layout, SourceRow } from '../readers/source';
 import { readDiameter } from './diameter';
 import { readCode, readLinePoints, readName, readZoneId } from './fields';
 import { geometrySource } from './geometrySource';
@@ -44,7 +44,7 @@ export class Interpreter {
   private readonly shapeOf: (row: SourceRow) => Shape;
 
   constructor(
-    private readonly source: Source,
+    private readonly source: Layout,
     private readonly options: ImportOptions,
   ) {
     const columns = findColumns(source.columns, options);
@@ -75,24 +75,24 @@ export class Interpreter {
   }
 
   /** The rows that match `--where`: any of the values given for a column, in every column named. */
-  selectedRows(): SourceRow[] {
+  select(rows: readonly SourceRow[]): SourceRow[] {
     const wanted = new Map<number, string[]>();
     for (const [name, value] of this.options.where ?? []) {
       const column = namedColumn(this.source.columns, name, '--where');
       wanted.set(column, [...(wanted.get(column) ?? []), value]);
     }
     const conditions = [...wanted];
-    const rows = this.source.rows.filter(
+    const selected = rows.filter(
       ({ cells, fault }) =>
         fault ||
         conditions.every(([column, values]) =>
           values.includes(cells[column] ?? ''),
         ),
     );
-    if (rows.length === 0) {
+    if (selected.length === 0) {
       throw new Error('No row matches --where, which compares values exactly.');
     }
-    return rows;
+    return selected;
   }
 
   /** A row whose `type` says valve or well, as in an export, is that whatever was assumed. */
