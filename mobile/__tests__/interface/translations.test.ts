@@ -91,13 +91,18 @@ describe('text in the other script', () => {
   test('is isolated inside Arabic', async () => {
     await translator.changeLanguage('ar');
     expect(translator.t('queue.item.command.close', { code: '12-V' })).toBe(
-      'إغلاق \u206812-V\u2069',
+      'إغلاق \u200f\u206812-V\u2069',
+    );
+    expect(joinFacts('North', 'V-1')).toBe(
+      '\u200f\u2068North\u2069 · \u200f\u2068V-1\u2069',
     );
     expect(leftToRight('-31.95, 35.91')).toBe('\u2066-31.95, 35.91\u2069');
   });
 
   test('is isolated inside English, which is otherwise left as it is', () => {
-    expect(joinFacts('V-12', null, 'الشمال')).toBe('V-12 · \u2068الشمال\u2069');
+    expect(joinFacts('V-12', null, 'الشمال')).toBe(
+      'V-12 · \u200e\u2068الشمال\u2069',
+    );
     expect(translator.t('queue.item.report', { code: '<b>&' })).toBe(
       'New report on <b>&',
     );

@@ -18,8 +18,12 @@ export const translator = createInstance();
 
 /** Keeps a name or code in the other script from reordering the sentence around it. */
 export function isolate(text: string): string {
-  const foreign = translator.language === 'ar' ? LATIN_OR_CODE : ARABIC_LETTER;
-  return foreign.test(text) ? `\u2068${text}\u2069` : text;
+  const [foreign, ownDirection] =
+    translator.language === 'ar'
+      ? [LATIN_OR_CODE, '\u200f']
+      : [ARABIC_LETTER, '\u200e'];
+  // The mark keeps a line that begins with the name from taking the name's direction.
+  return foreign.test(text) ? `${ownDirection}\u2068${text}\u2069` : text;
 }
 
 /** Keeps a code, coordinate or address left-to-right inside Arabic text. */

@@ -10,7 +10,7 @@ import { AssetFormScreen } from '../../features/editor';
 import { OfflineMapsScreen } from '../../features/offline-maps';
 import { SyncQueueScreen } from '../../features/queue';
 import { ReportDetailScreen, ReportFormScreen } from '../../features/reports';
-import { useDirection, useTranslation } from '../../i18n';
+import { joinFacts, useDirection, useTranslation } from '../../i18n';
 import { selectSessionStatus, selectUser } from '../../services/session';
 import { useAppSelector } from '../../services/state';
 import type { StackRoutes } from '../../shared/routes';
@@ -44,7 +44,9 @@ function SignedInScreens({ user }: { user: User }): ReactElement {
       linking={linking}
       direction={direction}
       theme={theme}
-      documentTitle={{ formatter: () => t('common.appName') }}
+      documentTitle={{
+        formatter: options => joinFacts(options?.title, t('common.appName')),
+      }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }} layout={frame}>
         <Stack.Screen name="Tabs" component={MainTabs} />

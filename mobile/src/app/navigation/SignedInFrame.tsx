@@ -8,7 +8,7 @@ import type {
   StackNavigationState,
 } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { LastDayNotice } from '../../features/auth';
 import {
   ConnectionBanner,
@@ -35,7 +35,7 @@ export function SignedInFrame({
   const openQueue = (): void => navigation.navigate('SyncQueue');
   return (
     <View style={styles.fill}>
-      <View role="banner">
+      <View role="banner" style={styles.header}>
         {isWide ? (
           <TopBar
             current={getFocusedRouteNameFromRoute(state.routes[0]) ?? 'Map'}
@@ -48,9 +48,11 @@ export function SignedInFrame({
         ) : (
           <ConnectionBanner shape="strip" onPress={openQueue} />
         )}
-        <StorageNotice />
-        <LastDayNotice />
-        {!isOnQueue && <RejectionNotice onReview={openQueue} />}
+        <ScrollView>
+          <StorageNotice />
+          <LastDayNotice />
+          {!isOnQueue && <RejectionNotice onReview={openQueue} />}
+        </ScrollView>
       </View>
       <View role="main" style={styles.fill}>
         {children}
@@ -59,4 +61,8 @@ export function SignedInFrame({
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  // With large text the notices scroll, so that the screen keeps its room.
+  header: { maxHeight: '45%' },
+});

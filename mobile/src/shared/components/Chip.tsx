@@ -24,6 +24,8 @@ interface ChipStripProps {
   label: string;
   role?: 'group' | 'radiogroup' | 'tablist';
   children: ReactNode;
+  /** Scrolls out to the edges of a page, past its margins. */
+  bleed?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
 }
 
@@ -67,6 +69,7 @@ export function ChipStrip({
   label,
   role = 'group',
   children,
+  bleed,
   contentStyle,
 }: ChipStripProps): ReactElement {
   const styles = useStyles();
@@ -75,9 +78,13 @@ export function ChipStrip({
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
+      style={[styles.scroller, bleed && styles.pastMargins]}
     >
-      <View role={role} aria-label={label} style={[styles.strip, contentStyle]}>
+      <View
+        role={role}
+        aria-label={label}
+        style={[styles.strip, bleed && styles.margins, contentStyle]}
+      >
         {children}
       </View>
     </ScrollView>
@@ -108,5 +115,7 @@ const useStyles = themedStyles(({ colors, tones }) => ({
   },
   label: { flexShrink: 1 },
   scroller: { flexGrow: 0, flexShrink: 0 },
+  pastMargins: { marginHorizontal: -space.lg },
+  margins: { paddingHorizontal: space.lg },
   strip: { flexDirection: 'row', gap: space.sm },
 }));

@@ -111,6 +111,8 @@ const useStyles = themedStyles(({ colors }) => ({
     maxWidth: sizes.dialogWidth,
     maxHeight: '92%',
     borderRadius: corners.dialog,
+    borderWidth: 1,
+    borderColor: colors.rule,
     backgroundColor: colors.surface,
     ...shadows.overlay,
   },

@@ -44,11 +44,16 @@ export function IconButton({
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const useStyles = themedStyles(({ colors, isDark }) => ({
   button: {
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: corners.pill,
   },
-  floating: { backgroundColor: colors.surface, ...shadows.raised },
+  floating: {
+    backgroundColor: colors.surface,
+    borderWidth: 1,
+    borderColor: isDark ? colors.outline : colors.rule,
+    ...shadows.raised,
+  },
 }));

@@ -1,4 +1,5 @@
 import { useNavigation, useNavigationState } from '@react-navigation/native';
+import { useEffect } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -46,6 +47,9 @@ export function Page({
   const insets = useSafeAreaInsets();
   const homeBar = { paddingBottom: isPushed ? insets.bottom : 0 };
 
+  // For the browser's tab and history.
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
   return (
     <View style={[styles.page, !footer && homeBar]}>
       <View style={styles.header}>
@@ -59,7 +63,12 @@ export function Page({
             />
           )}
           <View style={styles.fill}>
-            <AppText role="heading" variant="heading" numberOfLines={2}>
+            <AppText
+              role="heading"
+              aria-level={1}
+              variant="heading"
+              numberOfLines={2}
+            >
               {title}
             </AppText>
             {subtitle ? (

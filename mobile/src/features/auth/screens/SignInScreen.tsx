@@ -33,6 +33,7 @@ export function SignInScreen(): ReactElement {
             <IconTile icon="valve" size={80} round solid />
             <AppText
               role="heading"
+              aria-level={1}
               variant="title"
               centered
               style={styles.name}

@@ -74,7 +74,7 @@ export function FilterBar({ filter, onChange }: FilterBarProps): ReactElement {
 
   return (
     <>
-      <ChipStrip label={t('history.filter.label')}>
+      <ChipStrip bleed label={t('history.filter.label')}>
         {chip('assetId', asset?.code)}
         {listFields.map(field =>
           chip(

@@ -1,10 +1,11 @@
-import type { CommandState, ItemKind } from '@waterops/domain';
+import type { CommandAction, CommandState, ItemKind } from '@waterops/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../../i18n';
 import type { ItemState, QueueEntry } from '../../../services/sync';
 import {
   AppText,
+  assetIcons,
   Button,
   CommandStateBadge,
   ListRow,
@@ -23,8 +24,11 @@ interface QueueRowProps {
   onViewAsset(): void;
 }
 
-const icons: Record<ItemKind, IconName> = {
-  command: 'valve',
+const icons: Record<CommandAction | Exclude<ItemKind, 'command'>, IconName> = {
+  open: assetIcons.valve,
+  close: assetIcons.valve,
+  start: assetIcons.well,
+  stop: assetIcons.well,
   report: 'clipboard-outline',
   reportUpdate: 'chatbox-outline',
   assetEdit: 'create-outline',
@@ -57,7 +61,7 @@ export function QueueRow({
   return (
     <ListRow
       testID="queue-row"
-      icon={icons[item.kind]}
+      icon={icons[item.kind === 'command' ? item.payload.action : item.kind]}
       tone={isError ? 'danger' : 'brand'}
       title={action}
       meta={format.dateTime(entry.madeAt)}
