@@ -102,7 +102,7 @@ export async function checkLatestPermittedWins({ server, actions, model }) {
       );
     });
     const expected = latest ? writeOf(latest.draft).changes : asset;
-    assert.equal(asset.status, expected.status, `status of ${asset.code}`);
+    assertSame(asset.status, expected.status, `status of ${asset.code}`);
   }
 }
 

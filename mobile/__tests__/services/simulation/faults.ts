@@ -1,5 +1,7 @@
-import { staff } from '../support/town';
+import { retryItem } from '../../../src/services/sync';
+import { OPEN_VALVE, staff } from '../support/town';
 import { DAY, HOUR, MINUTE } from '../support/virtualTime';
+import { outboxOf } from './checks';
 
 /** What becomes of one request on a network that is up but unreliable. */
 export function unreliableFate(dice) {
@@ -79,6 +81,36 @@ function fillServerDisk(run) {
   return `sees the server's disk about to fail ${run.serverWritesToFail} writes`;
 }
 
+function jamAsset({ server }) {
+  server.jammedAssetId = server.jammedAssetId ? null : OPEN_VALVE;
+  return `sees the server refusing to store commands on ${server.jammedAssetId}`;
+}
+
+/** Ten attempts in quick succession, where the back-off would take an hour. */
+async function exhaustAttempts({ time }, device, user) {
+  const rows = await outboxOf(device);
+  const row = rows.find(
+    one => one.userId === user.id && one.state === 'pending',
+  );
+  const { fateOf } = device.link;
+  device.link.spoil('/outbox', { status: 500, data: 'Fault' });
+  for (
+    let left = row ? 10 - row.attempts : 0;
+    left > 0 && device.app.alive;
+    left--
+  ) {
+    await device.run(retryItem(row.id));
+    await time.pass(320);
+  }
+  device.link.fateOf = fateOf;
+  return `keeps retrying ${row?.id} against a failing server`;
+}
+
+function takeBreak(run) {
+  run.sleep(20 * MINUTE);
+  return 'sleeps, like all the others, until the access tokens have expired';
+}
+
 export function nextFault(run) {
   const whenServerIsUp = Number(run.server.app !== null);
   return run.dice.weighted([
@@ -86,6 +118,9 @@ export function nextFault(run) {
     [5, crashDevice],
     [2, fillDeviceDisk],
     [1, cutSocket],
+    [1, jamAsset],
+    [2, exhaustAttempts],
+    [1, takeBreak],
     [run.clocksAreRight ? 0 : 4, moveClock],
     [3 * whenServerIsUp, changeAccount],
     [whenServerIsUp, endSignIns],

@@ -173,6 +173,7 @@ async function heal(run) {
   const { server, time, devices, users } = run;
   run.note('everything heals');
   Object.assign(run, { serverCrash: null, serverWritesToFail: 0 });
+  server.jammedAssetId = null;
   if (!server.app) {
     await server.start();
   }

@@ -72,7 +72,7 @@ export class Link {
   adapter = config =>
     new Promise((resolve, reject) => {
       const parameters = { ...config.params };
-      if (config.url === '/sync') {
+      if (config.url === '/sync' && this.pageRows) {
         parameters.limit = this.pageRows;
       }
       const request = {

@@ -27,6 +27,7 @@ export class TestDevice {
   secret = null;
   attached = true;
   clockError = 0;
+  sleptMs = 0;
   /** The app dies before the step, of storage or network, that takes this to zero. */
   stepsToLive = Infinity;
   /** Says which statements the disk refuses. */
@@ -75,8 +76,6 @@ export class TestDevice {
     if (!app.alive) {
       return;
     }
-    let slept = 0;
-    this.sleep = ms => (slept += ms);
     app.engine = createEngine({
       database: app.database,
       serverUrl: 'https://waterops.test',
@@ -84,7 +83,7 @@ export class TestDevice {
       openSocket: link.openSocket,
       clock: {
         now: () => time.now() + this.clockError,
-        uptime: () => time.now() - slept,
+        uptime: () => time.now() - this.sleptMs,
         after(ms, callback) {
           const timer = setTimeout(callback, ms);
           return () => clearTimeout(timer);

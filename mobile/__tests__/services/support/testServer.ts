@@ -20,6 +20,8 @@ export class TestServer {
   sockets = new Set();
   /** Called inside each write, after its work and before its commit. */
   beforeCommit = () => {};
+  /** The database refuses this asset's commands, and takes everything else. */
+  jammedAssetId = null;
 
   constructor(now) {
     this.now = now;
@@ -36,7 +38,14 @@ export class TestServer {
     const store = await openStore({ file: this.file }, { pollMs: DAY });
     const write = work =>
       store.write(async writer => {
-        const result = await work(writer);
+        const result = await work({
+          ...writer,
+          insertRows: (table, rows, overwrite) =>
+            table === 'commands' &&
+            rows.some(row => row.assetId === this.jammedAssetId)
+              ? Promise.reject(new Error('The row could not be stored.'))
+              : writer.insertRows(table, rows, overwrite),
+        });
         this.beforeCommit();
         return result;
       });

@@ -29,7 +29,7 @@ export async function openWorld() {
     /** The phones sleep through it: their dates move, their uptimes and timers do not. */
     sleep(ms) {
       time.skip(ms);
-      devices.forEach(device => device.sleep(ms));
+      devices.forEach(device => (device.sleptMs += ms));
     },
     async close() {
       devices.forEach(device => device.kill());

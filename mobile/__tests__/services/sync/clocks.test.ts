@@ -32,6 +32,23 @@ test.each([
   },
 );
 
+test.each([0, -3 * HOUR])(
+  'an answer that waited while the phone slept does not mislead a clock that is off by %d ms',
+  async error => {
+    const crew = await world.signedIn('inspector');
+    crew.clockError = error;
+    await world.time.pass(MINUTE);
+    crew.returnToApp();
+    await world.time.pass(30);
+    world.sleep(HOUR);
+    await world.time.pass(20);
+    crew.setAttached(false);
+    await crew.command(OPEN_VALVE, 'close');
+    const [stamp] = await stampsOf(crew);
+    expect(Math.abs(stamp - world.time.now())).toBeLessThan(SECOND);
+  },
+);
+
 test('a clock that falls back offline gives no time before what the app has lived through', async () => {
   const crew = await world.signedIn('inspector');
   crew.setAttached(false);

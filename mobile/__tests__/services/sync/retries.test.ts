@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import { retryItem, syncNow } from '../../../src/services/sync';
 import { OPEN_VALVE, UNKNOWN_VALVE } from '../support/town';
 import { HOUR, MINUTE, SECOND } from '../support/virtualTime';
@@ -86,11 +85,7 @@ test.each([
 
 test('an item that the server cannot store holds back only its own asset', async () => {
   const crew = await world.signedIn('inspector');
-  const alter = text =>
-    world.server.store.write(({ db }) => sql.raw(text).execute(db));
-  await alter(`create trigger jam before insert on commands
-    when new.assetId = '${OPEN_VALVE}' and new.action = 'close'
-    begin select raise(abort, 'jammed'); end`);
+  world.server.jammedAssetId = OPEN_VALVE;
   await crew.command(OPEN_VALVE, 'close');
   await world.time.pass(SECOND);
   await crew.command(OPEN_VALVE, 'open');
@@ -105,7 +100,7 @@ test('an item that the server cannot store holds back only its own asset', async
     { assetId: UNKNOWN_VALVE },
   ]);
 
-  await alter('drop trigger jam');
+  world.server.jammedAssetId = null;
   await world.time.pass(5 * SECOND);
   expect((await world.server.record('assets', OPEN_VALVE)).version).toBe(3);
 });

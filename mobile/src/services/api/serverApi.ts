@@ -3,8 +3,7 @@ import type { DensePage, ItemKind, OutboxAnswer } from '@waterops/domain';
 import type { ZodType } from 'zod';
 import type { Send } from './transport';
 
-// A full page has to fit through the slowest mobile link.
-const PAGE_TIMEOUT_MS = 120_000;
+const PAGE_TIMEOUT_MS = 60_000;
 
 /** An item whose payload is the JSON text that the outbox holds. */
 export interface EncodedItem {
@@ -20,7 +19,11 @@ export interface ServerApi {
     schema: ZodType<Body>,
     params?: object,
   ): Promise<Body>;
-  syncPage(since: string | null, signal: AbortSignal): Promise<DensePage>;
+  syncPage(
+    since: string | null,
+    limit: number,
+    signal: AbortSignal,
+  ): Promise<DensePage>;
   sendItems(
     deviceId: string | null,
     items: readonly EncodedItem[],
@@ -42,11 +45,11 @@ function batchBody(
 export function serverApi(send: Send): ServerApi {
   return {
     get: (url, schema, params) => send({ url, params }, schema),
-    syncPage: (since, signal) =>
+    syncPage: (since, limit, signal) =>
       send(
         {
           url: '/sync',
-          params: { since, encoding: 'dense' },
+          params: { since, limit, encoding: 'dense' },
           timeout: PAGE_TIMEOUT_MS,
           signal,
         },

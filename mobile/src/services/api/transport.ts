@@ -14,10 +14,9 @@ const CAPTIVE_PORTAL = 511;
 export interface TransportOptions {
   serverUrl: string;
   adapter?: AxiosAdapter;
-  uptime(): number;
   /** Told after each call whether it was our server that answered. */
   onReach(reached: boolean): void;
-  onServerTime(serverTime: string, roundTripMs: number): void;
+  expectTime(): (serverTime: string) => void;
 }
 
 /** Makes a call and returns its checked body. With a null schema it expects none. */
@@ -79,12 +78,12 @@ export function createTransport(options: TransportOptions): Send {
     request: AxiosRequestConfig,
     schema: ZodType<Body> | null,
   ) => {
-    const sentAt = options.uptime();
+    const learnTime = options.expectTime();
     const { status, data } = await exchange(request);
     const parsed = status === 200 ? schema?.safeParse(data) : undefined;
     if (schema ? parsed?.success : status === NO_CONTENT) {
       if (typeof data?.serverTime === 'string') {
-        options.onServerTime(data.serverTime, options.uptime() - sentAt);
+        learnTime(data.serverTime);
       }
       options.onReach(true);
       return parsed?.data as Body;

@@ -3,6 +3,12 @@ import { migrations } from './migrations';
 import { viewDefinitions } from './tables';
 import type { LocalDatabase, SqlDriver, SqlRunner } from './types';
 
+const settings = [
+  'PRAGMA synchronous = FULL',
+  'PRAGMA cache_size = -32768',
+  'PRAGMA temp_store = MEMORY',
+];
+
 /** A later release of the app wrote this database. It has not been touched. */
 export class NewerDatabaseError extends Error {
   override name = 'NewerDatabaseError';
@@ -37,8 +43,10 @@ async function migrate(driver: SqlDriver): Promise<void> {
   if (version > migrations.length) {
     throw new NewerDatabaseError(version);
   }
+  // Android runs a pragma that answers with a row only as a query.
   await driver.query('PRAGMA journal_mode = WAL');
-  await driver.execute([{ sql: 'PRAGMA synchronous = FULL' }]);
+  await driver.query('PRAGMA wal_autocheckpoint = 4096');
+  await driver.execute(settings.map(sql => ({ sql })));
   if (version < migrations.length) {
     const steps = [
       ...migrations.slice(version).flat(),

@@ -29,10 +29,11 @@ export function viewDefinitions(): string[] {
   return overlaidCollections.flatMap(collection => {
     const { twin, view } = overlaidTables[collection];
     const columns = [...fieldsOf(collection), ...derivedNames(collection)];
+    // Without the cast SQLite cannot use an index to order the view.
     return [
       `DROP VIEW IF EXISTS ${view}`,
       `CREATE VIEW ${view} AS
-        SELECT ${columns}, NULL AS unsent FROM ${collection}
+        SELECT ${columns}, CAST(NULL AS TEXT) AS unsent FROM ${collection}
           WHERE id NOT IN (SELECT id FROM ${twin})
         UNION ALL SELECT ${columns}, unsent FROM ${twin}`,
     ];

@@ -18,8 +18,7 @@ export function createServices(
   const send = createTransport({
     serverUrl: ports.serverUrl,
     adapter: ports.httpAdapter,
-    uptime: () => ports.clock.uptime(),
-    onServerTime: (time, roundTripMs) => serverClock.learn(time, roundTripMs),
+    expectTime: () => serverClock.expectTime(),
     onReach(reached) {
       if (store.getState().sync.reached !== reached) {
         store.dispatch(reached ? serverRegained() : serverLost());

@@ -1,7 +1,16 @@
 import { collections, isSyncedCommand, limits } from '@waterops/domain';
-import type { Cell, Collection, DenseTable, RecordSet } from '@waterops/domain';
+import type {
+  Cell,
+  Collection,
+  DenseTable,
+  RecordOf,
+  RecordSet,
+} from '@waterops/domain';
 import { toDense } from '../database/records';
-import { forList, LIST, queryList, replaceRows } from '../database/statements';
+import { insertRows, layoutOf, updateRow } from '../database/rowWrites';
+import type { NamedCells } from '../database/rowWrites';
+import { forList, LIST, queryList } from '../database/statements';
+import type { Statement } from '../database/types';
 import { tablesChanged } from '../state/localApi';
 import type { Transaction } from '../state/types';
 
@@ -26,66 +35,77 @@ function column({ fields, rows }: DenseTable, field: string): Cell[] {
   return rows.map(row => row[position]);
 }
 
-/** Commands and updates never change, so one that is stored is as new as any. */
-async function newerRows(
+/**
+ * Stores the rows that are new or newer, and returns them. A row without a
+ * version never changes, or comes only in pages, which arrive in order.
+ */
+async function storeTable(
   tx: Transaction,
   collection: Collection,
   table: DenseTable,
 ): Promise<DenseTable> {
-  // These come only in pages, which arrive in order.
-  if (collection === 'zones' || collection === 'users') {
-    return table;
-  }
   const { fields, rows } = table;
   const idAt = fields.indexOf('id');
   const versionAt = fields.indexOf('version');
-  const stored = await queryList<{ id: Cell; version: number }>(
+  const layout = layoutOf(collection, table);
+  const stored = await queryList<NamedCells>(
     tx,
-    `SELECT id, ${versionAt < 0 ? 1 : 'version'} AS version
-      FROM ${collection} WHERE id IN ${LIST}`,
+    `SELECT * FROM ${collection} WHERE id IN ${LIST}`,
     column(table, 'id'),
   );
-  if (stored.length === 0) {
-    return table;
+  const storedById = new Map(stored.map(row => [row.id, row]));
+  const added: Cell[][] = [];
+  const updates = new Map<Cell[], Statement>();
+  for (const row of rows) {
+    const old = storedById.get(row[idAt]);
+    if (!old) {
+      added.push(row);
+    } else if (versionAt < 0 || Number(row[versionAt]) > Number(old.version)) {
+      const update = updateRow(collection, layout, row, old);
+      if (update) {
+        updates.set(row, update);
+      }
+    }
   }
-  const versions = new Map(stored.map(({ id, version }) => [id, version]));
-  return {
-    fields,
-    rows: rows.filter(
-      row => Number(row[versionAt] ?? 1) > (versions.get(row[idAt]) ?? 0),
-    ),
-  };
+  await tx.execute([
+    ...insertRows(collection, layout, added, 'FAIL'),
+    ...updates.values(),
+    ...(collection === 'commands'
+      ? forList(
+          TRIM_HISTORY,
+          new Set(column({ fields, rows: added }, 'assetId')),
+        )
+      : []),
+  ]);
+  return { fields, rows: [...added, ...updates.keys()] };
 }
 
-/** Stores those rows that are newer than the device's. Returns the assets and lines that changed. */
+/** Returns the assets and lines whose rows, or whose reports, changed. */
 export async function storeTables(
   tx: Transaction,
   tables: DenseTables,
 ): Promise<string[]> {
   const changed: Collection[] = [];
-  let subjects: Cell[] = [];
-  for (const collection of collections) {
-    const table = await newerRows(tx, collection, tables[collection]);
-    if (table.rows.length === 0) {
-      continue;
+  const subjects: Cell[][] = [];
+  for (const name of collections.filter(one => tables[one].rows.length > 0)) {
+    const written = await storeTable(tx, name, tables[name]);
+    const subject = subjectColumn[name];
+    if (written.rows.length > 0) {
+      changed.push(name);
+      subjects.push(subject ? column(written, subject) : []);
     }
-    await tx.execute([
-      ...replaceRows(collection, collection, table),
-      ...(collection === 'commands'
-        ? forList(TRIM_HISTORY, new Set(column(table, 'assetId')))
-        : []),
-    ]);
-    changed.push(collection);
-    const subject = subjectColumn[collection];
-    subjects = subject ? subjects.concat(column(table, subject)) : subjects;
   }
   if (changed.length > 0) {
     tx.publish(tablesChanged(changed));
   }
-  return subjects as string[];
+  return subjects.flat() as string[];
 }
 
-/** Records from a result or an event, where one may come twice: the last must be the newest. */
+function lastOfEach<Row extends { id: string }>(records: Row[]): Row[] {
+  return [...new Map(records.map(record => [record.id, record])).values()];
+}
+
+/** Records from a result, or from one socket's events in their order. */
 export function denseTablesOf(records: RecordSet): DenseTables {
   const kept: RecordSet = {
     ...records,
@@ -94,6 +114,9 @@ export function denseTablesOf(records: RecordSet): DenseTables {
     commands: records.commands.filter(isSyncedCommand),
   };
   return Object.fromEntries(
-    collections.map(name => [name, toDense(name, kept[name])]),
+    collections.map(name => [
+      name,
+      toDense(name, lastOfEach<RecordOf<Collection>>(kept[name])),
+    ]),
   ) as DenseTables;
 }

@@ -33,8 +33,6 @@ function recordsIn(events: readonly SocketEvent[]): RecordSet | null {
       records.commands.push(event.command);
     }
   }
-  records.assets.sort((a, b) => a.version - b.version);
-  records.reports.sort((a, b) => a.version - b.version);
   return Object.values(records).some(list => list.length > 0) ? records : null;
 }
 

@@ -9,7 +9,8 @@ import type {
 } from '@waterops/domain';
 import { readStored, toDense } from '../database/records';
 import type { Shown } from '../database/records';
-import { forList, LIST, queryList, replaceRows } from '../database/statements';
+import { insertRows, layoutOf } from '../database/rowWrites';
+import { forList, LIST, queryList } from '../database/statements';
 import { overlaidCollections, overlaidTables } from '../database/tables';
 import type { OverlaidCollection } from '../database/tables';
 import { tablesChanged } from '../state/localApi';
@@ -74,14 +75,12 @@ export async function layOver(
     }
   }
   await tx.execute(
-    [...twins].flatMap(([collection, rows]) =>
-      replaceRows(
-        overlaidTables[collection].twin,
-        collection,
-        toDense(collection, [...rows.values()], TWIN_COLUMNS),
-        TWIN_COLUMNS,
-      ),
-    ),
+    [...twins].flatMap(([collection, rows]) => {
+      const table = toDense(collection, [...rows.values()], TWIN_COLUMNS);
+      const layout = layoutOf(collection, table, TWIN_COLUMNS);
+      const { twin } = overlaidTables[collection];
+      return insertRows(twin, layout, table.rows, 'REPLACE');
+    }),
   );
   tx.publish(tablesChanged([...twins.keys()]));
 }

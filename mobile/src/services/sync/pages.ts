@@ -1,5 +1,9 @@
 import { collections } from '@waterops/domain';
 import type { DensePage } from '@waterops/domain';
+import {
+  restoreNetworkIndexes,
+  suspendNetworkIndexes,
+} from '../database/indexes';
 import { metaEntry } from '../database/meta';
 import { userChanged } from '../session/slice';
 import { storedSession } from '../session/stored';
@@ -29,16 +33,24 @@ export async function storePage(
   page: DensePage,
 ): Promise<void> {
   const { me } = page;
+  const before = await storedPosition.read(tx);
+  const position = positionAfter(page, before);
+  const startsAfresh = page.reset || before === null;
+  if (startsAfresh && page.hasMore) {
+    await suspendNetworkIndexes(tx);
+  }
   if (page.reset) {
     await tx.execute(collections.map(name => ({ sql: `DELETE FROM ${name}` })));
     tx.publish(tablesChanged(collections));
   }
   const changed = await storeTables(tx, page);
+  if (position.complete && !before?.complete) {
+    await restoreNetworkIndexes(tx);
+  }
   await (page.reset
     ? rebuildOverlay(tx, me)
     : refreshUnsentAmong(tx, me, changed));
 
-  const position = positionAfter(page, await storedPosition.read(tx));
   await tx.execute([storedPosition.write(position), serverClock.save()]);
   tx.publish(positionChanged(position));
 

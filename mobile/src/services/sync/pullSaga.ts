@@ -1,4 +1,4 @@
-import type { User } from '@waterops/domain';
+import type { DensePage, User } from '@waterops/domain';
 import { buffers } from 'redux-saga';
 import {
   actionChannel,
@@ -9,6 +9,7 @@ import {
   take,
   takeLeading,
 } from 'typed-redux-saga';
+import { failureKind } from '../api/failure';
 import { retryDelay, sleep, succeeds } from '../state/effects';
 import type { Saga } from '../state/effects';
 import type { Services } from '../state/types';
@@ -24,19 +25,46 @@ import {
 } from './slice';
 
 const CATCH_UP_AFTER_MS = 5_000;
+const FEWEST_ROWS = 250;
+const USUAL_ROWS = 5_000;
+const MOST_ROWS = 20_000;
+const QUICK_PAGE_MS = 500;
 
-function* pullPages(services: Services, user: User, signal: AbortSignal): Saga {
+interface Pull {
+  services: Services;
+  user: User;
+  signal: AbortSignal;
+  /** Larger pages share a commit. Smaller ones fit through a slow link in time. */
+  pageRows: number;
+}
+
+function* pullPages(pull: Pull): Saga {
+  const { services, user, signal } = pull;
+  const requestPage = (cursor: string | null): Promise<DensePage> => {
+    const request = services.api.syncPage(cursor, pull.pageRows, signal);
+    request.catch(error => {
+      if (failureKind(error) === 'timeout') {
+        pull.pageRows = Math.max(Math.ceil(pull.pageRows / 4), FEWEST_ROWS);
+      }
+    });
+    return request;
+  };
+
   const { cursor, complete } = yield* select(selectPosition);
   if (!complete) {
     yield* put(pullingChanged(true));
   }
-  let request = services.api.syncPage(cursor, signal);
+  let requestedAt = services.clock.uptime();
+  let request = requestPage(cursor);
   while (true) {
     const page = yield* call(() => request);
     if (page.hasMore) {
+      if (services.clock.uptime() - requestedAt < QUICK_PAGE_MS) {
+        pull.pageRows = Math.min(pull.pageRows * 2, MOST_ROWS);
+      }
       // The next page travels while this one is stored. The pause lets the request leave.
-      request = services.api.syncPage(page.cursor, signal);
-      request.catch(() => undefined);
+      requestedAt = services.clock.uptime();
+      request = requestPage(page.cursor);
       yield* put(pullingChanged(true));
       yield* sleep(services, 0);
     }
@@ -63,9 +91,10 @@ export function* pullChanges(
     yield* sleep(services, CATCH_UP_AFTER_MS);
     yield* put(pullWanted());
   });
+  const pull = { services, user, signal, pageRows: USUAL_ROWS };
   let failures = 0;
   while (true) {
-    const pulled = yield* succeeds(() => pullPages(services, user, signal));
+    const pulled = yield* succeeds(() => pullPages(pull));
     yield* put(pullingChanged(false));
     failures = pulled ? 0 : failures + 1;
     yield* pulled

@@ -39,16 +39,27 @@ export class ServerClock {
     return storedReading.write(this.reading);
   }
 
-  learn(serverTime: string, roundTripMs: number): void {
-    const contactAt = Date.parse(serverTime);
-    // The server read its clock at some moment of the round trip. A device
-    // whose clock agrees with any of those moments needs no correction.
-    const least = contactAt - this.device.now();
-    const offset = Math.round(
-      Math.min(Math.max(0, least), least + roundTripMs),
-    );
-    const seenAt = this.device.now() + offset;
-    this.adopt({ contactAt, offset, silenceMs: 0, seenAt });
+  /** Call it as a request leaves, and give the result the time in the answer. */
+  expectTime(): (serverTime: string) => void {
+    const sentAt = this.device.now();
+    const uptimeWhenSent = this.device.uptime();
+    return serverTime => {
+      const now = this.device.now();
+      // Uptime pauses if the device falls asleep with the answer on its way.
+      const roundTripMs = Math.max(
+        now - sentAt,
+        Math.ceil(this.device.uptime() - uptimeWhenSent),
+      );
+      const contactAt = Date.parse(serverTime);
+      // The server read its clock at some moment of the round trip. Any offset
+      // in that range may be true: none is likeliest, and then the last one.
+      const least = contactAt - now;
+      const nearest = (guess: number): number =>
+        Math.min(Math.max(guess, least), least + roundTripMs);
+      const offset = nearest(0) === 0 ? 0 : nearest(this.reading.offset);
+      const seenAt = now + offset;
+      this.adopt({ contactAt, offset, silenceMs: seenAt - contactAt, seenAt });
+    };
   }
 
   /** Never earlier than the last contact and the time that the app has run since. */
