@@ -1,10 +1,7 @@
 import type { Asset } from '@waterops/domain';
 import type { ImageRequireSource } from 'react-native';
 
-/** The side of each image. `scripts/marker-images.js` draws them. */
-export const IMAGE_PIXELS = 96;
-
-/** Bundled with the app, so that markers need no network, sprite sheet or font. */
+/** Bundled, so that markers need no network, sprite sheet or font. `scripts/marker-images.js` draws them. */
 export const markerImages: Record<MarkerImage, ImageRequireSource> = {
   'valve-open': require('./images/valve-open.png'),
   'valve-closed': require('./images/valve-closed.png'),

@@ -1,5 +1,6 @@
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import type { Feature, FeatureCollection } from 'geojson';
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 import type { Basemap } from '../../../services/basemap';
 import type { DrawnLine, Marker } from '../../../services/database/map';
 import {
@@ -35,6 +36,15 @@ function useCollection<Input>(
   );
 }
 
+/** Keeps the last value for as long as new ones equal it. */
+function useUnlessEqual<Value>(value: Value): Value {
+  const last = useRef(value);
+  return useMemo(() => {
+    last.current = copyWithStructuralSharing(last.current, value);
+    return last.current;
+  }, [value]);
+}
+
 const itself = <Value>(value: Value): Value => value;
 
 export function useShapes(
@@ -46,7 +56,8 @@ export function useShapes(
   const mask = useCollection(basemapMask, itself);
   const lines = useCollection(network.lines, lineFeatures);
   const assets = useCollection(network.assets, assetFeatures);
-  const labels = useCollection(network.assets, labelFeatures);
+  // Text is the dearest thing to lay out, and a change of status alters none.
+  const labels = useUnlessEqual(useCollection(network.assets, labelFeatures));
   const selectedLine = useCollection(extras.selectedLine, lineFeature);
   const selectedAsset = useCollection(extras.selectedAsset, markerFeature);
   const position = useCollection(extras.fix, positionFeatures);

@@ -63,22 +63,13 @@ export async function homeBounds(
   const lines = `SELECT MIN(MIN(startLng, endLng)) AS west, MIN(MIN(startLat, endLat)) AS south,
       MAX(MAX(startLng, endLng)) AS east, MAX(MAX(startLat, endLat)) AS north
     FROM shownWaterLines WHERE retired = 0`;
-  const inZones = {
-    sql: `${assets} AND zoneId IN (${zoneIds.map(() => '?')})`,
-    params: zoneIds,
-  };
-  for (const { sql, params } of [
-    inZones,
-    { sql: assets, params: [] },
-    { sql: lines, params: [] },
-  ]) {
-    const [found] = await db.query<Extent | Record<keyof Extent, null>>(
-      sql,
-      params,
-    );
-    if (found.west !== null) {
-      return [found.west, found.south, found.east, found.north];
-    }
-  }
-  return null;
+  // One statement, or a page stored in between could pass for zones with nothing in them.
+  const [found] = await db.query<Extent>(
+    `SELECT * FROM (
+       ${assets} AND zoneId IN (${zoneIds.map(() => '?')})
+       UNION ALL ${assets} UNION ALL ${lines})
+     WHERE west IS NOT NULL LIMIT 1`,
+    zoneIds,
+  );
+  return found ? [found.west, found.south, found.east, found.north] : null;
 }

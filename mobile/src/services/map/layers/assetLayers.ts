@@ -4,9 +4,11 @@ import type {
   LayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
 import type { Theme } from '../../../theme/palette';
-import { IMAGE_PIXELS } from '../markerImages';
 import type { SourceId } from '../types';
 import { zooms } from '../viewport';
+
+/** The side of each marker image. */
+export const IMAGE_PIXELS = 96;
 
 const isCluster: ExpressionSpecification = ['has', 'count'];
 const isMarker: ExpressionSpecification = ['has', 'image'];

@@ -6,6 +6,7 @@ import { clusterCounts, codes, selectedCode } from './labelLayers';
 import { lineLayers } from './lineLayers';
 import { dotLayers, groundLayers } from './overlayLayers';
 
+export { IMAGE_PIXELS } from './assetLayers';
 export { lineClasses } from './lineLayers';
 
 export const TAPPABLE_LAYERS = ['assets-marker', 'cluster', 'line'];

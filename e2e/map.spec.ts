@@ -1,0 +1,315 @@
+import { button, operate, sheet, shown, statusCard } from './support/assets';
+import {
+  accounts,
+  ARABIC,
+  CENTRE,
+  DESK,
+  expect,
+  goOffline,
+  signIn,
+  test,
+} from './support/fixtures';
+import {
+  cameraOf,
+  drawnAsset,
+  drawnIn,
+  drawnLine,
+  longPressMap,
+  mapIdle,
+  moveMap,
+  onMap,
+  pixelOf,
+  tapAsset,
+  tapMap,
+  visibleMap,
+} from './support/map';
+
+const METRE = 1 / 111_000;
+
+function at(north, east = 0) {
+  return {
+    lat: CENTRE.lat + north * METRE,
+    lng: CENTRE.lng + (east * METRE) / 0.85,
+  };
+}
+
+function expectDrawn(page, code, looks = {}) {
+  return expect.poll(() => drawnAsset(page, code)).toMatchObject(looks);
+}
+
+function expectCameraAt(page, { lat, lng }) {
+  return expect
+    .poll(() => cameraOf(page))
+    .toMatchObject({
+      lat: expect.closeTo(lat, 4),
+      lng: expect.closeTo(lng, 4),
+    });
+}
+
+/** The strongest channel of the pixel a little below the middle of a marker. */
+async function hueOnScreen(page, point) {
+  const { x, y } = await pixelOf(page, point);
+  const picture = await visibleMap(page).screenshot();
+  const [red, green, blue] = await page.evaluate(
+    async ([bytes, left, top]) => {
+      const context = new OffscreenCanvas(1, 1).getContext('2d');
+      context.drawImage(
+        await createImageBitmap(new Blob([new Uint8Array(bytes)])),
+        -left,
+        -top,
+      );
+      return [...context.getImageData(0, 0, 1, 1).data];
+    },
+    [[...picture], Math.round(x), Math.round(y + 10)],
+  );
+  const strongest = Object.entries({ red, green, blue }).sort(
+    (a, b) => b[1] - a[1],
+  );
+  return strongest[0][1] - strongest[1][1] > 50 ? strongest[0][0] : 'grey';
+}
+
+test('a cold start offline with no basemap draws markers, codes and lines where the map was left', async ({
+  server,
+  openDevice,
+}) => {
+  const assets = {
+    green: await server.addAsset('V-1', { ...at(60), status: 'open' }),
+    red: await server.addAsset('V-2', { ...at(20), status: 'closed' }),
+    grey: await server.addAsset('V-3', { ...at(-20), status: 'unknown' }),
+    blue: await server.addAsset('W-1', {
+      ...at(-60),
+      type: 'well',
+      status: 'running',
+    }),
+  };
+  await server.addAsset('V-FAR', at(9_000));
+  await server.addReport('inspector', assets.red, { priority: 'urgent' });
+  await server.addLine('L-1', [at(0, -5_000), at(0, 5_000)]);
+  const page = await openDevice('inspector');
+  await moveMap(page, CENTRE);
+  await goOffline(page);
+  await page.reload();
+
+  await expectDrawn(page, 'V-2', {
+    status: 'closed',
+    ring: true,
+    unsent: null,
+  });
+  await expectDrawn(page, 'V-1', { ring: false });
+  await expectCameraAt(page, CENTRE);
+  await mapIdle(page);
+  expect(await drawnLine(page, 'L-1')).toEqual({ diameter: 150, unsent: null });
+  expect(await drawnIn(page, 'code')).toHaveLength(4);
+  for (const [hue, asset] of Object.entries(assets)) {
+    expect([asset.code, await hueOnScreen(page, asset)]).toEqual([
+      asset.code,
+      hue,
+    ]);
+  }
+});
+
+test('a tap lists valves one metre apart, and opens a line that stands alone', async ({
+  server,
+  openDevice,
+}) => {
+  await server.addAsset('V-1', { status: 'open' });
+  await server.addAsset('V-2', { ...at(1), status: 'closed' });
+  await server.addLine('L-1', [at(-100), at(150)], { diameterMm: 300 });
+  const page = await openDevice('inspector');
+  await moveMap(page, CENTRE);
+
+  await tapMap(page, at(70, 5));
+  await expect(sheet(page)).toContainText(/L-1.*300 mm.*250 m.*North/);
+  await expect(button(sheet(page), 'Edit')).toBeHidden();
+  await button(sheet(page), 'Dismiss').click();
+
+  await tapMap(page, at(-3));
+  await expect(sheet(page).getByRole('button', { name: /^[VL]-/ })).toHaveText([
+    /V-1.*Open/,
+    /V-2.*Closed/,
+    /L-1/,
+  ]);
+  await sheet(page).getByRole('button', { name: 'V-2' }).click();
+  await expect(statusCard(page)).toContainText('Closed');
+});
+
+test('the map opens on the zones of the user, with clusters that tell what they hold and zoom in', async ({
+  server,
+  openDevice,
+}) => {
+  await server.addAsset('V-1', { status: 'closed' });
+  await server.addAsset('V-2', { ...at(40), status: 'open' });
+  await server.addAsset('V-3', { ...at(5_000), status: 'open' });
+  const locked = await server.addAsset('V-4', { ...at(5_010), status: 'open' });
+  await server.addAsset('V-5', { ...at(5_020), status: 'open' });
+  await server.addAsset('V-SOUTH', { ...at(-50_000), zoneId: 'south' });
+  await server.addReport('inspector', locked, { priority: 'high' });
+  const page = await openDevice('inspector');
+
+  await expectCameraAt(page, at(2_510));
+  await mapIdle(page);
+  const counts = async layer =>
+    (await drawnIn(page, layer)).map(({ count }) => count).sort();
+  expect(await counts('cluster-count')).toEqual([2, 3]);
+  expect(await counts('cluster-closed')).toEqual([2]);
+  expect(await counts('cluster-ring')).toEqual([3]);
+
+  await tapMap(page, at(20));
+  await expectDrawn(page, 'V-1');
+  await expectDrawn(page, 'V-2');
+});
+
+test('filters hide types and statuses, and are remembered', async ({
+  server,
+  openDevice,
+}) => {
+  await server.addAsset('V-1', { ...at(40), status: 'open' });
+  await server.addAsset('V-2', { status: 'closed' });
+  await server.addAsset('W-1', { ...at(-40), type: 'well', status: 'running' });
+  await server.addLine('L-1', [at(-100), at(100)]);
+  const page = await openDevice('inspector');
+  const drawn = async () =>
+    [
+      ...(await drawnIn(page, 'assets-marker')),
+      ...(await drawnIn(page, 'line')),
+    ].map(({ code }) => code);
+  await moveMap(page, CENTRE);
+
+  for (const name of ['Wells', 'Lines', 'Open']) {
+    await page.getByRole('checkbox', { name }).click();
+  }
+  await expect.poll(drawn).toEqual(['V-2']);
+  await page.reload();
+  await expect(page.getByRole('checkbox', { name: 'Wells' })).not.toBeChecked();
+  await expect.poll(drawn).toEqual(['V-2']);
+
+  await button(page, 'Show all').click();
+  await expect
+    .poll(async () => new Set(await drawn()))
+    .toEqual(new Set(['V-1', 'V-2', 'W-1', 'L-1']));
+});
+
+test('in Arabic and offline, a search in Arabic digits moves the map, and every control suits a glove', async ({
+  server,
+  openDevice,
+}) => {
+  await server.addAsset('V-120');
+  const wanted = await server.addAsset('V-12', at(3_000, 2_000));
+  const page = await openDevice('manager', {
+    ...ARABIC,
+    viewport: { width: 360, height: 640 },
+  });
+  await expectDrawn(page, 'V-12');
+  await goOffline(page);
+
+  await page.getByRole('searchbox').fill('v-١٢');
+  const results = page
+    .getByRole('region', { name: 'نتائج البحث' })
+    .getByRole('button');
+  await expect(results).toHaveText([/V-12\D/, /V-120/]);
+  await results.first().click();
+  await expectCameraAt(page, wanted);
+  await expect
+    .poll(() => drawnIn(page, 'selectedCode'))
+    .toMatchObject([{ code: 'V-12' }]);
+
+  const controls = shown(page.locator('input, [role=button], [role=checkbox]'));
+  const sides = await controls.evaluateAll(all =>
+    all.map(control => Math.min(control.offsetWidth, control.offsetHeight)),
+  );
+  expect(sides.length).toBeGreaterThan(15);
+  expect(Math.min(...sides)).toBeGreaterThanOrEqual(48);
+});
+
+test('on a wide screen the detail is a panel with an address, and a change resends no line or code', async ({
+  server,
+  openDevice,
+}) => {
+  const first = await server.addAsset('V-1', { status: 'open' });
+  const second = await server.addAsset('V-2', { ...at(60), status: 'unknown' });
+  await server.addLine('L-1', [at(-100), at(100)]);
+  const page = await openDevice('inspector', DESK);
+  await tapAsset(page, first);
+  await expect(statusCard(page)).toContainText('Open');
+  await tapMap(page, second);
+  await expect(page).toHaveURL(new RegExp(second.id));
+  await expect(statusCard(page)).toContainText('Unknown');
+
+  await goOffline(page);
+  await mapIdle(page);
+  await onMap(page, map => {
+    map.resent = new Set();
+    map.on(
+      'sourcedata',
+      ({ sourceId, sourceDataType }) =>
+        sourceDataType === 'content' && map.resent.add(sourceId),
+    );
+  });
+  await operate(page, 'Close');
+  await expectDrawn(page, 'V-2', { status: 'closed', unsent: 'pending' });
+  const resent = await onMap(page, map => [...map.resent]);
+  expect(resent).toContain('assets');
+  expect(resent).not.toContain('lines');
+  expect(resent).not.toContain('labels');
+
+  await page.goBack();
+  await expect(statusCard(page)).toContainText('Open');
+  await page.goBack();
+  await expect(statusCard(page)).toBeHidden();
+  await page.goForward();
+  await page.reload();
+  await expect(statusCard(page)).toContainText('Open');
+  await expectCameraAt(page, first);
+});
+
+test('My location moves the map, and is gone once permission is refused', async ({
+  server,
+  openDevice,
+}) => {
+  await server.addAsset('V-1');
+  const here = at(800, -800);
+  const page = await openDevice('inspector', {
+    permissions: ['geolocation'],
+    geolocation: { latitude: here.lat, longitude: here.lng, accuracy: 20 },
+  });
+  await expectDrawn(page, 'V-1');
+  await button(page, 'My location').click();
+  await expectCameraAt(page, here);
+  await expect.poll(() => drawnIn(page, 'position')).toHaveLength(1);
+
+  await page.context().clearPermissions();
+  await page.context().grantPermissions([]);
+  await page.reload();
+  await moveMap(page, CENTRE);
+  await expectDrawn(page, 'V-1');
+  await expect(button(page, 'My location')).toBeHidden();
+});
+
+test('the map says "No assets yet" only after a whole sync, and offers managers "Add asset"', async ({
+  server,
+  openDevice,
+}) => {
+  const inspector = await openDevice();
+  const empty = page => page.getByText('No assets yet');
+  await inspector.context().route('**/sync?*', route => route.abort());
+  await signIn(inspector, accounts.inspector.email);
+  await expect(
+    inspector.getByRole('progressbar', { name: 'Loading the network' }),
+  ).toBeVisible();
+  await expect(empty(inspector)).toBeHidden();
+  await inspector.context().unrouteAll();
+  await inspector.reload();
+  await expect(empty(inspector)).toBeVisible();
+  await expect(button(inspector, 'Add asset')).toBeHidden();
+
+  const manager = await openDevice('manager');
+  await expect(empty(manager)).toBeVisible();
+  await expect(button(manager, 'Add asset')).toBeVisible();
+
+  await server.addAsset('V-1');
+  await expectDrawn(manager, 'V-1');
+  await expect(empty(manager)).toBeHidden();
+  await expect(button(manager, 'Add asset')).toBeVisible();
+  await longPressMap(manager, at(50));
+  await expect(manager).toHaveURL(/\/edit\?lat=31\.9504\d*&lng=35\.9/);
+});
