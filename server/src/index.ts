@@ -13,3 +13,4 @@ export { markAsRestored } from './store/counter';
 export { openStore } from './store/openStore';
 export { readRecords } from './store/records';
 export type { Store, StoreLocation } from './store/types';
+export { orderedIds } from './store/orderedIds';

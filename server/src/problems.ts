@@ -15,7 +15,7 @@ const catalogue = {
   ],
   unsupported_type: [415, 'Send the body as application/json.'],
   throttled: [429, 'Too many failed sign-ins. Try again later.'],
-  busy: [429, 'Too many sign-ins at once. Try again shortly.'],
+  busy: [429, 'Too many requests are waiting. Try again shortly.'],
   internal: [500, 'The server failed. Send the request again later.'],
   unavailable: [503, 'The database is not available. Try again later.'],
 } satisfies Record<string, [status: number, message: string]>;

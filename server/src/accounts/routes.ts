@@ -32,7 +32,7 @@ export const signInRoutes: Routes = async (app, { store, clock }) => {
         response: { 200: sessionGrantSchema },
       },
     },
-    ({ body }) => refreshSignIn(store, body.refreshToken, clock()),
+    ({ body }) => refreshSignIn(store, body.refreshToken, clock),
   );
 
   app.post(

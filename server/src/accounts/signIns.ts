@@ -1,6 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import type { SessionGrant, User } from '@waterops/domain';
 import { isoTime, MINUTE_MS } from '../clock';
+import type { Clock } from '../clock';
 import { digest } from '../digest';
 import { ApiProblem } from '../problems';
 import type { AccountEventRow, TokenRow } from '../store/tables';
@@ -115,12 +116,12 @@ async function rotate(
 export async function refreshSignIn(
   store: Store,
   refreshToken: string,
-  now: number,
+  clock: Clock,
 ): Promise<SessionGrant> {
   // Looking first keeps strangers out of the queue for the write lock.
   const grant =
-    (await findCaller(store, refreshToken, ['refresh'], now)) &&
-    (await store.write(writer => rotate(writer, refreshToken, now)));
+    (await findCaller(store, refreshToken, ['refresh'], clock())) &&
+    (await store.write(writer => rotate(writer, refreshToken, clock())));
   if (!grant) {
     throw new ApiProblem('refused');
   }

@@ -16,6 +16,7 @@ const IDLE_CHECK_MS = 50;
 const MOST_UNWRITTEN_LOG_BYTES = 16 * 1024 * 1024;
 /** Room for a whole fleet that reconnects at once. */
 const CONNECTION_BACKLOG = 4_096;
+const LOOPBACK = /^(127\.|::1$)/;
 const stopSignals = ['SIGINT', 'SIGTERM'];
 
 async function readTls({
@@ -73,5 +74,10 @@ export async function runServer(
   const bound = app.server.address() as AddressInfo;
   const url = `${tls ? 'https' : 'http'}://${isIPv6(host) ? `[${host}]` : host}:${bound.port}`;
   print(`Listening on ${url}`);
+  if (!tls && !options.trustProxy && !LOOPBACK.test(bound.address)) {
+    app.log.warn(
+      'Passwords cross the network unencrypted, and the web app needs HTTPS. Use --tls-cert and --tls-key, or a proxy with --trust-proxy.',
+    );
+  }
   return { url, stopped };
 }

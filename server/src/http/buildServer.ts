@@ -1,6 +1,5 @@
 import { constants } from 'node:zlib';
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import fastify, { LogController } from 'fastify';
@@ -21,7 +20,7 @@ import type { Store } from '../store/types';
 import { syncRoutes } from '../sync/routes';
 import { closeRoutes } from './access';
 import { answerWithProblem } from './errors';
-import { helmetOptions } from './headers';
+import { setDefaultHeaders } from './headers';
 import { logRequest } from './logging';
 import { openApiOptions } from './openApi';
 import { serviceRoutes } from './serviceRoutes';
@@ -71,12 +70,9 @@ export function buildServer(options: ServerOptions): FastifyInstance {
   // Answers are typed by their schemas. Checking each row again would double a sync's cost.
   app.setSerializerCompiler(() => answer => JSON.stringify(answer));
   app.setErrorHandler(answerWithProblem);
-  app.addHook('onRequest', async (_request, reply) => {
-    reply.header('cache-control', 'no-store');
-  });
+  app.addHook('onRequest', setDefaultHeaders);
   app.addHook('onResponse', logRequest);
 
-  app.register(helmet, helmetOptions);
   app.register(compress, {
     encodings: ['gzip'],
     zlibOptions: { level: constants.Z_BEST_SPEED, chunkSize: 128 * 1024 },

@@ -1,9 +1,10 @@
-import type { FastifyHelmetOptions } from '@fastify/helmet';
+import type { onRequestHookHandler } from 'fastify';
+import helmet from 'helmet';
 
 const SELF = "'self'";
 const NONE = "'none'";
 
-export const helmetOptions: FastifyHelmetOptions = {
+const setSecurityHeaders = helmet({
   contentSecurityPolicy: {
     // The defaults would upgrade every request to HTTPS, and break a server on plain HTTP.
     useDefaults: false,
@@ -25,4 +26,14 @@ export const helmetOptions: FastifyHelmetOptions = {
   // Other hosts under the municipality's domain are not ours to bind.
   strictTransportSecurity: { includeSubDomains: false },
   xFrameOptions: { action: 'deny' },
+});
+
+/** Nothing is cached unless its route says so. */
+export const setDefaultHeaders: onRequestHookHandler = (
+  request,
+  reply,
+  done,
+) => {
+  reply.header('cache-control', 'no-store');
+  setSecurityHeaders(request.raw, reply.raw, () => done());
 };

@@ -1,13 +1,12 @@
 import type { FastifyDynamicSwaggerOptions } from '@fastify/swagger';
 import { problemSchema } from '@waterops/domain';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import type { ZodType } from 'zod';
 import { version } from '../../../package.json';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
-    /** What to publish, where a route tolerates more than it asks for. */
-    documentedBody?: ZodType;
+    /** Schemas to publish, for what a route checks or writes by itself. */
+    documented?: FastifySchema;
   }
 }
 
@@ -20,12 +19,12 @@ export const openApiOptions: FastifyDynamicSwaggerOptions = {
     },
   },
   transform(document) {
-    const { schema = {}, route } = document;
+    const { route } = document;
+    const schema = { ...document.schema, ...route.config?.documented };
     return jsonSchemaTransform({
       ...document,
       schema: {
         ...schema,
-        body: route.config?.documentedBody ?? schema.body,
         response: { ...Object(schema.response), default: problemSchema },
         security: route.config?.access === 'public' ? [] : [{ bearer: [] }],
       },

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Collection, RecordOf, ServerMessage } from '@waterops/domain';
 import { changedSince, readCounter } from '../store/counter';
 import type { Counter } from '../store/counter';
@@ -7,6 +8,8 @@ import { collectionsChanged, within } from '../sync/changes';
 
 /** Beyond this many changes, a page is cheaper than an event for each. */
 const MOST_EVENTS = 200;
+
+const SOCKETS_PER_MS_OF_REST = 16;
 
 export const SYNC_NEEDED: ServerMessage = { type: 'sync.needed' };
 
@@ -19,7 +22,7 @@ const eventFor: {
 };
 
 export interface Audience {
-  isEmpty(): boolean;
+  size(): number;
   /** Drops those whose account or sign-in no longer lets them listen. */
   recheck(): Promise<void>;
   broadcast(messages: readonly ServerMessage[]): void;
@@ -60,6 +63,16 @@ async function eventsSince(
 }
 
 /**
+ * A round costs one write for each socket, however many events it carries. Resting
+ * lets events gather, and leaves a large fleet's server time for its requests.
+ */
+async function restAfterWritingTo(sockets: number): Promise<void> {
+  if (sockets >= SOCKETS_PER_MS_OF_REST) {
+    await sleep(sockets / SOCKETS_PER_MS_OF_REST);
+  }
+}
+
+/**
  * Turns the change counter into events, alike for this process's writes and
  * any other's. Resolves with a way to stop.
  */
@@ -75,7 +88,7 @@ export async function followChanges(
   async function publish(): Promise<void> {
     const { counter, events } = await store.read(async reader => {
       const now = await readCounter(reader);
-      const news = audience.isEmpty() ? [] : eventsSince(reader, now, seen);
+      const news = audience.size() === 0 ? [] : eventsSince(reader, now, seen);
       return { counter: now, events: await news };
     });
     if (
@@ -84,8 +97,11 @@ export async function followChanges(
     ) {
       await audience.recheck();
     }
-    audience.broadcast(events);
     seen = counter.head;
+    if (events.length > 0) {
+      audience.broadcast(events);
+      await restAfterWritingTo(audience.size());
+    }
   }
 
   async function catchUp(): Promise<void> {

@@ -1,83 +1,81 @@
-import type { Socket } from 'node:net';
 import type { WebSocket } from 'ws';
 import { findCaller, usersOfSignIns } from '../accounts/callers';
+import type { Caller } from '../accounts/callers';
 import type { Clock } from '../clock';
 import type { Store } from '../store/types';
 import { SYNC_NEEDED } from './feed';
 import type { Audience } from './feed';
-import { closeCodes, deliver, encode } from './listener';
-import type { Listener } from './listener';
+import { deliver, framed } from './frames';
 
+export const closeCodes = {
+  goingAway: 1001,
+  fault: 1011,
+  badMessage: 4400,
+  unauthorized: 4401,
+  notActivated: 4403,
+} as const;
+
+/** The sockets whose users have been let in. */
 export interface Hub extends Audience {
   /** Lets the socket in and says so, or closes it. */
-  admit(
-    socket: WebSocket,
-    wire: Socket | undefined,
-    accessToken: string,
-  ): Promise<Listener | undefined>;
+  admit(socket: WebSocket, accessToken: string): Promise<void>;
   closeExpired(): void;
 }
 
 export function createHub(store: Store, clock: Clock): Hub {
-  const listeners = new Set<Listener>();
+  const callers = new Map<WebSocket, Caller>();
   let rechecks = 0;
 
-  function dismiss(listener: Listener, code: number): void {
-    listeners.delete(listener);
-    listener.socket.close(code);
+  function dismiss(socket: WebSocket, isDeactivated: boolean): void {
+    callers.delete(socket);
+    socket.close(
+      isDeactivated ? closeCodes.notActivated : closeCodes.unauthorized,
+    );
   }
 
-  const admit: Hub['admit'] = async (socket, wire, accessToken) => {
+  async function admit(socket: WebSocket, accessToken: string): Promise<void> {
     const rechecksBefore = rechecks;
     const caller = await findCaller(store, accessToken, ['access'], clock());
     // A recheck that ran meanwhile did not see this socket, and our answer may predate it.
     if (rechecks !== rechecksBefore) {
-      return admit(socket, wire, accessToken);
+      return admit(socket, accessToken);
     }
-    if (!caller?.user.active || socket.readyState !== socket.OPEN) {
-      socket.close(caller ? closeCodes.notActivated : closeCodes.unauthorized);
-      return undefined;
+    if (!caller?.user.active) {
+      dismiss(socket, caller !== undefined);
+    } else if (socket.readyState === socket.OPEN) {
+      callers.set(socket, caller);
+      socket.once('close', () => callers.delete(socket));
+      deliver(socket, framed([{ type: 'ready' }]));
     }
-    const listener = { socket, wire, caller };
-    listeners.add(listener);
-    socket.once('close', () => listeners.delete(listener));
-    deliver(listener, [encode({ type: 'ready' })]);
-    return listener;
-  };
+  }
 
   return {
     admit,
-    isEmpty: () => listeners.size === 0,
+    size: () => callers.size,
     broadcast(messages) {
-      if (messages.length > 0) {
-        const frames = messages.map(encode);
-        listeners.forEach(listener => deliver(listener, frames));
+      const frames = framed(messages);
+      for (const socket of callers.keys()) {
+        deliver(socket, frames);
       }
     },
     async recheck() {
       rechecks += 1;
-      const present = [...listeners];
-      const signInIds = present.map(({ caller }) => caller.signInId);
+      const present = [...callers];
+      const signInIds = present.map(([, { signInId }]) => signInId);
       const users = await usersOfSignIns(store, signInIds);
-      const shutOut = present.filter(
-        ({ caller }) => !users.get(caller.signInId)?.active,
-      );
-      for (const listener of shutOut) {
-        // The app's next request tells it why.
-        deliver(listener, [encode(SYNC_NEEDED)]);
-        dismiss(
-          listener,
-          users.has(listener.caller.signInId)
-            ? closeCodes.notActivated
-            : closeCodes.unauthorized,
-        );
+      for (const [socket, { signInId }] of present) {
+        if (!users.get(signInId)?.active) {
+          // The app's next request tells it why.
+          deliver(socket, framed([SYNC_NEEDED]));
+          dismiss(socket, users.has(signInId));
+        }
       }
     },
     closeExpired() {
       const now = clock();
-      for (const listener of listeners) {
-        if (listener.caller.expiresAt <= now) {
-          dismiss(listener, closeCodes.unauthorized);
+      for (const [socket, { expiresAt }] of callers) {
+        if (expiresAt <= now) {
+          dismiss(socket, false);
         }
       }
     },

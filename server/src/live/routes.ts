@@ -1,14 +1,12 @@
-import type { Socket } from 'node:net';
 import type { WebsocketPluginOptions } from '@fastify/websocket';
 import { clientMessageSchema } from '@waterops/domain';
 import type { ClientMessage } from '@waterops/domain';
 import type { RawData, WebSocket } from 'ws';
 import type { Routes } from '../http/types';
 import { followChanges } from './feed';
-import { createHub } from './hub';
+import { deliver, framed } from './frames';
+import { closeCodes, createHub } from './hub';
 import type { Hub } from './hub';
-import { closeCodes, deliver, encode } from './listener';
-import type { Listener } from './listener';
 
 const AUTH_WITHIN_MS = 5_000;
 const EXPIRY_CHECK_MS = 1_000;
@@ -26,7 +24,6 @@ function readMessage(data: RawData): ClientMessage | undefined {
 function converse(
   hub: Hub,
   socket: WebSocket,
-  wire: Socket | undefined,
   onFailure: (error: unknown) => void,
 ): void {
   const silence = setTimeout(
@@ -34,21 +31,19 @@ function converse(
     AUTH_WITHIN_MS,
   );
   socket.once('close', () => clearTimeout(silence));
-  let admission: Promise<Listener | void> | undefined;
+  let admission: Promise<void> | undefined;
 
   socket.on('message', async data => {
     const message = readMessage(data);
     if (message?.type === 'auth' && !admission) {
       clearTimeout(silence);
-      admission = hub.admit(socket, wire, message.accessToken).catch(error => {
+      admission = hub.admit(socket, message.accessToken).catch(error => {
         onFailure(error);
         socket.close(closeCodes.fault);
       });
     } else if (message?.type === 'ping' && admission) {
-      const listener = await admission;
-      if (listener) {
-        deliver(listener, [encode({ type: 'pong' })]);
-      }
+      await admission;
+      deliver(socket, framed([{ type: 'pong' }]));
     } else {
       socket.close(closeCodes.badMessage);
     }
@@ -68,10 +63,8 @@ export const liveRoutes: Routes = async (app, { store, clock }) => {
   });
 
   // Public, because the token comes in the first message rather than in the address.
-  app.get(
-    '/live',
-    { websocket: true, config: { access: 'public' } },
-    (socket, request) => converse(hub, socket, request.raw.socket, onFailure),
+  app.get('/live', { websocket: true, config: { access: 'public' } }, socket =>
+    converse(hub, socket, onFailure),
   );
 };
 

@@ -11,6 +11,7 @@ import type { Batch, Intake } from './intake';
 import { applyOneByOne } from './isolateFailures';
 
 const ITEMS_PER_COMMIT = 4 * limits.batchItems;
+const MOST_WAITING_BATCHES = 5_000;
 
 type Submission = Pick<Batch, 'deviceId' | 'items'> & { signInId: string };
 
@@ -95,6 +96,9 @@ export function createCommitQueue(
 
   return submission =>
     new Promise((resolve, reject) => {
+      if (queue.length >= MOST_WAITING_BATCHES) {
+        throw new ApiProblem('busy', { retryAfterSeconds: 5 });
+      }
       queue.push({ ...submission, resolve, reject });
       schedule();
     });

@@ -11,7 +11,7 @@ import type {
   Stored,
   VersionedCollection,
 } from '@waterops/domain';
-import { findRecords, fromCollection, selectStored } from '../store/records';
+import { findRecords, fromCollection, selectFields } from '../store/records';
 import type { CollectionQuery } from '../store/records';
 import type { Reader } from '../store/types';
 
@@ -26,7 +26,7 @@ async function loadVersioned<C extends VersionedCollection>(
   if (values.size === 0) {
     return;
   }
-  const query = (selectStored(reader, collection) as CollectionQuery)
+  const query = selectFields(fromCollection(reader, collection), collection)
     .select('stamps')
     .where(reader.isAnyOf(column, values));
   const rows = (await narrow(query).execute()) as { stamps: string }[];

@@ -29,7 +29,7 @@ export const outboxRoutes: Routes = async (app, { store, clock }) => {
     {
       bodyLimit: limits.batchBytes,
       // Only the envelope can fail the request. A bad item gets a verdict of its own.
-      config: { documentedBody },
+      config: { documented: { body: documentedBody } },
       schema: {
         summary: 'Submit what a user did, in the order they did it',
         body: envelopeSchema,

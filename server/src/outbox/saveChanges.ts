@@ -38,12 +38,11 @@ async function saveVersioned<C extends VersionedCollection>(
       return original && original[field] !== record[field];
     }),
   );
-  const rows = changed.map(record =>
-    Object.assign(toStored(collection, record), {
-      stamps: JSON.stringify(ledger.stamps[collection].get(record.id) ?? {}),
-      seq: writer.nextSeq(collection),
-    }),
-  );
+  const rows = changed.map(record => ({
+    seq: writer.nextSeq(collection),
+    stamps: JSON.stringify(ledger.stamps[collection].get(record.id) ?? {}),
+    ...toStored(collection, record),
+  }));
   await writer.insertRows(collection, rows as unknown as Tables[C][], [
     ...changedFields,
     'stamps',

@@ -1,7 +1,7 @@
 import { Kysely, PostgresDialect, sql, CompiledQuery } from 'kysely';
 import { Client, Pool, TypeOverrides, types } from 'pg';
 import type { ClientConfig } from 'pg';
-import { insertSql } from './insertSql';
+import { columnList, insertSql } from './sqlText';
 import type { Tables } from './tables';
 import type { Backend, Transaction } from './types';
 
@@ -16,6 +16,8 @@ function sessionOn(db: Kysely<Tables>): Transaction {
   return {
     db,
     isAnyOf: (column, values) => sql`${sql.ref(column)} = any(${[...values]})`,
+    cellsAsJson: columns =>
+      sql`coalesce(json_agg(json_build_array(${sql.raw(columnList(columns))}))::text, '[]')`,
     async selectCells(query) {
       const { rows } = await db.executeQuery(query.compile());
       return rows.map(Object.values);
@@ -24,13 +26,9 @@ function sessionOn(db: Kysely<Tables>): Transaction {
       if (rows.length === 0) {
         return;
       }
-      const text = insertSql(
-        table,
-        Object.keys(rows[0]),
-        columnList =>
-          `select ${columnList} from json_populate_recordset(null::"${table}", $1)`,
-        overwrite,
-      );
+      const columns = Object.keys(rows[0]);
+      const source = `select ${columnList(columns)} from json_populate_recordset(null::"${table}", $1)`;
+      const text = insertSql(table, columns, source, overwrite);
       await db.executeQuery(CompiledQuery.raw(text, [JSON.stringify(rows)]));
     },
   };

@@ -22,23 +22,27 @@ export function fromCollection(
 }
 
 /** Selects the fields that every device may see, and none of the server's own columns. */
-export function selectStored<C extends Collection>(
-  reader: Reader,
-  collection: C,
-): CollectionQuery<Stored<RecordOf<C>>> {
-  return fromCollection(reader, collection)
-    .select(fieldsOf(collection) as string[])
-    .$castTo<Stored<RecordOf<C>>>();
+export function selectFields(
+  query: CollectionQuery,
+  collection: Collection,
+): CollectionQuery {
+  return query.select<string>(fieldsOf(collection));
 }
 
-export async function readRecords<C extends Collection>(
+export async function recordsOf<C extends Collection>(
+  query: CollectionQuery,
+  collection: C,
+): Promise<RecordOf<C>[]> {
+  const rows = await selectFields(query, collection).execute();
+  return rows.map(row => fromStored(collection, row as Stored<RecordOf<C>>));
+}
+
+export function readRecords<C extends Collection>(
   reader: Reader,
   collection: C,
   narrow: (query: CollectionQuery) => CollectionQuery = query => query,
 ): Promise<RecordOf<C>[]> {
-  const query = selectStored(reader, collection) as CollectionQuery;
-  const rows = (await narrow(query).execute()) as Stored<RecordOf<C>>[];
-  return rows.map(row => fromStored(collection, row));
+  return recordsOf(narrow(fromCollection(reader, collection)), collection);
 }
 
 /** The records whose `column` holds one of `values`. */

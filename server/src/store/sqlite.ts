@@ -5,7 +5,7 @@ import type { Cell } from '@waterops/domain';
 import Database from 'better-sqlite3';
 import { Kysely, sql, SqliteDialect } from 'kysely';
 import { MINUTE_MS } from '../clock';
-import { insertSql } from './insertSql';
+import { columnList, insertSql } from './sqlText';
 import type { Tables } from './tables';
 import type { Backend, Transaction } from './types';
 
@@ -13,14 +13,17 @@ const LOCK_RETRY_MS = 10;
 const LOCK_PATIENCE_MS = 30 * MINUTE_MS;
 const KEPT_STATEMENTS = 500;
 
+export function isLocked(error: unknown): boolean {
+  return /^SQLITE_BUSY/.test(Object(error).code);
+}
+
 /** SQLite's own waiting would block the event loop, and every read with it. */
 async function whenUnlocked(step: () => void): Promise<void> {
   for (let waited = 0; ; waited += LOCK_RETRY_MS) {
     try {
       return step();
     } catch (error) {
-      const isLocked = /^SQLITE_BUSY/.test(Object(error).code);
-      if (!isLocked || waited >= LOCK_PATIENCE_MS) {
+      if (!isLocked(error) || waited >= LOCK_PATIENCE_MS) {
         throw error;
       }
       await sleep(LOCK_RETRY_MS);
@@ -49,6 +52,8 @@ function sessionOn(connection: Database.Database): Transaction {
     db: new Kysely<Tables>({ dialect: new SqliteDialect({ database }) }),
     isAnyOf: (column, values) =>
       sql`${sql.ref(column)} in (select value from json_each(${JSON.stringify([...values])}))`,
+    cellsAsJson: columns =>
+      sql`json_group_array(json_array(${sql.raw(columnList(columns))}))`,
     async selectCells(query) {
       const compiled = query.compile();
       const statement = prepare(compiled.sql).raw();
@@ -65,9 +70,7 @@ function sessionOn(connection: Database.Database): Transaction {
       const columns = Object.keys(rows[0]) as (keyof (typeof rows)[0] &
         string)[];
       const values = `values (${columns.map(() => '?').join(', ')})`;
-      const insert = prepare(
-        insertSql(table, columns, () => values, overwrite),
-      );
+      const insert = prepare(insertSql(table, columns, values, overwrite));
       for (const row of rows) {
         insert.run(...columns.map(column => row[column]));
       }

@@ -1,5 +1,11 @@
 import type { Cell, Collection } from '@waterops/domain';
-import type { Compilable, Expression, Kysely, SqlBool } from 'kysely';
+import type {
+  Compilable,
+  Expression,
+  Kysely,
+  RawBuilder,
+  SqlBool,
+} from 'kysely';
 import type { Tables } from './tables';
 
 export type Dialect = 'sqlite' | 'postgres';
@@ -12,6 +18,8 @@ export interface Reader {
   isAnyOf(column: string, values: Iterable<string>): Expression<SqlBool>;
   /** The query's rows as arrays, in the order of its columns. */
   selectCells(query: Compilable<object>): Promise<Cell[][]>;
+  /** An aggregate: the JSON text of all rows, each an array of these columns. */
+  cellsAsJson(columns: readonly string[]): RawBuilder<string>;
 }
 
 export interface Transaction extends Reader {

@@ -1,77 +1,90 @@
-import {
-  collections,
-  emptyRecordSet,
-  fieldsOf,
-  fromStored,
-} from '@waterops/domain';
-import type {
-  Collection,
-  DensePage,
-  DenseTable,
-  RecordOf,
-  RecordSet,
-  Stored,
-} from '@waterops/domain';
-import { readCounter } from '../store/counter';
+import { collections, fieldsOf } from '@waterops/domain';
+import type { Collection, SyncPage, User } from '@waterops/domain';
+import { changedSince, readCounter } from '../store/counter';
 import type { Counter } from '../store/counter';
+import { recordsOf } from '../store/records';
+import type { CollectionQuery } from '../store/records';
 import type { Reader } from '../store/types';
-import { collectionsChanged, nextSpan, syncedRows } from './changes';
+import { nextSpan, syncedRows } from './changes';
 
-export type Encoding = 'records' | 'dense';
+interface Encoding {
+  defaultRows: number;
+  /** The JSON text of an array of the query's rows. */
+  rows(
+    reader: Reader,
+    name: Collection,
+    query: CollectionQuery,
+  ): Promise<string>;
+  table(name: Collection, rows: string): string;
+}
 
-type DenseTables = Record<Collection, DenseTable>;
-type Position = Pick<DensePage, 'cursor' | 'hasMore' | 'reset' | 'progress'>;
+const encodings = {
+  records: {
+    defaultRows: 2_000,
+    rows: async (_reader, name, query) =>
+      JSON.stringify(await recordsOf(query, name)),
+    table: (_name, rows) => rows,
+  },
+  dense: {
+    defaultRows: 5_000,
+    // The database writes the text, so no row ever becomes a JavaScript value.
+    async rows(reader, name, query) {
+      const [[text]] = await reader.selectCells(
+        reader.db
+          .selectFrom(query.selectAll().as('page'))
+          .select(reader.cellsAsJson(fieldsOf(name)).as('cells')),
+      );
+      return String(text);
+    },
+    table: (name, rows) =>
+      `{"fields":${JSON.stringify(fieldsOf(name))},"rows":${rows}}`,
+  },
+} satisfies Record<string, Encoding>;
 
 interface PageRequest {
   since?: string;
-  encoding: Encoding;
+  encoding: keyof typeof encodings;
   limit?: number;
 }
 
-const defaultRows: Record<Encoding, number> = { records: 2_000, dense: 5_000 };
-
 /** None if the cursor is from another database, or from a future that a restore undid. */
 function placeOf(cursor: string, { epoch, head }: Counter): number | undefined {
-  const [, cursorEpoch, seq] = /^(.+)\.(\d+)$/.exec(cursor) ?? [];
+  const [, cursorEpoch, seq] = /^([^.]+)\.(\d+)$/.exec(cursor) ?? [];
   return cursorEpoch === epoch && Number(seq) <= head ? Number(seq) : undefined;
 }
 
-function emptyDenseTables(): DenseTables {
-  return Object.fromEntries(
-    collections.map(name => [name, { fields: fieldsOf(name), rows: [] }]),
-  ) as Record<string, DenseTable> as DenseTables;
-}
-
-/** Give it a snapshot, so that the rows and the cursor agree. */
+/** A page as JSON text. Give it a snapshot, so that the rows and the cursor agree. */
 export async function readPage(
   reader: Reader,
-  { since, encoding, limit = defaultRows[encoding] }: PageRequest,
-): Promise<Position & (RecordSet | DenseTables)> {
+  request: PageRequest,
+  me: User,
+  serverTime: string,
+): Promise<string> {
+  const encoding: Encoding = encodings[request.encoding];
   const counter = await readCounter(reader);
-  const place = since ? placeOf(since, counter) : 0;
+  const place = request.since ? placeOf(request.since, counter) : 0;
+  const limit = request.limit ?? encoding.defaultRows;
   const span = await nextSpan(reader, counter, place ?? 0, limit);
 
-  const tables: Partial<Record<Collection, unknown>> = {};
-  for (const name of collectionsChanged(counter, span.after)) {
-    const fields: string[] = fieldsOf(name);
-    const query = syncedRows(reader, name, span).select(fields).orderBy('seq');
-    tables[name] =
-      encoding === 'dense'
-        ? { fields, rows: await reader.selectCells(query) }
-        : (await query.$castTo<Stored<RecordOf<Collection>>>().execute()).map(
-            row => fromStored(name, row),
-          );
-  }
-
   const hasMore = span.through < counter.head;
-  return {
+  const header: Omit<SyncPage, Collection> = {
     cursor: `${counter.epoch}.${span.through}`,
     hasMore,
     reset: place === undefined,
     progress: hasMore ? span.through / counter.head : 1,
-    ...Object.assign(
-      encoding === 'dense' ? emptyDenseTables() : emptyRecordSet(),
-      tables,
-    ),
+    serverTime,
+    me,
   };
+  const members = [JSON.stringify(header).slice(1, -1)];
+  for (const name of collections) {
+    const rows = changedSince(counter, name, span.after)
+      ? await encoding.rows(
+          reader,
+          name,
+          syncedRows(reader, name, span).orderBy('seq'),
+        )
+      : '[]';
+    members.push(`"${name}":${encoding.table(name, rows)}`);
+  }
+  return `{${members.join(',')}}`;
 }

@@ -16,20 +16,24 @@ const querySchema = z.object({
     .describe('The most rows that the page may hold.'),
 });
 
+const response = { 200: z.union([syncPageSchema, densePageSchema]) };
+
 export const syncRoutes: Routes = async (app, { store, clock }) => {
   app.get(
     '/sync',
     {
+      config: { documented: { response } },
       schema: {
         summary: 'Read the next page of changes',
         querystring: querySchema,
-        response: { 200: z.union([syncPageSchema, densePageSchema]) },
       },
     },
-    async ({ query, caller }) => ({
-      ...(await store.read(reader => readPage(reader, query))),
-      serverTime: isoTime(clock()),
-      me: caller.user,
-    }),
+    async ({ query, caller }, reply) => {
+      const page = await store.read(reader =>
+        readPage(reader, query, caller.user, isoTime(clock())),
+      );
+      reply.type('application/json');
+      return page;
+    },
   );
 };

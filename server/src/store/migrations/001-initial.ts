@@ -142,10 +142,9 @@ export function initialSchema(dialect: Dialect): string[] {
       recent integer not null
     )`,
     `create index commands_by_time on commands ("issuedAt")`,
-    `create index commands_by_asset on commands ("assetId", "issuedAt")`,
+    `create index commands_by_asset on commands ("assetId", recent)`,
     `create index commands_by_user on commands ("issuedBy", "issuedAt")`,
     `create index recent_commands on commands (seq) where recent = 1`,
-    `create index recent_commands_by_asset on commands ("assetId") where recent = 1`,
 
     `create table "judgedItems" (
       id ${text} not null primary key,
