@@ -6,12 +6,9 @@ import {
   reportTabs,
 } from '../../src/features/reports/reportRows';
 import { openDatabase } from '../../src/services/database';
-import { toDense } from '../../src/services/database/records';
-import { replaceRows } from '../../src/services/database/statements';
 import { openNodeDriver } from '../drivers/nodeDriver';
 
 const ME = 'me';
-const TWIN_COLUMNS = ['unsent', 'subjectId'];
 
 // Few distinct times, so that pages often break among reports of one instant.
 const traits = fc.record({
@@ -34,6 +31,14 @@ function someReports(count, seed) {
   }));
 }
 
+function insertion(table, row) {
+  const columns = Object.keys(row);
+  return {
+    sql: `INSERT INTO ${table} (${columns}) VALUES (${columns.map(() => '?')})`,
+    params: Object.values(row),
+  };
+}
+
 async function deviceWith(stored, pending = []) {
   const db = await openDatabase(openNodeDriver());
   const twins = pending.map(report => ({
@@ -43,13 +48,8 @@ async function deviceWith(stored, pending = []) {
   }));
   await db.transaction(sql =>
     sql.execute([
-      ...replaceRows('reports', 'reports', toDense('reports', stored)),
-      ...replaceRows(
-        'pendingReports',
-        'reports',
-        toDense('reports', twins, TWIN_COLUMNS),
-        TWIN_COLUMNS,
-      ),
+      ...stored.map(row => insertion('reports', row)),
+      ...twins.map(row => insertion('pendingReports', row)),
     ]),
   );
   return db;

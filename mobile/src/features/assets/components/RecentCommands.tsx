@@ -1,7 +1,6 @@
 import { statusAfter } from '@waterops/domain';
 import type { Command } from '@waterops/domain';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { joinFacts, useTranslation } from '../../../i18n';
 import {
   AppText,
@@ -9,11 +8,11 @@ import {
   ListRow,
   Section,
   statusIcons,
-  WrapRow,
 } from '../../../shared/components';
 import { useFormat } from '../../../shared/utils';
 import { statusTones } from '../../../theme';
 import { useNames } from '../../reports';
+import { CommandRemarks } from './CommandRemarks';
 
 interface RecentCommandsProps {
   commands: readonly Command[];
@@ -39,7 +38,7 @@ function CommandRow({ command }: { command: Command }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const names = useNames();
-  const { action, state, note, rejectReason, rejectDetail } = command;
+  const { action, state, note, rejectReason } = command;
   const status = statusAfter[action];
   return (
     <ListRow
@@ -51,23 +50,9 @@ function CommandRow({ command }: { command: Command }): ReactElement {
         format.dateTime(command.issuedAt),
         names.person(command.issuedBy),
       )}
+      badge={<CommandStateBadge state={state} />}
     >
-      <WrapRow>
-        <CommandStateBadge state={state} />
-        {rejectReason && (
-          <AppText variant="label" tone="danger" style={styles.reason}>
-            {joinFacts(
-              t(`common.rejectReason.${rejectReason}`),
-              rejectDetail && t(`common.block.${rejectDetail}`),
-            )}
-          </AppText>
-        )}
-      </WrapRow>
-      {note && <AppText>{note}</AppText>}
+      {(rejectReason || note) && <CommandRemarks command={command} />}
     </ListRow>
   );
 }
-
-const styles = StyleSheet.create({
-  reason: { flexShrink: 1 },
-});

@@ -39,8 +39,11 @@ export function useOperation(): Operation {
       setRequest({ ...next, isOpen: true });
     }
   };
+  // A slow save must not close a sheet that was opened after its own.
   const close = (): void =>
-    setRequest(asked => asked && { ...asked, isOpen: false });
+    setRequest(latest =>
+      latest && latest === request ? { ...latest, isOpen: false } : latest,
+    );
 
   return {
     request,

@@ -1,7 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useRoute } from '@react-navigation/native';
 import type { RouteProp } from '@react-navigation/native';
-import { boundsOf, can, coversZone, pointsInput } from '@waterops/domain';
+import { boundsOf, coversZone, pointsInput } from '@waterops/domain';
 import type { Actor, Point, Refusal, WaterLine } from '@waterops/domain';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
@@ -22,9 +22,6 @@ function refusalToOpen(
 ): Refusal | undefined {
   if (record?.retired) {
     return 'retired';
-  }
-  if (!can(user, 'editNetwork')) {
-    return 'role';
   }
   return record && !coversZone(user, record.zoneId) ? 'zone' : undefined;
 }

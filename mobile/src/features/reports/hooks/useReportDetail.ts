@@ -58,7 +58,9 @@ export function useReportDetail({
   const { submit, isSaving, problem, forgetProblem } = useSubmit();
   const [entry, setEntry] = useState<Entry>({ sheet: null });
   const isInMyZones = coversZone(user, asset.zoneId);
-  const close = (): void => setEntry(begun => ({ ...begun, sheet: null }));
+  // A slow save must not close a sheet that was opened after its own.
+  const close = (): void =>
+    setEntry(latest => (latest === entry ? { ...entry, sheet: null } : latest));
 
   return {
     isInMyZones,

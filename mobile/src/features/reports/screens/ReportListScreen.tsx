@@ -33,7 +33,7 @@ export function ReportListScreen(): ReactElement {
         />
       }
       toolbar={
-        <ChipStrip role="tablist" label={t('reports.title')}>
+        <ChipStrip bleed role="tablist" label={t('reports.title')}>
           {reportTabs.map(name => (
             <Chip
               key={name}
