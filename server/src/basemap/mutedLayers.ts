@@ -114,7 +114,11 @@ function vectorLayers(
       },
     });
   // Beside the street, since a main runs down its middle.
-  const alongLine = { 'symbol-placement': 'line', 'text-offset': [0, -1] };
+  const alongLine = {
+    'symbol-placement': 'line',
+    'symbol-spacing': 140,
+    'text-offset': [0, -1],
+  };
   return [
     {
       id: 'basemap-ground',
@@ -132,7 +136,7 @@ function vectorLayers(
     stroke('major-kerbs', what.majorRoads, colours.kerb, widths.majorRoad, 2),
     stroke('minor-roads', what.minorRoads, colours.street, widths.minorRoad),
     stroke('major-roads', what.majorRoads, colours.street, widths.majorRoad),
-    label('waterway-names', what.waterways, { minzoom: 13 }, alongLine),
+    label('waterway-names', what.waterways, { minzoom: 14 }, alongLine),
     label('road-names', what.roadNames, { minzoom: 15 }, alongLine),
     label('place-names', what.places, { maxzoom: 16 }, { 'text-size': 14 }),
   ];

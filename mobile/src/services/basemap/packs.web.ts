@@ -3,7 +3,7 @@ import { fetchMapFile } from './browserFetch';
 import { listTiles } from './tileGrid';
 import type { Packs } from './types';
 
-const TILES_PER_STEP = 24;
+const TILES_PER_STEP = 12;
 
 const cacheName = (areaId: string): string => `offline-area-${areaId}`;
 
