@@ -95,6 +95,22 @@ test('a second tab says why it cannot start, and starts once the first is closed
   await expect(heading(second, 'Profile')).toBeVisible();
 });
 
+test('storage that will not open is put into words, and can be tried again', async ({
+  openDevice,
+}) => {
+  const page = await openDevice(undefined, { serviceWorkers: 'block' });
+  await expect(button(page, 'Sign in')).toBeVisible();
+  await page.context().route('**/*.wasm', route => route.abort());
+  await page.reload();
+  await expect(
+    heading(page, 'This device’s storage cannot be opened'),
+  ).toBeVisible();
+
+  await page.context().unroute('**/*.wasm');
+  await button(page, 'Try again').click();
+  await expect(button(page, 'Sign in')).toBeVisible();
+});
+
 test('a screen that crashes offers a way back, and the queue is kept', async ({
   openDevice,
   server,
@@ -112,7 +128,9 @@ test('a screen that crashes offers a way back, and the queue is kept', async ({
   await banner(page).click();
   await expect(heading(page, 'Something went wrong')).toBeVisible();
 
-  await mend.evaluate(restore => void restore());
+  await mend.evaluate(restore => {
+    restore();
+  });
   await button(page, 'Try again').click();
   await expect(page).toHaveURL('/map');
   await banner(page).click();

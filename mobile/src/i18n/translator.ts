@@ -17,7 +17,7 @@ const LATIN_OR_CODE = /[a-z]|\d-\d/i;
 export const translator = createInstance();
 
 /** Keeps a name or code in the other script from reordering the sentence around it. */
-export function isolate(text: string): string {
+function isolate(text: string): string {
   const [foreign, ownDirection] =
     translator.language === 'ar'
       ? [LATIN_OR_CODE, '\u200f']

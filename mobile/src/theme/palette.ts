@@ -3,7 +3,7 @@ import type { AssetStatus, Priority, ReportStatus } from '@waterops/domain';
 export type Tone =
   'brand' | 'neutral' | 'success' | 'danger' | 'info' | 'warning';
 
-export interface Shades {
+interface Shades {
   /** Solid fills: buttons, markers and dots. */
   base: string;
   /** Text and icons on `base`. */

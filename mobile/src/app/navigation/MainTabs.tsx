@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ComponentType, ReactElement } from 'react';
 import { HistoryScreen } from '../../features/history';
-import { MapScreen } from '../../features/map';
+import { MapScreen, selectionHistory } from '../../features/map';
 import { AccountScreen } from '../../features/profile';
 import { ReportListScreen } from '../../features/reports';
 import type { TabRoutes } from '../../shared/routes';
@@ -34,6 +34,8 @@ export function MainTabs(): ReactElement {
   const isWide = useWideLayout();
   return (
     <Tabs.Navigator
+      backBehavior="fullHistory"
+      UNSTABLE_router={selectionHistory}
       screenOptions={{ headerShown: false }}
       tabBar={props => !isWide && bottomBar(props)}
     >

@@ -6,7 +6,6 @@ export const common = {
   save: 'حفظ',
   done: 'تم',
   edit: 'تعديل',
-  delete: 'حذف',
   discard: 'استبعاد',
   dismiss: 'إخفاء',
   retry: 'إعادة المحاولة',

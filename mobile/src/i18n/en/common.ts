@@ -8,7 +8,6 @@ export const common = {
   save: 'Save',
   done: 'Done',
   edit: 'Edit',
-  delete: 'Delete',
   discard: 'Discard',
   dismiss: 'Dismiss',
   retry: 'Retry',

@@ -2,7 +2,7 @@ import type { AssetStatus, AssetType, CommandState } from '@waterops/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../i18n';
-import { corners, space, statusTones, useTheme } from '../../theme';
+import { corners, space, useTheme } from '../../theme';
 import type { Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -56,17 +56,6 @@ export function Badge({
         {label}
       </AppText>
     </View>
-  );
-}
-
-export function StatusBadge({ status }: { status: AssetStatus }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Badge
-      label={t(`common.status.${status}`)}
-      tone={statusTones[status]}
-      icon={statusIcons[status]}
-    />
   );
 }
 

@@ -10,6 +10,7 @@ import {
 } from '../../../shared/components';
 import { useFormat } from '../../../shared/utils';
 import { statusTones } from '../../../theme';
+import { CommandRemarks } from '../../assets';
 import { useNames } from '../../reports';
 import type { HistoryEntry } from '../historyPages';
 
@@ -22,15 +23,7 @@ export function HistoryRow({ entry, onPress }: HistoryRowProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const names = useNames();
-  const {
-    asset,
-    action,
-    note,
-    receivedAt,
-    clampedFrom,
-    rejectReason,
-    rejectDetail,
-  } = entry;
+  const { asset, action, receivedAt, clampedFrom, rejectReason } = entry;
   const times = [
     t('history.issued', { time: format.dateTime(entry.issuedAt) }),
     receivedAt && t('history.received', { time: format.dateTime(receivedAt) }),
@@ -49,15 +42,7 @@ export function HistoryRow({ entry, onPress }: HistoryRowProps): ReactElement {
       badge={<CommandStateBadge state={entry.state} />}
       onPress={onPress}
     >
-      {rejectReason && (
-        <AppText variant="label" tone="danger">
-          {joinFacts(
-            t(`common.rejectReason.${rejectReason}`),
-            rejectDetail && t(`common.block.${rejectDetail}`),
-          )}
-        </AppText>
-      )}
-      {note ? <AppText>{note}</AppText> : null}
+      <CommandRemarks command={entry} />
       <View>
         {times.map(
           line =>
