@@ -129,6 +129,7 @@ test.each([
   ['a CSV in another encoding', 'a.csv', inWindows1256(csv), '--encoding'],
   ['a shapefile in another encoding', 'a.zip', zip(layerIn1256), '--encoding'],
   ['an unclosed quote', 'a.csv', `${csv}\nV-3,"Gate,open,1,2`, 'Row 4'],
+  ['too many rows', 'a.csv', 'V\n'.repeat(2e6), 'limit of 500000 rows'],
   ['no rows', 'a.csv', 'code,lat,lng\n', 'no rows'],
   [
     'no code',

@@ -4,6 +4,7 @@ import Database from 'better-sqlite3';
 import { isoTime } from '../clock';
 import { isDemo, markAsRestored } from '../store/counter';
 import { openStore } from '../store/openStore';
+import { isLocked } from '../store/sqlite';
 import { copyDatabase, FILE_SUFFIXES } from './copyDatabase';
 
 function openSoundBackup(file: string): Database.Database {
@@ -47,7 +48,7 @@ function requireUnused(file: string): void {
     probe.exec('pragma locking_mode = exclusive; begin exclusive; commit');
   } catch (error) {
     // Any other failure is damage, which is what a restore is for.
-    if (String((error as { code?: unknown }).code).startsWith('SQLITE_BUSY')) {
+    if (isLocked(error)) {
       throw new Error(
         'The database is in use by a running server or command. Stop the server, then restore. Nothing was changed.',
       );

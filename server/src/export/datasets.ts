@@ -7,7 +7,7 @@ import type { ExportSubject } from './choices';
 
 type Value = Cell | boolean;
 
-export interface ExportRow {
+interface ExportRow {
   properties: Record<string, Value>;
   geometry: Point | LineString;
 }
@@ -20,7 +20,7 @@ interface Dataset {
   people: string[];
 }
 
-const PAGE_SIZE = 2_000;
+const PAGE_SIZE = 500;
 const FLAGS = ['retired', 'underMaintenance'];
 
 const datasets: Record<ExportSubject, Dataset> = {

@@ -10,7 +10,7 @@ import { quoted, RowProblem } from '../problems';
 import { tidyText } from '../readers/source';
 import type { AssetEntry, LineEntry } from '../rows/interpret';
 
-export type FieldChanges<F> = Partial<F> & { retired?: true };
+type FieldChanges<F> = Partial<F> & { retired?: true };
 
 /** Saving in Excel or another format trims digits. That is not a move. */
 const SAME_PLACE_METRES = 0.1;

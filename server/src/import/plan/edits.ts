@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import type { EditTarget } from '@waterops/domain';
 import { isoTime } from '../../clock';
 import { applyBatch, systemActor } from '../../outbox/applyBatches';
+import { orderedIds } from '../../store/orderedIds';
 import type { Writer } from '../../store/types';
 import { drainInChunks } from '../progress';
 import type { ProgressStream } from '../progress';
@@ -28,16 +28,19 @@ export function writeEdits(
   issuedAt: string,
   progress?: ProgressStream,
 ): Promise<void> {
+  const [nextItemId, nextRecordId] = [orderedIds(), orderedIds()];
   return drainInChunks('Writing ', edits, progress, async chunk => {
     const { results } = await applyBatch(writer, {
       actor: systemActor,
       deviceId: IMPORT_DEVICE,
       receivedAt: isoTime(Date.now()),
-      items: chunk.map(({ targetId = randomUUID(), baseVersion, changes }) => ({
-        id: randomUUID(),
-        kind: 'assetEdit',
-        payload: { target, targetId, baseVersion, changes, issuedAt },
-      })),
+      items: chunk.map(
+        ({ targetId = nextRecordId(), baseVersion, changes }) => ({
+          id: nextItemId(),
+          kind: 'assetEdit',
+          payload: { target, targetId, baseVersion, changes, issuedAt },
+        }),
+      ),
     });
     const refused = results.findIndex(({ status }) => status !== 'accepted');
     if (refused >= 0) {

@@ -3,7 +3,7 @@ import type { Bbox, Point } from '@waterops/domain';
 import { importLimits } from '../options';
 import { RowProblem } from '../problems';
 
-export function isWithin([west, south, east, north]: Bbox, at: Point): boolean {
+function isWithin([west, south, east, north]: Bbox, at: Point): boolean {
   return at.lng >= west && at.lng <= east && at.lat >= south && at.lat <= north;
 }
 

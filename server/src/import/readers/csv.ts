@@ -1,11 +1,18 @@
 import Papa from 'papaparse';
 import type { ImportOptions } from '../options';
-import { decodeText } from './source';
+import { decodeText, TOO_MANY_ROWS } from './source';
 import type { Source } from './source';
 import { findHeader, HEADER_SEARCH_ROWS, tableSource } from './table';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_CHARACTERS = 100_000;
+/** Excel can pad a short table with empty rows to the end of its sheet. */
+const SHEET_ROWS = 2 ** 20;
+
+/** Costs next to nothing, where parsing millions of rows would take gigabytes. */
+function hasMoreLinesThanASheet(text: string): boolean {
+  return text.split('\n', SHEET_ROWS + 2).length > SHEET_ROWS + 1;
+}
 
 /** Counting separators is misled by decimal commas and titles, so the best header decides. */
 function findSeparator(text: string, options: ImportOptions): string {
@@ -22,6 +29,9 @@ function findSeparator(text: string, options: ImportOptions): string {
 
 export function readCsv(bytes: Uint8Array, options: ImportOptions): Source {
   const text = decodeText(bytes, options).replace(/\r\n?/g, '\n');
+  if (hasMoreLinesThanASheet(text)) {
+    throw new Error(TOO_MANY_ROWS);
+  }
   const { data, errors } = Papa.parse<string[]>(text, {
     delimiter: findSeparator(text, options),
   });

@@ -6,6 +6,7 @@ import { readCsv } from './csv';
 import { readGeoJson } from './geojson';
 import { readKml, readKmz } from './kml';
 import { readShapefile } from './shapefile';
+import { TOO_MANY_ROWS } from './source';
 import type { Reader, Source } from './source';
 import { readXlsx } from './xlsx';
 
@@ -41,9 +42,7 @@ export async function readSource(
     throw new Error('The file holds no rows to import.');
   }
   if (source.rows.length > importLimits.rows) {
-    throw new Error(
-      `The file has more than the limit of ${importLimits.rows} rows. Split it and import each part.`,
-    );
+    throw new Error(TOO_MANY_ROWS);
   }
   return source;
 }

@@ -1,3 +1,4 @@
+import { importLimits } from '../options';
 import type { ImportOptions } from '../options';
 import { listed, quoted } from '../problems';
 
@@ -46,6 +47,8 @@ export function cellText(value: unknown): string {
     ? JSON.stringify(value)
     : tidyText(String(value));
 }
+
+export const TOO_MANY_ROWS = `The file has more than the limit of ${importLimits.rows} rows. Split it and import each part.`;
 
 export const ENCODING_ADVICE =
   'Name the encoding with --encoding, such as --encoding windows-1256 for Arabic Windows or --encoding utf-16le for Unicode Text.';

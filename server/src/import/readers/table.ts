@@ -7,7 +7,7 @@ import type { Source, SourceRow } from './source';
 /** How far down a header is looked for, past titles and notes. */
 export const HEADER_SEARCH_ROWS = 30;
 
-export interface Header {
+interface Header {
   index: number;
   /** Higher for a row that names more fields, and then for a wider one. 1 for each field. */
   score: number;
