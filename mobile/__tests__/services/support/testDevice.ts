@@ -72,7 +72,10 @@ export class TestDevice {
       },
       close: async () => {},
     });
-    app.database = await Promise.race([opening, app.death]);
+    app.database = await Promise.race([opening, app.death]).catch(error => {
+      this.errors.push(error);
+      this.kill();
+    });
     if (!app.alive) {
       return;
     }

@@ -20,6 +20,17 @@ const leak = assetId => ({
   priority: 'urgent',
 });
 
+async function createAsset(device, type, code) {
+  const targetId = device.newId();
+  const changes = { type, code, zoneId: 'north', lat: 1, lng: 2 };
+  await device.submit(
+    'assetEdit',
+    { target: 'asset', targetId, changes },
+    { baseVersion: 0 },
+  );
+  return targetId;
+}
+
 async function reconnect(device) {
   device.setAttached(true);
   await world.time.pass(SECOND);
@@ -71,19 +82,7 @@ test.each([
 test('an asset is created, operated, reported on, assigned and resolved wholly offline', async () => {
   const manager = await world.signedIn('manager');
   manager.setAttached(false);
-  const targetId = manager.newId();
-  const changes = {
-    type: 'valve',
-    code: 'v-9',
-    zoneId: 'north',
-    lat: 1,
-    lng: 2,
-  };
-  await manager.submit(
-    'assetEdit',
-    { target: 'asset', targetId, changes },
-    { baseVersion: 0 },
-  );
+  const targetId = await createAsset(manager, 'valve', 'v-9');
   await manager.command(targetId, 'close');
   const { id: reportId } = await manager.submit('report', leak(targetId));
   expect((await manager.asset(targetId)).underMaintenance).toBe(true);
@@ -284,19 +283,7 @@ test('a slow batch shows as being sent', async () => {
 test('a rejected item is still described when its asset is gone from view', async () => {
   const manager = await world.signedIn('manager');
   manager.setAttached(false);
-  const targetId = manager.newId();
-  const changes = {
-    type: 'well',
-    code: 'W-9',
-    zoneId: 'north',
-    lat: 1,
-    lng: 2,
-  };
-  await manager.submit(
-    'assetEdit',
-    { target: 'asset', targetId, changes },
-    { baseVersion: 0 },
-  );
+  const targetId = await createAsset(manager, 'well', 'W-9');
   await manager.command(targetId, 'start');
   await world.server.changeUser('manager', {
     role: 'supervisor',

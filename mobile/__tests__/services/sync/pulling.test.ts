@@ -82,6 +82,16 @@ test('an app killed at any step of a first sync ends with every row and index', 
   }
 });
 
+test('a link too slow for a full page gets smaller ones', async () => {
+  const device = world.addDevice();
+  device.link.fateOf = ({ query }) =>
+    query.limit > 500 ? 'swallowed' : 'delivered';
+  await device.start();
+  await device.signIn('inspector');
+  await world.time.pass(3 * MINUTE);
+  await expectSameAsServer(device);
+});
+
 test('a page that arrives late does not undo a newer event', async () => {
   const crew = await world.signedIn('inspector');
   const office = await world.signedIn('manager');

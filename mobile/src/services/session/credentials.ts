@@ -27,7 +27,7 @@ function tokensOf({ accessToken, refreshToken, mapToken }: Tokens): Tokens {
   return { accessToken, refreshToken, mapToken };
 }
 
-/** The tokens: in the keystore, and never in the database or the store's actions. */
+/** The tokens, which are kept in the keystore and never in the database. */
 export class Credentials {
   private secret: Secret = { signIn: null, abandoned: [] };
   private readonly renewals = new Map<SignIn, Promise<void>>();

@@ -5,8 +5,6 @@ export {
   selectOfflineHoursLeft,
   selectUser,
 } from './slice';
-export type { Ending } from './slice';
 export { selectSessionStatus } from './status';
-export type { SessionStatus } from './status';
 export { signIn, signOut } from './thunks';
 export type { SignInProblem } from './thunks';

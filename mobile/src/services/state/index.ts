@@ -1,8 +1,7 @@
 export { createEngine } from './engine';
-export type { AppDispatch, Engine, EnginePorts, RootState } from './engine';
+export type { Engine } from './engine';
 export { useAppDispatch, useAppSelector } from './hooks';
 export { localApi, localQuery, tablesChanged } from './localApi';
-export type { QueryFailure } from './localApi';
 export type { AppThunk } from './types';
 export {
   readAsset,

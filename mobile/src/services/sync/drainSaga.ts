@@ -119,7 +119,7 @@ function* sendBatch(drain: Drain, batch: readonly BatchRow[]): Saga<boolean> {
     yield* call(() =>
       commit(tx => spendAttempts(tx, services, user, batch, error)),
     );
-  } else if (!quick) {
+  } else if (!quick || batch.some(row => row.state === 'sending')) {
     yield* call(mark, false);
   }
   return splits || error !== undefined;

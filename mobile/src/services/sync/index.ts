@@ -1,5 +1,5 @@
 export type { Draft, Submission } from './enqueue';
-export type { ItemState, SendError } from './outbox';
+export type { ItemState } from './outbox';
 export { useQueueQuery } from './queue';
 export type { Queue, QueueEntry, Rejection } from './queue';
 export { MAX_ATTEMPTS } from './schedule';

@@ -20,11 +20,14 @@ import {
   pullingChanged,
   pullWanted,
   selectPosition,
+  selectSending,
+  sendingChanged,
   syncNow,
   timerFired,
 } from './slice';
 
 const CATCH_UP_AFTER_MS = 5_000;
+const YIELD_TO_BATCH_MS = 500;
 const FEWEST_ROWS = 250;
 const USUAL_ROWS = 5_000;
 const MOST_ROWS = 20_000;
@@ -94,6 +97,10 @@ export function* pullChanges(
   const pull = { services, user, signal, pageRows: USUAL_ROWS };
   let failures = 0;
   while (true) {
+    if (yield* select(selectSending)) {
+      // Its answer brings the same rows, and is cheaper to store first.
+      yield* race([take(sendingChanged), sleep(services, YIELD_TO_BATCH_MS)]);
+    }
     const pulled = yield* succeeds(() => pullPages(pull));
     yield* put(pullingChanged(false));
     failures = pulled ? 0 : failures + 1;

@@ -110,6 +110,7 @@ export const syncSlice = createSlice({
   selectors: {
     selectAttached: state => state.attached,
     selectOnline: isOnline,
+    selectSending: state => state.sending,
     selectPosition: state => state.position,
     selectConnection: createSelector([(state: SyncState) => state], describe),
   },
@@ -130,6 +131,7 @@ export const {
 } = syncSlice.actions;
 
 export const {
+  selectSending,
   selectAttached,
   selectOnline,
   selectPosition,

@@ -1,0 +1,55 @@
+import { selectUser } from '../../../src/services/session';
+import { retryItem } from '../../../src/services/sync';
+import { MINUTE, SECOND } from '../support/virtualTime';
+import { checkDevicesEqualServer, outboxOf } from './checks';
+
+/** Each user with work on the phone signs in and retries it. True if there was none. */
+async function emptyQueue(device) {
+  const unsent = (await outboxOf(device)).filter(
+    row => row.state !== 'rejected',
+  );
+  const signedIn = selectUser(device.state)?.id;
+  const userId = unsent[0]?.userId ?? signedIn ?? device.userId;
+  if (userId !== signedIn) {
+    await device.signIn(userId);
+  }
+  for (const { id } of unsent.filter(row => row.state === 'failed')) {
+    await device.run(retryItem(id));
+  }
+  return unsent.length === 0 && userId === signedIn;
+}
+
+export async function heal(run) {
+  const { server, time, devices, users } = run;
+  run.note('everything heals');
+  Object.assign(run, { serverCrash: null, serverWritesToFail: 0 });
+  server.jammedAssetId = null;
+  if (!server.app) {
+    await server.start();
+  }
+  for (const { id } of Object.values(users).filter(user => !user.active)) {
+    users[id] = await server.changeUser(id, { active: true });
+  }
+  for (const device of devices) {
+    Object.assign(device, { stepsToLive: Infinity, diskFails: () => false });
+    device.link.mend();
+    device.setAttached(true);
+    await (device.app.alive || device.start());
+  }
+  // Nobody hurries the devices: their own timers have to bring them level.
+  for (let waited = 0; waited < 30 * MINUTE; waited += 10 * SECOND) {
+    await time.pass(10 * SECOND);
+    const idle = [];
+    for (const device of devices) {
+      idle.push(await emptyQueue(device));
+    }
+    const isLevel = () =>
+      checkDevicesEqualServer(run).then(
+        () => true,
+        () => false,
+      );
+    if (idle.every(Boolean) && (await isLevel())) {
+      return;
+    }
+  }
+}
