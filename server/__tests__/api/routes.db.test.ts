@@ -1,6 +1,8 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { brotliCompressSync } from 'node:zlib';
+import { openBasemap } from '../../src/basemap/openBasemap';
+import { basemapRoutes } from '../../src/basemap/routes';
 import { outcome } from '../support/client';
 import { runSql, scratchFolder } from '../support/database';
 import { startTestServer } from '../support/testServer';
@@ -24,6 +26,7 @@ beforeAll(async () => {
   server = await startTestServer({
     webRoot,
     plugins: [
+      basemapRoutes(await openBasemap({})),
       async app => {
         app.get('/unmarked', async () => ({}));
         app.get('/for-maps', { config: { access: 'map' } }, async () => ({}));

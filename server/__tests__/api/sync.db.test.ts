@@ -1,3 +1,4 @@
+import { gunzipSync } from 'node:zlib';
 import {
   collections,
   densePageSchema,
@@ -35,7 +36,7 @@ const importItems = items =>
 
 async function oneOfEverything() {
   const valve = await manager.save(
-    newAsset({ zoneId: 'south', name: 'صمام', lat: 31.123456789012345 }),
+    newAsset({ zoneId: 'south', name: 'صمام', lat: 31.123456789012344 }),
   );
   await manager.save(edit(await manager.save(newLine()), { retired: true }));
   const filed = await manager.save(report(valve));
@@ -53,7 +54,7 @@ test('a first sync brings the whole network, retired records too, and no address
     serverTime: at(0),
     me: inspector.user,
     zones: [{ id: 'north' }, { id: 'south' }],
-    assets: [{ name: 'صمام', status: 'closed', lat: 31.123456789012345 }],
+    assets: [{ name: 'صمام', status: 'closed', lat: 31.123456789012344 }],
     waterLines: [
       {
         retired: true,
@@ -188,10 +189,27 @@ describe('a cursor that this database did not give', () => {
   });
 });
 
-test('large pages are compressed', async () => {
-  await importItems(times(50, () => newAsset()));
-  expect((await inspector.call('/sync')).headers).toMatchObject({
-    'content-encoding': 'gzip',
-    'cache-control': 'no-store',
-  });
+test('a compressed page, which devices share, is valid gzip of what each would get plain', async () => {
+  await oneOfEverything();
+  await server.change(manager, { fullName: 'مدير الشبكة' });
+  for (const { grant } of [manager, inspector]) {
+    const fetchAs = encoding =>
+      server.app.inject({
+        url: '/sync',
+        headers: {
+          authorization: `Bearer ${grant.accessToken}`,
+          'accept-encoding': encoding,
+        },
+      });
+    const [plain, compressed] = [
+      await fetchAs('gzip;q=0'),
+      await fetchAs('br, gzip'),
+    ];
+    expect(plain.json().me.id).toBe(grant.user.id);
+    expect(gunzipSync(compressed.rawPayload).toString()).toBe(plain.body);
+    expect(compressed.headers).toMatchObject({
+      'content-encoding': 'gzip',
+      'cache-control': 'no-store',
+    });
+  }
 });

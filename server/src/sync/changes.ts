@@ -1,6 +1,7 @@
 import { collections } from '@waterops/domain';
 import type { Collection } from '@waterops/domain';
 import { sql } from 'kysely';
+import type { Expression } from 'kysely';
 import { changedSince } from '../store/counter';
 import type { Counter } from '../store/counter';
 import { fromCollection } from '../store/records';
@@ -61,15 +62,20 @@ async function lastOfRows(
   if (span.through - span.after <= rows || names.length === 0) {
     return span.through;
   }
-  const [last, next] = await reader.selectCells(
-    names
-      .map(name => syncedRows(reader, name, span).select('seq'))
-      .reduce((all, query) => all.unionAll(query))
+  // Without a limit on each part, PostgreSQL would read every later row for each page.
+  const firstRows = (name: Collection): Expression<object> =>
+    syncedRows(reader, name, span)
+      .select('seq')
       .orderBy('seq')
-      .limit(2)
-      .offset(rows - 1),
+      .limit(rows + 1);
+  const parts = names.map(
+    name => sql`select seq from ${firstRows(name)} as part`,
   );
-  return next ? Number(last[0]) : span.through;
+  const edge = await sql<{ seq: number }>`
+    ${sql.join(parts, sql` union all `)} order by seq limit 2 offset ${rows - 1}
+  `.execute(reader.db);
+  const [last, next] = edge.rows;
+  return next ? last.seq : span.through;
 }
 
 async function textBytes(

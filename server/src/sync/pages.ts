@@ -1,10 +1,10 @@
 import { collections, fieldsOf } from '@waterops/domain';
-import type { Collection, SyncPage, User } from '@waterops/domain';
+import type { Collection, SyncPage } from '@waterops/domain';
 import { changedSince, readCounter } from '../store/counter';
 import type { Counter } from '../store/counter';
 import { recordsOf } from '../store/records';
 import type { CollectionQuery } from '../store/records';
-import type { Reader } from '../store/types';
+import type { Reader, Store } from '../store/types';
 import { nextSpan, syncedRows } from './changes';
 
 interface Encoding {
@@ -41,7 +41,9 @@ const encodings = {
   },
 } satisfies Record<string, Encoding>;
 
-interface PageRequest {
+type Personal = Pick<SyncPage, 'me' | 'serverTime'>;
+
+export interface PageRequest {
   since?: string;
   encoding: keyof typeof encodings;
   limit?: number;
@@ -53,13 +55,10 @@ function placeOf(cursor: string, { epoch, head }: Counter): number | undefined {
   return cursorEpoch === epoch && Number(seq) <= head ? Number(seq) : undefined;
 }
 
-/** A page as JSON text. Give it a snapshot, so that the rows and the cursor agree. */
-export async function readPage(
+async function pageMembers(
   reader: Reader,
   request: PageRequest,
-  me: User,
-  serverTime: string,
-): Promise<string> {
+): Promise<string[]> {
   const encoding: Encoding = encodings[request.encoding];
   const counter = await readCounter(reader);
   const place = request.since ? placeOf(request.since, counter) : 0;
@@ -67,13 +66,11 @@ export async function readPage(
   const span = await nextSpan(reader, counter, place ?? 0, limit);
 
   const hasMore = span.through < counter.head;
-  const header: Omit<SyncPage, Collection> = {
+  const header: Omit<SyncPage, Collection | keyof Personal> = {
     cursor: `${counter.epoch}.${span.through}`,
     hasMore,
     reset: place === undefined,
     progress: hasMore ? span.through / counter.head : 1,
-    serverTime,
-    me,
   };
   const members = [JSON.stringify(header).slice(1, -1)];
   for (const name of collections) {
@@ -86,5 +83,18 @@ export async function readPage(
       : '[]';
     members.push(`"${name}":${encoding.table(name, rows)}`);
   }
-  return `{${members.join(',')}}`;
+  return members;
+}
+
+/** A page's JSON text as far as it is the same for everyone. Rows and cursor are of one moment. */
+export async function readPageBeginning(
+  store: Store,
+  request: PageRequest,
+): Promise<string> {
+  const members = await store.read(reader => pageMembers(reader, request));
+  return `{${members.join(',')},`;
+}
+
+export function pageEnding(personal: Personal): string {
+  return JSON.stringify(personal).slice(1);
 }

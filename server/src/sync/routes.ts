@@ -1,8 +1,10 @@
+import { negotiate } from '@fastify/accept-negotiator';
 import { densePageSchema, syncPageSchema } from '@waterops/domain';
 import { z } from 'zod';
 import { isoTime } from '../clock';
 import type { Routes } from '../http/types';
-import { readPage } from './pages';
+import { pageEnding, readPageBeginning } from './pages';
+import { createSharedPages } from './sharedPages';
 
 const querySchema = z.object({
   since: z.string().optional().describe("The last page's cursor."),
@@ -19,21 +21,33 @@ const querySchema = z.object({
 const response = { 200: z.union([syncPageSchema, densePageSchema]) };
 
 export const syncRoutes: Routes = async (app, { store, clock }) => {
+  const sharedPage = createSharedPages(store);
+
   app.get(
     '/sync',
     {
+      compress: false,
       config: { documented: { response } },
       schema: {
         summary: 'Read the next page of changes',
         querystring: querySchema,
       },
     },
-    async ({ query, caller }, reply) => {
-      const page = await store.read(reader =>
-        readPage(reader, query, caller.user, isoTime(clock())),
-      );
-      reply.type('application/json');
-      return page;
+    async ({ query, caller, headers }, reply) => {
+      const takesGzip = negotiate(headers['accept-encoding'] ?? '', ['gzip']);
+      const page = await (takesGzip
+        ? sharedPage(query)
+        : readPageBeginning(store, query));
+      const ending = pageEnding({
+        me: caller.user,
+        serverTime: isoTime(clock()),
+      });
+      reply.type('application/json; charset=utf-8');
+      if (typeof page === 'string') {
+        return page + ending;
+      }
+      reply.header('content-encoding', 'gzip');
+      return page(ending);
     },
   );
 };
