@@ -206,8 +206,8 @@ test('the list puts urgent reports first and pages to its end', async ({
   await expect(async () => {
     await page
       .getByTestId('report-list')
-      .evaluate(list => void (list.scrollTop = list.scrollHeight));
+      .evaluate(list => list.scrollBy(0, list.scrollHeight));
     expect(await reportRows(page).last().innerText()).toContain('Fault 89.');
   }).toPass({ intervals: [200] });
-  expect(await reportRows(page).count()).toBeLessThan(90);
+  await expect.poll(() => reportRows(page).count()).toBeLessThan(90);
 });

@@ -3,6 +3,8 @@ import { readShown } from '../../services/database';
 import { localApi, localQuery, readAsset } from '../../services/state';
 import { readOpenReports } from '../reports';
 
+const MOST_REPORTS = 20;
+
 export const { useAssetDetailQuery } = localApi.injectEndpoints({
   endpoints: build => ({
     assetDetail: localQuery(
@@ -11,7 +13,7 @@ export const { useAssetDetailQuery } = localApi.injectEndpoints({
       async (db, id: string) => {
         const [asset, openReports, commands] = await Promise.all([
           readAsset(db, id),
-          readOpenReports(db, id),
+          readOpenReports(db, id, MOST_REPORTS + 1),
           readShown(
             db,
             'commands',
@@ -19,7 +21,14 @@ export const { useAssetDetailQuery } = localApi.injectEndpoints({
             [id],
           ),
         ]);
-        return asset && { asset, openReports, commands };
+        return (
+          asset && {
+            asset,
+            commands,
+            openReports: openReports.slice(0, MOST_REPORTS),
+            hasMoreReports: openReports.length > MOST_REPORTS,
+          }
+        );
       },
     ),
   }),

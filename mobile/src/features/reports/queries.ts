@@ -38,7 +38,7 @@ export const {
             'WHERE reportId = ? ORDER BY createdAt DESC, id DESC',
             [id],
           ),
-          readOpenReports(db, asset.id),
+          readOpenReports(db, asset.id, 2),
         ]);
         const isLastOpen = openReports.length === 1 && openReports[0].id === id;
         return { report, asset, updates, isLastOpen };

@@ -107,18 +107,16 @@ export async function readReportPage(
 }
 
 /** One asset's open reports, urgent first and then newest first. */
-export async function readOpenReports(
+export function readOpenReports(
   db: LocalDatabase,
   assetId: string,
+  limit: number,
 ): Promise<Shown<Report>[]> {
-  const reports = await readShown(
+  return readShown(
     db,
     'reports',
     `WHERE assetId = ? AND +status IN (${openReportStatuses.map(() => '?')})
-      ORDER BY createdAt DESC, id DESC`,
-    [assetId, ...openReportStatuses],
-  );
-  return urgentFirst.flatMap(priority =>
-    reports.filter(report => report.priority === priority),
+      ORDER BY instr(?, priority), createdAt DESC, id DESC LIMIT ${limit}`,
+    [assetId, ...openReportStatuses, urgentFirst.join()],
   );
 }

@@ -31,6 +31,7 @@ export const assets = {
   },
   openReports: 'البلاغات المفتوحة',
   noOpenReports: 'لا توجد بلاغات مفتوحة',
+  moreReports: 'البقية في صفحة البلاغات.',
   details: {
     title: 'التفاصيل',
     zone: 'المنطقة',

@@ -33,6 +33,7 @@ export const assets = {
   },
   openReports: 'Open reports',
   noOpenReports: 'No open reports',
+  moreReports: 'The others are under Reports.',
   details: {
     title: 'Details',
     zone: 'Zone',

@@ -114,6 +114,9 @@ export function AssetPage({
         {openReports.length === 0 && (
           <AppText tone="muted">{t('assets.noOpenReports')}</AppText>
         )}
+        {records.hasMoreReports && (
+          <AppText tone="muted">{t('assets.moreReports')}</AppText>
+        )}
       </Section>
       <RecentCommands commands={commands} />
       <CommandSheet operation={operation} />

@@ -24,6 +24,7 @@ import type { Operation } from './useOperation';
 export interface AssetRecords {
   asset: Shown<Asset>;
   openReports: Shown<Report>[];
+  hasMoreReports: boolean;
   commands: Command[];
 }
 
