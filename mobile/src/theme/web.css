@@ -37,11 +37,11 @@ body {
   display: flex;
 }
 
-/* In the text's own colour scheme, so that it shows on any surface. */
+/* Two-toned to show on any fill, and inset so that no scrolling list clips it. */
 :focus-visible {
   outline: 3px solid CanvasText;
-  outline-offset: -1px;
-  box-shadow: inset 0 0 0 3px Canvas;
+  outline-offset: -3px;
+  box-shadow: inset 0 0 0 5px Canvas;
 }
 
 /* The box around an input shows its focus. */

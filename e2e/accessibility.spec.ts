@@ -1,0 +1,102 @@
+import axe from 'axe-core';
+import { sheet, shown } from './support/assets';
+import {
+  accounts,
+  ARABIC,
+  DESK,
+  expect,
+  signIn,
+  test,
+} from './support/fixtures';
+import { synced } from './support/frame';
+
+/** Follows an address as the browser's Forward does, without loading the app again. */
+function follow(page, address) {
+  return page.evaluate(path => {
+    window.history.pushState(null, '', path);
+    window.dispatchEvent(new PopStateEvent('popstate'));
+  }, address);
+}
+
+function faultsOn(page) {
+  return page.evaluate(async () => {
+    const { violations } = await window.axe.run();
+    const serious = violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html}`));
+    const small = [
+      ...document.querySelectorAll(
+        'button, input, textarea, [role=tab], [role=radio], [role=checkbox]',
+      ),
+    ]
+      .filter(control => control.checkVisibility())
+      .filter(
+        control => Math.min(control.offsetWidth, control.offsetHeight) < 48,
+      )
+      .map(control => `under 48: ${control.outerHTML}`);
+    return [...serious, ...small];
+  });
+}
+
+const settings = [
+  ['English, light, at a desk', DESK],
+  [
+    'Arabic, dark, on a small phone',
+    { ...ARABIC, colorScheme: 'dark', viewport: { width: 320, height: 568 } },
+  ],
+];
+
+for (const [name, options] of settings) {
+  test(`every screen passes axe and has targets of 48 or more: ${name}`, async ({
+    openDevice,
+    server,
+  }) => {
+    const valve = await server.addAsset('V-1');
+    await server.operate('inspector', valve, 'close');
+    const report = await server.addReport('inspector', valve, {
+      priority: 'urgent',
+    });
+    const page = await openDevice(undefined, options);
+    await page.evaluate(axe.source);
+    const check = async screen => {
+      await expect(
+        page.getByRole('main').getByRole('button').first(),
+      ).toBeVisible();
+      await expect(shown(page.getByRole('progressbar'))).toHaveCount(0);
+      // Colours are judged once nothing is fading in.
+      await expect
+        .configure({ soft: true })
+        .poll(() => faultsOn(page), { message: screen, timeout: 10_000 })
+        .toEqual([]);
+    };
+
+    await check('sign-in');
+    await signIn(page, accounts.manager.email);
+    await synced(page);
+    await check('/map');
+    for (const address of [
+      `/assets/${valve.id}`,
+      '/edit',
+      '/reports',
+      `/reports/${report.id}`,
+      '/new-report',
+      '/history',
+      '/queue',
+      '/offline-maps',
+      '/profile',
+    ]) {
+      const titleBefore = await page.title();
+      await follow(page, address);
+      await expect(page).not.toHaveTitle(titleBefore);
+      await check(address);
+    }
+
+    await page
+      .getByRole('button', { name: /^(Sign out|تسجيل الخروج)$/ })
+      .press('Enter');
+    await expect(sheet(page).getByRole('button').first()).toBeFocused();
+    await expect.poll(() => faultsOn(page)).toEqual([]);
+    await page.keyboard.press('Escape');
+    await expect(sheet(page)).toBeHidden();
+  });
+}
