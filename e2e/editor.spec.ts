@@ -96,6 +96,37 @@ test('a line snaps to assets and lines, and takes undo, typed points and a diame
     });
 });
 
+test('a line is shortened, moved to one of many zones, and retired', async ({
+  server,
+  openDevice,
+}) => {
+  for (const name of ['East', 'West', 'Hills', 'Valley', 'Old town']) {
+    await server.cli('zone', 'add', name.toLowerCase().replace(' ', '-'), name);
+  }
+  const points = [offset(0, -40), CENTRE, offset(30, 0)];
+  const line = await server.addLine('L-1', points);
+  const page = await openDevice('manager');
+  const address = `/edit?target=waterLine&id=${line.id}`;
+  await page.goto(address);
+  await expect(page.getByText('3 points · 70 m')).toBeVisible();
+  await button(page, 'Undo').click();
+  await button(page, 'North').click();
+  await choose(page, 'Old town');
+  await button(page, 'Save').click();
+  await expect
+    .poll(async () => (await synced(server)).waterLines)
+    .toMatchObject([
+      { zoneId: 'old-town', diameterMm: 150, points: points.slice(0, 2) },
+    ]);
+
+  await page.goto(address);
+  await button(page, 'Retire').click();
+  await button(sheet(page), 'Retire').click();
+  await expect
+    .poll(async () => (await synced(server)).waterLines)
+    .toMatchObject([{ retired: true }]);
+});
+
 test('coordinates are typed in any spelling, and a duplicate code is caught offline', async ({
   server,
   openDevice,
