@@ -313,3 +313,24 @@ test('the map says "No assets yet" only after a whole sync, and offers managers 
   await longPressMap(manager, at(50));
   await expect(manager).toHaveURL(/\/edit\?lat=31\.9504\d*&lng=35\.9/);
 });
+
+test('a browser that cannot draw the map says so, and search still leads to an asset', async ({
+  server,
+  openDevice,
+}) => {
+  await server.addAsset('V-1', { status: 'closed' });
+  const page = await openDevice();
+  await page.evaluate(() => {
+    HTMLCanvasElement.prototype.getContext = () => null;
+  });
+  await signIn(page, accounts.inspector.email);
+  await expect(page.getByText('This device cannot draw the map')).toBeVisible();
+
+  await page.getByRole('searchbox').fill('v1');
+  await page
+    .getByRole('region', { name: 'Search results' })
+    .getByRole('button')
+    .click();
+  await page.getByRole('button', { name: 'V-1' }).click();
+  await expect(statusCard(page)).toContainText('Closed');
+});

@@ -31,10 +31,16 @@ export function cameraOf(page) {
 
 export async function moveMap(page, { lat, lng }, zoom = 17) {
   await mapIdle(page);
-  await onMap(page, (map, view) => void map.jumpTo(view), {
-    center: [lng, lat],
-    zoom,
-  });
+  await onMap(
+    page,
+    (map, view) => {
+      map.jumpTo(view);
+    },
+    {
+      center: [lng, lat],
+      zoom,
+    },
+  );
   await mapIdle(page);
 }
 

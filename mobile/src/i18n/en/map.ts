@@ -1,5 +1,4 @@
 export const map = {
-  title: 'Map',
   canvas: 'Map of the water network',
   search: 'Search by code or name',
   results: 'Search results',
@@ -32,6 +31,10 @@ export const map = {
     hint: 'Valves and wells appear here once a manager adds them.',
     managerHint:
       'Add the first one, or ask system administration to import the network.',
+  },
+  undrawable: {
+    title: 'This device cannot draw the map',
+    hint: 'Search still finds every asset. In a browser, the map needs WebGL.',
   },
   nearby: { title: 'Which one?', subtitle: 'These are close together.' },
   line: {

@@ -2,7 +2,7 @@ import { Camera, Images, MapView, Style } from '@rnmapbox/maps';
 import type { CameraStop, MapState } from '@rnmapbox/maps';
 import { toPoint, toPosition } from '@waterops/domain';
 import type { Position } from '@waterops/domain';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import type { ComponentProps, ComponentRef, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { markerImages } from './markerImages';
@@ -59,7 +59,8 @@ export function MapCanvas({
   onSettle,
 }: MapCanvasProps): ReactElement {
   const camera = useRef<ComponentRef<typeof Camera>>(null);
-  const [opening] = useState(() => stopFor(focus));
+  // The camera is mounted only after layout, and must then start at the latest focus.
+  const opening = useMemo(() => stopFor(focus), [focus]);
   const shownFocus = useRef(focus);
   const restTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const isMapboxStyle = typeof basemapStyle === 'string';
@@ -104,6 +105,8 @@ export function MapCanvas({
       style={StyleSheet.absoluteFill}
       accessibilityLabel={label}
       projection="mercator"
+      // Or a form that scrolls around the map would take its vertical drags on Android.
+      requestDisallowInterceptTouchEvent
       rotateEnabled={false}
       pitchEnabled={false}
       scaleBarEnabled={false}

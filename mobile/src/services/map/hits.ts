@@ -6,7 +6,7 @@ import {
 import type { Point } from '@waterops/domain';
 import type { DrawnAssets, DrawnLine } from '../database/map';
 import type { Hits } from './types';
-import { metresPerPixel } from './viewport';
+import { metresPerPixel, zooms } from './viewport';
 
 /** Half of a 56-point target, whatever the size that a thing is drawn at. */
 const REACH_PIXELS = 28;
@@ -36,5 +36,6 @@ export function hitsAt(
       nearestPointOnLine(decodePoints(line.points), tap),
     ),
     cluster: nearest && 'count' in nearest ? nearest : undefined,
+    isOverview: zoom < zooms.street,
   };
 }

@@ -29,6 +29,8 @@ export interface Hits {
   assets: Marker[];
   lines: DrawnLine[];
   cluster: Cluster | undefined;
+  /** Whether the map is further out than street zoom. */
+  isOverview: boolean;
 }
 
 export type SourceId =

@@ -13,7 +13,7 @@ export const zooms = {
 } as const;
 
 export const MOVE_MS = 450;
-export const FIT_MARGIN_PIXELS = 40;
+export const FIT_MARGIN_PIXELS = 56;
 
 const WORLD_PIXELS_AT_ZOOM_0 = 512;
 const EQUATOR_METRES = 40_075_017;

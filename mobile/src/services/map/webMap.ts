@@ -1,6 +1,6 @@
 import { toPosition } from '@waterops/domain';
 import type { Point } from '@waterops/domain';
-import { Map as WebMap, setWorkerUrl } from 'maplibre-gl';
+import { Map as WebMap, prewarm, setWorkerUrl } from 'maplibre-gl';
 import type { MapMouseEvent } from 'maplibre-gl';
 import { IMAGE_PIXELS, TAPPABLE_LAYERS } from './layers';
 import { markerImages } from './markerImages';
@@ -15,6 +15,8 @@ const HOLD_MS = 500;
 setWorkerUrl(
   new URL('maplibre-gl/dist/maplibre-gl-worker.mjs', import.meta.url).href,
 );
+// The worker starts up while the database opens, and outlives each map.
+prewarm();
 
 const bitmaps = new Map<string, Promise<ImageBitmap>>();
 
@@ -29,10 +31,16 @@ async function loadBitmap(name: MarkerImage): Promise<ImageBitmap> {
   });
 }
 
-// All are fetched now: the first pending mark is often needed just after the signal has gone.
-for (const name of Object.keys(markerImages) as MarkerImage[]) {
-  bitmaps.set(name, loadBitmap(name));
+/** A load that failed is tried again when the image is next needed. */
+function bitmapOf(name: MarkerImage): Promise<ImageBitmap> {
+  const bitmap = bitmaps.get(name) ?? loadBitmap(name);
+  bitmaps.set(name, bitmap);
+  bitmap.catch(() => bitmaps.delete(name));
+  return bitmap;
 }
+
+// All are fetched now: the first pending mark is often needed just after the signal has gone.
+(Object.keys(markerImages) as MarkerImage[]).forEach(bitmapOf);
 
 export function createWebMap(container: HTMLElement, focus: Focus): WebMap {
   const map = new WebMap({
@@ -55,7 +63,8 @@ export function createWebMap(container: HTMLElement, focus: Focus): WebMap {
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
   map.setMissingStyleImageResolver(async name => {
-    const bitmap = await bitmaps.get(name);
+    const bitmap =
+      name in markerImages && (await bitmapOf(name as MarkerImage));
     if (bitmap && !map.hasImage(name)) {
       map.addImage(name, bitmap, { pixelRatio: bitmap.width / IMAGE_PIXELS });
     }

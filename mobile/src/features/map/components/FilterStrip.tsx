@@ -31,7 +31,8 @@ const statusImages: Record<AssetStatus, MarkerImage> = {
 
 export function FilterStrip({ filters }: FilterStripProps): ReactElement {
   const { t } = useTranslation();
-  const { hidden = [], toggle } = filters;
+  const { toggle } = filters;
+  const hidden = filters.hidden ?? [];
   const isWide = useWideLayout();
   const label = t('map.filters.label');
   const chips = (

@@ -1,9 +1,11 @@
 import type { Point } from '@waterops/domain';
 import { useMemo, useRef, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
 import { useLanguage, useTranslation } from '../../../i18n';
 import { useBasemap } from '../../../services/basemap';
+import { crashReporter } from '../../../services/crash';
 import type { MapFilter } from '../../../services/database/map';
 import {
   hitsAt,
@@ -12,6 +14,7 @@ import {
   withinZoomLimit,
 } from '../../../services/map';
 import type { Focus, Hits, Viewport } from '../../../services/map';
+import { EmptyView } from '../../../shared/components';
 import { themedStyles, useTheme } from '../../../theme';
 import { NONE_HIDDEN } from '../hooks/useFilters';
 import { useNetwork } from '../hooks/useNetwork';
@@ -23,7 +26,8 @@ import { MapFurniture } from './MapFurniture';
 interface NetworkMapProps extends Extras {
   /** The map moves whenever this is a new object. Without one it opens where the main map was left. */
   focus?: Focus;
-  hidden?: readonly MapFilter[];
+  /** With null, which means not yet known, the network waits. */
+  hidden?: readonly MapFilter[] | null;
   /** Round buttons to stand above the zoom buttons. */
   controls?: ReactNode;
   /** Beside the zoom buttons, along the bottom edge. */
@@ -99,17 +103,28 @@ export function NetworkMap({
       testID="network-map"
     >
       {basemap && layers && move.target ? (
-        <MapCanvas
-          basemapStyle={basemap.style}
-          layers={layers}
-          shapes={shapes}
-          focus={move.target}
-          label={t('map.canvas')}
-          onPress={press}
-          onLongPress={point => onLongPress?.(point)}
-          onPan={network.follow}
-          onSettle={settle}
-        />
+        <ErrorBoundary
+          fallback={
+            <EmptyView
+              icon="map-outline"
+              title={t('map.undrawable.title')}
+              hint={t('map.undrawable.hint')}
+            />
+          }
+          onError={error => crashReporter.record(error)}
+        >
+          <MapCanvas
+            basemapStyle={basemap.style}
+            layers={layers}
+            shapes={shapes}
+            focus={move.target}
+            label={t('map.canvas')}
+            onPress={press}
+            onLongPress={point => onLongPress?.(point)}
+            onPan={network.follow}
+            onSettle={settle}
+          />
+        </ErrorBoundary>
       ) : null}
       <MapFurniture
         basemap={basemap}

@@ -3,8 +3,8 @@ import type { MapFilter } from '../../../services/database/map';
 import { useRemembered } from './useRemembered';
 
 export interface Filters {
-  /** Undefined until the remembered choice is read. */
-  hidden: readonly MapFilter[] | undefined;
+  /** Null until the remembered choice is read. */
+  hidden: readonly MapFilter[] | null;
   toggle(filter: MapFilter): void;
   showAll(): void;
 }
@@ -14,7 +14,8 @@ export const NONE_HIDDEN: readonly MapFilter[] = [];
 export function useFilters(): Filters {
   const [remembered, remember] = useRemembered<readonly MapFilter[]>('hidden');
   const [chosen, setChosen] = useState<readonly MapFilter[]>();
-  const hidden = chosen ?? (remembered === null ? NONE_HIDDEN : remembered);
+  const hidden =
+    chosen ?? (remembered === null ? NONE_HIDDEN : remembered) ?? null;
 
   const choose = (next: readonly MapFilter[]): void => {
     setChosen(next);

@@ -2,9 +2,8 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import type { NavigationProp, RouteProp } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { can } from '@waterops/domain';
-import type { Asset, Point } from '@waterops/domain';
+import type { Asset, Bbox, Point } from '@waterops/domain';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import type { Cluster } from '../../../services/database/map';
 import type { Shown } from '../../../services/database';
 import { closerOn, zooms } from '../../../services/map';
 import type { Camera, Focus, Viewport } from '../../../services/map';
@@ -84,7 +83,7 @@ export function useMapScreen(): MapScreenModel {
     tappedId.current = id;
     navigation.navigate('Map', { assetId: id });
   };
-  const openCluster = ({ bounds }: Cluster): void =>
+  const zoomInOn = (bounds: Bbox): void =>
     setFocus(view.current && closerOn(bounds, view.current));
 
   return {
@@ -94,7 +93,7 @@ export function useMapScreen(): MapScreenModel {
     selected,
     filters: useFilters(),
     location: useMyLocation(closeIn),
-    taps: useTaps(openAsset, openCluster),
+    taps: useTaps(openAsset, zoomInOn),
     search: useAssetSearch(({ id }) =>
       navigation.navigate('Map', { assetId: id }),
     ),

@@ -24,15 +24,15 @@ const NO_ASSETS: DrawnAssets = { markers: [], clusters: [] };
 const NO_LINES: DrawnLines = { lines: [], sketch: '[]' };
 
 /** The part of the network around the view. What is drawn stays until its replacement is read. */
-export function useNetwork(hidden: readonly MapFilter[]): Network {
+export function useNetwork(hidden: readonly MapFilter[] | null): Network {
   const [window, setWindow] = useState<MapWindow>();
   const isFilling = useIsFilling();
-  const showsLines = !hidden.includes('waterLine');
-  const wanted = isFilling ? undefined : window;
-  const assets = useDrawnAssetsQuery(
-    wanted ? { window: wanted, hidden } : skipToken,
+  const showsLines = hidden?.includes('waterLine') === false;
+  const wanted = !isFilling && window && hidden && { window, hidden };
+  const assets = useDrawnAssetsQuery(wanted || skipToken);
+  const lines = useDrawnLinesQuery(
+    wanted && showsLines ? wanted.window : skipToken,
   );
-  const lines = useDrawnLinesQuery(wanted && showsLines ? wanted : skipToken);
   const queries = [assets, lines];
 
   return {

@@ -1,12 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { can, coversZone } from '@waterops/domain';
+import { boundsAround, can, coversZone } from '@waterops/domain';
+import type { Bbox, Point } from '@waterops/domain';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import type {
-  Cluster,
-  DrawnLine,
-  Marker,
-} from '../../../services/database/map';
+import type { DrawnLine, Marker } from '../../../services/database/map';
 import type { Hits } from '../../../services/map';
 import { selectUser } from '../../../services/session';
 import { useAppSelector } from '../../../services/state';
@@ -16,7 +13,7 @@ export interface Taps {
   /** What the sheet shows: one line, or else everything that the tap reached. */
   line: DrawnLine | undefined;
   hits: Hits | undefined;
-  tap(hits: Hits): void;
+  tap(point: Point, hits: Hits): void;
   chooseAsset(asset: Pick<Marker, 'id' | 'lat' | 'lng'>): void;
   chooseLine(line: DrawnLine): void;
   /** Present when the user may edit the line in the sheet. */
@@ -24,10 +21,14 @@ export interface Taps {
   closeSheet(): void;
 }
 
+/** From afar a thumb covers a whole quarter, and a closer look helps more than a list. */
+const MOST_LINES_IN_OVERVIEW = 3;
+const NEIGHBOURHOOD_METRES = 300;
+
 /** Decides what a tap on the map opens. */
 export function useTaps(
   openAsset: Taps['chooseAsset'],
-  openCluster: (cluster: Cluster) => void,
+  zoomInOn: (bounds: Bbox) => void,
 ): Taps {
   const navigation = useNavigation();
   const user = useAppSelector(selectUser);
@@ -42,14 +43,16 @@ export function useTaps(
     setSheetOpen(true);
   };
 
-  const tap = (reached: Hits): void => {
+  const tap = (point: Point, reached: Hits): void => {
     const { assets, lines, cluster } = reached;
     Keyboard.dismiss();
     if (cluster) {
-      openCluster(cluster);
+      zoomInOn(cluster.bounds);
     } else if (assets.length === 1) {
       // A valve always sits on a line, so lines do not compete with it.
       openAsset(assets[0]);
+    } else if (reached.isOverview && lines.length > MOST_LINES_IN_OVERVIEW) {
+      zoomInOn(boundsAround(point, NEIGHBOURHOOD_METRES));
     } else if (assets.length === 0 && lines.length === 1) {
       show({ line: lines[0] });
     } else if (assets.length + lines.length > 1) {

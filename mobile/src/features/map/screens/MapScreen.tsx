@@ -15,7 +15,7 @@ import { TapSheet } from '../components/TapSheet';
 import { useMapScreen } from '../hooks/useMapScreen';
 
 const PANEL_WIDTH = 400;
-const SEARCH_WIDTH = 380;
+const SEARCH_WIDTH = 320;
 
 export function MapScreen(): ReactElement {
   const styles = useStyles();
@@ -66,24 +66,22 @@ export function MapScreen(): ReactElement {
       </View>
       <View style={styles.body}>
         <View style={styles.stage}>
-          {filters.hidden && (
-            <NetworkMap
-              focus={screen.focus}
-              hidden={filters.hidden}
-              selectedAsset={screen.selected}
-              selectedLine={taps.isSheetOpen ? taps.line : undefined}
-              fix={location.fix}
-              controls={controls}
-              footer={<MapFooter screen={screen} />}
-              onPress={(_point, hits) => taps.tap(hits)}
-              onLongPress={screen.addAsset}
-              onViewportChange={screen.followViewport}
-            />
-          )}
+          <NetworkMap
+            focus={screen.focus}
+            hidden={filters.hidden}
+            selectedAsset={screen.selected}
+            selectedLine={taps.isSheetOpen ? taps.line : undefined}
+            fix={location.fix}
+            controls={controls}
+            footer={<MapFooter screen={screen} />}
+            onPress={taps.tap}
+            onLongPress={screen.addAsset}
+            onViewportChange={screen.followViewport}
+          />
           <View style={styles.over}>
             <NetworkState onAddAsset={screen.addAsset} />
           </View>
-          <View style={[styles.over, isWide && styles.searchColumn]}>
+          <View style={[styles.over, isWide && styles.resultsColumn]}>
             <SearchResults search={search} />
           </View>
         </View>
@@ -123,6 +121,7 @@ const useStyles = themedStyles(({ colors }) => ({
   },
   search: { paddingHorizontal: space.md },
   searchColumn: { width: SEARCH_WIDTH },
+  resultsColumn: { width: PANEL_WIDTH },
   body: { flex: 1, flexDirection: 'row' },
   stage: { flex: 1 },
   over: {

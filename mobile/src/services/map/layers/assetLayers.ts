@@ -88,6 +88,8 @@ export function markerLayers(
         ...alwaysDrawn,
         'icon-image': ['get', 'image'],
         'icon-size': markerScale(34 / IMAGE_PIXELS),
+        // Keeps codes from lying half under the selection's halo.
+        'icon-padding': source === 'selectedAsset' ? 14 : 2,
         // Where markers overlap, the exception is the one to see.
         'symbol-sort-key': [
           '+',

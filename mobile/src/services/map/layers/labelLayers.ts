@@ -40,7 +40,7 @@ export function codes({ colors }: Theme, font: string[]): LayerSpecification {
     paint: {
       'text-color': colors.text,
       'text-halo-color': colors.surface,
-      'text-halo-width': 1.6,
+      'text-halo-width': 2.2,
     },
   };
 }

@@ -16,23 +16,16 @@ const [narrow, medium, wide] = lineClasses;
 const rounded = { 'line-cap': 'round', 'line-join': 'round' } as const;
 const isSent: ExpressionSpecification = ['==', ['get', 'unsent'], ''];
 
-function byDiameter(
-  value: (lineClass: (typeof lineClasses)[number]) => number,
-): ExpressionSpecification {
-  return [
+function lineWidth(extra: number): ExpressionSpecification {
+  const scaled = (scale: number): ExpressionSpecification => [
     'step',
     ['get', 'diameter'],
-    value(narrow),
+    narrow.width * scale + extra,
     medium.fromMm,
-    value(medium),
+    medium.width * scale + extra,
     wide.fromMm,
-    value(wide),
+    wide.width * scale + extra,
   ];
-}
-
-function lineWidth(extra: number): ExpressionSpecification {
-  const scaled = (scale: number): ExpressionSpecification =>
-    byDiameter(({ width }) => width * scale + extra);
   return [
     'interpolate',
     ['linear'],
@@ -74,9 +67,17 @@ export function lineLayers({ colors, tones }: Theme): LayerSpecification[] {
       filter: isSent,
       layout: rounded,
       paint: {
-        'line-color': colour,
+        // Narrow lines are paler, not translucent, or every joint would show as a dark dot.
+        'line-color': [
+          'interpolate',
+          ['linear'],
+          ['get', 'diameter'],
+          -wide.fromMm,
+          colors.surface,
+          wide.fromMm,
+          colour,
+        ],
         'line-width': lineWidth(0),
-        'line-opacity': byDiameter(({ width }) => 0.5 + width / 15),
       },
     },
     {
