@@ -4,12 +4,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../i18n';
 import { AppText, Icon, Touchable } from '../../shared/components';
 import { corners, space, themedStyles, useTheme } from '../../theme';
-import { tabIcon, useTabs } from './tabs';
+import { useTabLinks } from './tabs';
 import type { TabBarProps } from './tabs';
 
-export function BottomBar({ current, onSelect }: TabBarProps): ReactElement {
+export function BottomBar(bar: TabBarProps): ReactElement {
   const styles = useStyles();
-  const tabs = useTabs();
+  const links = useTabLinks(bar);
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
   const insets = useSafeAreaInsets();
@@ -19,34 +19,24 @@ export function BottomBar({ current, onSelect }: TabBarProps): ReactElement {
       aria-label={t('shell.navigation')}
       style={[styles.bar, { paddingBottom: insets.bottom }]}
     >
-      {tabs.map(tab => {
-        const isActive = tab === current;
-        return (
-          <Touchable
-            key={tab}
-            role="tab"
-            aria-selected={isActive}
-            aria-label={t(`shell.tabs.${tab}`)}
-            onPress={() => onSelect(tab)}
-            style={styles.tab}
+      {links.map(({ name, label, icon, isActive, control }) => (
+        <Touchable key={name} {...control} style={styles.tab}>
+          <View style={[styles.icon, isActive && styles.active]}>
+            <Icon
+              name={icon}
+              size={22}
+              color={isActive ? tones.brand.ink : colors.muted}
+            />
+          </View>
+          <AppText
+            variant="micro"
+            tone={isActive ? 'brand' : 'muted'}
+            numberOfLines={1}
           >
-            <View style={[styles.icon, isActive && styles.active]}>
-              <Icon
-                name={tabIcon(tab, isActive)}
-                size={22}
-                color={isActive ? tones.brand.ink : colors.muted}
-              />
-            </View>
-            <AppText
-              variant="micro"
-              tone={isActive ? 'brand' : 'muted'}
-              numberOfLines={1}
-            >
-              {t(`shell.tabs.${tab}`)}
-            </AppText>
-          </Touchable>
-        );
-      })}
+            {label}
+          </AppText>
+        </Touchable>
+      ))}
     </View>
   );
 }

@@ -5,13 +5,13 @@ import { HistoryScreen } from '../../features/history';
 import { MapScreen, selectionHistory } from '../../features/map';
 import { AccountScreen } from '../../features/profile';
 import { ReportListScreen } from '../../features/reports';
-import type { TabRoutes } from '../../shared/routes';
+
 import { useWideLayout } from '../../shared/utils';
 import { BottomBar } from './BottomBar';
 import { useTabs } from './tabs';
 import type { TabName } from './tabs';
 
-const Tabs = createBottomTabNavigator<TabRoutes>();
+const Tabs = createBottomTabNavigator();
 
 const screens: Record<TabName, ComponentType> = {
   Map: MapScreen,

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useTranslation } from '../../i18n';
 import { AppText, Icon, IconTile, Touchable } from '../../shared/components';
 import { corners, space, themedStyles, useTheme } from '../../theme';
-import { tabIcon, useTabs } from './tabs';
+import { useTabLinks } from './tabs';
 import type { TabBarProps } from './tabs';
 
 interface TopBarProps extends TabBarProps {
@@ -11,13 +11,9 @@ interface TopBarProps extends TabBarProps {
   children: ReactNode;
 }
 
-export function TopBar({
-  current,
-  onSelect,
-  children,
-}: TopBarProps): ReactElement {
+export function TopBar({ children, ...bar }: TopBarProps): ReactElement {
   const styles = useStyles();
-  const tabs = useTabs();
+  const links = useTabLinks(bar);
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
   return (
@@ -31,21 +27,17 @@ export function TopBar({
         aria-label={t('shell.navigation')}
         style={styles.tabs}
       >
-        {tabs.map(tab => {
-          const isActive = tab === current;
+        {links.map(({ name, label, icon, isActive, control }) => {
           const color = isActive ? tones.brand.onBase : colors.muted;
           return (
             <Touchable
-              key={tab}
-              role="tab"
-              aria-selected={isActive}
-              aria-label={t(`shell.tabs.${tab}`)}
-              onPress={() => onSelect(tab)}
+              key={name}
+              {...control}
               style={[styles.tab, isActive && styles.active]}
             >
-              <Icon name={tabIcon(tab, isActive)} color={color} />
+              <Icon name={icon} color={color} />
               <AppText variant="control" style={{ color }}>
-                {t(`shell.tabs.${tab}`)}
+                {label}
               </AppText>
             </Touchable>
           );

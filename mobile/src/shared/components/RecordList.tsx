@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import type { FlatListProps } from 'react-native';
 import { space } from '../../theme';
 import { ListSkeleton } from './ListSkeleton';
@@ -9,6 +9,11 @@ interface RecordListProps<Row> extends FlatListProps<Row> {
   isLoading: boolean;
   /** Shown when there are no rows and none are loading. */
   empty: ReactElement;
+}
+
+// Not the container's `gap`: FlatList does not measure that, and would lose its place.
+function Gap(): ReactElement {
+  return <View style={styles.gap} />;
 }
 
 /** A virtualised list of cards, as the body of a `Page scroll={false}`. Rows are keyed by `id`. */
@@ -23,6 +28,9 @@ export function RecordList<Row extends { id: string }>({
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       ListEmptyComponent={isLoading ? <ListSkeleton /> : empty}
+      ItemSeparatorComponent={Gap}
+      ListHeaderComponentStyle={styles.header}
+      ListFooterComponentStyle={styles.footer}
       refreshing={false}
       windowSize={7}
       {...list}
@@ -31,5 +39,8 @@ export function RecordList<Row extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  content: { ...column, flexGrow: 1, gap: space.sm, paddingVertical: space.lg },
+  content: { ...column, flexGrow: 1, paddingVertical: space.lg },
+  gap: { height: space.sm },
+  header: { paddingBottom: space.sm },
+  footer: { paddingTop: space.sm },
 });
