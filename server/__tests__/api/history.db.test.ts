@@ -1,6 +1,7 @@
 import { historyPageSchema } from '@waterops/domain';
 import { outcome } from '../support/client';
 import { at, command, newAsset } from '../support/items';
+import { ids } from '../support/lists';
 import { startTestServer } from '../support/testServer';
 
 let server, manager, inspector, north, south;
@@ -90,6 +91,5 @@ test('pages miss and repeat nothing when times are equal and new commands arrive
       await page({ limit: 10, cursor: pages.at(-1).cursor }, reviewer),
     );
   }
-  const ids = rows => rows.map(({ id }) => id).sort();
   expect(ids(pages.flatMap(({ commands }) => commands))).toEqual(ids(items));
 });

@@ -4,7 +4,7 @@ import { hashPassword } from '../../src/accounts/passwords';
 import { replacePassword } from '../../src/accounts/signIns';
 import { recordFailure } from '../../src/accounts/throttle';
 import { outcome } from '../support/client';
-import { at, MINUTE, NOON } from '../support/items';
+import { at, MINUTE, newAsset, NOON } from '../support/items';
 import { PASSWORD } from '../support/staff';
 import { startTestServer } from '../support/testServer';
 
@@ -119,6 +119,17 @@ describe('throttling', () => {
 
   test('does not count sign-ins that succeed', async () => {
     expect(await atOnce(12, () => logIn())).toEqual(Array(12).fill('200'));
+  });
+
+  test('a queue of passwords to check does not hold up the outbox', async () => {
+    let answered = 0;
+    const signIns = Array.from({ length: 30 }, () =>
+      logIn().then(() => answered++),
+    );
+    await Promise.race(signIns);
+    await inspector.send(newAsset());
+    expect(answered).toBeLessThan(signIns.length);
+    await Promise.all(signIns);
   });
 
   const failBefore = (count, attempt) =>

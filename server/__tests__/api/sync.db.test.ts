@@ -17,6 +17,7 @@ import {
   report,
   update,
 } from '../support/items';
+import { ids, times } from '../support/lists';
 import { startTestServer } from '../support/testServer';
 
 let server, manager, inspector;
@@ -25,9 +26,6 @@ beforeEach(async () => {
   manager = await server.signIn('manager');
   inspector = await server.signIn('inspector');
 });
-
-const ids = rows => rows.map(row => row.id).sort();
-const times = (count, make) => Array.from({ length: count }, (_, i) => make(i));
 
 const importItems = items =>
   server.store.write(writer =>

@@ -7,6 +7,7 @@ import {
   scratchDatabase,
 } from '../support/database';
 import { command, inWord, newAsset, report } from '../support/items';
+import { ids, times } from '../support/lists';
 import { spawnServer } from '../support/processes';
 import { addNorthAndSouth, grantFor } from '../support/staff';
 
@@ -17,9 +18,6 @@ beforeEach(async () => {
   await addNorthAndSouth(store);
   grant = await grantFor(store, 'manager', Date.now());
 });
-
-const times = (count, make) => Array.from({ length: count }, (_, i) => make(i));
-const ids = rows => rows.map(({ id }) => id).sort();
 
 test('a server killed 20 times under load loses and doubles nothing that it acknowledged', async () => {
   const creation = newAsset();

@@ -15,7 +15,7 @@ import { checked } from './checked';
 import { recordAccountEvent } from './events';
 import { requireZones } from './zones';
 
-export const emailInput = textInput(3, 254)
+const emailInput = textInput(3, 254)
   .toLowerCase()
   .regex(/^[^\s@]+@[^\s@]+$/);
 
@@ -28,7 +28,7 @@ export interface Account {
   passwordHash: string | null;
 }
 
-export interface NewUser {
+interface NewUser {
   id?: string;
   email: string;
   fullName: string;
@@ -39,7 +39,7 @@ export interface NewUser {
   passwordHash?: string;
 }
 
-export type UserChanges = Partial<Omit<User, 'id' | 'email'>>;
+type UserChanges = Partial<Omit<User, 'id' | 'email'>>;
 
 export function userFromRow(row: Stored<User>): User {
   const { id, email, fullName, role, active, zoneIds } = row;

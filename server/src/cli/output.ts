@@ -1,5 +1,5 @@
 export function print(line: string): void {
-  process.stdout.write(`${line}\n`);
+  console.log(line);
 }
 
 export function printColumns(rows: readonly (readonly string[])[]): void {

@@ -12,7 +12,7 @@ import { itemsOf } from './intake';
 import type { Intake } from './intake';
 
 /** The rows that items write under their own ids, and that a ledger does not hold. */
-export interface OwnRows {
+interface OwnRows {
   commands: Map<string, Command>;
   reportUpdates: Map<string, ReportUpdate>;
 }

@@ -2,7 +2,7 @@ import { homedir } from 'node:os';
 import { join, resolve } from 'node:path';
 import type { StoreLocation } from './types';
 
-export function dataFolder(): string {
+function dataFolder(): string {
   return resolve(process.env.WATEROPS_DATA || join(homedir(), '.waterops'));
 }
 

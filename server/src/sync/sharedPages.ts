@@ -20,8 +20,8 @@ export function createSharedPages(
   const inTurn = pLimit(4);
 
   return async request => {
-    const { head } = await readCounter(store);
-    const key = JSON.stringify([head, request]);
+    const { epoch, head } = await readCounter(store);
+    const key = JSON.stringify([epoch, head, request]);
     let page = pages.get(key);
     if (!page) {
       page = inTurn(async () =>

@@ -5,7 +5,7 @@ import { initialSchema } from './001-initial';
 /** Append only: a database's version is the number of these that it has run. */
 const migrations: ((dialect: Dialect) => string[])[] = [initialSchema];
 
-export const SCHEMA_VERSION = migrations.length;
+const SCHEMA_VERSION = migrations.length;
 
 async function knownVersion(backend: Backend, reader: Reader): Promise<number> {
   if (!(await backend.hasTable(reader, 'schemaVersion'))) {
