@@ -46,7 +46,11 @@ export class Model {
     const verdict = result.detail ?? result.reason ?? result.status;
     const first = this.judged.get(item.id);
     const expected = first?.verdict ?? this.predict(item, sender) ?? verdict;
-    assert.equal(verdict, expected, `verdict on ${JSON.stringify(item)}`);
+    assert.equal(
+      verdict,
+      expected,
+      `verdict on ${JSON.stringify(item)} is ${verdict}, not ${expected}`,
+    );
     if (!first) {
       this.judged.set(item.id, { verdict, userId: sender.user.id });
       if (verdict === 'accepted') {
@@ -75,7 +79,8 @@ export class Model {
       return 'role';
     }
     const everywhere = role === 'manager' && zoneIds.length === 0;
-    if (!everywhere && !zoneIds.includes(fields.zoneId)) {
+    const zones = [fields.zoneId, payload.changes?.zoneId ?? fields.zoneId];
+    if (!everywhere && !zones.every(zone => zoneIds.includes(zone))) {
       return 'zone';
     }
     if (commands && fields.underMaintenance && role === 'inspector') {
