@@ -1,5 +1,4 @@
 const assert = require('node:assert/strict');
-const fs = require('node:fs');
 const path = require('node:path');
 const { outputOf, packageFolder, reactNative, read } = require('./tools');
 
@@ -38,9 +37,15 @@ async function checkBundle(platform, scratch) {
   if (process.platform === 'linux' && process.arch !== 'x64') {
     return 'bundled but not compiled: hermesc has no build for this machine';
   }
-  const bytecode = `${bundle}.hbc`;
-  await outputOf(hermesc, ['-emit-binary', '-w', '-out', bytecode, bundle]);
-  return `${(fs.statSync(bytecode).size / 1e6).toFixed(1)} MB of bytecode`;
+  // Optimising takes most of the compiler's time, and finds no further faults.
+  await outputOf(hermesc, [
+    '-emit-binary',
+    '-O0',
+    '-w',
+    '-out',
+    `${bundle}.hbc`,
+    bundle,
+  ]);
 }
 
 module.exports = { checkBundle };

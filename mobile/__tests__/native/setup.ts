@@ -4,6 +4,7 @@ import {
   NativeRNFBTurboCrashlytics,
 } from './fakes/firebase';
 import { PermissionsAndroid, RNCGeolocation } from './fakes/location';
+import { mapboxModules } from './fakes/mapbox';
 import { Networking, RNCNetInfo, WebSocketModule } from './fakes/network';
 import { SQLite } from './fakes/sqlite';
 import {
@@ -13,6 +14,7 @@ import {
 } from './fakes/storage';
 
 Object.assign(NativeModules, {
+  ...mapboxModules,
   NativeRNFBTurboApp,
   NativeRNFBTurboCrashlytics,
   Networking,

@@ -37,6 +37,7 @@ let file;
 export const sqlite = {
   /** How many batches have crossed to native code. */
   batches: 0,
+  isOpen: () => connection !== undefined,
   erase() {
     connection = file = undefined;
   },

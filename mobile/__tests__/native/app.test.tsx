@@ -1,0 +1,182 @@
+import { execFileSync } from 'node:child_process';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { act } from '@testing-library/react-native/pure';
+import { I18nManager } from 'react-native';
+import 'react-native-gesture-handler/jestSetup';
+import {
+  accounts,
+  addZonesAndAccounts,
+  CENTRE,
+  PASSWORD,
+  RunningServer,
+} from '../../../e2e/support/server';
+import { ar } from '../../src/i18n/ar';
+import { cameraStops } from './fakes/mapbox';
+import { network } from './fakes/network';
+import { sqlite } from './fakes/sqlite';
+import { keychain, preferences } from './fakes/storage';
+import { imitateHermes } from './hermes';
+import {
+  launch,
+  markerOf,
+  quit,
+  see,
+  showMap,
+  tap,
+  tapMap,
+  type,
+  until,
+} from './phone';
+
+const folder = mkdtempSync(path.join(tmpdir(), 'waterops-phone-'));
+const mockServer = new RunningServer(folder, ['serve']);
+
+jest.mock('../../src/config', () => ({ serverUrl: mockServer.url }));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.setTimeout(240_000);
+
+beforeAll(async () => {
+  execFileSync(
+    process.execPath,
+    ['-e', "require('./scripts/build').buildServer()"],
+    {
+      cwd: path.join(__dirname, '../../..'),
+    },
+  );
+  await addZonesAndAccounts(folder);
+  await mockServer.start();
+  imitateHermes();
+});
+
+afterAll(async () => {
+  await mockServer.stop();
+  rmSync(folder, { recursive: true });
+});
+
+// The app's loops redraw it outside `act`, and react-native-modal uses a deprecated API.
+const EXPECTED_WARNINGS = /not wrapped in act|InteractionManager/;
+let complaints;
+
+beforeEach(() => {
+  complaints = [];
+  for (const level of ['error', 'warn']) {
+    jest.spyOn(console, level).mockImplementation((...words) => {
+      if (!EXPECTED_WARNINGS.test(words[0])) {
+        complaints.push(words.join(' '));
+      }
+    });
+  }
+});
+
+afterEach(async () => {
+  await quit();
+  sqlite.erase();
+  preferences.clear();
+  network.switchTo('wifi');
+  expect(complaints).toEqual([]);
+});
+
+async function signIn(account) {
+  await type('E-mail', accounts[account].email);
+  await type('Password', PASSWORD);
+  await tap('Sign in');
+}
+
+test('an inspector closes a valve with no signal, and it arrives after a restart', async () => {
+  await mockServer.addAsset('V-1', { status: 'open' });
+  launch();
+  await signIn('inspector');
+  await see(/All synced/);
+  expect(keychain.entries.size).toBe(1);
+  await showMap(CENTRE);
+  await until(() =>
+    expect(markerOf('V-1')).toMatchObject({ image: 'valve-open' }),
+  );
+
+  act(() => network.switchTo('none'));
+  await tapMap(CENTRE);
+  await tap('Close');
+  await type('Note (optional)', 'أُغلق بسبب تسرب');
+  await tap('Confirm');
+  await see(/1 queued/);
+  await see('Closed');
+
+  await quit();
+  launch();
+  await see(/1 queued/);
+  await showMap(CENTRE);
+  await until(() =>
+    expect(markerOf('V-1')).toMatchObject({
+      image: 'valve-closed',
+      unsent: 'pending',
+    }),
+  );
+
+  act(() => network.switchTo('cellular'));
+  await see(/All synced/);
+  await until(() => expect(markerOf('V-1').unsent).toBeFalsy());
+  expect(await mockServer.call('colleague', '/sync')).toMatchObject({
+    assets: [{ code: 'V-1', status: 'closed' }],
+    commands: [{ state: 'accepted', note: 'أُغلق بسبب تسرب' }],
+  });
+});
+
+test('a manager reaches every screen, and is asked to reopen for Arabic', async () => {
+  const place = { lat: CENTRE.lat + 0.001, lng: CENTRE.lng };
+  const well = await mockServer.addAsset('W-1', {
+    type: 'well',
+    status: 'stopped',
+    ...place,
+  });
+  await mockServer.addLine('L-1', [CENTRE, place]);
+  await mockServer.operate('supervisor', well, 'start');
+  await mockServer.addReport('inspector', well, { title: 'Noisy pump' });
+  launch();
+  await signIn('manager');
+  await see(/All synced/);
+  await showMap(place);
+  await until(() => expect(markerOf('W-1')).toBeDefined());
+  await tap('My location');
+  await until(() =>
+    expect(JSON.stringify(cameraStops)).toContain(
+      `[${CENTRE.lng},${CENTRE.lat}]`,
+    ),
+  );
+
+  await tapMap(place);
+  await tap('Edit');
+  await see('Edit W-1');
+  await tap('Back');
+  await tap('New report');
+  await type('Title', 'Cracked casing');
+  await tap('File report');
+  await see('Report filed');
+  await tap('Back');
+
+  await tap('Reports', 'tab');
+  await tap(/Noisy pump/);
+  await see('Timeline');
+  await tap('Back');
+  await tap('History', 'tab');
+  await see(/Shift Supervisor/);
+
+  await tap('Profile', 'tab');
+  await tap(/Offline Maps/);
+  await see('No saved areas');
+  await tap('Back');
+  await tap(/All synced/);
+  await see('Nothing waiting');
+  await tap('Back');
+
+  const forceRTL = jest.spyOn(I18nManager, 'forceRTL');
+  await tap('العربية', 'radio');
+  await see(ar.common.language.restartTitle);
+  expect(forceRTL).toHaveBeenCalledWith(true);
+  const { translator } = require('../../src/i18n');
+  expect(translator.services.pluralResolver.getSuffixes('ar')).toHaveLength(6);
+});

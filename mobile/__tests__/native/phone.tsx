@@ -1,0 +1,74 @@
+// Without the automatic clean-up, which would not wait for the database to close.
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native/pure';
+import { sqlite } from './fakes/sqlite';
+
+const PATIENCE = { timeout: 20_000 };
+const SCREEN = { x: 0, y: 0, width: 390, height: 700 };
+
+export const until = check => waitFor(check, PATIENCE);
+export const see = text => screen.findByText(text, {}, PATIENCE);
+
+export async function tap(name, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }, PATIENCE));
+}
+
+export async function type(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label, {}, PATIENCE), text);
+}
+
+export function launch() {
+  const { App } = require('../../App');
+  // A browser shows a string outside a text element, but a phone does not.
+  render(<App />, { unstable_validateStringsRenderedWithinText: true });
+}
+
+export async function quit() {
+  screen.unmount();
+  await until(() => expect(sqlite.isOpen()).toBe(false));
+}
+
+const nativeViews = name =>
+  screen.UNSAFE_root.findAll(view => view.type === name);
+
+/** Does what the native map does on appearing: takes its size, and says where it looks. */
+export async function showMap({ lat, lng }) {
+  const { MapView } = require('@rnmapbox/maps');
+  const map = await until(() => screen.UNSAFE_getByType(MapView));
+  fireEvent(map.children[0], 'layout', { nativeEvent: { layout: SCREEN } });
+  const properties = {
+    center: [lng, lat],
+    zoom: 16,
+    bounds: { sw: [lng - 0.002, lat - 0.003], ne: [lng + 0.002, lat + 0.003] },
+  };
+  await mapEvent('onCameraChanged', {
+    properties,
+    gestures: { isGestureActive: false },
+  });
+}
+
+export function tapMap({ lat, lng }) {
+  return mapEvent('onPress', {
+    geometry: { type: 'Point', coordinates: [lng, lat] },
+  });
+}
+
+function mapEvent(handler, payload) {
+  const [map] = nativeViews('RNMBXMapView');
+  return act(async () =>
+    map.props[handler]({ nativeEvent: { payload: JSON.stringify(payload) } }),
+  );
+}
+
+/** The properties of an asset's marker, as native code was given them. */
+export function markerOf(code) {
+  return nativeViews('RNMBXShapeSource')
+    .flatMap(source => JSON.parse(source.props.shape).features)
+    .map(feature => feature.properties)
+    .find(properties => properties.code === code);
+}
