@@ -15,6 +15,8 @@ export function MapFooter({ screen }: MapFooterProps): ReactElement {
   const { t } = useTranslation();
   const { data: hasAssets } = useHasAssetsQuery();
   const { filters, selected, addAsset } = screen;
+  // A wide screen shows the selection in its panel.
+  const card = screen.isWide ? undefined : selected;
   return (
     <>
       {filters.hidden?.length ? (
@@ -28,7 +30,7 @@ export function MapFooter({ screen }: MapFooterProps): ReactElement {
           style={styles.floating}
         />
       ) : null}
-      {addAsset && hasAssets && (
+      {addAsset && hasAssets && !card && (
         <Button
           icon="add"
           label={t('map.addAsset')}
@@ -36,12 +38,12 @@ export function MapFooter({ screen }: MapFooterProps): ReactElement {
           style={styles.floating}
         />
       )}
-      {selected && !screen.isWide && (
+      {card && (
         <Card flush style={styles.selection}>
           <View style={styles.asset}>
             <AssetRow
-              asset={selected}
-              onPress={() => screen.taps.chooseAsset(selected)}
+              asset={card}
+              onPress={() => screen.taps.chooseAsset(card)}
             />
           </View>
           <IconButton

@@ -34,6 +34,7 @@ export function NearbyList({
         hits.lines.map(line => (
           <ListRow
             bare
+            trailing={false}
             key={line.id}
             icon={assetIcons.waterLine}
             title={line.code}
