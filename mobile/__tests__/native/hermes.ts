@@ -1,3 +1,5 @@
+/* eslint-disable @react-native/no-deep-imports -- React Native installs these as globals, and does not export them. */
+
 /** Takes away what Node has and Hermes may lack, and puts React Native's own globals in place of Node's. */
 export function imitateHermes() {
   const missing = [

@@ -12,7 +12,15 @@ const PATIENCE = { timeout: 20_000 };
 const SCREEN = { x: 0, y: 0, width: 390, height: 700 };
 
 export const until = check => waitFor(check, PATIENCE);
-export const see = text => screen.findByText(text, {}, PATIENCE);
+
+export async function see(text) {
+  await screen.findByText(text, {}, PATIENCE);
+  // A browser shows a string outside a text element, but a phone does not.
+  const holdingText = nativeViews('View').filter(view =>
+    view.children.some(child => typeof child === 'string'),
+  );
+  expect(holdingText.map(ancestryOf)).toEqual([]);
+}
 
 export async function tap(name, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name }, PATIENCE));
@@ -24,14 +32,18 @@ export async function type(label, text) {
 
 export function launch() {
   const { App } = require('../../App');
-  // A browser shows a string outside a text element, but a phone does not.
-  render(<App />, { unstable_validateStringsRenderedWithinText: true });
+  render(<App />);
 }
 
 export async function quit() {
   screen.unmount();
   await until(() => expect(sqlite.isOpen()).toBe(false));
 }
+
+const ancestryOf = view =>
+  view
+    ? `${view.type.displayName ?? view.type.name ?? ''} ${ancestryOf(view.parent)}`
+    : '';
 
 const nativeViews = name =>
   screen.UNSAFE_root.findAll(view => view.type === name);

@@ -1,4 +1,4 @@
-import NativeModules from 'react-native/Libraries/BatchedBridge/NativeModules';
+import { NativeModules } from 'react-native';
 import {
   NativeRNFBTurboApp,
   NativeRNFBTurboCrashlytics,

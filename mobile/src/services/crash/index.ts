@@ -19,7 +19,9 @@ function startCrashlytics(): CrashReporter {
   );
 
   return {
-    identify: userId => void setUserId(crashlytics, userId ?? ''),
+    identify(userId) {
+      void setUserId(crashlytics, userId ?? '');
+    },
     record: error => recordError(crashlytics, withoutText(error)),
   };
 }

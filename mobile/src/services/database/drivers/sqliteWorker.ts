@@ -92,7 +92,6 @@ async function open(): Promise<void> {
     { sql: 'PRAGMA locking_mode = EXCLUSIVE' },
     ...connectionSettings,
     { sql: 'PRAGMA journal_mode = WAL' },
-    { sql: 'PRAGMA cache_size = -65536' },
   ]);
 }
 
