@@ -9,6 +9,7 @@ export * from './protocol';
 export * from './records';
 export * from './stored';
 export * from './text';
+export * from './trace';
 export * from './rules/arrival';
 export * from './rules/judge';
 export * from './rules/ledger';

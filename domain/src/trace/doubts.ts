@@ -1,0 +1,111 @@
+import { covers, passesThrough } from './pipe';
+import type { Pass, Place, Segment } from './pipe';
+import { distance } from './plane';
+import type { Xy } from './plane';
+import { isInside, touches } from './section';
+import type { Section } from './section';
+import type { PipeEnd, Square, Survey } from './survey';
+import { traceLimits } from './types';
+import type { Doubt, TraceAsset } from './types';
+
+const { joinMetres, doubtMetres } = traceLimits;
+
+/**
+ * Whether pipes lead from one place to another within twice `metres` of the spot,
+ * through valves too. Fittings drawn close together are then not taken for faults.
+ */
+function arePiped(
+  segments: readonly Segment[],
+  spot: Xy,
+  start: Place,
+  goal: Place,
+  metres: number = doubtMetres,
+): boolean {
+  const passes = passesThrough(segments, spot, 2 * metres);
+  const passAt = ({ pipe, at }: Place): Pass[] =>
+    passes.filter(pass => pass.pipe === pipe && covers(pass, at));
+  const reached = new Set(passAt(start));
+  for (const pass of reached) {
+    pass.pipe.joins
+      .filter(join => covers(pass, join.at))
+      .flatMap(join => passAt({ pipe: join.other, at: join.otherAt }))
+      .forEach(next => reached.add(next));
+  }
+  return passAt(goal).some(pass => reached.has(pass));
+}
+
+function isAtGate({ gates }: Section, { pipe, at }: Place): boolean {
+  return gates.some(gate => gate.pipe === pipe && covers(gate, at));
+}
+
+/** The pipe that this end misses, if a join there would let other water in. */
+function gapAt(
+  section: Section,
+  segments: readonly Segment[],
+  end: PipeEnd,
+): Pass | undefined {
+  const isEndInside = isInside(section, end);
+  return passesThrough(segments, end.xy, doubtMetres).find(
+    pass =>
+      (isEndInside ? !isInside(section, pass) : touches(section, pass)) &&
+      !arePiped(segments, end.xy, end, pass),
+  );
+}
+
+function assetDoubt(
+  section: Section,
+  segments: readonly Segment[],
+  { asset, xy }: Square<TraceAsset>['assets'][number],
+): Doubt | undefined {
+  const spot = { at: { lat: asset.lat, lng: asset.lng }, code: asset.code };
+  const on = passesThrough(segments, xy, joinMetres);
+  if (section.valveIds.has(asset.id)) {
+    // The valve is taken to cut every line there, but is really on only one.
+    return on.every(pass => arePiped(segments, xy, on[0], pass, joinMetres))
+      ? undefined
+      : { ...spot, kind: 'sharedValve' };
+  }
+  if (on.some(pass => isInside(section, pass))) {
+    return undefined;
+  }
+  const isStray = (near: Pass): boolean =>
+    on.some(pass => isAtGate(section, pass)) ||
+    !on.some(pass => arePiped(segments, xy, pass, near));
+  return passesThrough(segments, xy, doubtMetres).some(
+    near => touches(section, near) && isStray(near),
+  )
+    ? { ...spot, kind: asset.type === 'valve' ? 'nearValve' : 'nearWell' }
+    : undefined;
+}
+
+export function findDoubts(
+  survey: Survey<TraceAsset>,
+  section: Section,
+): Doubt[] {
+  const doubts: Doubt[] = [];
+  const gaps: Xy[] = [];
+  for (const { segments, ends, assets } of survey.squares.values()) {
+    const own = segments.filter(({ pipe }) => section.inside.has(pipe));
+    const isNear = ({ xy }: { xy: Xy }): boolean =>
+      passesThrough(own, xy, doubtMetres).length > 0;
+    for (const end of ends.filter(isNear)) {
+      const missed = gapAt(section, segments, end);
+      // Two ends that face each other are one gap.
+      if (missed && gaps.every(gap => distance(gap, end.xy) > doubtMetres)) {
+        gaps.push(end.xy);
+        doubts.push({
+          kind: 'gap',
+          at: survey.plane.toPoint(end.xy),
+          code: end.pipe.code,
+          otherCode: missed.pipe.code,
+        });
+      }
+    }
+    doubts.push(
+      ...assets
+        .filter(isNear)
+        .flatMap(placed => assetDoubt(section, segments, placed) ?? []),
+    );
+  }
+  return doubts;
+}

@@ -1,0 +1,2 @@
+export { traceSection } from './traceSection';
+export * from './types';
