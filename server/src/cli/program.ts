@@ -4,6 +4,7 @@ import { registerBackupCommands } from '../backup/command';
 import { registerDemoCommand } from '../demo/command';
 import { registerExportCommand } from '../export/command';
 import { registerImportCommand } from '../import/command';
+import { registerTraceCommand } from '../trace/command';
 import { registerServeCommand } from './serveCommand';
 import { registerUserCommands } from './userCommands';
 import { registerZoneCommands } from './zoneCommands';
@@ -16,6 +17,7 @@ const commandGroups: ((program: Command) => void)[] = [
   registerImportCommand,
   registerExportCommand,
   registerBackupCommands,
+  registerTraceCommand,
   // add yours here
 ];
 

@@ -7,6 +7,7 @@ import type {
   VersionedCollection,
 } from '@waterops/domain';
 import { sql } from 'kysely';
+import { extentColumns, lineExtent } from '../store/lineExtent';
 import type { Tables } from '../store/tables';
 import type { Writer } from '../store/types';
 
@@ -42,9 +43,11 @@ async function saveVersioned<C extends VersionedCollection>(
     seq: writer.nextSeq(collection),
     stamps: JSON.stringify(ledger.stamps[collection].get(record.id) ?? {}),
     ...toStored(collection, record),
+    ...('points' in record && lineExtent(record.points)),
   }));
   await writer.insertRows(collection, rows as unknown as Tables[C][], [
     ...changedFields,
+    ...(collection === 'waterLines' ? extentColumns : []),
     'stamps',
     'seq',
   ]);

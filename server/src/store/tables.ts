@@ -10,6 +10,7 @@ import type {
   WaterLine,
   Zone,
 } from '@waterops/domain';
+import type { LineExtent } from './lineExtent';
 
 /** `seq` is the row's place among all changes; no two rows share one. */
 type Synced<T> = Stored<T> & { seq: number };
@@ -89,7 +90,7 @@ export interface Tables {
   zones: Synced<Zone> & { boundary: string | null };
   users: Synced<User> & { passwordHash: string | null };
   assets: Versioned<Asset>;
-  waterLines: Versioned<WaterLine>;
+  waterLines: Versioned<WaterLine> & LineExtent;
   reports: Versioned<Report>;
   reportUpdates: Synced<ReportUpdate>;
   /** `recent` marks the commands that sync carries. */

@@ -82,6 +82,7 @@ export function initialSchema(dialect: Dialect): string[] {
       stamps ${text} not null,
       seq ${long} not null unique
     )`,
+    `create index assets_by_place on assets (lat, lng)`,
 
     `create table "waterLines" (
       id ${text} not null primary key,
@@ -94,8 +95,14 @@ export function initialSchema(dialect: Dialect): string[] {
       version integer not null,
       stamps ${text} not null,
       seq ${long} not null unique,
+      west double precision not null,
+      south double precision not null,
+      east double precision not null,
+      north double precision not null,
+      "heightClass" integer not null,
       points ${text} not null
     )`,
+    `create index lines_by_place on "waterLines" ("heightClass", south, north, west, east)`,
 
     `create table reports (
       id ${text} not null primary key,
