@@ -37,7 +37,6 @@ export function FilterStrip({ filters }: FilterStripProps): ReactElement {
   const label = t('map.filters.label');
   const chips = (
     <>
-      {' '}
       {kinds.map(kind => (
         <Chip
           key={kind}
