@@ -183,6 +183,29 @@ test.each([
   expect(counts(summary)).toEqual({ added: 1 });
 });
 
+test('reads KML lines in parts, tracks, and the data of a schema', async () => {
+  const placemark = (code, shape) =>
+    `<Placemark><ExtendedData><SchemaData><SimpleData name="code"><![CDATA[${code}]]></SimpleData></SchemaData></ExtendedData>${shape}</Placemark>`;
+  const line = text =>
+    `<LineString><coordinates>${text}</coordinates></LineString>`;
+  const parts = line('\n 35.1, 32.1,0\n\t35.2,32.2 ') + line('35,32 35.3,32');
+  const track =
+    '<gx:coord>35.1 32 800</gx:coord><gx:coord>35 32.1 801</gx:coord>';
+  const summary = await city.import(
+    'a.kml',
+    `<kml>${placemark('L-1', `<MultiGeometry>${parts}</MultiGeometry>`)}
+      ${placemark('L-2', `<gx:Track>${track}</gx:Track>`)}
+      ${placemark('L-3', line(''))}</kml>`,
+    { as: 'line', skipInvalid: true },
+  );
+  expect(causes(summary)).toEqual([expect.stringContaining('no position')]);
+  expect(
+    (await city.lines()).map(({ points }) =>
+      points.map(({ lng, lat }) => `${lng},${lat}`).join(' '),
+    ),
+  ).toEqual(['35.1,32.1 35.2,32.2', '35,32 35.3,32', '35.1,32 35,32.1']);
+});
+
 test('numbers rows as a spreadsheet does', async () => {
   const rows = [[], ['Valves'], grid[0], [], ['V-1', 'Gate', 'ajar', 1, 2]];
   const fromCsv = await city.import('a.csv', rows.join('\n'));

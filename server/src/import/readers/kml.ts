@@ -1,49 +1,77 @@
-import { kmlGen } from '@tmcw/togeojson';
-import { DOMParser, onErrorStopParsing } from '@xmldom/xmldom';
 import type { ImportOptions } from '../options';
 import { unzipMatching } from './archive';
 import { featureSource } from './features';
 import type { LooseFeature } from './features';
 import { chooseLayer, decodeText, readingAs } from './source';
 import type { Source } from './source';
+import { elementsNamed, findAll } from './xmlElements';
+import type { XmlElement } from './xmlElements';
 
-/** Comments and CDATA are matched only so that the tags inside them are not. */
-const PLACEMARK_TAGS =
-  /<!--.*?(?:-->|$)|<!\[CDATA\[.*?(?:\]\]>|$)|(<Placemark(?:\s[^<>]*)?(?<!\/)>)|(<\/Placemark\s*>)/gs;
+const TEXT_FIELDS = ['name', 'address', 'description'];
 
-/** The XML of each placemark, then of everything around them. */
-function* fragmentsOf(text: string): Generator<string> {
-  let surroundings = '';
-  let start = 0;
-  for (const { 1: opening, 2: closing, index } of text.matchAll(
-    PLACEMARK_TAGS,
-  )) {
-    if (opening) {
-      surroundings += text.slice(start, index);
-      start = index;
-    } else if (closing) {
-      yield text.slice(start, index + closing.length);
-      start = index + closing.length;
-    }
-  }
-  yield (surroundings + text.slice(start)).trim();
+function numbersIn(text: string, separator: string | RegExp): number[] {
+  return text.trim().split(separator).map(parseFloat);
 }
 
-/** One placemark at a time, since a DOM takes sixty times the memory of its text. */
-function* placemarksOf(text: string): Generator<LooseFeature> {
-  const declarations = text.matchAll(/xmlns:([\w.-]+)\s*=\s*["']([^"']*)/g);
-  const parser = new DOMParser({
-    locator: false,
-    onError: onErrorStopParsing,
-    xmlns: Object.fromEntries(
-      Array.from(declarations, ([, prefix, uri]) => [prefix, uri]),
-    ),
-  });
-  for (const fragment of fragmentsOf(text)) {
-    const document = parser.parseFromString(fragment, 'text/xml');
-    if (document.documentElement?.tagName === 'Placemark') {
-      yield* kmlGen(document);
+/** Spaces separate the positions, but some programs also put them beside the commas. */
+function positionsOf(shape: XmlElement): number[][] {
+  const text = findAll(shape, 'coordinates')[0]?.text ?? '';
+  const tuples = text.replace(/\s+/g, ' ').replace(/ ?, ?/g, ',').match(/\S+/g);
+  return (tuples ?? []).map(tuple => numbersIn(tuple, ','));
+}
+
+function geometriesOf(element: XmlElement): object[] {
+  switch (element.name) {
+    case 'Point':
+      return [{ type: 'MultiPoint', coordinates: positionsOf(element) }];
+    case 'LineString':
+    case 'LinearRing':
+      return [{ type: 'LineString', coordinates: positionsOf(element) }];
+    case 'Polygon': {
+      const coordinates = findAll(element, 'LinearRing').map(positionsOf);
+      return [{ type: 'Polygon', coordinates }];
     }
+    case 'gx:Track': {
+      const coordinates = findAll(element, 'gx:coord').map(({ text }) =>
+        numbersIn(text, /\s+/),
+      );
+      return [{ type: 'LineString', coordinates }];
+    }
+    case 'MultiGeometry':
+    case 'gx:MultiTrack':
+      return element.children.flatMap(geometriesOf);
+    default:
+      return [];
+  }
+}
+
+function propertiesOf(placemark: XmlElement): Record<string, string> {
+  return Object.fromEntries([
+    ...placemark.children
+      .filter(({ name }) => TEXT_FIELDS.includes(name))
+      .map(({ name, text }) => [name, text]),
+    ...findAll(placemark, 'Data').map(data => [
+      data.attributes.name ?? '',
+      findAll(data, 'value')[0]?.text,
+    ]),
+    ...findAll(placemark, 'SimpleData').map(({ attributes, text }) => [
+      attributes.name ?? '',
+      text,
+    ]),
+  ]);
+}
+
+function* placemarksOf(text: string): Generator<LooseFeature> {
+  for (const placemark of elementsNamed('Placemark', text.trimStart())) {
+    const geometries = placemark.children.flatMap(geometriesOf);
+    yield {
+      id: placemark.attributes.id,
+      properties: propertiesOf(placemark),
+      geometry:
+        geometries.length > 1
+          ? { type: 'GeometryCollection', geometries }
+          : geometries[0],
+    };
   }
 }
 
