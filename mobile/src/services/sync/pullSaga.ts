@@ -14,6 +14,7 @@ import { retryDelay, sleep, succeeds } from '../state/effects';
 import type { Saga } from '../state/effects';
 import type { Services } from '../state/types';
 import { storePage } from './pages';
+import { catchUpDelay } from './schedule';
 import {
   cursorFellBehind,
   foregrounded,
@@ -26,7 +27,6 @@ import {
   timerFired,
 } from './slice';
 
-const CATCH_UP_AFTER_MS = 5_000;
 const YIELD_TO_BATCH_MS = 500;
 const FEWEST_ROWS = 250;
 const USUAL_ROWS = 5_000;
@@ -91,7 +91,7 @@ export function* pullChanges(
     buffers.sliding(1),
   );
   yield* takeLeading(cursorFellBehind, function* () {
-    yield* sleep(services, CATCH_UP_AFTER_MS);
+    yield* sleep(services, catchUpDelay(services.random()));
     yield* put(pullWanted());
   });
   const pull = { services, user, signal, pageRows: USUAL_ROWS };

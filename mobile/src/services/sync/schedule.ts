@@ -3,6 +3,7 @@ import type { OutboxRow } from './outbox';
 export const MAX_ATTEMPTS = 10;
 
 const BACK_OFF_MS = [5_000, 30_000, 120_000, 600_000];
+const CATCH_UP_MS = { least: 5_000, most: 30_000 };
 
 type Scheduled = Pick<OutboxRow, 'subjectId' | 'state' | 'nextAttemptAt'>;
 
@@ -16,6 +17,11 @@ export interface Schedule<Row> {
 
 export function backOffMs(attempts: number): number {
   return BACK_OFF_MS[Math.min(attempts, BACK_OFF_MS.length) - 1];
+}
+
+/** Every device hears an event at the same moment, so the syncs that follow are spread out. */
+export function catchUpDelay(random: number): number {
+  return CATCH_UP_MS.least + random * (CATCH_UP_MS.most - CATCH_UP_MS.least);
 }
 
 function waitOf({ state, nextAttemptAt }: Scheduled, now: number): number {
