@@ -9,6 +9,11 @@ import {
   test,
 } from './support/fixtures';
 import { synced } from './support/frame';
+import {
+  isolateAt,
+  isolationRows,
+  metresFromCentre,
+} from './support/isolation';
 
 /** Follows an address as the browser's Forward does, without loading the app again. */
 function follow(page, address) {
@@ -56,6 +61,10 @@ for (const [name, options] of settings) {
     const report = await server.addReport('inspector', valve, {
       priority: 'urgent',
     });
+    await server.addLine('L-1', [
+      metresFromCentre(-100, 0),
+      metresFromCentre(100, 0),
+    ]);
     const page = await openDevice(undefined, options);
     await page.evaluate(axe.source);
     const check = async screen => {
@@ -74,6 +83,9 @@ for (const [name, options] of settings) {
     await signIn(page, accounts.manager.email);
     await synced(page);
     await check('/map');
+    await isolateAt(page, metresFromCentre(60, 0));
+    await expect(isolationRows(page)).toHaveCount(1);
+    await check('an isolation');
     for (const address of [
       `/assets/${valve.id}`,
       '/edit',

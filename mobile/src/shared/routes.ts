@@ -18,6 +18,7 @@ export type StackRoutes = {
     | undefined;
   ReportDetail: { reportId: string };
   ReportForm: { assetId?: string } | undefined;
+  Isolation: { isolationId: string };
   SyncQueue: undefined;
   OfflineMaps: undefined;
 };

@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { AssetDetailScreen } from '../../features/assets';
 import { SignInScreen } from '../../features/auth';
 import { AssetFormScreen } from '../../features/editor';
+import { IsolationScreen } from '../../features/isolation';
 import { OfflineMapsScreen } from '../../features/offline-maps';
 import { SyncQueueScreen } from '../../features/queue';
 import { ReportDetailScreen, ReportFormScreen } from '../../features/reports';
@@ -53,6 +54,7 @@ function SignedInScreens({ user }: { user: User }): ReactElement {
         <Stack.Screen name="AssetDetail" component={AssetDetailScreen} />
         <Stack.Screen name="ReportDetail" component={ReportDetailScreen} />
         <Stack.Screen name="ReportForm" component={ReportFormScreen} />
+        <Stack.Screen name="Isolation" component={IsolationScreen} />
         <Stack.Screen name="SyncQueue" component={SyncQueueScreen} />
         <Stack.Screen name="OfflineMaps" component={OfflineMapsScreen} />
         {can(user, 'editNetwork') && (

@@ -20,6 +20,7 @@ export const linking: LinkingOptions<StackRoutes> = {
       AssetForm: { path: 'edit', parse: { lat: Number, lng: Number } },
       ReportDetail: 'reports/:reportId',
       ReportForm: 'new-report',
+      Isolation: 'isolations/:isolationId',
       SyncQueue: 'queue',
       OfflineMaps: 'offline-maps',
     },

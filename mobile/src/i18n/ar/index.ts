@@ -3,6 +3,7 @@ import { auth } from './auth';
 import { common } from './common';
 import { editor } from './editor';
 import { history } from './history';
+import { isolation } from './isolation';
 import { map } from './map';
 import { offlineMaps } from './offlineMaps';
 import { profile } from './profile';
@@ -16,6 +17,7 @@ export const ar = {
   common,
   editor,
   history,
+  isolation,
   map,
   offlineMaps,
   profile,

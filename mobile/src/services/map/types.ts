@@ -21,7 +21,7 @@ export interface Fix {
   accuracyMetres: number;
 }
 
-export type OverlayLook = 'draft' | 'area' | 'highlight' | 'warning';
+export type OverlayLook = 'draft' | 'area' | 'highlight' | 'warning' | 'doubt';
 export type Overlay = FeatureCollection<Geometry, { look: OverlayLook }>;
 
 /** What lies within a thumb's reach of a tap, nearest first. */

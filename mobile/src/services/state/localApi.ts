@@ -13,7 +13,12 @@ import type { LocalDatabase } from '../database/types';
 import { selectUser } from '../session/slice';
 import type { EngineState, Services } from './types';
 
-export const tagTypes = [...collections, 'outbox', 'offlineAreas'] as const;
+export const tagTypes = [
+  ...collections,
+  'outbox',
+  'offlineAreas',
+  'isolations',
+] as const;
 
 export type Tag = (typeof tagTypes)[number];
 export type QueryFailure = FailureKind | 'storage';

@@ -6,6 +6,7 @@ import { corners, shadows } from '../../../theme';
 import type { MapScreenModel } from '../hooks/useMapScreen';
 import { useHasAssetsQuery } from '../queries';
 import { AssetRow } from './AssetRow';
+import { SavedIsolations } from './SavedIsolations';
 
 interface MapFooterProps {
   screen: MapScreenModel;
@@ -30,6 +31,7 @@ export function MapFooter({ screen }: MapFooterProps): ReactElement {
           style={styles.floating}
         />
       ) : null}
+      <SavedIsolations buttonStyle={styles.floating} />
       {addAsset && hasAssets && !card && (
         <Button
           icon="add"

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from '../../../i18n';
-import { Button, Sheet } from '../../../shared/components';
+import { Button, ButtonRow, Sheet } from '../../../shared/components';
 import type { Taps } from '../hooks/useTaps';
 import { LineFacts } from './LineFacts';
 import { NearbyList } from './NearbyList';
@@ -20,13 +20,24 @@ export function TapSheet({ taps }: TapSheetProps): ReactElement {
       subtitle={line ? t('common.type.waterLine') : t('map.nearby.subtitle')}
       onClose={taps.closeSheet}
       footer={
-        editLine && (
-          <Button
-            variant="tinted"
-            icon="create-outline"
-            label={t('common.edit')}
-            onPress={editLine}
-          />
+        line && (
+          <ButtonRow>
+            {editLine && (
+              <Button
+                grow
+                variant="tinted"
+                icon="create-outline"
+                label={t('common.edit')}
+                onPress={editLine}
+              />
+            )}
+            <Button
+              grow
+              icon="valve"
+              label={t('isolation.start')}
+              onPress={taps.isolateLine}
+            />
+          </ButtonRow>
         )
       }
     >

@@ -1,12 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import { boundsAround, can, coversZone } from '@waterops/domain';
+import {
+  boundsAround,
+  can,
+  coversZone,
+  decodePoints,
+  nearestPointOnLine,
+} from '@waterops/domain';
 import type { Bbox, Point } from '@waterops/domain';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { DrawnLine, Marker } from '../../../services/database/map';
+import { startIsolation } from '../../../services/isolation';
 import type { Hits } from '../../../services/map';
 import { selectUser } from '../../../services/session';
 import { useAppSelector } from '../../../services/state';
+import { useIsolationSave } from './useIsolationSave';
 
 export interface Taps {
   isSheetOpen: boolean;
@@ -18,6 +26,8 @@ export interface Taps {
   chooseLine(line: DrawnLine): void;
   /** Present when the user may edit the line in the sheet. */
   editLine?(): void;
+  /** Starts an isolation where the line in the sheet was tapped. */
+  isolateLine(): void;
   closeSheet(): void;
 }
 
@@ -35,6 +45,8 @@ export function useTaps(
   // The content outlives the sheet, which still shows it while sliding away.
   const [content, setContent] = useState<{ hits?: Hits; line?: DrawnLine }>({});
   const [isSheetOpen, setSheetOpen] = useState(false);
+  const tapped = useRef<Point>(undefined);
+  const save = useIsolationSave();
   const { hits, line } = content;
 
   const closeSheet = (): void => setSheetOpen(false);
@@ -46,6 +58,7 @@ export function useTaps(
   const tap = (point: Point, reached: Hits): void => {
     const { assets, lines, cluster } = reached;
     Keyboard.dismiss();
+    tapped.current = point;
     if (cluster) {
       zoomInOn(cluster.bounds);
     } else if (assets.length === 1) {
@@ -60,6 +73,22 @@ export function useTaps(
     }
   };
 
+  const isolateLine = async (): Promise<void> => {
+    // Taking the point keeps a second press from starting a second isolation.
+    const point = tapped.current;
+    tapped.current = undefined;
+    closeSheet();
+    if (line && point) {
+      const at = nearestPointOnLine(decodePoints(line.points), point);
+      const isolationId = await save(
+        startIsolation({ lineId: line.id, lineCode: line.code, at }),
+      );
+      if (isolationId) {
+        navigation.navigate('Isolation', { isolationId });
+      }
+    }
+  };
+
   const mayEdit =
     line && user && can(user, 'editNetwork') && coversZone(user, line.zoneId);
   return {
@@ -67,6 +96,7 @@ export function useTaps(
     line,
     hits,
     tap,
+    isolateLine,
     closeSheet,
     chooseLine: chosen => show({ line: chosen }),
     chooseAsset: asset => {

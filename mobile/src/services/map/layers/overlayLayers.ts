@@ -10,6 +10,7 @@ function isGeometry(...types: string[]): ExpressionSpecification {
 
 const isPoint = isGeometry('Point', 'MultiPoint');
 const isPolygon = isGeometry('Polygon', 'MultiPolygon');
+const isDoubt: ExpressionSpecification = ['==', ['get', 'look'], 'doubt'];
 
 function colourByLook({ tones }: Theme): ExpressionSpecification {
   return [
@@ -63,11 +64,24 @@ export function dotLayers(theme: Theme): LayerSpecification[] {
     'circle-stroke-width': 3,
   };
   return [
+    // A ring, so that what is doubted shows through it.
+    {
+      id: 'overlay-ring',
+      type: 'circle',
+      source: 'overlay',
+      filter: isDoubt,
+      paint: {
+        'circle-radius': 22,
+        'circle-opacity': 0,
+        'circle-stroke-color': theme.tones.warning.ink,
+        'circle-stroke-width': 3,
+      },
+    },
     {
       id: 'overlay-point',
       type: 'circle',
       source: 'overlay',
-      filter: isPoint,
+      filter: ['all', isPoint, ['!', isDoubt]],
       paint: {
         ...edge,
         'circle-radius': 8,

@@ -1,0 +1,71 @@
+import { boundsOf, toPosition } from '@waterops/domain';
+import type { Point } from '@waterops/domain';
+import { useMemo, useState } from 'react';
+import type { TracedIsolation } from '../../../services/isolation';
+import { zooms } from '../../../services/map';
+import type { Focus, Overlay, OverlayLook } from '../../../services/map';
+
+export interface SectionView {
+  overlay: Overlay;
+  focus: Focus;
+  showSpot(spot: Point): void;
+  showSection(): void;
+}
+
+type Feature = Overlay['features'][number];
+
+const CLOSE_UP_ZOOM = zooms.asset + 1;
+
+function feature(look: OverlayLook, geometry: Feature['geometry']): Feature {
+  return { type: 'Feature', properties: { look }, geometry };
+}
+
+/** The query keeps the identity of parts that have not changed, so a new status moves and redraws nothing. */
+export function useSectionView({
+  isolation: { at },
+  trace,
+}: TracedIsolation): SectionView {
+  const { stretches, doubts } =
+    trace.outcome === 'traced'
+      ? trace
+      : { stretches: undefined, doubts: undefined };
+  const whole = useMemo(
+    () => ({
+      bounds: boundsOf(stretches?.flatMap(({ points }) => points) ?? [at]),
+    }),
+    [stretches, at],
+  );
+  const [chosen, setChosen] = useState<{ within: Focus; focus: Focus }>();
+  const overlay = useMemo(
+    (): Overlay => ({
+      type: 'FeatureCollection',
+      features: [
+        ...(stretches ?? []).map(({ points }) =>
+          feature('highlight', {
+            type: 'LineString',
+            coordinates: points.map(toPosition),
+          }),
+        ),
+        ...(doubts ?? []).map(doubt =>
+          feature('doubt', {
+            type: 'Point',
+            coordinates: toPosition(doubt.at),
+          }),
+        ),
+        feature('warning', { type: 'Point', coordinates: toPosition(at) }),
+      ],
+    }),
+    [stretches, doubts, at],
+  );
+
+  return {
+    overlay,
+    focus: chosen?.within === whole ? chosen.focus : whole,
+    showSpot: ({ lat, lng }) =>
+      setChosen({
+        within: whole,
+        focus: { centre: { lat, lng }, zoom: CLOSE_UP_ZOOM },
+      }),
+    showSection: () => setChosen({ within: whole, focus: { ...whole } }),
+  };
+}

@@ -1,0 +1,1 @@
+export { IsolationScreen } from './screens/IsolationScreen';

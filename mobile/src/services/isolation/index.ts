@@ -1,0 +1,3 @@
+export * from './queries';
+export type { Isolation, IsolationStage } from './records';
+export * from './thunks';
