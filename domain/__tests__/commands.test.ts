@@ -156,3 +156,30 @@ test("a batch from no device has each asset's commands put in order", () => {
     minute(9),
   ]);
 });
+
+test('a batch from no device keeps its order of time when its clock is far ahead', () => {
+  const acts = [200, 202, 201].map((at, index) => {
+    const payload = {
+      assetId: uuid(1),
+      action: 'open',
+      issuedAt: minute(at),
+      baseVersion: 1,
+    };
+    const item = { id: uuid(9 - index), kind: 'command', payload };
+    return receivedAct(itemSchema.parse(item), manager, 'none', minute(0));
+  });
+  expect(
+    commandsInTimeOrder(acts).map(act => act.item.payload.issuedAt),
+  ).toEqual([minute(200), minute(201), minute(202)]);
+});
+
+test('a change to the version that stands is the last change, even by a slow clock', () => {
+  const network = smallNetwork();
+  network.command(inspector, 'close', -10, 1);
+  expect(network.valve().updatedBy).toBe('inspector');
+  network.command(supervisor, 'open', -5, 1);
+  expect(network.valve()).toMatchObject({
+    updatedBy: 'supervisor',
+    updatedAt: minute(-5),
+  });
+});

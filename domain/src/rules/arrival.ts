@@ -24,6 +24,11 @@ export function receivedAct(
   };
 }
 
+/** Times that were too far ahead all become one, but still tell their own order. */
+function timeOrderKey({ at, item }: Act): string {
+  return at + statedTime(item) + item.id;
+}
+
 /**
  * For a batch from no known device: each asset's commands swap places among
  * themselves until they are in order of time. Other items stay where they are.
@@ -42,7 +47,7 @@ export function commandsInTimeOrder<A extends Act>(acts: readonly A[]): A[] {
     queueOf(act)?.push(act);
   }
   for (const queue of latestFirst.values()) {
-    queue.sort((a, b) => (a.at + a.item.id < b.at + b.item.id ? 1 : -1));
+    queue.sort((a, b) => (timeOrderKey(a) < timeOrderKey(b) ? 1 : -1));
   }
   return acts.map(act => queueOf(act)?.pop() ?? act);
 }

@@ -10,6 +10,12 @@ interface Versioned {
   updatedBy?: string;
 }
 
+/** A change to the very version that stands came after it, whatever the clocks say. */
+function followsVersion({ item }: Act, version: number): boolean {
+  const isDirect = item.kind === 'command' || item.kind === 'assetEdit';
+  return isDirect && item.payload.baseVersion === version;
+}
+
 /** The record's next version. Work that arrives late does not turn "last change" back. */
 export function revise<T extends Versioned>(
   record: T,
@@ -17,7 +23,7 @@ export function revise<T extends Versioned>(
   act: Act,
 ): T {
   const next = { ...record, ...changes, version: record.version + 1 };
-  if (act.at >= record.updatedAt) {
+  if (act.at >= record.updatedAt || followsVersion(act, record.version)) {
     next.updatedAt = act.at;
     if ('updatedBy' in next) {
       next.updatedBy = act.actor.id;
