@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 import {
+  codeInput,
   foldForSearch,
   fromStored,
+  itemSchema,
   latitudeInput,
   noteInput,
   parseCoordinate,
@@ -9,6 +11,7 @@ import {
   timeInput,
   toStored,
 } from '../src';
+import { minute, uuid } from './network';
 
 const problemOf = (input, value) =>
   input.safeParse(value).error?.issues[0].message;
@@ -58,8 +61,10 @@ test('times take one form, so that they compare as text', () => {
   expect(timeInput.parse('2027-01-01T13:00:00+03:00')).toBe(
     '2027-01-01T10:00:00.000Z',
   );
+  expect(timeInput.parse('2027-01-01T10:00Z')).toBe('2027-01-01T10:00:00.000Z');
   for (const bad of [
     'yesterday',
+    '2027-01-01T10:00',
     '2027-02-30T00:00:00Z',
     '9999-12-31T23:59:59-01:00',
     5,
@@ -83,3 +88,32 @@ test('a line survives storage', () => {
     { seed: 1 },
   );
 });
+
+test('a code pasted from Arabic text loses its direction marks', () => {
+  expect(codeInput.parse('\u200f v-١٢\u200e')).toBe('V-12');
+});
+
+test.each([
+  [
+    'report',
+    { assetId: uuid(1), title: 'Leak', priority: 'low' },
+    { description: null },
+    { description: '' },
+  ],
+  [
+    'reportUpdate',
+    { reportId: uuid(1), statusChange: 'resolved' },
+    { text: null, baseVersion: null },
+    { text: '', baseVersion: 0 },
+  ],
+])(
+  'in a %s, null is the same as leaving a field out',
+  (kind, needed, nulls, expected) => {
+    for (const optional of [nulls, {}]) {
+      const payload = { ...needed, ...optional, createdAt: minute(0) };
+      expect(
+        itemSchema.parse({ id: uuid(2), kind, payload }).payload,
+      ).toMatchObject(expected);
+    }
+  },
+);

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { limits } from './limits';
-import { toLatinDigits } from './text';
+import { foldForSearch } from './text';
 
 /** The message of each input rule is one of these keys, put into words by the caller. */
 export type InputProblem =
@@ -33,17 +33,24 @@ export function textInput(min: number, max: number): z.ZodString {
 
 export const idInput = z.guid().toLowerCase();
 
-export const timeInput = z.iso
-  .datetime({ offset: true, abort: true })
+const zonedTime = { offset: true, abort: true };
+
+/** Java leaves out the seconds when they are zero. */
+export const timeInput = z
+  .union([
+    z.iso.datetime(zonedTime),
+    z.iso.datetime({ ...zonedTime, precision: z.TimePrecision.Minute }),
+  ])
   .overwrite(text => new Date(text).toISOString())
   // An offset can carry year 0000 or 9999 past the range that sorts as text.
-  .regex(/^\d{4}-/);
+  .refine(text => /^\d{4}-/.test(text));
 
 export const versionInput = z.int32().min(0);
 
 export const codeInput = z
   .string(problem('required'))
-  .overwrite(code => toLatinDigits(code.trim()).toUpperCase())
+  // Also drops the invisible direction marks that Arabic text leaves around a Latin code.
+  .overwrite(code => foldForSearch(code).trim().toUpperCase())
   .regex(
     new RegExp(`^[A-Z0-9-]{${limits.codeMin},${limits.codeMax}}$`),
     problem('badCode'),

@@ -47,6 +47,11 @@ export const reportFieldsSchema = z.object({
   priority: z.enum(priorities),
 });
 
+/** Many programs write null for a field that they leave out. */
+function orElse<T>(input: z.ZodType<T>, fallback: T): z.ZodType<T> {
+  return input.nullish().transform(value => value ?? fallback);
+}
+
 const commandPayload = z.object({
   assetId: idInput,
   action: z.enum(commandActions),
@@ -57,6 +62,7 @@ const commandPayload = z.object({
 });
 
 const reportPayload = reportFieldsSchema.extend({
+  description: orElse(descriptionInput, ''),
   createdAt: timeInput,
   createdBy: z.string().nullish(),
 });
@@ -64,11 +70,11 @@ const reportPayload = reportFieldsSchema.extend({
 const reportUpdatePayload = z
   .object({
     reportId: idInput,
-    text: updateTextInput.default(''),
+    text: orElse(updateTextInput, ''),
     statusChange: z.enum(reportStatuses).nullish(),
     assigneeId: nameInput.nullish(),
     createdAt: timeInput,
-    baseVersion: versionInput.default(0),
+    baseVersion: orElse(versionInput, 0),
     authorId: z.string().nullish(),
   })
   .refine(update => update.text !== '' || update.statusChange, {
