@@ -66,6 +66,10 @@ export const itemResultSchema = z.object({
   status: z.enum(['accepted', 'rejected', 'error']),
   reason: z.enum(rejectReasons).optional(),
   detail: z.enum(refusals).optional(),
+  field: z
+    .string()
+    .optional()
+    .describe('The first fault in a malformed item, such as payload.issuedAt.'),
   supersededBy: z.object({ userId: z.string(), at: z.string() }).optional(),
 });
 

@@ -2,7 +2,7 @@ import { limits } from '@waterops/domain';
 
 /** Every error that the API gives. Programs rely on the codes, so they never change. */
 const catalogue = {
-  bad_request: [400, 'The request is not in the expected form.'],
+  bad_request: [400, 'The address is garbled, or the body is not plain JSON.'],
   bad_credentials: [401, 'The e-mail address or password is wrong.'],
   refused: [401, 'This sign-in has ended. Sign in again.'],
   unauthorized: [401, 'A valid access token is needed.'],
@@ -11,7 +11,7 @@ const catalogue = {
   not_found: [404, 'There is nothing at this address.'],
   too_large: [
     413,
-    `The request is too large. A batch holds up to ${limits.batchItems} items and ${limits.batchBytes / 2 ** 20} MB.`,
+    `The request is too large. A batch holds up to ${limits.batchItems} items and ${limits.batchBytes / 2 ** 20} MB, and any other body 16 kB.`,
   ],
   unsupported_type: [415, 'Send the body as application/json.'],
   throttled: [429, 'Too many failed sign-ins. Try again later.'],

@@ -197,6 +197,26 @@ test('a malformed item of any shape is invalid, and its neighbours land', async 
   );
 });
 
+test('a malformed item is told which field is at fault, each time it is sent', async () => {
+  const items = [
+    command(valve, 'close', { issuedAt: '2026-03-01 12:00' }),
+    { ...command(valve, 'close'), id: 'first' },
+    newLine({
+      points: [
+        { lat: 1, lng: 1 },
+        { lat: 91, lng: 1 },
+      ],
+    }),
+  ];
+  const { results } = await manager.send(...items);
+  expect(results.map(({ field }) => field)).toEqual([
+    'payload.issuedAt',
+    'id',
+    'payload.changes.points.1.lat',
+  ]);
+  expect((await manager.send(...items)).results).toEqual(results);
+});
+
 test('a batch may reach the limits and not pass them', async () => {
   const full = Array.from({ length: limits.batchItems }, () =>
     command(valve, 'close'),

@@ -96,6 +96,12 @@ test.each([
     { body: '<a/>', headers: { 'content-type': 'text/xml' } },
     '415 unsupported_type',
   ],
+  [
+    'JSON labelled as text',
+    '/auth/login',
+    { body: {}, headers: { 'content-type': 'text/plain' } },
+    '415 unsupported_type',
+  ],
 ])('%s gets a code and a message', async (_name, path, request, expected) => {
   const answer = await server.call(path, request);
   expect(outcome(answer)).toBe(expected);

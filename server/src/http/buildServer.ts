@@ -66,6 +66,8 @@ export function buildServer(options: ServerOptions): FastifyInstance {
     return503OnClosing: false,
   }) as unknown as FastifyInstance;
 
+  // fetch() labels a body as plain text unless told otherwise; its sender should hear that.
+  app.removeContentTypeParser('text/plain');
   app.setValidatorCompiler(validatorCompiler);
   // Answers are typed by their schemas. Checking each row again would double a sync's cost.
   app.setSerializerCompiler(() => answer => JSON.stringify(answer));

@@ -54,11 +54,11 @@ export async function applyIntakes(
   const reportUpdates: ReportUpdate[] = [];
 
   function verdictOn(
-    { id, content, act }: Entry,
+    { id, content, act, field }: Entry,
     { actor, deviceId, receivedAt }: Intake,
   ): Verdict {
     if (!id) {
-      return refusedFor('invalid');
+      return { ...refusedFor('invalid'), field };
     }
     const first = judged.get(id);
     if (first) {
@@ -68,7 +68,7 @@ export async function applyIntakes(
     }
     const { verdict, changes } = act
       ? judgeAct(act, ledger, receivedAt)
-      : { verdict: refusedFor('invalid') };
+      : { verdict: { ...refusedFor('invalid'), field } };
     commands.push(...(changes?.commands ?? []));
     reportUpdates.push(...(changes?.reportUpdates ?? []));
     const record: JudgedItemRow = {

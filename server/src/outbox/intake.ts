@@ -28,6 +28,8 @@ export interface Entry {
   content: string;
   /** None if the item is malformed. */
   act?: Act;
+  /** Where a malformed item first goes wrong. */
+  field?: string;
 }
 
 /** A batch that has been read, with its entries in the order to judge them. */
@@ -68,10 +70,12 @@ export function readBatch(batch: Batch): Intake {
   const entries = batch.items.map((sent, position): Entry => {
     const fields: { id?: unknown } = Object(sent);
     const sentId = typeof fields.id === 'string' ? fields.id : '';
-    const item = itemSchema.safeParse(sent).data;
-    if (!item) {
+    const { data: item, error } = itemSchema.safeParse(sent);
+    if (error) {
       const id = idInput.safeParse(sentId).data;
-      return { position, sentId, id, content: id ? fingerprintOf(fields) : '' };
+      const content = id ? fingerprintOf(fields) : '';
+      const field = error.issues[0].path.join('.') || undefined;
+      return { position, sentId, id, content, field };
     }
     return {
       position,
