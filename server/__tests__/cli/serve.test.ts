@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
-import { readFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { get } from 'node:https';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -94,6 +94,11 @@ test('what keeps it from starting is named', async () => {
   expect(await refusal(['--tls-cert', 'cert.pem'])).toMatch(
     /both --tls-cert and --tls-key/,
   );
+  writeFileSync(join(database.folder, 'not.pem'), 'text');
+  expect(await refusal(['--tls-cert=not.pem', '--tls-key=not.pem'])).toMatch(
+    /not.pem must be a PEM certificate/,
+  );
+  expect(await refusal(['--host', ''])).toMatch(/Give an address/);
   expect(await refusal(['--trust-proxy', 'anyone'])).toMatch(
     /invalid IP address/,
   );

@@ -10,8 +10,19 @@ export interface ListenOptions {
   logLevel: string;
 }
 
-export function parseList(text: string): string[] {
-  return text.split(',').flatMap(entry => entry.trim() || []);
+/** An option that is given again adds to its list. */
+export function parseList(text: string, earlier: string[] = []): string[] {
+  return [...earlier, ...text.split(',').flatMap(entry => entry.trim() || [])];
+}
+
+/** Node takes an empty host, as an unset shell variable gives, for every address. */
+function parseHost(text: string): string {
+  if (!text.trim()) {
+    throw new InvalidArgumentError(
+      'Give an address: 127.0.0.1 for this machine alone, or 0.0.0.0 for all.',
+    );
+  }
+  return text;
 }
 
 function parsePort(text: string): number {
@@ -23,7 +34,12 @@ function parsePort(text: string): number {
 
 export function addListenOptions(command: Command, logLevel = 'info'): Command {
   return command
-    .option('--host <address>', 'the address to listen on', '127.0.0.1')
+    .option(
+      '--host <address>',
+      'the address to listen on',
+      parseHost,
+      '127.0.0.1',
+    )
     .option('--port <number>', 'the port; 0 takes a free one', parsePort, 8080)
     .option('--tls-cert <file>', 'serve HTTPS with this PEM certificate chain')
     .option('--tls-key <file>', "the certificate's PEM private key")

@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import type { AddressInfo } from 'node:net';
 import { isIPv6 } from 'node:net';
 import { join } from 'node:path';
+import { createSecureContext } from 'node:tls';
 import type { FastifyInstance, FastifyPluginAsync } from 'fastify';
 import { destination } from 'pino';
 import { buildServer } from '../http/buildServer';
@@ -9,7 +10,7 @@ import type { ServerOptions } from '../http/buildServer';
 import { createLogger } from '../http/logging';
 import type { Store } from '../store/types';
 import type { ListenOptions } from './listenOptions';
-import { print } from './output';
+import { describeFailure, print } from './output';
 
 const STOP_WITHIN_MS = 10_000;
 const IDLE_CHECK_MS = 50;
@@ -24,7 +25,15 @@ async function readTls({
   tlsKey,
 }: ListenOptions): Promise<ServerOptions['tls']> {
   if (tlsCert && tlsKey) {
-    return { cert: await readFile(tlsCert), key: await readFile(tlsKey) };
+    const tls = { cert: await readFile(tlsCert), key: await readFile(tlsKey) };
+    try {
+      createSecureContext(tls);
+    } catch (error) {
+      throw new Error(
+        `${tlsCert} and ${tlsKey} must be a PEM certificate and its unencrypted key (${describeFailure(error)}).`,
+      );
+    }
+    return tls;
   }
   if (tlsCert || tlsKey) {
     throw new Error('HTTPS needs both --tls-cert and --tls-key.');
