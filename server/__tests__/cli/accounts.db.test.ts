@@ -83,10 +83,23 @@ test('a new account gets a generated password', async () => {
   expect(await succeeds('zone list')).toMatch(/north +الشمال/);
 });
 
+test('zones that are named in two options all count', async () => {
+  await succeeds('zone add south South');
+  expect(
+    await succeeds(
+      'user add third@example.org --name Third --role inspector --zones north --zones south',
+    ),
+  ).toContain('zones: north,south.');
+});
+
 test('a mistake is named, and changes nothing', async () => {
   const before = await succeeds('user list --json');
   const mistakes = {
     'zone add north Again': /already exists/,
+    'zone add east,west Both': /no comma/,
+    'user add a@example.org, --name A --role manager': /not an e-mail address/,
+    'user add \u200fa@example.org --name A --role manager':
+      /not an e-mail address/,
     'user add FIRST@example.org --name A --role manager': /already exists/,
     'user add nobody --name A --role manager': /not an e-mail address/,
     'user add a@example.org --name A --role admin':

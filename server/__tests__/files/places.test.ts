@@ -139,6 +139,14 @@ describe('zones', () => {
     expect(pick(await city.assets(), 'zoneId')).toEqual([['Market']]);
   });
 
+  test('a name with a comma gives an id without one', async () => {
+    await city.import('z.csv', 'name\n"Market, east"', { as: 'zone' });
+    expect(await listZones(city.store)).toContainEqual({
+      id: 'Market east',
+      name: 'Market, east',
+    });
+  });
+
   test('a column names a zone by id or name, and --zone fills its gaps', async () => {
     const summary = await city.import(
       'a.csv',

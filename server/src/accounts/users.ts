@@ -15,9 +15,11 @@ import { checked } from './checked';
 import { recordAccountEvent } from './events';
 import { requireZones } from './zones';
 
+// Pasting brings along punctuation and invisible marks that no one would type to sign in.
+const ADDRESS_PART = '[^\\s@,;:<>()"\\p{C}]+';
 const emailInput = textInput(3, 254)
   .toLowerCase()
-  .regex(/^[^\s@]+@[^\s@]+$/);
+  .regex(new RegExp(`^${ADDRESS_PART}@${ADDRESS_PART}$`, 'u'));
 
 export const userColumns = [...fieldsOf('users'), 'email' as const].map(
   field => `users.${field}` as const,

@@ -4,12 +4,15 @@ import { findRecords, readRecords } from '../store/records';
 import type { Reader, Writer } from '../store/types';
 import { checked } from './checked';
 
+// A comma would split the id in an account's list of zones.
+const newZoneIdInput = zoneIdInput.regex(/^[^,]*$/);
+
 function checkedZone({ id, name }: Zone): Zone {
   return {
     id: checked(
-      zoneIdInput,
+      newZoneIdInput,
       id,
-      `A zone's id needs 1 to ${limits.zoneIdMax} characters.`,
+      `A zone's id needs 1 to ${limits.zoneIdMax} characters, and no comma.`,
     ),
     name: checked(
       nameInput,
@@ -54,7 +57,7 @@ export async function requireZones(
   const missing = ids.filter(id => !found.some(zone => zone.id === id));
   if (missing.length > 0) {
     throw new Error(
-      `There is no zone ${missing.join(', ')}. Add one with: waterops zone add ID NAME`,
+      `There is no zone ${missing.join(', ')}. See their ids with "waterops zone list", or add one with "waterops zone add ID NAME".`,
     );
   }
 }

@@ -1,6 +1,5 @@
 import {
   codeInput,
-  foldForSearch,
   limits,
   nameInput,
   pointsInput,
@@ -27,8 +26,7 @@ export function readCode(text: string): string {
   const advice = text.length < limits.codeMin ? '. Use --code-prefix' : '';
   return checked(
     codeInput,
-    // Drops the invisible direction marks that an Arabic sheet leaves around Latin text.
-    foldForSearch(text).toUpperCase(),
+    text,
     'code',
     `${limits.codeMin} to ${limits.codeMax} of A-Z, 0-9 and "-"${advice}`,
   );
@@ -43,10 +41,11 @@ export function readName(text: string): string {
   );
 }
 
+/** A name often serves as the id, which cannot hold a comma. */
 export function readZoneId(text: string): string {
   return checked(
     zoneIdInput,
-    text,
+    text.replace(/, ?/g, ' '),
     'zone id',
     `plain text of at most ${limits.zoneIdMax} characters`,
   );
