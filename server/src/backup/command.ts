@@ -1,8 +1,10 @@
 import type { Command } from 'commander';
+import { listUsers } from '../accounts/users';
 import { print } from '../cli/output';
 import { withStore } from '../cli/withStore';
 import { markAsRestored } from '../store/counter';
 import { configuredLocation } from '../store/location';
+import type { Writer } from '../store/types';
 
 const AFTER_RESTORE = `Everyone is signed out. Each device will load the network again, and keeps its unsent work.
 Recheck the accounts with "waterops user list": passwords, roles and deactivations are back as they were in the backup.`;
@@ -13,6 +15,16 @@ function sqliteFile(stepsOnPostgres: string): string {
     throw new Error(`DATABASE_URL selects PostgreSQL. ${stepsOnPostgres}`);
   }
   return location.file;
+}
+
+/** Success on the wrong database would leave the right one unmarked. */
+async function markRestoredCity(writer: Writer): Promise<void> {
+  if ((await listUsers(writer)).length === 0) {
+    throw new Error(
+      'This database has no accounts, so it is not a restored one. Set DATABASE_URL or WATEROPS_DATA as for the server.',
+    );
+  }
+  await markAsRestored(writer);
 }
 
 export function registerBackupCommands(program: Command): void {
@@ -50,7 +62,7 @@ export function registerBackupCommands(program: Command): void {
     .command('mark-restored')
     .description('run after pg_restore, or any other return to an older copy')
     .action(async () => {
-      await withStore(store => store.write(markAsRestored));
+      await withStore(store => store.write(markRestoredCity));
       print(AFTER_RESTORE);
     });
 }
