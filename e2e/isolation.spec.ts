@@ -60,7 +60,7 @@ test('a burst is isolated, widened, found again and reopened with no signal', as
     /V-NORTH.*Closed.*Closed beforehand/,
   ]);
   await expect(
-    text(page, /advice from the map’s geometry.*Last synced/),
+    text(page, /Advice from the map’s geometry.*Last sync: /),
   ).toBeVisible();
   await expect
     .poll(() => drawnIn(page, 'overlay-line'))
@@ -98,6 +98,9 @@ test('a burst is isolated, widened, found again and reopened with no signal', as
   await expect(
     isolationRows(page).filter({ hasText: 'Closed beforehand' }),
   ).toHaveText([/V-NORTH/]);
+  await expect(
+    page.getByRole('button', { name: /^(Open|Start) · / }),
+  ).toHaveCount(3);
   await operateRow(page, 'V-WEST', 'Open V-WEST?');
   await operateRow(page, 'V-FAR', 'Open V-FAR?');
   await operateRow(page, 'W-1', 'Start W-1?');
@@ -144,10 +147,10 @@ test('the list follows other crews, names who can, marks doubts, and is its make
   await isolateAt(page, at(0, 0));
 
   await expect(row(page, 'V-LOCKED')).toHaveText(
-    /Under maintenance.*Who can: Shift Supervisor · Network Manager/,
+    /Under maintenance.*Who can:Shift SupervisorNetwork Manager/,
   );
   await expect(row(page, 'V-SOUTH')).toHaveText(
-    /Outside your zones.*Who can: Network Manager/,
+    /Outside your zones.*Who can:Network Manager/,
   );
   await row(page, 'V-LOCKED').getByRole('button').first().click();
   await expect(toast(page, 'Under maintenance')).toBeVisible();

@@ -52,6 +52,14 @@ export function isDone({ asset, action }: Entry): boolean {
   return asset.status === statusAfter[action];
 }
 
+/** Whether the job still calls for the entry's action. */
+export function isDue(entry: Entry): boolean {
+  const { action, group, asset, wasOff } = entry;
+  return isOff(statusAfter[action])
+    ? !isDone(entry) && (group === 'valves' || group === 'wells')
+    : !isDone(entry) && !wasOff && (group === 'valves' || isOff(asset.status));
+}
+
 export function checklistOf({
   isolation,
   others,

@@ -16,8 +16,8 @@ export const isolation = {
     reopening: 'فُتح {{done}} من {{total}}',
   },
   stage: { label: 'المرحلة', closing: 'الإغلاق', reopening: 'إعادة الفتح' },
-  advice: 'هذه نتيجة إرشادية من رسم الخريطة، فتحقّق منها في الموقع.',
-  dataAge: 'آخر مزامنة: {{age}}.',
+  advice: 'نتيجة إرشادية من رسم الخريطة. تحقّق منها في الموقع.',
+  dataAge: 'آخر مزامنة: {{age}}',
   incomplete:
     'لم تكتمل بيانات الشبكة على هذا الجهاز، فقد تنقص القائمةَ بعضُ المحابس.',
   unbounded: {
@@ -51,6 +51,7 @@ export const isolation = {
   morePeople: 'وآخرون ({{number}})',
   noOneCan: 'لا يوجد حساب مفعّل مخوّل بتشغيله. راجع إدارة النظام.',
   cannotClose: 'لا أستطيع إغلاقه',
+  letsWaterBy: 'ما زال يمرّر الماء',
   canClose: 'أصبح إغلاقه ممكنًا',
   showAsset: 'إظهار {{code}} على الخريطة',
   showSection: 'إظهار المقطع كاملًا',

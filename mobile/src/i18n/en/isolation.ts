@@ -16,8 +16,8 @@ export const isolation = {
     reopening: '{{done}} of {{total}} open again',
   },
   stage: { label: 'Stage', closing: 'Closing', reopening: 'Reopening' },
-  advice: 'This is advice from the map’s geometry. Check it on site.',
-  dataAge: 'Last synced {{age}}.',
+  advice: 'Advice from the map’s geometry. Check it on site.',
+  dataAge: 'Last sync: {{age}}',
   incomplete:
     'This device does not hold the whole network yet, so valves may be missing from the list.',
   unbounded: {
@@ -48,9 +48,10 @@ export const isolation = {
   },
   alsoFor: 'Also listed for {{code}}',
   whoCan: 'Who can:',
-  morePeople: '{{number}} more',
+  morePeople: 'and {{number}} more',
   noOneCan: 'No active account can operate it. Ask system administration.',
   cannotClose: 'Can’t close this one',
+  letsWaterBy: 'It still lets water by',
   canClose: 'It can be closed after all',
   showAsset: 'Show {{code}} on the map',
   showSection: 'Show the whole section',

@@ -45,12 +45,16 @@ export function Summary({
           ))}
         </WrapRow>
       )}
-      <AppText variant="caption" tone="muted">
-        {t('isolation.advice')}
-        {hasSynced &&
-          lastSyncAt &&
-          ` ${t('isolation.dataAge', { age: format.age(lastSyncAt).toLowerCase() })}`}
-      </AppText>
+      <View>
+        <AppText variant="caption" tone="muted">
+          {t('isolation.advice')}
+        </AppText>
+        {hasSynced && lastSyncAt ? (
+          <AppText variant="label">
+            {t('isolation.dataAge', { age: format.age(lastSyncAt) })}
+          </AppText>
+        ) : null}
+      </View>
       {!hasSynced && (
         <Notice tone="danger" message={t('isolation.incomplete')} />
       )}

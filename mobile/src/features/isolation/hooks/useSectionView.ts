@@ -52,7 +52,7 @@ export function useSectionView({
             coordinates: toPosition(doubt.at),
           }),
         ),
-        feature('warning', { type: 'Point', coordinates: toPosition(at) }),
+        feature('highlight', { type: 'Point', coordinates: toPosition(at) }),
       ],
     }),
     [stretches, doubts, at],
