@@ -36,6 +36,13 @@ test('each filter narrows the history, from the server and offline from the devi
       command(south, 'close', '2025-03-01T10:00:00Z'),
     ],
   });
+  await server.send('manager', 'assetEdit', {
+    target: 'asset',
+    targetId: north.id,
+    changes: { retired: true },
+    issuedAt: new Date().toISOString(),
+    baseVersion: north.version,
+  });
   const [opened, closed, superseded, refused] = [
     /Open V-2.*Accepted.*Network Manager · South/,
     /Close V-1.*Accepted.*Day Inspector · North/,
@@ -66,7 +73,9 @@ test('each filter narrows the history, from the server and offline from the devi
 
     await button(page, 'Asset').click();
     await sheet(page).getByRole('searchbox').fill('v-1');
-    await sheet(page).getByRole('button', { name: /V-1/ }).click();
+    await sheet(page)
+      .getByRole('button', { name: /V-1.*Retired/ })
+      .click();
     await expect(rows).toHaveText([closed, superseded]);
 
     await button(page, 'Dates').click();

@@ -40,7 +40,9 @@ export const {
       ...whileInView,
     },
     assetsById: localQuery(build, ['assets'], assetsById),
-    assetSearch: localQuery(build, ['assets'], searchAssets),
+    assetSearch: localQuery(build, ['assets'], (db, text: string) =>
+      searchAssets(db, text),
+    ),
     hasAssets: localQuery(build, ['assets'], (db, _: void) => hasAssets(db)),
     homeBounds: localQuery(build, ['assets', 'waterLines'], homeBounds),
   }),

@@ -10,7 +10,12 @@ export const {
   useReportPagesInfiniteQuery,
 } = localApi.injectEndpoints({
   endpoints: build => ({
-    assetChoices: localQuery(build, ['assets'], searchAssets),
+    assetChoices: localQuery(
+      build,
+      ['assets'],
+      (db, { text, withRetired }: { text: string; withRetired: boolean }) =>
+        searchAssets(db, text, withRetired ? 'all' : 'inService'),
+    ),
     reportPages: build.infiniteQuery<ReportPage, ReportTab, Bookmark | null>({
       infiniteQueryOptions: {
         initialPageParam: null,

@@ -93,6 +93,7 @@ export function FilterBar({ filter, onChange }: FilterBarProps): ReactElement {
         <AssetPicker
           asset={asset}
           error={undefined}
+          withRetired
           onChange={assetId => {
             onChange({ ...filter, assetId: assetId || undefined });
             setPicker(assetId ? null : 'assetId');

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import type { ReactElement, Ref } from 'react';
 import type { TextInput } from 'react-native';
 import { useTranslation } from '../../../i18n';
+import type { Shown } from '../../../services/database';
 import {
   AppText,
   Button,
@@ -13,8 +14,9 @@ import { useAssetChoicesQuery } from '../queries';
 import { AssetRow } from './AssetRow';
 
 interface AssetPickerProps {
-  asset: Asset | null | undefined;
+  asset: Shown<Asset> | null | undefined;
   error: string | undefined;
+  withRetired?: boolean;
   /** An empty id clears the choice. */
   onChange(assetId: string): void;
   /** Lets a form move the focus here when no asset was chosen. */
@@ -27,12 +29,16 @@ const MOST_SHOWN = 5;
 export function AssetPicker({
   asset,
   error,
+  withRetired = false,
   onChange,
   searchRef,
 }: AssetPickerProps): ReactElement {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
-  const { data: matches = [], isFetching } = useAssetChoicesQuery(search);
+  const { data: matches = [], isFetching } = useAssetChoicesQuery({
+    text: search,
+    withRetired,
+  });
   const hasNoMatch = search.trim() !== '' && !isFetching && !matches.length;
 
   return (

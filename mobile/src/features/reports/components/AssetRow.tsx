@@ -1,11 +1,12 @@
 import type { Asset } from '@waterops/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { joinFacts, useTranslation } from '../../../i18n';
+import type { Shown } from '../../../services/database';
 import { assetIcons, ListRow } from '../../../shared/components';
 import { statusTones } from '../../../theme';
 
 interface AssetRowProps {
-  asset: Asset;
+  asset: Shown<Asset>;
   trailing?: ReactNode;
   onPress?(): void;
 }
@@ -20,6 +21,7 @@ export function AssetRow({ asset, ...row }: AssetRowProps): ReactElement {
       meta={joinFacts(
         asset.name,
         t(asset.retired ? 'common.retired' : `common.status.${asset.status}`),
+        asset.unsent && t(`common.unsent.${asset.unsent}`),
         asset.underMaintenance && t('common.underMaintenance'),
       )}
       {...row}

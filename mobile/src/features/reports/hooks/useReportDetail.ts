@@ -20,7 +20,7 @@ import type { Step } from '../steps';
 
 export interface ReportRecords {
   report: Shown<Report>;
-  asset: Asset;
+  asset: Shown<Asset>;
   updates: Shown<ReportUpdate>[];
   /** Whether it is the only open report on its asset. */
   isLastOpen: boolean;

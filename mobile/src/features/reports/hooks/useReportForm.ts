@@ -11,6 +11,7 @@ import { useController, useForm, useWatch } from 'react-hook-form';
 import type { Control, RefCallBack } from 'react-hook-form';
 import type { z } from 'zod';
 import { useTranslation } from '../../../i18n';
+import type { Shown } from '../../../services/database';
 import { useAssetQuery, useSubmit, useUser } from '../../../services/state';
 import { useToast } from '../../../shared/components';
 import { useLeaveGuard } from '../../../shared/utils';
@@ -18,7 +19,7 @@ import type { LeaveGuard } from '../../../shared/utils';
 
 interface ReportForm {
   control: Control<z.input<typeof reportFieldsSchema>, unknown, ReportFields>;
-  asset: Asset | null | undefined;
+  asset: Shown<Asset> | null | undefined;
   assetError: string | undefined;
   assetSearchRef: RefCallBack;
   chooseAsset(assetId: string): void;

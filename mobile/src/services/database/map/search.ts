@@ -9,13 +9,14 @@ import { searchForm } from './searchText';
 export const SEARCH_LIMIT = 20;
 
 /**
- * Finds assets in service. The exact code comes first, then codes that begin
+ * Finds assets, by default those in service. The exact code comes first, then codes that begin
  * with the text, codes that hold it, names with a word that begins with it,
  * and last anything that holds all of its words.
  */
 export async function searchAssets(
   db: LocalDatabase,
   text: string,
+  scope: 'inService' | 'all' = 'inService',
 ): Promise<Shown<Asset>[]> {
   const typed = foldForSearch(text.slice(0, limits.nameMax));
   const words = searchForm(typed).split(/\s+/).filter(Boolean);
@@ -23,12 +24,14 @@ export async function searchAssets(
     return [];
   }
 
+  const inScope = scope === 'all' ? '' : 'AND retired = 0';
+
   // The index on codes answers this at once, and '~' sorts after all that a code may hold.
   const code = typed.toUpperCase();
   const byCode = await readShown(
     db,
     'assets',
-    `WHERE code >= ? AND code < ? AND retired = 0 ORDER BY code LIMIT ${SEARCH_LIMIT}`,
+    `WHERE code >= ? AND code < ? ${inScope} ORDER BY code LIMIT ${SEARCH_LIMIT}`,
     [code, `${code}~`],
   );
   if (byCode.length === SEARCH_LIMIT) {
@@ -48,7 +51,7 @@ export async function searchAssets(
   const phrase = words.join(' ');
   const ranked = await db.query<{ id: string }>(
     `SELECT id FROM shownAssets
-     WHERE ${words.map(() => 'instr(searchText, ?)').join(' AND ')} AND retired = 0
+     WHERE ${words.map(() => 'instr(searchText, ?)').join(' AND ')} ${inScope}
      ORDER BY ${rank}, length(code), code LIMIT ${SEARCH_LIMIT}`,
     [...words, code, joined, joined, joined, phrase, phrase],
   );
