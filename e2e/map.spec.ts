@@ -252,9 +252,18 @@ test('on a wide screen the detail is a panel with an address, and a change resen
   expect(resent).not.toContain('lines');
   expect(resent).not.toContain('labels');
 
+  await button(page, 'Open').click();
+  await sheet(page).getByRole('textbox').fill('Half a note');
   await page.goBack();
+  await button(sheet(page), 'Keep editing').click();
+  await expect(sheet(page)).toContainText('Open V-2?');
+  await expect(sheet(page).getByRole('textbox')).toHaveValue('Half a note');
+  await button(sheet(page), 'Cancel').click();
+  await button(sheet(page), 'Leave').click();
   await expect(statusCard(page)).toContainText('Open');
+  await button(page, 'Close').click();
   await page.goBack();
+  await expect(sheet(page)).toBeHidden();
   await expect(statusCard(page)).toBeHidden();
   await page.goForward();
   await page.reload();

@@ -21,6 +21,7 @@ export const assets = {
       '{{person}} recorded “{{action}}” on {{time}}. The maintenance lock refused it, but it may have been done all the same.',
     confirm: 'Confirm status',
     found: 'Status found on site',
+    choose: 'Choose the status that was found',
   },
   confirm: {
     open: 'Open {{code}}?',

@@ -1,11 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { z } from 'zod';
 import { useTranslation } from '../../i18n';
 import type { Tone } from '../../theme';
-import { useLeaveGuard } from '../utils';
+import { useKeyboardIsUp, useLeaveGuard } from '../utils';
 import { Button } from './Button';
 import { Notice } from './Notice';
 import { Sheet } from './Sheet';
@@ -36,6 +38,8 @@ export function NoteSheet({
   ...sheet
 }: NoteSheetProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const keyboardIsUp = useKeyboardIsUp();
   const [isAsking, setAsking] = useState(false);
   const { control, handleSubmit, reset } = useForm({
     resolver: zodResolver(z.object({ text: note.input })),
@@ -50,7 +54,20 @@ export function NoteSheet({
     }
   }, [sheet.visible, reset]);
 
-  const askOrClose = (): void => (hasText ? setAsking(true) : onClose());
+  const askOrClose = (): void => {
+    Keyboard.dismiss();
+    if (hasText) {
+      setAsking(true);
+    } else {
+      onClose();
+    }
+  };
+  // Between tabs and selections a browser's Back removes no screen, so the guard does not hear of it.
+  const followNavigation = useEffectEvent(() => sheet.visible && askOrClose());
+  useEffect(
+    () => navigation.addListener('state', () => followNavigation()),
+    [navigation],
+  );
   const stay = (): void => {
     setAsking(false);
     guard.stay();
@@ -86,12 +103,14 @@ export function NoteSheet({
           // A sheet that is sliding away can still be tapped.
           onPress={handleSubmit(({ text }) => sheet.visible && onConfirm(text))}
         />
-        <Button
-          variant="outline"
-          tone="neutral"
-          label={t('common.cancel')}
-          onPress={askOrClose}
-        />
+        {!keyboardIsUp && (
+          <Button
+            variant="outline"
+            tone="neutral"
+            label={t('common.cancel')}
+            onPress={askOrClose}
+          />
+        )}
       </>
     );
 

@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../i18n';
 import { corners, shadows, sizes, space, themedStyles } from '../../theme';
-import { useWideLayout } from '../utils';
+import { useKeyboardIsUp, useWideLayout } from '../utils';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
@@ -31,6 +31,7 @@ export function Sheet({
   const { t } = useTranslation();
   const isWide = useWideLayout();
   const insets = useSafeAreaInsets();
+  const keyboardIsUp = useKeyboardIsUp();
   return (
     <Overlay
       visible={visible}
@@ -43,6 +44,7 @@ export function Sheet({
           styles.sheet,
           isWide && styles.floating,
           { paddingBottom: insets.bottom + space.lg },
+          keyboardIsUp && styles.aboveKeyboard,
         ]}
       >
         {!isWide && <View style={styles.handle} />}
@@ -86,6 +88,7 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
     ...shadows.overlay,
   },
+  aboveKeyboard: { maxHeight: '100%', paddingBottom: space.sm },
   floating: { borderRadius: corners.sheet },
   handle: {
     alignSelf: 'center',

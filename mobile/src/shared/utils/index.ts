@@ -1,4 +1,5 @@
 export * from './problemText';
 export * from './useFormat';
+export * from './useKeyboardIsUp';
 export * from './useLeaveGuard';
 export * from './useWideLayout';

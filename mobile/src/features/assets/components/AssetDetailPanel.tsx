@@ -1,20 +1,47 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { useTranslation } from '../../../i18n';
 import { IconButton, Page, RecordFallback } from '../../../shared/components';
+import { useOperation } from '../hooks/useOperation';
+import type { Operation } from '../hooks/useOperation';
 import { useAssetDetailQuery } from '../queries';
 import { AssetPage } from './AssetPage';
+import { CommandSheet } from './CommandSheet';
 
 interface AssetDetailPanelProps {
-  assetId: string;
+  /** Without one, the panel is away. */
+  assetId: string | undefined;
+  style: StyleProp<ViewStyle>;
   /** Absent when it is the whole screen, which has Back instead. */
   onClose?(): void;
 }
 
-/** Fills its parent and scrolls itself. */
+interface ContentProps extends Pick<AssetDetailPanelProps, 'onClose'> {
+  assetId: string;
+  operation: Operation;
+}
+
+/** The sheet outlives the asset's page, so that Back or a turned tablet drops no typed note. */
 export function AssetDetailPanel({
   assetId,
+  style,
   onClose,
 }: AssetDetailPanelProps): ReactElement {
+  const operation = useOperation();
+  return (
+    <>
+      {assetId ? (
+        <View key={assetId} style={style}>
+          <Content assetId={assetId} operation={operation} onClose={onClose} />
+        </View>
+      ) : null}
+      <CommandSheet operation={operation} />
+    </>
+  );
+}
+
+function Content({ assetId, operation, onClose }: ContentProps): ReactElement {
   const { t } = useTranslation();
   const query = useAssetDetailQuery(assetId);
   const closeButton = onClose && (
@@ -22,8 +49,8 @@ export function AssetDetailPanel({
   );
   return query.currentData ? (
     <AssetPage
-      key={assetId}
       records={query.currentData}
+      operation={operation}
       closeButton={closeButton}
     />
   ) : (

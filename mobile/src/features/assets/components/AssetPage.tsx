@@ -12,27 +12,29 @@ import {
 import { ReportRow } from '../../reports';
 import { useAssetDetail } from '../hooks/useAssetDetail';
 import type { AssetRecords } from '../hooks/useAssetDetail';
+import type { Operation } from '../hooks/useOperation';
 import { AssetFacts } from './AssetFacts';
 import { LockNotice, NotSentNotice, VerifyNotice } from './AssetNotices';
 import { CommandBar } from './CommandBar';
-import { CommandSheet } from './CommandSheet';
 import { RecentCommands } from './RecentCommands';
 import { StatusCard } from './StatusCard';
 
 interface AssetPageProps {
   records: AssetRecords;
+  operation: Operation;
   /** Only a panel has one, and a panel has the map beside it already. */
   closeButton: ReactNode;
 }
 
 export function AssetPage({
   records,
+  operation,
   closeButton,
 }: AssetPageProps): ReactElement {
   const { t } = useTranslation();
   const detail = useAssetDetail(records);
   const { asset, openReports, commands } = records;
-  const { user, actions, operation, toVerify } = detail;
+  const { user, actions, toVerify } = detail;
   const canOperate = actions.length > 0;
 
   return (
@@ -76,7 +78,9 @@ export function AssetPage({
         <VerifyNotice
           refused={toVerify}
           onConfirm={
-            canOperate ? () => detail.confirmStatus(toVerify) : undefined
+            canOperate
+              ? () => operation.verify(asset, toVerify.action)
+              : undefined
           }
         />
       )}
@@ -119,7 +123,6 @@ export function AssetPage({
         )}
       </Section>
       <RecentCommands commands={commands} />
-      <CommandSheet operation={operation} />
     </Page>
   );
 }

@@ -37,7 +37,7 @@ export function CommandSheet({
       note={{ label: t('assets.confirm.note'), input: noteInput }}
       confirm={{
         label: t('common.confirm'),
-        tone: statusTones[statusAfter[action]],
+        tone: action && statusTones[statusAfter[action]],
         busy: operation.isSaving,
       }}
       failure={problem && t(`common.block.${problem}`)}
@@ -54,7 +54,12 @@ export function CommandSheet({
             icon: statusIcons[statusAfter[value]],
           }))}
           value={action}
-          onChange={found => operation.verify(asset, found)}
+          error={
+            request.isUnanswered && !action
+              ? t('assets.verify.choose')
+              : undefined
+          }
+          onChange={operation.answer}
         />
       )}
     </NoteSheet>

@@ -5,7 +5,6 @@ import {
   commandToVerify,
   coversZone,
   reportRefusal,
-  statusAfter,
 } from '@waterops/domain';
 import type {
   Actor,
@@ -18,8 +17,6 @@ import { useTranslation } from '../../../i18n';
 import type { Shown } from '../../../services/database';
 import { useUser } from '../../../services/state';
 import { useToast } from '../../../shared/components';
-import { useOperation } from './useOperation';
-import type { Operation } from './useOperation';
 
 export interface AssetRecords {
   asset: Shown<Asset>;
@@ -31,12 +28,9 @@ export interface AssetRecords {
 interface AssetDetail {
   user: Actor;
   actions: readonly CommandAction[];
-  operation: Operation;
   /** A refused command that may have been carried out all the same. */
   toVerify: Command | undefined;
   canEdit: boolean;
-  /** Offers the status shown, or for an unknown one what the refused command would have set. */
-  confirmStatus(refused: Command): void;
   newReport(): void;
   edit(): void;
   showOnMap(): void;
@@ -47,22 +41,13 @@ export function useAssetDetail({ asset, commands }: AssetRecords): AssetDetail {
   const navigation = useNavigation();
   const toast = useToast();
   const user = useUser();
-  const operation = useOperation();
-  const actions = actionsOffered(user, asset.type);
   const assetId = asset.id;
 
   return {
     user,
-    actions,
-    operation,
+    actions: actionsOffered(user, asset.type),
     toVerify: asset.retired ? undefined : commandToVerify(asset, commands),
     canEdit: can(user, 'editNetwork') && !asset.retired,
-    confirmStatus: refused =>
-      operation.verify(
-        asset,
-        actions.find(action => statusAfter[action] === asset.status) ??
-          refused.action,
-      ),
     newReport: () => {
       const refusal = reportRefusal(user, asset);
       if (refusal) {

@@ -6,19 +6,21 @@ import { useSubmit, useUser } from '../../../services/state';
 import type { Submitter } from '../../../services/state';
 import { useToast } from '../../../shared/components';
 
-interface Request {
-  asset: Asset;
-  action: CommandAction;
-  verifying: boolean;
-}
+/** A verification starts with no answer, so that a hurried tap confirms nothing unseen. */
+type Request = { asset: Asset } & (
+  | { verifying: false; action: CommandAction }
+  | { verifying: true; action?: CommandAction; isUnanswered?: boolean }
+);
 
 export interface Operation extends Pick<Submitter, 'isSaving' | 'problem'> {
   /** It outlives the sheet's closing, so that the words stay while the sheet slides away. */
   request: (Request & { isOpen: boolean }) | undefined;
   /** Opens the `CommandSheet`, or says why the action is blocked. */
   begin(asset: Asset, action: CommandAction): void;
-  /** The same for a status found on site, which may be the one already shown. */
-  verify(asset: Asset, action: CommandAction): void;
+  /** The same for checking on site whether a refused action was carried out. */
+  verify(asset: Asset, refused: CommandAction): void;
+  /** What a verification found, which may be the status already shown. */
+  answer(action: CommandAction): void;
   confirm(note: string): void;
   cancel(): void;
 }
@@ -54,13 +56,11 @@ export function useOperation(): Operation {
         { asset, action, verifying: false },
         commandBlock(user, asset, action),
       ),
-    verify: (asset, action) =>
-      ask(
-        { asset, action, verifying: true },
-        commandRefusal(user, asset, action),
-      ),
+    verify: (asset, refused) =>
+      ask({ asset, verifying: true }, commandRefusal(user, asset, refused)),
+    answer: action => setRequest(request && { ...request, action }),
     confirm: async note => {
-      if (request) {
+      if (request?.action) {
         const { asset, action, verifying } = request;
         const submission = await submit({
           kind: 'command',
@@ -70,6 +70,8 @@ export function useOperation(): Operation {
         if (submission?.ok) {
           close();
         }
+      } else if (request?.verifying) {
+        setRequest({ ...request, isUnanswered: true });
       }
     },
     cancel: close,

@@ -24,20 +24,27 @@ export function MapScreen(): ReactElement {
   const { filters, location, taps, search, selectedId, isWide } = screen;
   const [isLegendOpen, setLegendOpen] = useState(false);
 
-  const controls = (
+  // A phone's map is small, so these stand beside the search field instead of over it.
+  const variant = isWide ? 'floating' : 'plain';
+  const aids = (
     <>
       <IconButton
-        variant="floating"
+        variant={variant}
         icon="information-circle-outline"
         label={t('map.legend.title')}
         onPress={() => setLegendOpen(true)}
       />
       <IconButton
-        variant="floating"
+        variant={variant}
         icon="cloud-download-outline"
         label={t('map.offlineMaps')}
         onPress={screen.openOfflineMaps}
       />
+    </>
+  );
+  const controls = (
+    <>
+      {isWide && aids}
       {location.isOffered && (
         <IconButton
           variant="floating"
@@ -60,7 +67,9 @@ export function MapScreen(): ReactElement {
             value={search.text}
             onChangeText={search.setText}
             onSubmitEditing={search.chooseFirst}
+            style={styles.field}
           />
+          {!isWide && aids}
         </View>
         <FilterStrip filters={filters} />
       </View>
@@ -85,15 +94,11 @@ export function MapScreen(): ReactElement {
             <SearchResults search={search} />
           </View>
         </View>
-        {isWide && selectedId ? (
-          <View style={styles.panel}>
-            <AssetDetailPanel
-              key={selectedId}
-              assetId={selectedId}
-              onClose={screen.clearSelection}
-            />
-          </View>
-        ) : null}
+        <AssetDetailPanel
+          assetId={isWide ? selectedId : undefined}
+          style={styles.panel}
+          onClose={screen.clearSelection}
+        />
       </View>
       <TapSheet taps={taps} />
       <LegendSheet
@@ -119,8 +124,14 @@ const useStyles = themedStyles(({ colors }) => ({
     alignItems: 'center',
     paddingBottom: space.sm,
   },
-  search: { paddingHorizontal: space.md },
-  searchColumn: { width: SEARCH_WIDTH },
+  search: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: space.md,
+    paddingEnd: space.xs,
+  },
+  field: { flex: 1, marginEnd: space.xs },
+  searchColumn: { width: SEARCH_WIDTH, paddingEnd: space.sm },
   resultsColumn: { width: PANEL_WIDTH },
   body: { flex: 1, flexDirection: 'row' },
   stage: { flex: 1 },
