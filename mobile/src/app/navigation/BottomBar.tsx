@@ -3,16 +3,26 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../i18n';
 import { AppText, Icon, Touchable } from '../../shared/components';
+import { useKeyboardIsUp, useWideLayout } from '../../shared/utils';
 import { corners, space, themedStyles, useTheme } from '../../theme';
 import { useTabLinks } from './tabs';
 import type { TabBarProps } from './tabs';
 
-export function BottomBar(bar: TabBarProps): ReactElement {
+/** A wide screen has its tabs on top, and needs only the room for a tablet's home bar. */
+export function BottomBar(bar: TabBarProps): ReactElement | null {
   const styles = useStyles();
   const links = useTabLinks(bar);
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
   const insets = useSafeAreaInsets();
+  const isWide = useWideLayout();
+  const keyboardIsUp = useKeyboardIsUp();
+  if (keyboardIsUp) {
+    return null;
+  }
+  if (isWide) {
+    return <View style={{ height: insets.bottom }} />;
+  }
   return (
     <View
       role="tablist"

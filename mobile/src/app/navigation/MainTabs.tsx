@@ -5,8 +5,6 @@ import { HistoryScreen } from '../../features/history';
 import { MapScreen, selectionHistory } from '../../features/map';
 import { AccountScreen } from '../../features/profile';
 import { ReportListScreen } from '../../features/reports';
-
-import { useWideLayout } from '../../shared/utils';
 import { BottomBar } from './BottomBar';
 import { useTabs } from './tabs';
 import type { TabName } from './tabs';
@@ -31,13 +29,12 @@ function bottomBar({ state, navigation }: BottomTabBarProps): ReactElement {
 
 export function MainTabs(): ReactElement {
   const tabs = useTabs();
-  const isWide = useWideLayout();
   return (
     <Tabs.Navigator
       backBehavior="fullHistory"
       UNSTABLE_router={selectionHistory}
       screenOptions={{ headerShown: false }}
-      tabBar={props => !isWide && bottomBar(props)}
+      tabBar={bottomBar}
     >
       {tabs.map(tab => (
         <Tabs.Screen key={tab} name={tab} component={screens[tab]} />

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../i18n';
 import { AppText, Icon, IconTile, Touchable } from '../../shared/components';
 import { corners, space, themedStyles, useTheme } from '../../theme';
@@ -11,13 +12,16 @@ interface TopBarProps extends TabBarProps {
   children: ReactNode;
 }
 
+const HEIGHT = 72;
+
 export function TopBar({ children, ...bar }: TopBarProps): ReactElement {
   const styles = useStyles();
   const links = useTabLinks(bar);
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
+  const { top } = useSafeAreaInsets();
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, { paddingTop: top, minHeight: HEIGHT + top }]}>
       <View style={styles.brand}>
         <IconTile icon="valve" solid />
         <AppText variant="subheading">{t('common.appName')}</AppText>
@@ -53,7 +57,6 @@ const useStyles = themedStyles(({ colors, tones }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xxl,
-    minHeight: 72,
     paddingHorizontal: space.lg,
     backgroundColor: colors.surface,
     borderBottomWidth: 1,
