@@ -28,4 +28,8 @@ test('a phone asks to be reopened for a new direction, and remembers the languag
   screen.unmount();
   await restoreLanguage();
   expect(translator.language).toBe('ar');
+
+  // As on an Arabic phone's first run, the layout is still left-to-right.
+  render(<LanguageSwitch />);
+  await see('أعد فتح التطبيق');
 });

@@ -12,6 +12,8 @@ export const platformLocale: PlatformLocale = {
   },
   layoutDirection: () => (I18nManager.isRTL ? 'rtl' : 'ltr'),
   directionProps: () => ({}),
+  // Or Android would mirror the layout, but not the icons, at its next measurement.
+  rootStyle: direction => ({ direction }),
   // React Native itself swaps left and right in a mirrored layout.
   textStart: () => 'left',
 };

@@ -9,5 +9,6 @@ export const platformLocale: PlatformLocale = {
   },
   layoutDirection: directionOf,
   directionProps: direction => ({ dir: direction }),
+  rootStyle: () => ({}),
   textStart: direction => (direction === 'rtl' ? 'right' : 'left'),
 };

@@ -19,7 +19,7 @@ export function Surface({ children }: { children: ReactNode }): ReactElement {
           <KeyboardAvoidingView behavior="padding" style={styles.surface}>
             <View
               {...platformLocale.directionProps(direction)}
-              style={styles.surface}
+              style={[styles.surface, platformLocale.rootStyle(direction)]}
             >
               <ToastHost>{children}</ToastHost>
             </View>

@@ -38,7 +38,7 @@ export const common = {
     label: 'Language',
     restartTitle: 'Reopen the app',
     restartMessage:
-      'Close the app and open it again to change the direction of the layout. Your queued actions are kept.',
+      'Close the app fully and open it again to change the direction of the layout. Your queued actions are kept.',
   },
   type: { valve: 'Valve', well: 'Well', waterLine: 'Water line' },
   status: {

@@ -13,16 +13,19 @@ import { Chip } from './Chip';
 import { Dialog } from './Dialog';
 import { WrapRow } from './Row';
 
+function awaitsRestart(language: Language): boolean {
+  return platformLocale.layoutDirection(language) !== directionOf(language);
+}
+
 export function LanguageSwitch(): ReactElement {
   const { t, i18n } = useTranslation();
   const current = useLanguage();
-  const [needsRestart, setNeedsRestart] = useState(false);
+  // Android can start an Arabic phone's first run left-to-right.
+  const [needsRestart, setNeedsRestart] = useState(awaitsRestart(current));
 
   const choose = (language: Language): void => {
     i18n.changeLanguage(language);
-    setNeedsRestart(
-      platformLocale.layoutDirection(language) !== directionOf(language),
-    );
+    setNeedsRestart(awaitsRestart(language));
   };
 
   return (
