@@ -130,7 +130,7 @@ test('a valve is closed offline and synced in Arabic, laid out from the right', 
 
   await goOffline(page);
   await operate(page, 'إغلاق', { note: 'كسر في الخط', confirm: 'تأكيد' });
-  await expect(statusCard(page)).toContainText(/مغلق.*قيد الإرسال/);
+  await expect(statusCard(page)).toContainText(/مغلق.*بانتظار الإرسال/);
   await goOnline(page);
   await expect(commandRows(page)).toHaveText([/مقبول/]);
   expect(await history(server)).toMatchObject([{ note: 'كسر في الخط' }]);
@@ -205,7 +205,13 @@ test('a command that the lock refused asks for verification until the status is 
   await expect(notice).toContainText('Day Inspector recorded “Close”');
   await expect(commandRows(page)).toContainText(['Under maintenance']);
 
-  await operate(page, 'Confirm status');
+  await button(page, 'Confirm status').click();
+  await button(sheet(page), 'Confirm').click();
+  await expect(sheet(page).getByRole('alert')).toContainText(
+    'Choose the status',
+  );
+  await sheet(page).getByRole('radio', { name: 'Open' }).click();
+  await button(sheet(page), 'Confirm').click();
   await expect(notice).toBeHidden();
   await expect(commandRows(page)).toHaveText([/Open.*Accepted/, /Rejected/]);
   await expect(statusCard(page)).toContainText(/Open.*Shift Supervisor/);

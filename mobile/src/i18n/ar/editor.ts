@@ -30,7 +30,7 @@ export const editor = {
     points_many: '{{count}} نقطة',
     points_other: '{{count}} نقطة',
     metres: '{{metres}} م',
-    joined: 'موصول مع {{code}}',
+    joined: 'متصل مع {{code}}',
     undo: 'تراجع',
     clear: 'مسح',
     addTyped: 'إضافة هذه النقطة',
@@ -38,10 +38,10 @@ export const editor = {
   checkFields: 'لم يُحفظ. راجع الحقول المعلَّمة.',
   saved: 'تم حفظ {{code}}',
   retire: {
-    action: 'إخراج من الخدمة',
-    title: 'إخراج {{code}} من الخدمة؟',
+    action: 'شطب',
+    title: 'شطب {{code}}؟',
     message:
       'سيختفي من الخريطة والبحث ولا يمكن إرجاعه. يبقى سجله محفوظًا ورمزه محجوزًا.',
-    done: 'أُخرج {{code}} من الخدمة',
+    done: 'تم شطب {{code}}',
   },
 };

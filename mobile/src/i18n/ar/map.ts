@@ -7,7 +7,7 @@ export const map = {
   zoomIn: 'تكبير',
   zoomOut: 'تصغير',
   myLocation: 'موقعي',
-  locationDenied: 'الموقع غير مسموح لهذا التطبيق. تعمل الخريطة من دونه.',
+  locationDenied: 'إذن تحديد الموقع غير ممنوح للتطبيق. تعمل الخريطة من دونه.',
   locationUnavailable: 'تعذّر تحديد موقعك. حاول مرة أخرى في مكان مكشوف.',
   offlineMaps: 'الخرائط دون اتصال',
   addAsset: 'إضافة أصل',

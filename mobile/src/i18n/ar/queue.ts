@@ -8,9 +8,9 @@ export const queue = {
   banner: {
     offline: 'دون اتصال',
     online: 'متصل',
-    syncing: 'جارٍ المزامنة',
+    syncing: 'تجري المزامنة',
     synced: 'اكتملت المزامنة',
-    firstSync: 'جارٍ مزامنة الشبكة: {{percent}}٪',
+    firstSync: 'تجري مزامنة الشبكة: {{percent}}٪',
     queued_zero: 'لا شيء في الانتظار',
     queued_one: 'إجراء واحد في الانتظار',
     queued_two: 'إجراءان في الانتظار',
@@ -57,12 +57,12 @@ export const queue = {
     asset: {
       create: 'إضافة {{code}}',
       change: 'تعديل {{code}}',
-      retire: 'إخراج {{code}} من الخدمة',
+      retire: 'شطب {{code}}',
     },
     waterLine: {
       create: 'إضافة الخط {{code}}',
       change: 'تعديل الخط {{code}}',
-      retire: 'إخراج الخط {{code}} من الخدمة',
+      retire: 'شطب الخط {{code}}',
     },
   },
   change: {
@@ -92,7 +92,7 @@ export const queue = {
     review: 'مراجعة',
   },
   discard: {
-    title: 'استبعاد هذا الإجراء؟',
+    title: 'حذف هذا الإجراء؟',
     message: 'سيُحذف «{{action}}» ونصّه من هذا الجهاز.',
   },
 };
