@@ -78,6 +78,16 @@ describe('a position that cannot be right', () => {
     expect(counts(allowed)).toEqual({ added: 9 });
   });
 
+  test('can be put right after a first file that was swapped throughout', async () => {
+    await city.import('a.csv', 'code,lng,lat\nV-1,31.95,35.91');
+    const right = 'code,lat,lng\nV-1,31.95,35.91';
+    expect(causes(await city.import('b.csv', right))).toEqual([
+      expect.stringContaining('--allow-far'),
+    ]);
+    await city.import('b.csv', right, { allowFar: true });
+    expect(pick(await city.assets(), 'lat', 'lng')).toEqual([[31.95, 35.91]]);
+  });
+
   test('is noticed when the network is only lines', async () => {
     const line = 'code,wkt\nP-1,"LINESTRING (35.9 31.9, 35.91 31.9)"';
     await city.import('a.csv', line, { as: 'line' });
@@ -161,4 +171,11 @@ describe('zones', () => {
       city.import('a.csv', valves, { zone: 'east' }),
     ).rejects.toThrow('waterops zone add');
   });
+});
+
+test('a condition that no row meets is answered with what the column holds', async () => {
+  const file = 'code,kind,lat,lng\nV-1,Gate,1,2\nV-2,Air,1,2\nV-3,Gate,1,2';
+  await expect(
+    city.import('a.csv', file, { where: [['kind', 'gate']] }),
+  ).rejects.toThrow('"kind" holds "Gate", "Air".');
 });

@@ -34,7 +34,7 @@ function usualCorners(points: readonly Point[]): Point[] {
 
 function farCause(reach: Bbox, { lat, lng }: Point): string {
   if (isWithin(reach, { lat: lng, lng: lat })) {
-    return 'Latitude and longitude are probably swapped';
+    return 'Latitude and longitude are probably swapped. If this row is the right one, give --allow-far';
   }
   return lat === 0 && lng === 0
     ? 'The position was probably never recorded'

@@ -3,7 +3,7 @@ import type { AssetStatus, AssetType, Point } from '@waterops/domain';
 import { findColumns, missingColumn, namedColumn } from '../columns';
 import type { Columns, Field } from '../columns';
 import type { ImportOptions } from '../options';
-import { RowProblem } from '../problems';
+import { listed, quoted, RowProblem } from '../problems';
 import type { Layout, SourceRow } from '../readers/source';
 import { readDiameter } from './diameter';
 import { readCode, readLinePoints, readName, readZoneId } from './fields';
@@ -36,6 +36,14 @@ export interface ZoneEntry {
   name?: string;
   boundary: Boundary;
   points: Point[];
+}
+
+const VALUES_SHOWN = 20;
+
+function someValues(rows: readonly SourceRow[], column: number): string {
+  const values = [...new Set(rows.map(({ cells }) => cells[column]))];
+  const shown = listed(values.slice(0, VALUES_SHOWN)) || 'nothing';
+  return values.length > VALUES_SHOWN ? `${shown} and more` : shown;
 }
 
 /** Reads a source's rows as records. Each method throws a `RowProblem` for a bad row. */
@@ -90,7 +98,13 @@ export class Interpreter {
         ),
     );
     if (selected.length === 0) {
-      throw new Error('No row matches --where, which compares values exactly.');
+      const held = conditions.map(
+        ([column]) =>
+          `${quoted(this.source.columns[column])} holds ${someValues(rows, column)}.`,
+      );
+      throw new Error(
+        `No row matches --where, which compares values exactly. ${held.join(' ')}`,
+      );
     }
     return selected;
   }
