@@ -7,6 +7,7 @@ import loadSqlite, {
 import type { Cell } from '@waterops/domain';
 import { expose } from 'comlink';
 import type { Statement } from '../types';
+import { bindCells } from './bindCells';
 import { connectionSettings, DATABASE_NAME } from './connection';
 import { holdLock } from './holdLock';
 
@@ -21,11 +22,12 @@ const poolOptions = {
   forceReinitIfPreviouslyFailed: true,
 };
 
+let sqlite: Sqlite3Static;
 let database: Database;
 const prepared = new Map<string, PreparedStatement>();
 
 /** The browser may free a dead worker's files a moment after its lock. */
-async function openFiles(sqlite: Sqlite3Static): Promise<SAHPoolUtil> {
+async function openFiles(): Promise<SAHPoolUtil> {
   for (let attempt = 1; ; attempt += 1) {
     try {
       return await sqlite.installOpfsSAHPoolVfs(poolOptions);
@@ -55,9 +57,7 @@ function query(sql: string, params: readonly Cell[] = []): unknown[] {
   const statement = prepare(sql);
   const rows = [];
   try {
-    if (params.length > 0) {
-      statement.bind(params);
-    }
+    bindCells(sqlite, statement, params);
     let columns: string[] | undefined;
     while (statement.step()) {
       columns ??= statement.getColumnNames();
@@ -81,11 +81,8 @@ function execute(statements: readonly Statement[]): void {
 
 async function open(): Promise<void> {
   // The last page's worker can outlive that page and its tab lock.
-  const [sqlite] = await Promise.all([
-    loadSqlite(),
-    holdLock('waterops-files'),
-  ]);
-  const files = await openFiles(sqlite);
+  [sqlite] = await Promise.all([loadSqlite(), holdLock('waterops-files')]);
+  const files = await openFiles();
   database = new files.OpfsSAHPoolDb(DATABASE_NAME);
   execute([
     // This comes first: with no shared memory, a file in WAL mode opens no other way.
