@@ -1,23 +1,6 @@
-import './src/app/validation';
 import './src/theme/web.css';
-import { AppRegistry } from 'react-native';
-import { App } from './App';
+import { beginOpeningDriver } from './src/services/database/drivers';
 
-// React Native for Web lets the space bar press buttons only.
-document.addEventListener('keydown', event => {
-  if (
-    event.key === ' ' &&
-    ['checkbox', 'radio', 'tab'].includes(event.target.role)
-  ) {
-    event.preventDefault();
-    event.target.click();
-  }
-});
-
-AppRegistry.registerComponent('WaterOps', () => App);
-AppRegistry.runApplication('WaterOps', {
-  rootTag: document.getElementById('root'),
-});
-
-// Browsers offer none on plain HTTP, where the app says why it cannot start.
-navigator.serviceWorker?.register('/service-worker.js').catch(console.error);
+// A worker starts only while the page is idle, so the app's long script comes after it.
+beginOpeningDriver();
+import(/* webpackChunkName: "app" */ './src/app/runInBrowser');

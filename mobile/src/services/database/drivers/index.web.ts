@@ -22,7 +22,7 @@ async function claimForThisTab(): Promise<() => void> {
   }
 }
 
-export async function openDriver(): Promise<SqlDriver> {
+async function connect(): Promise<SqlDriver> {
   const releaseTab = await claimForThisTab();
   const worker = new Worker(new URL('./sqliteWorker.ts', import.meta.url));
   const database = wrap<WorkerDatabase>(worker);
@@ -62,4 +62,19 @@ export async function openDriver(): Promise<SqlDriver> {
         return database.close().finally(stop);
       }),
   };
+}
+
+let opening: Promise<SqlDriver> | undefined;
+
+/** Lets SQLite load in its worker while the page is still loading the app. */
+export function beginOpeningDriver(): void {
+  opening = connect();
+  // A failure is told to whoever asks for the driver.
+  opening.catch(() => undefined);
+}
+
+export function openDriver(): Promise<SqlDriver> {
+  const driver = opening ?? connect();
+  opening = undefined;
+  return driver;
 }
