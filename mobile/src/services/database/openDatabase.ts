@@ -1,7 +1,9 @@
-import { Mutex } from 'async-mutex';
+import { Semaphore } from 'async-mutex';
 import { migrations } from './migrations';
 import { viewDefinitions } from './tables';
 import type { LocalDatabase, SqlDriver, SqlRunner } from './types';
+
+const MOST_READS_AT_ONCE = 16;
 
 const settings = [
   'PRAGMA synchronous = FULL',
@@ -65,10 +67,13 @@ export async function openDatabase(driver: SqlDriver): Promise<LocalDatabase> {
     await driver.close();
     throw error;
   }
-  const turn = new Mutex();
+  // Reads go to the driver together, so that a screen's queries are answered in one frame.
+  const turn = new Semaphore(MOST_READS_AT_ONCE);
+  const alone = <Result>(work: () => Promise<Result>): Promise<Result> =>
+    turn.runExclusive(work, MOST_READS_AT_ONCE);
   return {
     query: (sql, params) => turn.runExclusive(() => driver.query(sql, params)),
-    transaction: work => turn.runExclusive(() => transact(driver, work)),
-    close: () => turn.runExclusive(() => driver.close()),
+    transaction: work => alone(() => transact(driver, work)),
+    close: () => alone(() => driver.close()),
   };
 }
