@@ -48,4 +48,4 @@ async function checkBundle(platform, scratch) {
   ]);
 }
 
-module.exports = { checkBundle };
+module.exports = { checkBundle, hermesc };
