@@ -43,6 +43,40 @@ function faultsOn(page) {
   });
 }
 
+/** Doubles the text, as a phone's largest setting does, and finds what is then out of reach. */
+function faultsWithLargeText(page) {
+  return page.evaluate(() => {
+    const texts = [...document.querySelectorAll('#root [dir]')].filter(
+      element => element.style.fontSize && element.checkVisibility(),
+    );
+    const scale = factor => {
+      for (const { style } of texts) {
+        style.fontSize = `${parseFloat(style.fontSize) * factor}px`;
+        style.lineHeight = `${parseFloat(style.lineHeight) * factor}px`;
+      }
+    };
+    const scrollsAlong = (element, overflow) =>
+      element !== null &&
+      (getComputedStyle(element)[overflow] === 'auto'
+        ? element.clientHeight >= 48
+        : scrollsAlong(element.parentElement, overflow));
+
+    scale(2);
+    const lost = texts.filter(text => {
+      const { left, right, bottom } = text.getBoundingClientRect();
+      return (
+        ((left < -1 || right > innerWidth + 1) &&
+          !scrollsAlong(text, 'overflowX')) ||
+        (bottom > innerHeight + 1 && !scrollsAlong(text, 'overflowY'))
+      );
+    });
+    scale(1 / 2);
+    return texts.length > 0
+      ? lost.map(text => `out of reach: ${text.textContent}`)
+      : ['no text found'];
+  });
+}
+
 const settings = [
   ['English, light, at a desk', DESK],
   [
@@ -52,7 +86,7 @@ const settings = [
 ];
 
 for (const [name, options] of settings) {
-  test(`every screen passes axe and has targets of 48 or more: ${name}`, async ({
+  test(`every screen passes axe, has targets of 48 or more and takes text at 200%: ${name}`, async ({
     openDevice,
     server,
   }) => {
@@ -77,6 +111,7 @@ for (const [name, options] of settings) {
         .configure({ soft: true })
         .poll(() => faultsOn(page), { message: screen, timeout: 10_000 })
         .toEqual([]);
+      expect.soft(await faultsWithLargeText(page), screen).toEqual([]);
     };
 
     await check('sign-in');

@@ -2,8 +2,8 @@ import { execFileSync } from 'node:child_process';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { act } from '@testing-library/react-native/pure';
-import { I18nManager } from 'react-native';
+import { act, screen, within } from '@testing-library/react-native/pure';
+import { DeviceEventEmitter, I18nManager } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 import {
   accounts,
@@ -13,6 +13,7 @@ import {
   RunningServer,
 } from '../../../e2e/support/server';
 import { ar } from '../../src/i18n/ar';
+import { migrations } from '../../src/services/database/migrations';
 import { cameraStops } from './fakes/mapbox';
 import { network } from './fakes/network';
 import { sqlite } from './fakes/sqlite';
@@ -77,6 +78,7 @@ afterEach(async () => {
   await quit();
   sqlite.erase();
   preferences.clear();
+  network.brokenPath = null;
   network.switchTo('wifi');
   expect(complaints).toEqual([]);
 });
@@ -85,6 +87,13 @@ async function signIn(account) {
   await type('E-mail', accounts[account].email);
   await type('Password', PASSWORD);
   await tap('Sign in');
+}
+
+const statusCard = () => within(screen.getByTestId('asset-status'));
+
+function moveKeyboard(event) {
+  const endCoordinates = { screenX: 0, screenY: 420, width: 390, height: 280 };
+  act(() => DeviceEventEmitter.emit(event, { endCoordinates }));
 }
 
 test('an inspector closes a valve with no signal, and it arrives after a restart', async () => {
@@ -124,6 +133,61 @@ test('an inspector closes a valve with no signal, and it arrives after a restart
     assets: [{ code: 'V-1', status: 'closed' }],
     commands: [{ state: 'accepted', note: 'أُغلق بسبب تسرب' }],
   });
+});
+
+test('work outlasts a full disk, a failing server and an older app, and each says so', async () => {
+  const place = { lat: CENTRE.lat - 0.001, lng: CENTRE.lng };
+  await mockServer.addAsset('V-2', { status: 'open', ...place });
+  const openValve = async () => {
+    await showMap(place);
+    await until(() => expect(markerOf('V-2')).toBeDefined());
+    await tapMap(place);
+  };
+  launch();
+  await signIn('inspector');
+  await see(/All synced/);
+  await openValve();
+  await tap('Close');
+  await type('Note (optional)', 'Stiff spindle');
+  moveKeyboard('keyboardDidShow');
+  expect(screen.queryByText('Cancel')).toBeNull();
+  moveKeyboard('keyboardDidHide');
+  await see('Cancel');
+
+  sqlite.isFull = true;
+  await tap('Confirm');
+  await see(/^Not saved: this device could not store it/);
+  expect(screen.getByDisplayValue('Stiff spindle')).toBeTruthy();
+  expect(statusCard().getByText('Open')).toBeTruthy();
+  sqlite.isFull = false;
+  act(() => network.switchTo('none'));
+  await tap('Confirm');
+  await see(/1 queued/);
+
+  await quit();
+  sqlite.alter(`PRAGMA user_version = ${migrations.length + 1}`);
+  launch();
+  await see('Update the app');
+
+  await quit();
+  sqlite.alter(`PRAGMA user_version = ${migrations.length}`);
+  sqlite.alter('UPDATE outbox SET attempts = 9');
+  network.brokenPath = '/outbox';
+  network.switchTo('wifi');
+  launch();
+  await see('1 sync error');
+  await openValve();
+  await see('Your change has not reached the server');
+  expect(statusCard().getAllByText(/^(Closed|Not sent)$/)).toHaveLength(2);
+  await tap('Open Sync Queue');
+  await see(/Stopped after 10 attempts/);
+
+  network.brokenPath = null;
+  await tap('Retry');
+  await see('Nothing waiting');
+  expect((await mockServer.call('colleague', '/sync')).commands).toContainEqual(
+    expect.objectContaining({ state: 'accepted', note: 'Stiff spindle' }),
+  );
 });
 
 test('a manager reaches every screen, and is asked to reopen for Arabic', async () => {

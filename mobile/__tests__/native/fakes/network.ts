@@ -12,6 +12,8 @@ let lastRequestId = 0;
 const state = () => ({ type, isConnected: type !== 'none', details: {} });
 
 export const network = {
+  /** A path that a proxy answers with 502. */
+  brokenPath: null,
   /** Moves the phone to 'wifi', 'cellular' or 'none', which drops its connections. */
   switchTo(next) {
     if (next !== type) {
@@ -59,6 +61,12 @@ function send(id, { method, url, headers, data, responseType }) {
   requests.set(id, request.on('error', finish));
   if (type === 'none') {
     request.destroy(new Error('No network'));
+  } else if (new URL(url).pathname === network.brokenPath) {
+    setImmediate(() => {
+      emit('didReceiveNetworkResponse', [id, 502, {}, url]);
+      finish();
+      request.destroy();
+    });
   } else {
     request.end(data?.string);
   }

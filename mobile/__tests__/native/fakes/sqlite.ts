@@ -16,6 +16,9 @@ function bindAsAndroid(sql, params) {
 }
 
 function run(database, { sql, params }) {
+  if (sqlite.isFull && /^\s*INSERT/.test(sql)) {
+    throw new Error('database or disk is full');
+  }
   const isAndroid = platform() === 'android';
   // SQLite.m binds every number as a double, as better-sqlite3 does.
   const bound = isAndroid ? bindAsAndroid(sql, params) : params;
@@ -37,8 +40,17 @@ let file;
 export const sqlite = {
   /** How many batches have crossed to native code. */
   batches: 0,
+  isFull: false,
   isOpen: () => connection !== undefined,
+  /** Changes the file while the app is closed. */
+  alter(sql) {
+    const database = new Database(file);
+    database.exec(sql);
+    file = database.serialize();
+    database.close();
+  },
   erase() {
+    sqlite.isFull = false;
     connection = file = undefined;
   },
 };
