@@ -2,6 +2,7 @@ import { ar } from '../../src/i18n/ar';
 import { en } from '../../src/i18n/en';
 import { languageOf } from '../../src/i18n/languages';
 import { joinFacts, leftToRight, translator } from '../../src/i18n/translator';
+import { ageText } from '../../src/shared/utils/ageText';
 
 const PLURAL_FORM = /_(zero|one|two|few|many|other)$/;
 
@@ -77,6 +78,21 @@ test('Arabic keeps six plural forms on an engine without Intl.PluralRules', () =
   } finally {
     Intl.PluralRules = PluralRules;
   }
+});
+
+test.each([
+  [-5, 'Just now', 'الآن'],
+  [1.9, '1 minute ago', 'منذ دقيقة'],
+  [179, '2 hours ago', 'منذ ساعتين'],
+  [3 * 1440, '3 days ago', 'منذ 3 أيام'],
+  [19 * 1440, '19 days ago', 'منذ 19 يومًا'],
+  [800 * 1440, '2 years ago', 'منذ سنتين'],
+])('an age of %d minutes reads "%s"', (minutes, ...words) => {
+  expect(
+    ['en', 'ar'].map(language =>
+      ageText(translator.getFixedT(language), minutes * 60_000),
+    ),
+  ).toEqual(words);
 });
 
 test('a device in any Arabic locale starts in Arabic, and any other in English', () => {

@@ -1,11 +1,11 @@
 import { SYSTEM_USER_ID } from '@waterops/domain';
 import type { Point } from '@waterops/domain';
 import { format } from 'date-fns/format';
-import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { ar } from 'date-fns/locale/ar';
 import { enGB } from 'date-fns/locale/en-GB';
 import { useMemo } from 'react';
 import { leftToRight, useLanguage, useTranslation } from '../../i18n';
+import { ageText } from './ageText';
 import { useMinute } from './useMinute';
 
 /** An ISO 8601 time, or milliseconds since 1970. */
@@ -23,7 +23,6 @@ export interface Formats {
   person(userId: string, fullName: string | null | undefined): string;
 }
 
-const MINUTE_MS = 60_000;
 const dateLocales = { en: enGB, ar };
 const datePatterns = { en: 'd MMM yyyy', ar: 'd MMMM yyyy' };
 const dateTimePatterns = {
@@ -45,16 +44,8 @@ export function useFormat(): Formats {
       dateTime: time => format(time, dateTimePatterns[language], { locale }),
       date: time => format(time, datePatterns[language], { locale }),
       time: time => format(time, 'HH:mm:ss'),
-      age: time => {
-        const now = Math.max(minute, Date.now());
-        return now - new Date(time).getTime() < MINUTE_MS
-          ? t('common.justNow')
-          : formatDistanceStrict(time, now, {
-              locale,
-              addSuffix: true,
-              roundingMethod: 'floor',
-            });
-      },
+      age: time =>
+        ageText(t, Math.max(minute, Date.now()) - new Date(time).getTime()),
       number: value => numbers.format(value),
       coordinates: ({ lat, lng }) =>
         leftToRight(`${lat.toFixed(6)}, ${lng.toFixed(6)}`),
