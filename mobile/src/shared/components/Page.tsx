@@ -1,7 +1,7 @@
 import { useNavigation, useNavigationState } from '@react-navigation/native';
 import { useEffect } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../i18n';
 import { sizes, space, themedStyles } from '../../theme';
@@ -30,6 +30,9 @@ export const column = {
   paddingHorizontal: space.lg,
 } as const;
 
+/** With less room than this for the title, the actions move below it. */
+const TITLE_WIDTH = 96;
+
 /** A screen's frame. A pushed screen gets its back button by itself. */
 export function Page({
   title,
@@ -44,6 +47,7 @@ export function Page({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isPushed = useNavigationState(state => state.type === 'stack');
+  const { fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const homeBar = { paddingBottom: isPushed ? insets.bottom : 0 };
 
@@ -62,7 +66,7 @@ export function Page({
               onPress={() => navigation.goBack()}
             />
           )}
-          <View style={styles.fill}>
+          <View style={[styles.titles, { flexBasis: TITLE_WIDTH * fontScale }]}>
             <AppText
               role="heading"
               aria-level={1}
@@ -112,11 +116,14 @@ const useStyles = themedStyles(({ colors }) => ({
   titleRow: {
     ...column,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     gap: space.md,
     minHeight: 64,
     paddingVertical: space.sm,
   },
+  titles: { flexGrow: 1 },
   toolbar: { ...column, gap: space.sm, paddingBottom: space.sm },
   content: { ...column, flexGrow: 1, gap: space.lg, paddingVertical: space.lg },
   footer: {
