@@ -41,6 +41,7 @@ export function describeContent(
   t: TFunction,
   format: Formats,
   { item, reportTitle }: QueueEntry,
+  zoneName: (zoneId: string) => string,
 ): string[] {
   const present = (...texts: (string | null | undefined)[]): string[] =>
     texts.flatMap(text => text || []);
@@ -52,13 +53,21 @@ export function describeContent(
     case 'reportUpdate':
       return present(reportTitle, item.payload.text);
     case 'assetEdit':
-      return present(describeChanges(t, format, item.payload));
+      return present(describeChanges(t, format, item.payload, zoneName));
   }
 }
 
-function describeChanges(t: TFunction, format: Formats, edit: Edit): string {
+function describeChanges(
+  t: TFunction,
+  format: Formats,
+  edit: Edit,
+  zoneName: (zoneId: string) => string,
+): string {
   const { code, zoneId } = edit.changes;
-  const shared = [code, zoneId && t('queue.change.zone', { zone: zoneId })];
+  const shared = [
+    code,
+    zoneId && t('queue.change.zone', { zone: zoneName(zoneId) }),
+  ];
   if (edit.target === 'waterLine') {
     const { points, diameterMm } = edit.changes;
     return joinFacts(

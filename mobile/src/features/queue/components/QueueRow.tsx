@@ -14,6 +14,7 @@ import {
 import type { IconName } from '../../../shared/components';
 import { useFormat } from '../../../shared/utils';
 import { space, themedStyles } from '../../../theme';
+import { useNames } from '../../reports';
 import { describeAction, describeContent, describeState } from '../wording';
 
 interface QueueRowProps {
@@ -51,9 +52,10 @@ export function QueueRow({
   const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
+  const names = useNames();
   const { item, state } = entry;
   const action = describeAction(t, entry);
-  const content = describeContent(t, format, entry);
+  const content = describeContent(t, format, entry, names.zone);
   const isError = state === 'failed' || state === 'rejected';
   const isWaitingToRetry =
     state === 'pending' && entry.nextAttemptAt !== null && isOnline;
