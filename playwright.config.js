@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const path = require('node:path');
 const { defineConfig } = require('@playwright/test');
 const { launchOptions } = require('./scripts/browser');
@@ -7,7 +8,7 @@ module.exports = defineConfig({
   outputDir: path.join(process.env.BUILD_DIR ?? '.', 'test-results'),
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: '75%',
+  workers: Math.min(availableParallelism(), 4),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
