@@ -12,5 +12,5 @@ export { applyBatch, systemActor } from './outbox/applyBatches';
 export { markAsRestored } from './store/counter';
 export { openStore } from './store/openStore';
 export { readRecords } from './store/records';
-export type { Store, StoreLocation } from './store/types';
+export type { Store } from './store/types';
 export { orderedIds } from './store/orderedIds';

@@ -73,11 +73,10 @@ test('a first sync brings the whole network, retired records too, and no address
   );
 });
 
-test('the dense encoding holds the same records', async () => {
-  await oneOfEverything();
-  const plain = await inspector.sync();
+async function expectDenseToMatch(since = '') {
+  const plain = await inspector.sync(since);
   const dense = densePageSchema.parse(
-    (await inspector.call('/sync?encoding=dense')).body,
+    (await inspector.call(`/sync?encoding=dense&since=${since}`)).body,
   );
 
   expect(dense.cursor).toBe(plain.cursor);
@@ -87,6 +86,19 @@ test('the dense encoding holds the same records', async () => {
       fromStored(name, Object.fromEntries(fields.map((f, i) => [f, row[i]]))),
     );
     expect(records).toEqual(plain[name]);
+  }
+  return dense.cursor;
+}
+
+test('the dense encoding holds the same records, from any cursor, as they change', async () => {
+  const valve = await oneOfEverything();
+  const cursors = [await expectDenseToMatch()];
+  for (let turn = 0; turn < limits.recentCommands + 2; turn++) {
+    await manager.verdicts(command(valve, turn % 2 ? 'open' : 'close'));
+    cursors.push(await expectDenseToMatch(cursors.at(-1)));
+  }
+  for (const cursor of ['', ...cursors]) {
+    await expectDenseToMatch(cursor);
   }
 });
 

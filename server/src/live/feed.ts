@@ -6,9 +6,6 @@ import { readRecords } from '../store/records';
 import type { Reader, Store } from '../store/types';
 import { collectionsChanged, within } from '../sync/changes';
 
-/** Beyond this many changes, a page is cheaper than an event for each. */
-const MOST_EVENTS = 200;
-
 const SOCKETS_PER_MS_OF_REST = 16;
 
 export const SYNC_NEEDED: ServerMessage = { type: 'sync.needed' };
@@ -44,13 +41,22 @@ async function eventsOf<C extends Collection>(
   return records.map(record => toEvent(record));
 }
 
+/**
+ * Beyond this many changes, a page is cheaper than an event for each. A large fleet
+ * gets more, or one short stall would make it sync all at once and cause the next.
+ */
+function mostEventsFor(sockets: number): number {
+  return 200 + Math.min(sockets / 2, 500);
+}
+
 async function eventsSince(
   reader: Reader,
   counter: Counter,
   after: number,
+  sockets: number,
 ): Promise<ServerMessage[]> {
   const names = collectionsChanged(counter, after);
-  if (names.length > 0 && counter.head - after > MOST_EVENTS) {
+  if (names.length > 0 && counter.head - after > mostEventsFor(sockets)) {
     return [SYNC_NEEDED];
   }
   const events = new Set<ServerMessage>();
@@ -88,7 +94,8 @@ export async function followChanges(
   async function publish(): Promise<void> {
     const { counter, events } = await store.read(async reader => {
       const now = await readCounter(reader);
-      const news = audience.size() === 0 ? [] : eventsSince(reader, now, seen);
+      const sockets = audience.size();
+      const news = sockets === 0 ? [] : eventsSince(reader, now, seen, sockets);
       return { counter: now, events: await news };
     });
     if (

@@ -9,7 +9,7 @@ import type { CollectionQuery } from '../store/records';
 import type { Reader } from '../store/types';
 
 /** A stretch of the change counter: above `after`, up to and including `through`. */
-interface Span {
+export interface Span {
   after: number;
   through: number;
 }

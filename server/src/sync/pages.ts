@@ -6,6 +6,7 @@ import { recordsOf } from '../store/records';
 import type { CollectionQuery } from '../store/records';
 import type { Reader, Store } from '../store/types';
 import { nextSpan, syncedRows } from './changes';
+import { RecentRows } from './recentRows';
 
 interface Encoding {
   defaultRows: number;
@@ -58,6 +59,7 @@ function placeOf(cursor: string, { epoch, head }: Counter): number | undefined {
 async function pageMembers(
   reader: Reader,
   request: PageRequest,
+  recent: RecentRows,
 ): Promise<string[]> {
   const encoding: Encoding = encodings[request.encoding];
   const counter = await readCounter(reader);
@@ -73,26 +75,34 @@ async function pageMembers(
     progress: hasMore ? span.through / counter.head : 1,
   };
   const members = [JSON.stringify(header).slice(1, -1)];
-  for (const name of collections) {
-    const rows = changedSince(counter, name, span.after)
-      ? await encoding.rows(
+  const rowsOf = (name: Collection): Promise<string> =>
+    request.encoding === 'dense' && recent.covers(name, span.after, counter)
+      ? recent.read(reader, name, span, counter)
+      : encoding.rows(
           reader,
           name,
           syncedRows(reader, name, span).orderBy('seq'),
-        )
+        );
+  for (const name of collections) {
+    const rows = changedSince(counter, name, span.after)
+      ? await rowsOf(name)
       : '[]';
     members.push(`"${name}":${encoding.table(name, rows)}`);
   }
   return members;
 }
 
-/** A page's JSON text as far as it is the same for everyone. Rows and cursor are of one moment. */
-export async function readPageBeginning(
-  store: Store,
-  request: PageRequest,
-): Promise<string> {
-  const members = await store.read(reader => pageMembers(reader, request));
-  return `{${members.join(',')},`;
+/** Gives a page's JSON text as far as it is the same for everyone. Rows and cursor are of one moment. */
+export type PageReader = (request: PageRequest) => Promise<string>;
+
+export function createPageReader(store: Store): PageReader {
+  const recent = new RecentRows();
+  return async request => {
+    const members = await store.read(reader =>
+      pageMembers(reader, request, recent),
+    );
+    return `{${members.join(',')},`;
+  };
 }
 
 export function pageEnding(personal: Personal): string {

@@ -3,7 +3,7 @@ import { densePageSchema, syncPageSchema } from '@waterops/domain';
 import { z } from 'zod';
 import { isoTime } from '../clock';
 import type { Routes } from '../http/types';
-import { pageEnding, readPageBeginning } from './pages';
+import { createPageReader, pageEnding } from './pages';
 import { createSharedPages } from './sharedPages';
 
 const querySchema = z.object({
@@ -21,7 +21,8 @@ const querySchema = z.object({
 const response = { 200: z.union([syncPageSchema, densePageSchema]) };
 
 export const syncRoutes: Routes = async (app, { store, clock }) => {
-  const sharedPage = createSharedPages(store);
+  const readBeginning = createPageReader(store);
+  const sharedPage = createSharedPages(store, readBeginning);
 
   app.get(
     '/sync',
@@ -35,9 +36,7 @@ export const syncRoutes: Routes = async (app, { store, clock }) => {
     },
     async ({ query, caller, headers }, reply) => {
       const takesGzip = negotiate(headers['accept-encoding'] ?? '', ['gzip']);
-      const page = await (takesGzip
-        ? sharedPage(query)
-        : readPageBeginning(store, query));
+      const page = await (takesGzip ? sharedPage(query) : readBeginning(query));
       const ending = pageEnding({
         me: caller.user,
         serverTime: isoTime(clock()),

@@ -1,8 +1,7 @@
 import pLimit from 'p-limit';
 import { readCounter } from '../store/counter';
 import type { Store } from '../store/types';
-import { readPageBeginning } from './pages';
-import type { PageRequest } from './pages';
+import type { PageReader, PageRequest } from './pages';
 import { gzipBeginning } from './splicedGzip';
 import type { GzipWithEnding } from './splicedGzip';
 
@@ -14,6 +13,7 @@ const KEPT_PAGES = 64;
  */
 export function createSharedPages(
   store: Store,
+  readBeginning: PageReader,
 ): (request: PageRequest) => Promise<GzipWithEnding> {
   const pages = new Map<string, Promise<GzipWithEnding>>();
   // Bounds memory when a whole fleet asks at once, and leaves gaps for the outbox.
@@ -24,9 +24,7 @@ export function createSharedPages(
     const key = JSON.stringify([epoch, head, request]);
     let page = pages.get(key);
     if (!page) {
-      page = inTurn(async () =>
-        gzipBeginning(await readPageBeginning(store, request)),
-      );
+      page = inTurn(async () => gzipBeginning(await readBeginning(request)));
       page.catch(() => pages.delete(key));
       pages.set(key, page);
     }

@@ -1,0 +1,63 @@
+import { fieldsOf } from '@waterops/domain';
+import type { Collection } from '@waterops/domain';
+import type { Counter } from '../store/counter';
+import type { Reader } from '../store/types';
+import { syncedRows } from './changes';
+import type { Span } from './changes';
+
+/** How far behind the change counter a row is still kept. */
+const KEPT_CHANGES = 10_000;
+/** What a shift changes all day, in rows that are short. */
+const keptCollections: Collection[] = ['assets', 'commands'];
+
+/**
+ * The dense text of rows that changed lately. Every device fetches each of them,
+ * but from a cursor of its own, so no page can be shared. The database still says
+ * which rows a page holds, and a row never changes under one number.
+ */
+export class RecentRows {
+  private epoch = '';
+  private texts = new Map<number, string>();
+
+  covers(name: Collection, after: number, { head }: Counter): boolean {
+    return keptCollections.includes(name) && head - after <= KEPT_CHANGES;
+  }
+
+  /** The JSON text of an array of the span's rows. */
+  async read(
+    reader: Reader,
+    name: Collection,
+    span: Span,
+    { epoch }: Counter,
+  ): Promise<string> {
+    if (epoch !== this.epoch || this.texts.size > 2 * KEPT_CHANGES) {
+      this.epoch = epoch;
+      this.texts = new Map();
+    }
+    const { texts } = this;
+    const [[listed]] = await reader.selectCells(
+      reader.db
+        .selectFrom(
+          syncedRows(reader, name, span)
+            .select('seq')
+            .orderBy('seq')
+            .as('page'),
+        )
+        .select(reader.cellsAsJson(['seq']).as('cells')),
+    );
+    const numbers: [number][] = JSON.parse(String(listed));
+    const missing = numbers.filter(([seq]) => !texts.has(seq)).flat();
+    if (missing.length > 0) {
+      const rows = await reader.selectCells(
+        syncedRows(reader, name, {
+          after: missing[0] - 1,
+          through: missing[missing.length - 1],
+        }).select<string>(['seq', ...fieldsOf(name)]),
+      );
+      for (const [seq, ...cells] of rows) {
+        texts.set(Number(seq), JSON.stringify(cells));
+      }
+    }
+    return `[${numbers.map(([seq]) => texts.get(seq))}]`;
+  }
+}
