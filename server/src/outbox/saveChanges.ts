@@ -32,19 +32,24 @@ async function saveVersioned<C extends VersionedCollection>(
   const changed = [...records.values()].filter(
     record => record !== originals.get(record.id),
   );
+  const revisions = changed.flatMap(after => {
+    const before = originals.get(after.id);
+    return before ? { before, after } : [];
+  });
   // Leaving the other columns alone spares their indexes.
   const changedFields = fieldsOf(collection).filter(field =>
-    changed.some(record => {
-      const original = originals.get(record.id);
-      return original && original[field] !== record[field];
-    }),
+    revisions.some(({ before, after }) => before[field] !== after[field]),
   );
-  const rows = changed.map(record => ({
-    seq: writer.nextSeq(collection),
-    stamps: JSON.stringify(ledger.stamps[collection].get(record.id) ?? {}),
-    ...toStored(collection, record),
-    ...('points' in record && lineExtent(record.points)),
-  }));
+  const rows = changed.map(record =>
+    Object.assign(
+      {
+        seq: writer.nextSeq(collection),
+        stamps: JSON.stringify(ledger.stamps[collection].get(record.id) ?? {}),
+      },
+      toStored(collection, record),
+      'points' in record && lineExtent(record.points),
+    ),
+  );
   await writer.insertRows(collection, rows as unknown as Tables[C][], [
     ...changedFields,
     ...(collection === 'waterLines' ? extentColumns : []),

@@ -96,6 +96,11 @@ export async function refreshOverlay(
     return;
   }
   const inUse = await twinsInUse(tx);
+  tx.publish(tablesChanged(inUse));
+  // Emptying a table costs far less than deleting a whole queue's rows one by one.
+  if (!(await hasUnsent(tx, actor.id))) {
+    return emptyTwins(tx, inUse);
+  }
   await tx.execute(
     inUse.flatMap(collection =>
       forList(
@@ -104,7 +109,6 @@ export async function refreshOverlay(
       ),
     ),
   );
-  tx.publish(tablesChanged(inUse));
   const rows = await queryList<OutboxRow>(
     tx,
     `SELECT id, kind, payload, state, subjectId FROM outbox
@@ -126,6 +130,23 @@ async function twinsInUse(tx: Transaction): Promise<OverlaidCollection[]> {
     )}`,
   );
   return overlaidCollections.filter(name => hasRows[name]);
+}
+
+function emptyTwins(
+  tx: Transaction,
+  names: readonly OverlaidCollection[],
+): Promise<void> {
+  return tx.execute(
+    names.map(name => ({ sql: `DELETE FROM ${overlaidTables[name].twin}` })),
+  );
+}
+
+async function hasUnsent(tx: Transaction, userId: string): Promise<boolean> {
+  const rows = await tx.query(
+    `SELECT 1 FROM outbox WHERE userId = ? AND ${UNSETTLED} LIMIT 1`,
+    [userId],
+  );
+  return rows.length > 0;
 }
 
 async function unsentSubjects(
@@ -157,10 +178,6 @@ export async function rebuildOverlay(
   tx: Transaction,
   actor: Actor,
 ): Promise<void> {
-  await tx.execute(
-    Object.values(overlaidTables).map(({ twin }) => ({
-      sql: `DELETE FROM ${twin}`,
-    })),
-  );
+  await emptyTwins(tx, overlaidCollections);
   await refreshOverlay(tx, actor, await unsentSubjects(tx, actor.id));
 }
