@@ -6,7 +6,8 @@ import { readRecords } from '../store/records';
 import type { Reader, Store } from '../store/types';
 import { collectionsChanged, within } from '../sync/changes';
 
-const SOCKETS_PER_MS_OF_REST = 16;
+const SOCKETS_PER_MS_OF_REST = 6;
+const LONGEST_REST_MS = 70;
 
 export const SYNC_NEEDED: ServerMessage = { type: 'sync.needed' };
 
@@ -74,7 +75,7 @@ async function eventsSince(
  */
 async function restAfterWritingTo(sockets: number): Promise<void> {
   if (sockets >= SOCKETS_PER_MS_OF_REST) {
-    await sleep(sockets / SOCKETS_PER_MS_OF_REST);
+    await sleep(Math.min(sockets / SOCKETS_PER_MS_OF_REST, LONGEST_REST_MS));
   }
 }
 
