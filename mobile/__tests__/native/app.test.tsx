@@ -244,3 +244,24 @@ test('a manager reaches every screen, and is asked to reopen for Arabic', async 
   const { translator } = require('../../src/i18n');
   expect(translator.services.pluralResolver.getSuffixes('ar')).toHaveLength(6);
 });
+
+test('an inspector isolates a burst with no signal', async () => {
+  const east = degrees => ({
+    lat: CENTRE.lat - 0.002,
+    lng: CENTRE.lng + degrees,
+  });
+  await mockServer.addLine('L-2', [east(-0.003), east(0.003)]);
+  await mockServer.addAsset('V-3', { status: 'open', ...east(0.001) });
+  launch();
+  await signIn('inspector');
+  await see(/All synced/);
+  act(() => network.switchTo('none'));
+  await showMap(east(0));
+  await until(() => expect(markerOf('L-2')).toBeDefined());
+  await tapMap(east(0));
+  await tap('Isolate here');
+  await see('0 of 1 closed');
+  await tap('Close · V-3');
+  await tap('Confirm');
+  await see('1 of 1 closed');
+});
