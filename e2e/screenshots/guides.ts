@@ -18,6 +18,7 @@ import {
   test,
 } from '../support/fixtures';
 import { banner, historyRows, queueRows, synced, tab } from '../support/frame';
+import { isolateAt, isolationRows } from '../support/isolation';
 import { mapIdle, moveMap } from '../support/map';
 
 const PHONE = { viewport: { width: 390, height: 760 }, deviceScaleFactor: 1.5 };
@@ -102,6 +103,16 @@ test('supervisor', async ({ server, openDevice }) => {
     town.assets.find(asset => asset.status === 'running'),
   );
   await save(page, 'well');
+
+  const { points } = town.waterLines.find(line => line.code === 'L-40');
+  await page.goto('/map');
+  await isolateAt(page, {
+    lat: (points[0].lat + points[1].lat) / 2,
+    lng: (points[0].lng + points[1].lng) / 2,
+  });
+  await expect(isolationRows(page).first()).toBeVisible();
+  await mapIdle(page);
+  await save(page, 'isolation');
 });
 
 test('manager', async ({ server, openDevice }) => {
