@@ -1,6 +1,7 @@
 import { existsSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { publicData } from '../scripts/public-data';
 import {
   tileTypes,
   writeOneTileFile,
@@ -9,7 +10,7 @@ import { expect, test } from './support/fixtures';
 import { drawnIn, moveMap } from './support/map';
 import { shareOfPixels } from './support/pixels';
 
-const realBasemaps = path.join(__dirname, '../../shared/data/basemaps');
+const realBasemaps = path.join(publicData, 'basemaps');
 
 for (const { name, place, credit } of [
   {

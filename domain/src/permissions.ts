@@ -18,15 +18,12 @@ const rolesAllowedTo = {
 
 export type Permission = keyof typeof rolesAllowedTo;
 
-export function rolesWith(permission: Permission): readonly Role[] {
-  return rolesAllowedTo[permission];
-}
-
 export function can(
   actor: Pick<Actor, 'role'>,
   permission: Permission,
 ): boolean {
-  return rolesWith(permission).includes(actor.role);
+  const allowed: readonly Role[] = rolesAllowedTo[permission];
+  return allowed.includes(actor.role);
 }
 
 export function coversAllZones(actor: Actor): boolean {

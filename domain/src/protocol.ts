@@ -25,7 +25,7 @@ export const sessionGrantSchema = z.object({
   serverTime: z.iso.datetime(),
 });
 
-export const recordSetSchema = z.object({
+const recordSetSchema = z.object({
   zones: z.array(collectionSchemas.zones),
   users: z.array(collectionSchemas.users),
   assets: z.array(collectionSchemas.assets),
@@ -61,7 +61,7 @@ export const densePageSchema = pageHeaderSchema.extend(
   ) as Record<Collection, typeof denseTableSchema>,
 );
 
-export const itemResultSchema = z.object({
+const itemResultSchema = z.object({
   id: z.string(),
   status: z.enum(['accepted', 'rejected', 'error']),
   reason: z.enum(rejectReasons).optional(),

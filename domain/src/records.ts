@@ -55,10 +55,10 @@ export const SYSTEM_USER_ID = 'system';
 // Times are always in the form of Date.toISOString(), so they compare as text.
 const time = z.string().meta({ format: 'date-time' });
 
-export const zoneSchema = z.object({ id: z.string(), name: z.string() });
+const zoneSchema = z.object({ id: z.string(), name: z.string() });
 
 /** A colleague as every device sees them: no e-mail address. */
-export const staffMemberSchema = z.object({
+const staffMemberSchema = z.object({
   id: z.string(),
   fullName: z.string(),
   role: z.enum(roles),
@@ -90,7 +90,7 @@ export const assetSchema = z.object({
 
 const pointSchema = z.object({ lat: z.number(), lng: z.number() });
 
-export const waterLineSchema = z.object({
+const waterLineSchema = z.object({
   id: z.string(),
   code: z.string(),
   zoneId: z.string(),
@@ -133,7 +133,7 @@ export const reportSchema = z.object({
   version: z.int(),
 });
 
-export const reportUpdateSchema = z.object({
+const reportUpdateSchema = z.object({
   id: z.string(),
   reportId: z.string(),
   authorId: z.string(),

@@ -43,7 +43,7 @@ function environment(dataFolder) {
   return { ...rest, WATEROPS_DATA: dataFolder };
 }
 
-export async function waterops(dataFolder, args, input = '') {
+async function waterops(dataFolder, args, input = '') {
   const running = promisify(execFile)(
     process.execPath,
     [serverBundle, ...args],

@@ -14,6 +14,7 @@ import {
 } from '@maplibre/maplibre-gl-style-spec';
 import { basemapOfferSchema, basemapStyle } from '@waterops/domain';
 import { PbfReader } from 'pbf';
+import { publicData } from '../../../scripts/public-data';
 import { basemapRoutes, openBasemap, planTown } from '../../src';
 import { townTiles } from '../../src/demo/townTiles';
 import { outcome } from '../support/client';
@@ -22,7 +23,7 @@ import { MINUTE } from '../support/items';
 import { startTestServer } from '../support/testServer';
 import { tileTypes, writeOneTileFile } from './oneTileFile';
 
-const realBasemaps = join(__dirname, '../../../../shared/data/basemaps');
+const realBasemaps = join(publicData, 'basemaps');
 const withRealData = existsSync(realBasemaps) ? test : test.skip;
 const scratchFile = name => join(scratchFolder(), name);
 

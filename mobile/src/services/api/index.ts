@@ -1,3 +1,2 @@
-export { failureKind } from './failure';
 export type { FailureKind } from './failure';
 export type { ServerApi } from './serverApi';

@@ -21,7 +21,7 @@ interface FormTextFieldProps<
   name: FieldPath<Values>;
 }
 
-export function TextField({
+function TextField({
   label,
   hint,
   error,
