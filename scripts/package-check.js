@@ -11,7 +11,11 @@ const { root, run, toStandardError } = require('./run');
 
 const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'waterops-package-'));
 const command = path.join(folder, 'node_modules/.bin/waterops');
-const { DATABASE_URL, WATEROPS_DATA, ...env } = process.env;
+// Never the database of whoever runs the check.
+const { DATABASE_URL, ...env } = {
+  ...process.env,
+  WATEROPS_DATA: path.join(folder, 'data'),
+};
 const inFolder = { ...toStandardError, cwd: folder, env };
 
 function install() {
