@@ -73,9 +73,14 @@ async function eventsSince(
  * A round costs one write for each socket, however many events it carries. Resting
  * lets events gather, and leaves a large fleet's server time for its requests.
  */
-async function restAfterWritingTo(sockets: number): Promise<void> {
+async function restAfterWritingTo(
+  sockets: number,
+  signal: AbortSignal,
+): Promise<void> {
   if (sockets >= SOCKETS_PER_MS_OF_REST) {
-    await sleep(Math.min(sockets / SOCKETS_PER_MS_OF_REST, LONGEST_REST_MS));
+    const ms = Math.min(sockets / SOCKETS_PER_MS_OF_REST, LONGEST_REST_MS);
+    // Stopping ends the rest, which is no failure.
+    await sleep(ms, undefined, { signal }).catch(() => undefined);
   }
 }
 
@@ -89,6 +94,7 @@ export async function followChanges(
   onFailure: (error: unknown) => void,
 ): Promise<() => Promise<void>> {
   let seen = (await readCounter(store)).head;
+  const stopping = new AbortController();
   let behind = false;
   let running: Promise<void> | undefined;
 
@@ -108,7 +114,7 @@ export async function followChanges(
     seen = counter.head;
     if (events.length > 0) {
       audience.broadcast(events);
-      await restAfterWritingTo(audience.size());
+      await restAfterWritingTo(audience.size(), stopping.signal);
     }
   }
 
@@ -125,6 +131,7 @@ export async function followChanges(
     running ??= catchUp();
   });
   return async () => {
+    stopping.abort();
     await stopWatching();
     await running;
   };
