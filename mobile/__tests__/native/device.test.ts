@@ -1,7 +1,9 @@
+import { z } from 'zod';
 import {
   connectivity,
   disk,
   locator,
+  newId,
   settings,
   vault,
 } from '../../src/services/device';
@@ -10,6 +12,17 @@ import { network } from './fakes/network';
 import { keychain, preferences, volume } from './fakes/storage';
 
 afterEach(() => preferences.clear());
+
+test('ids are distinct UUIDs that sort by time, whatever the clock says', () => {
+  const now = jest.spyOn(Date, 'now');
+  const ids = [-1, 1, 1.8e12, 1.8e12].map(time => {
+    now.mockReturnValue(time);
+    return z.uuidv7().parse(newId());
+  });
+  now.mockRestore();
+  expect(ids.slice(0, 3).sort()).toEqual(ids.slice(0, 3));
+  expect(ids[2]).not.toBe(ids[3]);
+});
 
 describe('the vault', () => {
   test('keeps its secret in the keystore of this device only', async () => {
