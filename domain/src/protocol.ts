@@ -54,12 +54,16 @@ const denseTableSchema = z.object({
   rows: z.custom<Cell[][]>(Array.isArray),
 });
 
-/** The answer to `GET /sync?encoding=dense`: rows of stored values in place of records. */
-export const densePageSchema = pageHeaderSchema.extend(
+/** What `encoding=dense` asks for: rows of stored values in place of records. */
+const denseTablesSchema = z.object(
   Object.fromEntries(
     collections.map(name => [name, denseTableSchema]),
   ) as Record<Collection, typeof denseTableSchema>,
 );
+
+export const encodingSchema = z.enum(['records', 'dense']).default('records');
+
+export const densePageSchema = pageHeaderSchema.extend(denseTablesSchema.shape);
 
 const itemResultSchema = z.object({
   id: z.string(),
@@ -77,6 +81,10 @@ export const outboxAnswerSchema = z.object({
   results: z.array(itemResultSchema),
   changed: recordSetSchema,
   serverTime: z.iso.datetime(),
+});
+
+export const denseAnswerSchema = outboxAnswerSchema.extend({
+  changed: denseTablesSchema,
 });
 
 export const historyPageSchema = z.object({
@@ -103,10 +111,11 @@ export type Problem = z.infer<typeof problemSchema>;
 export type SessionGrant = z.infer<typeof sessionGrantSchema>;
 export type SyncPage = z.infer<typeof syncPageSchema>;
 export type DenseTable = z.infer<typeof denseTableSchema>;
+export type DenseTables = z.infer<typeof denseTablesSchema>;
 export type DensePage = z.infer<typeof densePageSchema>;
 export type ItemResult = z.infer<typeof itemResultSchema>;
 export type Verdict = Omit<ItemResult, 'id'>;
-export type OutboxAnswer = z.infer<typeof outboxAnswerSchema>;
+export type DenseAnswer = z.infer<typeof denseAnswerSchema>;
 export type HistoryPage = z.infer<typeof historyPageSchema>;
 export type ClientMessage = z.infer<typeof clientMessageSchema>;
 export type ServerMessage = z.infer<typeof serverMessageSchema>;

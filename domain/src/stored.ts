@@ -1,5 +1,7 @@
-import { collectionSchemas } from './records';
-import type { Collection, Point, RecordOf } from './records';
+import type { DenseTable, DenseTables } from './protocol';
+import { collections, collectionSchemas } from './records';
+import type { Collection, Point, RecordOf, RecordSet } from './records';
+import { isSyncedCommand } from './rules/commands';
 
 export type Cell = string | number | null;
 
@@ -73,4 +75,44 @@ export function fromStored<C extends Collection>(
   row: Stored<RecordOf<C>>,
 ): RecordOf<C> {
   return convert(collection, row, 'decode') as RecordOf<C>;
+}
+
+export function toDense<C extends Collection>(
+  collection: C,
+  records: readonly RecordOf<C>[],
+  otherFields: readonly string[] = [],
+): DenseTable {
+  const fields = [...fieldsOf(collection), ...otherFields];
+  const encoders = fields.map(field => codecs[collection]?.[field]?.encode);
+  const rows = records.map((record: Record<string, unknown>) =>
+    fields.map((field, at) => encoders[at]?.(record[field]) ?? record[field]),
+  );
+  return { fields, rows: rows as Cell[][] };
+}
+
+/** Each row begins with the collection's fields, in order. */
+export function fromDense<C extends Collection>(
+  collection: C,
+  rows: readonly Cell[][],
+): RecordOf<C>[] {
+  const fields = fieldsOf(collection);
+  const decoders = fields.map(field => codecs[collection]?.[field]?.decode);
+  return rows.map(row => {
+    const record: Record<string, unknown> = {};
+    fields.forEach((field, at) => {
+      record[field] = decoders[at]?.(row[at]) ?? row[at];
+    });
+    return record as RecordOf<C>;
+  });
+}
+
+/** Those of the records that devices keep, in the form that they store. */
+export function denseTablesOf(records: RecordSet): DenseTables {
+  const kept = {
+    ...records,
+    commands: records.commands.filter(isSyncedCommand),
+  };
+  return Object.fromEntries(
+    collections.map(name => [name, toDense<Collection>(name, kept[name])]),
+  ) as DenseTables;
 }

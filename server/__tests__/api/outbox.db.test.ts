@@ -1,5 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { limits } from '@waterops/domain';
+import {
+  denseAnswerSchema,
+  fieldsOf,
+  fromDense,
+  limits,
+} from '@waterops/domain';
 import { outcome } from '../support/client';
 import { runSql } from '../support/database';
 import {
@@ -55,6 +60,25 @@ test('a command answers with the rows that it changed', async () => {
       ],
     },
   });
+});
+
+test('a dense answer holds the same rows, less the commands that sync leaves out', async () => {
+  const well = await manager.save(
+    newAsset({ type: 'well', status: 'stopped' }),
+  );
+  const items = [command(valve, 'close'), command(well, 'start')];
+  const plain = await inspector.send(...items);
+  const { body } = await inspector.call('/outbox?encoding=dense', { items });
+  const { results, changed } = denseAnswerSchema.parse(body);
+
+  expect(results.map(inWord)).toEqual(['accepted', 'role']);
+  expect(changed.assets.fields).toEqual(fieldsOf('assets'));
+  expect(fromDense('assets', changed.assets.rows)).toEqual(
+    plain.changed.assets,
+  );
+  expect(fromDense('commands', changed.commands.rows)).toEqual([
+    plain.changed.commands[0],
+  ]);
 });
 
 test('a chain made wholly offline lands in one batch', async () => {

@@ -7,7 +7,10 @@ import {
 } from '@waterops/domain';
 import type { Act, Actor, Item } from '@waterops/domain';
 import stableStringify from 'fast-json-stable-stringify';
+import { compile } from 'zod';
 import { digest } from '../digest';
+
+const compiledItemSchema = compile(itemSchema, { strict: true });
 
 /** Items from one user, in the order they acted. The items are checked here. */
 export interface Batch {
@@ -70,7 +73,7 @@ export function readBatch(batch: Batch): Intake {
   const entries = batch.items.map((sent, position): Entry => {
     const fields: { id?: unknown } = Object(sent);
     const sentId = typeof fields.id === 'string' ? fields.id : '';
-    const { data: item, error } = itemSchema.safeParse(sent);
+    const { data: item, error } = compiledItemSchema.safeParse(sent);
     if (error) {
       const id = idInput.safeParse(sentId).data;
       const content = id ? fingerprintOf(fields) : '';

@@ -1,6 +1,6 @@
 import {
   emptyLedger,
-  fromStored,
+  fromDense,
   ledgerNeeds,
   openReportStatuses,
 } from '@waterops/domain';
@@ -8,7 +8,6 @@ import type {
   Item,
   Ledger,
   RecordOf,
-  Stored,
   VersionedCollection,
 } from '@waterops/domain';
 import { findRecords, fromCollection, selectFields } from '../store/records';
@@ -29,13 +28,13 @@ async function loadVersioned<C extends VersionedCollection>(
   const query = selectFields(fromCollection(reader, collection), collection)
     .select('stamps')
     .where(reader.isAnyOf(column, values));
-  const rows = (await narrow(query).execute()) as { stamps: string }[];
+  const rows = await reader.selectCells(narrow(query));
   const records = ledger[collection] as Map<string, RecordOf<C>>;
-  for (const { stamps, ...stored } of rows) {
-    const record = fromStored(collection, stored as Stored<RecordOf<C>>);
+  fromDense(collection, rows).forEach((record, index) => {
+    const stamps = String(rows[index].at(-1));
     records.set(record.id, record);
     ledger.stamps[collection].set(record.id, JSON.parse(stamps));
-  }
+  });
 }
 
 async function codeOwners(

@@ -1,4 +1,7 @@
 import {
+  denseAnswerSchema,
+  denseTablesOf,
+  encodingSchema,
   itemSchema,
   limits,
   outboxAnswerSchema,
@@ -32,16 +35,23 @@ export const outboxRoutes: Routes = async (app, { store, clock }) => {
       config: { documented: { body: documentedBody } },
       schema: {
         summary: 'Submit what a user did, in the order they did it',
+        querystring: z.object({ encoding: encodingSchema }),
         body: envelopeSchema,
-        response: { 200: outboxAnswerSchema },
+        response: { 200: z.union([outboxAnswerSchema, denseAnswerSchema]) },
       },
     },
-    async ({ body, caller }) => {
+    async ({ body, query, caller }) => {
       if (body.items.length > limits.batchItems) {
         throw new ApiProblem('too_large');
       }
-      const outcome = await submit({ ...body, signInId: caller.signInId });
-      return { ...outcome, serverTime: isoTime(clock()) };
+      const { results, changed } = await submit({
+        ...body,
+        signInId: caller.signInId,
+      });
+      const verdicts = { results, serverTime: isoTime(clock()) };
+      return query.encoding === 'dense'
+        ? { ...verdicts, changed: denseTablesOf(changed) }
+        : { ...verdicts, changed };
     },
   );
 };

@@ -1,5 +1,5 @@
-import { fieldsOf, fromStored } from '@waterops/domain';
-import type { Collection, RecordOf, Stored } from '@waterops/domain';
+import { fieldsOf, fromDense } from '@waterops/domain';
+import type { Collection, RecordOf } from '@waterops/domain';
 import type { Kysely, SelectQueryBuilder } from 'kysely';
 import type { Reader } from './types';
 
@@ -30,11 +30,12 @@ export function selectFields(
 }
 
 export async function recordsOf<C extends Collection>(
-  query: CollectionQuery,
+  reader: Reader,
   collection: C,
+  query: CollectionQuery,
 ): Promise<RecordOf<C>[]> {
-  const rows = await selectFields(query, collection).execute();
-  return rows.map(row => fromStored(collection, row as Stored<RecordOf<C>>));
+  const rows = await reader.selectCells(selectFields(query, collection));
+  return fromDense(collection, rows);
 }
 
 export function readRecords<C extends Collection>(
@@ -42,7 +43,11 @@ export function readRecords<C extends Collection>(
   collection: C,
   narrow: (query: CollectionQuery) => CollectionQuery = query => query,
 ): Promise<RecordOf<C>[]> {
-  return recordsOf(narrow(fromCollection(reader, collection)), collection);
+  return recordsOf(
+    reader,
+    collection,
+    narrow(fromCollection(reader, collection)),
+  );
 }
 
 /** The records whose `column` holds one of `values`. */

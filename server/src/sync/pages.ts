@@ -22,8 +22,8 @@ interface Encoding {
 const encodings = {
   records: {
     defaultRows: 2_000,
-    rows: async (_reader, name, query) =>
-      JSON.stringify(await recordsOf(query, name)),
+    rows: async (reader, name, query) =>
+      JSON.stringify(await recordsOf(reader, name, query)),
     table: (_name, rows) => rows,
   },
   dense: {

@@ -1,5 +1,9 @@
 import { negotiate } from '@fastify/accept-negotiator';
-import { densePageSchema, syncPageSchema } from '@waterops/domain';
+import {
+  densePageSchema,
+  encodingSchema,
+  syncPageSchema,
+} from '@waterops/domain';
 import { z } from 'zod';
 import { isoTime } from '../clock';
 import type { Routes } from '../http/types';
@@ -8,7 +12,7 @@ import { createSharedPages } from './sharedPages';
 
 const querySchema = z.object({
   since: z.string().optional().describe("The last page's cursor."),
-  encoding: z.enum(['records', 'dense']).default('records'),
+  encoding: encodingSchema,
   limit: z.coerce
     .number()
     .int()

@@ -1,5 +1,5 @@
 import { openDatabase } from '../../../src/services/database';
-import { toDense } from '../../../src/services/database/records';
+import { toDense } from '@waterops/domain';
 import { insertRows, layoutOf } from '../../../src/services/database/rowWrites';
 import { overlaidTables } from '../../../src/services/database/tables';
 import { openNodeDriver } from '../../drivers/nodeDriver';

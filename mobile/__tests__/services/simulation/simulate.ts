@@ -69,7 +69,12 @@ async function populate(run, sabotage) {
     }
     await device.start();
     await device.signIn(device.userId);
-    link.fateOf = () => unreliableFate(dice);
+    // A proxy that takes little makes even a short queue leave in several batches.
+    const mostItems = dice.pick([1, 2, Infinity, Infinity]);
+    link.fateOf = ({ body }) =>
+      body?.items?.length > mostItems
+        ? { status: 413, data: 'Too large' }
+        : unreliableFate(dice);
   }
 }
 

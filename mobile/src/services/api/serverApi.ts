@@ -1,5 +1,5 @@
-import { densePageSchema, outboxAnswerSchema } from '@waterops/domain';
-import type { DensePage, ItemKind, OutboxAnswer } from '@waterops/domain';
+import { denseAnswerSchema, densePageSchema } from '@waterops/domain';
+import type { DenseAnswer, DensePage, ItemKind } from '@waterops/domain';
 import type { ZodType } from 'zod';
 import type { Send } from './transport';
 
@@ -28,7 +28,7 @@ export interface ServerApi {
     deviceId: string | null,
     items: readonly EncodedItem[],
     signal: AbortSignal,
-  ): Promise<OutboxAnswer>;
+  ): Promise<DenseAnswer>;
 }
 
 function batchBody(
@@ -60,12 +60,13 @@ export function serverApi(send: Send): ServerApi {
         {
           method: 'POST',
           url: '/outbox',
+          params: { encoding: 'dense' },
           data: batchBody(deviceId, items),
           headers: { 'Content-Type': 'application/json' },
           transformRequest: [],
           signal,
         },
-        outboxAnswerSchema,
+        denseAnswerSchema,
       ),
   };
 }

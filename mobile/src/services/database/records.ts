@@ -1,11 +1,5 @@
-import { fieldsOf, fromStored, toStored } from '@waterops/domain';
-import type {
-  Cell,
-  Collection,
-  DenseTable,
-  RecordOf,
-  Stored,
-} from '@waterops/domain';
+import { fieldsOf, fromStored } from '@waterops/domain';
+import type { Cell, Collection, RecordOf, Stored } from '@waterops/domain';
 import { overlaidTables } from './tables';
 import type { OverlaidCollection } from './tables';
 import type { SqlRunner } from './types';
@@ -48,17 +42,4 @@ export async function readShown<C extends Collection>(
     params,
   );
   return rows.map(row => fromStored(collection, row) as Shown<RecordOf<C>>);
-}
-
-export function toDense<C extends Collection>(
-  collection: C,
-  records: readonly RecordOf<C>[],
-  ownColumns: readonly string[] = [],
-): DenseTable {
-  const fields = [...fieldsOf(collection), ...ownColumns];
-  const rows = records.map(record => {
-    const stored = toStored(collection, record) as Record<string, Cell>;
-    return fields.map(field => stored[field]);
-  });
-  return { fields, rows };
 }

@@ -1,20 +1,16 @@
-import { collections, isSyncedCommand, limits } from '@waterops/domain';
+import { collections, limits } from '@waterops/domain';
 import type {
   Cell,
   Collection,
   DenseTable,
-  RecordOf,
-  RecordSet,
+  DenseTables,
 } from '@waterops/domain';
-import { toDense } from '../database/records';
 import { insertRows, layoutOf, updateRow } from '../database/rowWrites';
 import type { NamedCells } from '../database/rowWrites';
 import { forList, LIST, queryList } from '../database/statements';
 import type { Statement } from '../database/types';
 import { tablesChanged } from '../state/localApi';
 import type { Transaction } from '../state/types';
-
-export type DenseTables = Record<Collection, DenseTable>;
 
 /** The column that names the asset or line whose overlay a row lies under. */
 const subjectColumn: Partial<Record<Collection, string>> = {
@@ -99,24 +95,4 @@ export async function storeTables(
     tx.publish(tablesChanged(changed));
   }
   return subjects.flat() as string[];
-}
-
-function lastOfEach<Row extends { id: string }>(records: Row[]): Row[] {
-  return [...new Map(records.map(record => [record.id, record])).values()];
-}
-
-/** Records from a result, or from one socket's events in their order. */
-export function denseTablesOf(records: RecordSet): DenseTables {
-  const kept: RecordSet = {
-    ...records,
-    zones: [],
-    users: [],
-    commands: records.commands.filter(isSyncedCommand),
-  };
-  return Object.fromEntries(
-    collections.map(name => [
-      name,
-      toDense(name, lastOfEach<RecordOf<Collection>>(kept[name])),
-    ]),
-  ) as DenseTables;
 }

@@ -1,10 +1,10 @@
-import { emptyRecordSet } from '@waterops/domain';
+import { denseTablesOf, emptyRecordSet } from '@waterops/domain';
 import type { RecordSet, User } from '@waterops/domain';
 import { flush, put, race, take } from 'typed-redux-saga';
 import { retryDelay, sleep, succeeds } from '../state/effects';
 import type { Saga } from '../state/effects';
 import type { Services } from '../state/types';
-import { denseTablesOf, storeTables } from './incoming';
+import { storeTables } from './incoming';
 import { refreshUnsentAmong } from './overlay';
 import {
   cursorFellBehind,
@@ -22,17 +22,23 @@ const ANSWER_WITHIN_MS = 10_000;
 /** These leave the device short of something that only a sync brings. */
 const NEED_A_SYNC = ['ready', 'sync.needed', 'report.changed'];
 
+function lastOfEach<Row extends { id: string }>(records: Row[]): Row[] {
+  return [...new Map(records.map(record => [record.id, record])).values()];
+}
+
 function recordsIn(events: readonly SocketEvent[]): RecordSet | null {
-  const records = emptyRecordSet();
-  for (const event of events) {
-    if (event.type === 'asset.changed') {
-      records.assets.push(event.asset);
-    } else if (event.type === 'report.changed') {
-      records.reports.push(event.report);
-    } else if (event.type === 'command.result') {
-      records.commands.push(event.command);
-    }
-  }
+  const records = {
+    ...emptyRecordSet(),
+    assets: lastOfEach(
+      events.flatMap(one => ('asset' in one ? one.asset : [])),
+    ),
+    reports: lastOfEach(
+      events.flatMap(one => ('report' in one ? one.report : [])),
+    ),
+    commands: lastOfEach(
+      events.flatMap(one => ('command' in one ? one.command : [])),
+    ),
+  };
   return Object.values(records).some(list => list.length > 0) ? records : null;
 }
 

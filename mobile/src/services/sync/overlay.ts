@@ -1,4 +1,4 @@
-import { applyAct, statedTime } from '@waterops/domain';
+import { applyAct, statedTime, toDense } from '@waterops/domain';
 import type {
   Act,
   Actor,
@@ -7,7 +7,7 @@ import type {
   Ledger,
   RecordOf,
 } from '@waterops/domain';
-import { readStored, toDense } from '../database/records';
+import { readStored } from '../database/records';
 import type { Shown } from '../database/records';
 import { insertRows, layoutOf } from '../database/rowWrites';
 import { forList, LIST, queryList } from '../database/statements';

@@ -1,8 +1,8 @@
-import type { Actor, OutboxAnswer } from '@waterops/domain';
+import type { Actor, DenseAnswer } from '@waterops/domain';
 import { forList, LIST } from '../database/statements';
 import type { Statement } from '../database/types';
 import type { Services, Transaction } from '../state/types';
-import { denseTablesOf, storeTables } from './incoming';
+import { storeTables } from './incoming';
 import { publishQueue } from './outbox';
 import type { OutboxRow, SendError } from './outbox';
 import { refreshOverlay } from './overlay';
@@ -68,7 +68,7 @@ export async function settleBatch(
   { serverClock }: Services,
   actor: Actor,
   batch: readonly BatchRow[],
-  { results, changed }: OutboxAnswer,
+  { results, changed }: DenseAnswer,
 ): Promise<void> {
   const now = serverClock.now();
   const accepted: number[] = [];
@@ -90,6 +90,6 @@ export async function settleBatch(
   outcomes.push(
     ...forList(`DELETE FROM outbox WHERE seq IN ${LIST}`, accepted),
   );
-  await storeTables(tx, denseTablesOf(changed));
+  await storeTables(tx, changed);
   await conclude(tx, actor, batch, outcomes);
 }
