@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { truncateSync } from 'node:fs';
+import { metresBetween } from '@waterops/domain';
 import { causes, counts, emptyCity, fileWith, pick } from './support/city';
 import {
   geoJson,
@@ -162,6 +163,15 @@ test.each([
     /datum.*--crs/,
   ],
   [
+    'a displaced datum on the usual ellipsoid',
+    'a.zip',
+    zip({
+      ...layer,
+      'valves.prj': UTM_36N.replace('D_WGS_1984', 'D_GGRS_1987'),
+    }),
+    /datum.*--crs/,
+  ],
+  [
     'a .prj that is not one',
     'a.zip',
     zip({ ...layer, 'valves.prj': 'Site grid' }),
@@ -245,6 +255,32 @@ test.each([
   const [valve] = await city.assets();
   expect(valve.lat).toBeCloseTo(30, 6);
   expect(valve.lng).toBeCloseTo(33, 6);
+});
+
+// Each x and y is PROJ's for that longitude and latitude.
+test.each([
+  [28191, 169035.4, 145227.8, 35.2, 31.9],
+  [2039, 219036.2, 645229.7, 35.2, 31.9],
+  [22992, 634136.4, 809998.3, 31.2, 30],
+  [28992, 128410.1, 445806.5, 5, 52],
+  [27700, 468748.6, 233978.3, -1, 52],
+  [2056, 2642695.4, 1205590.5, 8, 47],
+  [2053, -10011.8, 2876838.4, 29.1, -26],
+  [2263, 984250.0, 194305.3, -74, 40.7],
+  [3857, 3996369.7, 3750191.2, 35.9, 31.9],
+  [4229, 31.19833, 29.999835, 31.2, 30],
+])('places a point of EPSG:%d', async (code, east, north, lng, lat) => {
+  await city.import('a.csv', `code,x,y\nV-1,${east},${north}`, {
+    crs: `EPSG:${code}`,
+  });
+  const [valve] = await city.assets();
+  expect(metresBetween(valve, { lat, lng })).toBeLessThan(2);
+});
+
+test('does not take degrees for the metres of a grid', async () => {
+  const both = `code,x,y,lat,lng\nV-1,${x},${y},30,33`;
+  const summary = await city.import('a.csv', both, { crs: 'EPSG:32636' });
+  expect(causes(summary)).toEqual([expect.stringMatching(/degrees.*--crs/)]);
 });
 
 test('refuses a file past the size limit', async () => {

@@ -1,14 +1,22 @@
 import { readFileSync } from 'node:fs';
 import proj4 from 'proj4';
 import type { Position } from '@waterops/domain';
-import { quoted } from '../problems';
+import { quoted, RowProblem } from '../problems';
 
 /** Turns a file's x and y into longitude and latitude. */
 export type Projection = (position: Position) => Position;
 
 const LONGITUDE_LATITUDE = /(CRS:?84|EPSG\D.*\b4326)$|^EPSG:4326$/i;
 const EPSG_CODE = /EPSG(?:[:/][\d.]*)?[:/](\d+)$/i;
+const DATUM_SHIFT = /\+(towgs84|nadgrids)=[^@]\S*/;
+const BASE_SYSTEM =
+  /SPHEROID\["[^"]*",([\d.]+),([\d.]+).*?"(\d+)"\]\](?:,PROJECTION|$)/;
 const WGS84_RADIUS = 6378137;
+/** These have the radius of WGS 84, yet lie 20 to 330 m from it. */
+const DISPLACED_DATUM =
+  /DATUM\["(D_)?(Israel|IG05|GGRS|Greek|Vietnam|Kuwait.Utility)/i;
+/** The South African grids count west and south. */
+const SOUTH_ORIENTED = 'wsu';
 /** proj4's type for a datum that it cannot relate to WGS 84. */
 const NO_DATUM = 5;
 const CRS_ADVICE = 'Give its EPSG code, such as --crs EPSG:32636.';
@@ -24,13 +32,15 @@ function definitionOf(crs: string): string {
     return crs;
   }
   // The index is 40 MB, so it stays out of the bundle and one entry is read.
-  const entry: { proj4: string | null; wkt: string } = JSON.parse(
+  const entry: { proj4: string; wkt: string } = JSON.parse(
     readFileSync(require.resolve(`epsg-index/s/${code}.json`), 'utf8'),
   );
-  // Grid files are not shipped; the WKT gives the same shift as parameters.
-  return entry.proj4 && !/nadgrids=[^@]/.test(entry.proj4)
-    ? entry.proj4
-    : entry.wkt;
+  // Many of the index's shifts are over 100 m wrong, or need grid files, so proj4's own are used.
+  const [, radius, flattening, base] = BASE_SYSTEM.exec(entry.wkt) ?? [];
+  return entry.proj4.replace(
+    DATUM_SHIFT,
+    `+datum=EPSG_${base} +a=${radius} +rf=${flattening}`,
+  );
 }
 
 function parseCrs(crs: string): InstanceType<typeof proj4.Proj> {
@@ -52,11 +62,20 @@ export function projectionFrom(
   }
   const system = parseCrs(crs);
   // Left unshifted, a local datum puts every valve up to hundreds of metres off.
-  if (system.datum.datum_type === NO_DATUM && system.a !== WGS84_RADIUS) {
+  const isLocal = system.a !== WGS84_RADIUS || DISPLACED_DATUM.test(crs);
+  if (isLocal && system.datum.datum_type === NO_DATUM) {
     throw new Error(
       `The coordinate system ${quoted(crs)} does not say how its datum relates to WGS 84. ${CRS_ADVICE} If that is refused too, save the file as EPSG:4326 in a GIS.`,
     );
   }
   const converter = proj4(system, proj4.WGS84);
-  return position => rounded(converter.forward(position));
+  const isGrid = !system.names.includes('longlat');
+  return ([x, y]) => {
+    if (isGrid && Math.abs(x) <= 180 && Math.abs(y) <= 180) {
+      throw new RowProblem(
+        `x ${x}, y ${y} is too small for ${quoted(crs)}. If these are degrees, give --crs EPSG:4326`,
+      );
+    }
+    return rounded(converter.forward([x, y], system.axis === SOUTH_ORIENTED));
+  };
 }
