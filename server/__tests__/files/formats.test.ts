@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { truncateSync } from 'node:fs';
 import { metresBetween } from '@waterops/domain';
+import { strFromU8, unzipSync } from 'fflate';
 import { causes, counts, emptyCity, fileWith, pick } from './support/city';
 import {
   geoJson,
@@ -65,9 +66,14 @@ test.each([
     " Valve Code ,الاسم,STATUS,Latitude,Lon\nv-1,محبس السوق,OPEN,31°57'N,35.91\rv-2,School gate,closed,31.961,35°55'30\"E",
   ],
   [
+    'CSV with Arabic headings',
+    'a.csv',
+    csv.replace(/.*/, 'رمز المحبس,اسم المحبس,حالة المحبس,خط الطول,خط العرض'),
+  ],
+  [
     'CSV with WKT',
     'a.csv',
-    'code,name,status,WKT\nV-1,محبس السوق,open,Point Z (35.91 31.95 8)\nV-2,School gate,closed,POINT (35.925 31.961 8)',
+    'code,name,status,WKT\nV-1,محبس السوق,open,Point Z (35.91 31.95 8)\nV-2,School gate,closed,SRID=4326;POINT(٣٥٫٩٢٥ ٣١٫٩٦١ 8)',
   ],
   [
     'CSV with no-break spaces and direction marks',
@@ -94,7 +100,13 @@ test.each([
       .replace('<kml', '<kml xmlns:gx="http://www.google.com/kml/ext/2.2"')
       .replace('<Point>', '<Point><gx:drawOrder>1</gx:drawOrder>'),
   ],
+  ['KML with a prefix', 'a.kml', kml(valves).replace(/<\/?(?=\w)/g, '$&kml:')],
   ['KMZ', 'a.kmz', zip({ 'doc.kml': kml(valves) })],
+  [
+    'KMZ from GDAL',
+    'a.kmz',
+    zip({ 'doc.kml': kml([]), 'layers/valves.kml': kml(valves) }),
+  ],
   ['a shapefile in UTF-8 with no .cpg', 'a.zip', zip(layer)],
   [
     'a shapefile whose .cpg names Windows-1256',
@@ -216,6 +228,27 @@ test('reads KML lines in parts, tracks, and the data of a schema', async () => {
   ).toEqual(['35.1,32.1 35.2,32.2', '35,32 35.3,32', '35.1,32 35,32.1']);
 });
 
+test('reads a workbook whose rows are formatted to the end of the sheet', async () => {
+  const parts = unzipSync(await workbook({ grid }));
+  const path = 'xl/worksheets/sheet1.xml';
+  const padding = Array.from(
+    { length: 2 ** 20 - grid.length },
+    (_, index) => `<row r="${grid.length + index + 1}"/>`,
+  );
+  const sheet = strFromU8(parts[path]).replace(
+    '</sheetData>',
+    `${padding.join('')}$&`,
+  );
+  const summary = await city.import('a.xlsx', zip({ ...parts, [path]: sheet }));
+  expect(counts(summary)).toEqual({ added: 2 });
+}, 60_000);
+
+test("drops a letter that a shapefile's field cuts in half", async () => {
+  const cut = { ...valves[0], name: 'محبس المستشفيات' };
+  await city.import('a.zip', zip(pointLayer('valves', [cut])));
+  expect(pick(await city.assets(), 'name')).toEqual([['محبس المستشف']]);
+});
+
 test('numbers rows as a spreadsheet does', async () => {
   const rows = [[], ['Valves'], grid[0], [], ['V-1', 'Gate', 'ajar', 1, 2]];
   const fromCsv = await city.import('a.csv', rows.join('\n'));
@@ -287,6 +320,14 @@ test('refuses a file past the size limit', async () => {
   const path = fileWith('a.csv', csv);
   truncateSync(path, 101 * 2 ** 20);
   await expect(city.importPath(path)).rejects.toThrow('limit of 100 MB');
+});
+
+test('refuses a shapefile past the row limit by its header', async () => {
+  const files = pointLayer('valves', valves);
+  files['valves.dbf'].writeUInt32LE(2 ** 31, 4);
+  await expect(city.import('a.zip', zip(files))).rejects.toThrow(
+    'limit of 500000 rows',
+  );
 });
 
 test.each(['a.zip', 'a.xlsx', 'a.kmz'])(

@@ -142,13 +142,13 @@ test('commands sent all through a long import are accepted and stand', async () 
 test('the command maps, filters and prefixes, and fails on invalid rows', async () => {
   const file = fileWith(
     'a.csv',
-    'No,Kind,N,E\n1,Gate,31.9,35.9\n2,Air,31.9,35.9\n3 a,Sluice,31.9,35.9\n4,Gate,,35.9',
+    'No,Kind,N,E,Status\n1,Gate,31.9,35.9,In service\n2,Air,31.9,35.9\n3 a,Sluice,31.9,35.9\n4,Gate,,35.9',
   );
   const run = more =>
     waterops(server.database, [
       'import',
       file,
-      ...`--as valve --zone north --code-prefix V- --map code=no --map lat=N --map lng=E --where Kind=Gate --where Kind=Sluice ${more}`.split(
+      ...`--as valve --zone north --code-prefix V- --map code=no --map lat=N --map lng=E --map status= --where Kind=Gate --where Kind=Sluice ${more}`.split(
         ' ',
       ),
     ]);

@@ -149,6 +149,21 @@ describe('zones', () => {
     expect(pick(await city.assets(), 'zoneId')).toEqual([['Market']]);
   });
 
+  test('an outline goes to the zone that already has its id or name', async () => {
+    await city.import('z.csv', 'id,zone_name\nm,Market\ntown,Old town', {
+      as: 'zone',
+    });
+    const before = await listZones(city.store);
+    await city.import('z.json', outlines, { as: 'zone' });
+    expect(await listZones(city.store)).toEqual(before);
+    await city.import('a.csv', valves, { ...byOutline, skipInvalid: true });
+    expect(pick(await city.assets(), 'zoneId').flat()).toEqual([
+      'town',
+      'm',
+      'town',
+    ]);
+  });
+
   test('a name with a comma gives an id without one', async () => {
     await city.import('z.csv', 'name\n"Market, east"', { as: 'zone' });
     expect(await listZones(city.store)).toContainEqual({

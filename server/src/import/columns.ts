@@ -8,19 +8,23 @@ export type Columns = Partial<Record<Field, number>>;
 
 /** Most telling first. Case, spaces and punctuation do not count. */
 const usualSpellings: Record<Field, string> = {
-  code: 'code asset_code valve_code well_code line_code pipe_code zone_code الرمز رمز الكود كود',
-  name: 'name asset_name valve_name well_name zone_name الاسم اسم',
-  zone: 'zone zone_id zone_code zone_name المنطقة منطقة',
-  status: 'status valve_status well_status الحالة حالة',
-  lat: 'lat latitude lat_dd خط_العرض دائرة_العرض y northing point_y y_coord',
-  lng: 'lng lon long longitude lon_dd long_dd خط_الطول x easting point_x x_coord',
+  code: 'code asset_code valve_code well_code line_code pipe_code الرمز رمز الكود كود رمز_المحبس رمز_الصمام رمز_البئر رمز_الخط',
+  name: 'name asset_name valve_name well_name الاسم اسم اسم_المحبس اسم_الصمام اسم_البئر',
+  zone: 'zone zone_id zone_code zone_name المنطقة منطقة رمز_المنطقة اسم_المنطقة',
+  status:
+    'status valve_status well_status الحالة حالة حالة_المحبس حالة_الصمام حالة_البئر',
+  lat: 'lat latitude lat_dd latitude_dd latitude_deg خط_العرض دائرة_العرض y northing point_y y_coord',
+  lng: 'lng lon long longitude lon_dd long_dd longitude_dd longitude_deg خط_الطول x easting point_x x_coord',
   geometry: 'geometry wkt wkt_geom geom the_geom',
   diameter:
-    'diameter diameter_mm diam dia dn pipe_size pipe_diameter القطر قطر',
+    'diameter diameter_mm diam diam_mm dia dia_mm dn pipe_size pipe_diameter pipe_diam القطر قطر القطر_مم diameter_in diameter_inches diam_in القطر_بوصة',
   id: 'id',
   type: 'type',
   retired: 'retired',
 };
+
+/** In any other file these columns say where a row lies, not what it is called. */
+const ZONE_NAME_SPELLINGS = ['zone_name', 'اسم_المنطقة'];
 
 const assetFields: Field[] = [
   'code',
@@ -45,9 +49,13 @@ function columnKey(name: string): string {
   return foldForSearch(name.normalize('NFKC')).replace(/[^\p{L}\p{N}]/gu, '');
 }
 
-function keysOf(field: Field, { map = {} }: ImportOptions): string[] {
+function keysOf(field: Field, { as: kind, map = {} }: ImportOptions): string[] {
   const mapped = map[field as MappableField];
-  return (mapped ? [mapped] : usualSpellings[field].split(' ')).map(columnKey);
+  if (mapped !== undefined) {
+    return mapped ? [columnKey(mapped)] : [];
+  }
+  const more = kind === 'zone' && field === 'name' ? ZONE_NAME_SPELLINGS : [];
+  return [...usualSpellings[field].split(' '), ...more].map(columnKey);
 }
 
 /** Counts the fields that a row names, which tells the header from a title or data. */
@@ -66,7 +74,7 @@ function indexOfKey(names: readonly string[], key: string): number | undefined {
   const matches = names.filter(name => name && columnKey(name) === key);
   if (matches.length > 1) {
     throw new Error(
-      `The columns ${listed(matches)} have the same name. Rename or remove all but one.`,
+      `The columns ${listed(matches)} have the same name. Choose one with --map, or rename the others.`,
     );
   }
   return matches.length === 1 ? names.indexOf(matches[0]) : undefined;

@@ -26,7 +26,7 @@ function addMapping(
 ): ImportOptions['map'] {
   const [name, column] = splitPair(text);
   const field = mappableFields.find(other => other === name.toLowerCase());
-  if (!field || !column) {
+  if (!field) {
     throw new InvalidArgumentError(
       `Give a column to one of the fields ${mappableFields.join(', ')}.`,
     );
@@ -86,7 +86,7 @@ export function registerImportCommand(program: Command): void {
     .option('--default-zone <id>', 'the zone of new rows outside every polygon')
     .option(
       '--map <field=column>',
-      `the column for one of ${mappableFields.join(', ')} (repeatable)`,
+      `the column for one of ${mappableFields.join(', ')}; "status=" reads none (repeatable)`,
       addMapping,
     )
     .option(

@@ -19,6 +19,7 @@ export interface ImportOptions {
   as: ImportKind;
   zone?: string;
   defaultZone?: string;
+  /** An empty column name leaves the field unread. */
   map?: Partial<Record<MappableField, string>>;
   where?: [column: string, value: string][];
   codePrefix?: string;

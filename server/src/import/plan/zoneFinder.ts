@@ -45,7 +45,8 @@ export class ZoneFinder {
     }
   }
 
-  named(text: string): string {
+  /** The id of the zone with this id or name, in any letter case. */
+  find(text: string): string | undefined {
     const ids = this.idsByText.get(text) ?? this.search(text);
     this.idsByText.set(text, ids);
     if (ids.length > 1) {
@@ -53,12 +54,17 @@ export class ZoneFinder {
         `zone ${quoted(text)} could be ${ids.join(' or ')}. Write its id`,
       );
     }
-    if (ids.length === 0) {
+    return ids[0];
+  }
+
+  named(text: string): string {
+    const id = this.find(text);
+    if (!id) {
       throw new RowProblem(
         `zone ${quoted(text)} does not exist. Add it with: waterops zone add ID NAME`,
       );
     }
-    return ids[0];
+    return id;
   }
 
   /** The zone at the middle of a line, or failing that at any of its points. */

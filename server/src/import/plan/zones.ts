@@ -23,12 +23,20 @@ function merge(zones: Map<string, ZoneEntry>, entry: ZoneEntry): void {
   earlier.boundary.push(...entry.boundary);
 }
 
+/** A twin of an existing zone would take its assets away from its crews. */
+function withStandingId(entry: ZoneEntry, zones: ZoneFinder): ZoneEntry {
+  const id = zones.find(entry.id);
+  const name = entry.name === entry.id ? undefined : entry.name;
+  return id ? { ...entry, id, name } : entry;
+}
+
 export async function planZones(job: Job): Promise<Plan> {
   const { interpreter } = job;
   const standingZones = await readZones(job.store);
+  const finder = new ZoneFinder(standingZones);
   const checkDistance = await distanceCheck(
     job,
-    new ZoneFinder(standingZones),
+    finder,
     row => interpreter.zone(row).points,
   );
   const invalid: InvalidRow[] = [];
@@ -37,7 +45,7 @@ export async function planZones(job: Job): Promise<Plan> {
     tryRow(row.number, invalid, () => {
       const entry = interpreter.zone(row);
       checkDistance(entry.points);
-      merge(entries, entry);
+      merge(entries, withStandingId(entry, finder));
     });
   }
 

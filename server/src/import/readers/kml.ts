@@ -31,14 +31,14 @@ function geometriesOf(element: XmlElement): object[] {
       const coordinates = findAll(element, 'LinearRing').map(positionsOf);
       return [{ type: 'Polygon', coordinates }];
     }
-    case 'gx:Track': {
-      const coordinates = findAll(element, 'gx:coord').map(({ text }) =>
+    case 'Track': {
+      const coordinates = findAll(element, 'coord').map(({ text }) =>
         numbersIn(text, /\s+/),
       );
       return [{ type: 'LineString', coordinates }];
     }
     case 'MultiGeometry':
-    case 'gx:MultiTrack':
+    case 'MultiTrack':
       return element.children.flatMap(geometriesOf);
     default:
       return [];
@@ -88,9 +88,12 @@ export async function readKmz(
   options: ImportOptions,
 ): Promise<Source> {
   const files = await unzipMatching(bytes, /\.kml$/i);
-  const names = Object.keys(files);
+  // GDAL's doc.kml only links to the files that hold the layers.
+  const names = Object.keys(files).filter(name =>
+    Buffer.from(files[name]).includes('Placemark'),
+  );
   if (names.length === 0) {
-    throw new Error('The archive holds no .kml file.');
+    throw new Error('The archive holds no .kml file with placemarks.');
   }
   return readKml(files[chooseLayer(names, options.layer)], options);
 }

@@ -1,31 +1,48 @@
 import { parseDbf, parseShp } from 'shpjs';
+import { importLimits } from '../options';
 import type { ImportOptions } from '../options';
 import { unzipMatching } from './archive';
 import { featureSource } from './features';
-import { chooseLayer, ENCODING_ADVICE, readingAs } from './source';
+import {
+  chooseLayer,
+  ENCODING_ADVICE,
+  readingAs,
+  TOO_MANY_ROWS,
+} from './source';
 import type { Source } from './source';
 
 const UNDECODED = '\ufffd';
 const DELETED_MARK = '*'.charCodeAt(0);
 
-/** A GIS may leave a deleted record in place with a mark, which the parser passes over. */
-function deletionTest(dbf: Uint8Array): (recordNumber: number) => boolean {
+interface DbfIndex {
+  count: number;
+  /** A GIS may leave a deleted record in place with a mark, which the parser passes over. */
+  isDeleted(recordNumber: number): boolean;
+}
+
+function indexOf(dbf: Uint8Array): DbfIndex {
   const header = new DataView(dbf.buffer, dbf.byteOffset);
   const headerLength = header.getUint16(8, true);
   const recordLength = header.getUint16(10, true);
-  return recordNumber =>
-    dbf[headerLength + (recordNumber - 1) * recordLength] === DELETED_MARK;
+  return {
+    count: header.getUint32(4, true),
+    isDeleted: recordNumber =>
+      dbf[headerLength + (recordNumber - 1) * recordLength] === DELETED_MARK,
+  };
 }
 
 /** The parser replaces bytes that it cannot decode. One at the very end is a letter cut by the field's width. */
-function checkDecoded({ columns, rows }: Source): void {
-  const isGarbled = (text: string): boolean =>
-    text.slice(0, -1).includes(UNDECODED);
-  if (columns.some(isGarbled) || rows.some(row => row.cells.some(isGarbled))) {
+function wholeLetters(text: string): string {
+  const fault = text.indexOf(UNDECODED);
+  if (fault < 0) {
+    return text;
+  }
+  if (fault < text.length - 1) {
     throw new Error(
       `The shapefile's text is not in the encoding that was assumed. ${ENCODING_ADVICE}`,
     );
   }
+  return text.slice(0, fault).trimEnd();
 }
 
 export async function readShapefile(
@@ -47,6 +64,12 @@ export async function readShapefile(
   if (!shp || !dbf) {
     throw new Error(`The archive lacks ${layer}.dbf, which holds the columns.`);
   }
+  const { count, isDeleted } = await readingAs('a shapefile', () =>
+    indexOf(dbf),
+  );
+  if (count > importLimits.rows) {
+    throw new Error(TOO_MANY_ROWS);
+  }
   const [shapes, records] = await readingAs(
     'a shapefile',
     () => [parseShp(shp), parseDbf(dbf, options.encoding ?? cpg)] as const,
@@ -63,8 +86,10 @@ export async function readShapefile(
     })),
     new TextDecoder().decode(prj).trim() || undefined,
   );
-  const isDeleted = deletionTest(dbf);
   source.rows = source.rows.filter(row => !isDeleted(row.number));
-  checkDecoded(source);
+  source.columns = source.columns.map(wholeLetters);
+  for (const row of source.rows) {
+    row.cells = row.cells.map(wholeLetters);
+  }
   return source;
 }

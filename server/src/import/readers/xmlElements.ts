@@ -1,6 +1,7 @@
 import { SaxesParser } from 'saxes';
 
 export interface XmlElement {
+  /** Without its namespace's prefix. */
   name: string;
   attributes: Partial<Record<string, string>>;
   /** Its own text, without that of its children. */
@@ -25,7 +26,8 @@ export function* elementsNamed(
   };
   parser.on('text', addText);
   parser.on('cdata', addText);
-  parser.on('opentag', ({ name, attributes }) => {
+  parser.on('opentag', ({ name: fullName, attributes }) => {
+    const name = fullName.slice(fullName.indexOf(':') + 1);
     if (open.length > 0 || name === wanted) {
       const element = { name, attributes, text: '', children: [] };
       open.at(-1)?.children.push(element);

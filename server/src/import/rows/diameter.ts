@@ -12,6 +12,7 @@ const MILLIMETRES: Record<DiameterUnit, number> = { mm: 1, in: 25.4 };
 const LONGEST_DIAMETER = 30;
 const DIAMETER =
   /^(?:(?<nominal>dn|od)|[ø⌀φ])?\s*(?<amount>[\d.,٫/ e+-]+?)\s*(?:(?<mm>mm|مم|ملم)|(?<inches>["”“]|′′|''|in\.?|inch|inches|بوصه|انش))?$/;
+const INCH_HEADING = /([^a-z]in|inch|inches|بوصه|انش)[.)\]]*$/;
 const FRACTION = /^(?:(\d+)[ -])?(\d+)\/(\d+)$/;
 const THOUSANDS_OR_DECIMALS = /^[1-9][.,]\d{3}$/;
 
@@ -28,6 +29,11 @@ function amountIn(unit: DiameterUnit, amount: string): number {
   }
   const [, whole = '0', above, below] = fraction;
   return Number(whole) + Number(above) / Number(below);
+}
+
+/** The unit that a heading such as `Diameter (in)` gives its bare numbers. */
+export function unitOfColumn(name: string): DiameterUnit {
+  return INCH_HEADING.test(foldForSearch(name)) ? 'in' : 'mm';
 }
 
 /** Whole millimetres, or none. A unit written beside the number outranks `defaultUnit`. */

@@ -1,5 +1,5 @@
 import { wktToGeoJSON } from 'betterknown';
-import { parseCoordinate } from '@waterops/domain';
+import { parseCoordinate, toLatinDigits } from '@waterops/domain';
 import type { Axis } from '@waterops/domain';
 import { missingColumn } from '../columns';
 import type { Columns } from '../columns';
@@ -13,7 +13,7 @@ const axisNames: Record<Axis, string> = { lat: 'latitude', lng: 'longitude' };
 
 /** GDAL and PostGIS write a third number without the Z that the parser expects. */
 const UNDECLARED_HEIGHT =
-  /^([a-z]+)(?<![zm])(?= ?\(+[^\s,()]+ [^\s,()]+ [^\s,()]+[,)])/i;
+  /^((?:SRID=\d+;)?[a-z]+)(?<![zm])(?= ?\(+[^\s,()]+ [^\s,()]+ [^\s,()]+[,)])/i;
 
 function readCoordinate(text: string | undefined, axis: Axis): number {
   if (!text) {
@@ -28,12 +28,13 @@ function readCoordinate(text: string | undefined, axis: Axis): number {
   return value;
 }
 
-function readWkt(text: string | undefined): unknown {
+function readWkt(text = ''): unknown {
+  const plain = toLatinDigits(text).replaceAll('٫', '.');
   try {
-    return text && wktToGeoJSON(text.replace(UNDECLARED_HEIGHT, '$1 Z'));
+    return plain && wktToGeoJSON(plain.replace(UNDECLARED_HEIGHT, '$1 Z'));
   } catch {
     throw new RowProblem(
-      `geometry ${quoted(text ?? '')} is not WKT, such as LINESTRING (35.91 31.95, 35.92 31.96)`,
+      `geometry ${quoted(text)} is not WKT, such as LINESTRING (35.91 31.95, 35.92 31.96)`,
     );
   }
 }

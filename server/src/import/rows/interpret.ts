@@ -5,7 +5,7 @@ import type { Columns, Field } from '../columns';
 import type { ImportOptions } from '../options';
 import { listed, quoted, RowProblem } from '../problems';
 import type { Layout, SourceRow } from '../readers/source';
-import { readDiameter } from './diameter';
+import { readDiameter, unitOfColumn } from './diameter';
 import { readCode, readLinePoints, readName, readZoneId } from './fields';
 import { geometrySource } from './geometrySource';
 import { projectionFrom } from './projection';
@@ -39,6 +39,8 @@ export interface ZoneEntry {
 }
 
 const VALUES_SHOWN = 20;
+/** What QGIS, ArcGIS and Excel write where there is no value. */
+const EMPTY_MARKS = ['NULL', '<Null>', '#N/A'];
 
 function someValues(rows: readonly SourceRow[], column: number): string {
   const values = [...new Set(rows.map(({ cells }) => cells[column]))];
@@ -59,8 +61,9 @@ export class Interpreter {
     const { map = {} } = options;
     if (options.as === 'zone') {
       const mappedId = map.zone ? columns.zone : undefined;
+      const zoneId = columns.zone === columns.name ? undefined : columns.zone;
       columns.code =
-        mappedId ?? columns.code ?? columns.zone ?? columns.id ?? columns.name;
+        mappedId ?? columns.code ?? zoneId ?? columns.id ?? columns.name;
       columns.zone = columns.id = undefined;
     }
     if (source.spatial && !(map.geometry || map.lat || map.lng)) {
@@ -114,7 +117,6 @@ export class Interpreter {
     const code = readCode(this.identifier(row));
     const stated = this.cell(row, 'type').toLowerCase();
     const type = assetTypes.find(other => other === stated) ?? assumed;
-    const statusColumn = this.source.columns[this.columns.status ?? -1] ?? '';
     return {
       code,
       type,
@@ -122,7 +124,11 @@ export class Interpreter {
       zone: this.cell(row, 'zone') || undefined,
       retired: readFlag(this.cell(row, 'retired'), 'retired'),
       points: [pointOf(this.shapeOf(row))],
-      status: readStatus(this.cell(row, 'status'), type, statusColumn),
+      status: readStatus(
+        this.cell(row, 'status'),
+        type,
+        this.heading('status'),
+      ),
     };
   }
 
@@ -132,7 +138,7 @@ export class Interpreter {
     const retired = readFlag(this.cell(row, 'retired'), 'retired');
     const diameterMm = readDiameter(
       this.cell(row, 'diameter'),
-      this.options.diameterUnit ?? 'mm',
+      this.options.diameterUnit ?? unitOfColumn(this.heading('diameter')),
     );
     return linesOf(this.shapeOf(row)).map((points, part) => ({
       code: part === 0 ? code : readCode(`${code}-${part + 1}`),
@@ -150,9 +156,14 @@ export class Interpreter {
     return { id, name: this.name(row), boundary, points };
   }
 
+  private heading(field: Field): string {
+    return this.source.columns[this.columns[field] ?? -1] ?? '';
+  }
+
   private cell({ cells }: SourceRow, field: Field): string {
     const column = this.columns[field];
-    return column === undefined ? '' : (cells[column] ?? '');
+    const text = column === undefined ? '' : (cells[column] ?? '');
+    return EMPTY_MARKS.includes(text) ? '' : text;
   }
 
   private name(row: SourceRow): string | undefined {
