@@ -3,9 +3,9 @@ import { foldForSearch } from './text';
 const DECIMAL = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/;
 const PART = '(\\d+(?:\\.\\d+)?)';
 const SEXAGESIMAL = new RegExp(
-  `^([nsew+-])?\\s*${PART}\\s*[°º]?` +
-    `(?:(?:[°º:]|\\s)\\s*${PART}\\s*['′’]?` +
-    `(?:(?:['′’:]|\\s)\\s*${PART}\\s*(?:["″”]|'')?)?)?\\s*([nsew])?$`,
+  `^([nsew+-])?\\s*${PART}\\s*°?` +
+    `(?:(?:[°:]|\\s)\\s*${PART}\\s*'?` +
+    `(?:(?:[':]|\\s)\\s*${PART}\\s*"?)?)?\\s*([nsew])?$`,
 );
 // Most likely a latitude and a longitude typed into one field.
 const FRACTION_BEFORE_LAST_PART = /\.\d+\D+\d/;
@@ -19,7 +19,7 @@ const hemisphereSigns: Record<Axis, Record<string, number | undefined>> = {
 };
 
 function plainSpelling(typed: string): string {
-  return foldForSearch(typed).replace(/[,٫،]/g, '.').replace('−', '-');
+  return foldForSearch(typed).replace(/[,٫،]/g, '.');
 }
 
 /** Reads a number in either script, with a decimal point or comma. NaN if it is none. */
@@ -37,7 +37,11 @@ export function parseCoordinate(typed: string, axis: Axis): number {
   if (!Number.isNaN(decimal) || typed.length > LONGEST_COORDINATE) {
     return decimal;
   }
-  const text = plainSpelling(typed);
+  // Keyboards and word processors put look-alikes in place of the three signs.
+  const text = plainSpelling(typed)
+    .replace(/[º˚]/g, '°')
+    .replace(/[′‘’´]/g, "'")
+    .replace(/[″“”]|''/g, '"');
   const parts = SEXAGESIMAL.exec(text);
   if (!parts || FRACTION_BEFORE_LAST_PART.test(text)) {
     return NaN;

@@ -2,6 +2,7 @@ const EASTERN_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
 // Vowel marks, the stretching stroke, and the invisible direction marks.
 const UNSPOKEN_MARKS =
   /[\u064b-\u065f\u0670\u0640\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
+const DASHES = /[\u2010-\u2015\u2212]/g;
 const PRINTABLE_ASCII = /^[ -~]*$/;
 
 export function toLatinDigits(text: string): string {
@@ -19,6 +20,7 @@ export function foldForSearch(text: string): string {
   }
   return toLatinDigits(lower)
     .replace(UNSPOKEN_MARKS, '')
+    .replace(DASHES, '-')
     .replace(/[آأإٱ]/g, 'ا')
     .replace(/[ىی]/g, 'ي')
     .replace(/ة/g, 'ه');

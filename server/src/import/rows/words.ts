@@ -38,7 +38,7 @@ const flagMeant = vocabulary([
 const placeholderMeant = vocabulary([
   [
     true,
-    '-, --, –, —, ?, n/a, na, #n/a, null, <null>, none, unknown, غير معروف, غير معروفة, غير محدد, مجهول',
+    '-, --, ?, n/a, na, #n/a, null, <null>, none, unknown, غير معروف, غير معروفة, غير محدد, مجهول',
   ],
 ]);
 
