@@ -14,7 +14,7 @@ type Encoder = (
 
 const csvOptions: Options = {
   record_delimiter: 'windows',
-  quoted_match: /[\r\n;]/,
+  quoted_match: /[\r\n\t;]/,
   cast: { boolean: String, string: guardFormulas },
 };
 
