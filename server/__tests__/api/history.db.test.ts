@@ -39,7 +39,10 @@ test('history is newest first, refusals included, and can be narrowed', async ()
     'morning',
     'yesterday',
   ]);
-  expect(await notes({ assetId: north.id })).toEqual(['latest', 'yesterday']);
+  expect(await notes({ assetId: north.id, state: '', cursor: '' })).toEqual([
+    'latest',
+    'yesterday',
+  ]);
   expect(await notes({ userId: inspector.user.id })).toEqual([
     'refused',
     'yesterday',

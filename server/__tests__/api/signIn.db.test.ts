@@ -39,8 +39,8 @@ const atOnce = async (count, request) =>
     .sort();
 
 describe('signing in', () => {
-  test('takes the address in any case and with stray spaces', async () => {
-    const { body } = await logIn({ email: ' Inspector@Example.ORG ' });
+  test('takes the address in any case and with stray spaces and marks', async () => {
+    const { body } = await logIn({ email: '\u200f Inspector@Example.ORG ' });
     expect(sessionGrantSchema.parse(body)).toEqual(body);
     expect(body).toMatchObject({ user: inspector.user, serverTime: at(0) });
     expect(await syncWith(body)).toBe('200');
@@ -109,7 +109,9 @@ describe('throttling', () => {
       ...Array(4).fill('429 throttled'),
     ]);
     server.advance(14 * MINUTE);
-    expect(await logIn({ email: EMAIL.toUpperCase() })).toMatchObject({
+    expect(
+      await logIn({ email: `\u200e${EMAIL.toUpperCase()}` }),
+    ).toMatchObject({
       status: 429,
       headers: { 'retry-after': '60' },
     });

@@ -2,6 +2,7 @@ import { MINUTE_MS } from '../clock';
 import { digest } from '../digest';
 import { ApiProblem } from '../problems';
 import type { Reader, Writer } from '../store/types';
+import { plainEmail } from './users';
 
 const WINDOW_MS = 15 * MINUTE_MS;
 const FAILURES_PER_EMAIL = 10;
@@ -13,8 +14,7 @@ export interface Attempt {
 }
 
 // People type passwords into the wrong field, so the text itself is not kept.
-const emailHashOf = (email: string): string =>
-  digest(email.trim().toLowerCase());
+const emailHashOf = (email: string): string => digest(plainEmail(email));
 
 export async function refuseIfThrottled(
   { db }: Reader,

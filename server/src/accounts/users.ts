@@ -15,10 +15,18 @@ import { checked } from './checked';
 import { recordAccountEvent } from './events';
 import { requireZones } from './zones';
 
-// Pasting brings along punctuation and invisible marks that no one would type to sign in.
+/** An address copied out of Arabic text brings invisible direction marks with it. */
+export function plainEmail(typed: string): string {
+  return typed
+    .replace(/\p{Cf}/gu, '')
+    .trim()
+    .toLowerCase();
+}
+
+// Pasting also brings along punctuation that no one would type to sign in.
 const ADDRESS_PART = '[^\\s@,;:<>()"\\p{C}]+';
 const emailInput = textInput(3, 254)
-  .toLowerCase()
+  .overwrite(plainEmail)
   .regex(new RegExp(`^${ADDRESS_PART}@${ADDRESS_PART}$`, 'u'));
 
 export const userColumns = [...fieldsOf('users'), 'email' as const].map(

@@ -18,7 +18,6 @@ const commandGroups: ((program: Command) => void)[] = [
   registerExportCommand,
   registerBackupCommands,
   registerTraceCommand,
-  // add yours here
 ];
 
 export function buildProgram(): Command {

@@ -16,14 +16,19 @@ const CURSOR = /^([\dT:.-]{23}Z)_([\da-f-]{36})$/;
 const timeOrDay = (timeOfDay: string): z.ZodType<string, string> =>
   z.union([timeInput, z.iso.date().overwrite(day => `${day}T${timeOfDay}Z`)]);
 
+/** Programs that build a query from a form send an empty value for none. */
+function orBlank<T>(input: z.ZodType<T>): z.ZodOptional<z.ZodType<T | ''>> {
+  return input.or(z.literal('')).optional();
+}
+
 export const historyQuerySchema = z.object({
-  assetId: idInput.optional(),
-  userId: nameInput.optional(),
-  zoneId: zoneIdInput.optional(),
-  state: z.enum(commandStates).optional(),
-  from: timeOrDay('00:00:00.000').optional(),
-  to: timeOrDay('23:59:59.999').optional(),
-  cursor: z.string().regex(CURSOR).optional(),
+  assetId: orBlank(idInput),
+  userId: orBlank(nameInput),
+  zoneId: orBlank(zoneIdInput),
+  state: orBlank(z.enum(commandStates)),
+  from: orBlank(timeOrDay('00:00:00.000')),
+  to: orBlank(timeOrDay('23:59:59.999')),
+  cursor: orBlank(z.string().regex(CURSOR)),
   limit: z.coerce.number().int().min(1).max(1_000).default(100),
 });
 
