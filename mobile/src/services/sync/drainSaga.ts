@@ -1,4 +1,5 @@
-import type { User } from '@waterops/domain';
+import { limits } from '@waterops/domain';
+import type { DenseAnswer, User } from '@waterops/domain';
 import { buffers } from 'redux-saga';
 import {
   actionChannel,
@@ -9,13 +10,20 @@ import {
   take,
   takeEvery,
 } from 'typed-redux-saga';
+import { failureKind } from '../api/failure';
+import type { FailureKind } from '../api/failure';
 import { retryDelay, sleep } from '../state/effects';
 import type { Saga } from '../state/effects';
-import type { Services } from '../state/types';
-import { BATCH_ITEMS, sendInBatches } from './batches';
-import type { Sender } from './batches';
-import { releaseWaiting, UNSETTLED } from './outbox';
+import type { Services, Work } from '../state/types';
+import {
+  markSending,
+  releaseWaiting,
+  storedDeviceId,
+  UNSETTLED,
+} from './outbox';
+import type { SendError } from './outbox';
 import { scheduleOf } from './schedule';
+import { settleBatch, spendAttempts } from './settle';
 import type { BatchRow } from './settle';
 import {
   foregrounded,
@@ -27,11 +35,94 @@ import {
   timerFired,
 } from './slice';
 
+// Far below the server's limit, so that a batch fits through a slow link in time.
+const BATCH_CHARACTERS = 1_000_000;
+// Most batches are answered sooner, and are spared a write and a flash on screen.
+const SHOW_SENDING_AFTER_MS = 250;
+
+/** Other failures say nothing about the items, and cost no attempt. */
+const sendErrorOf: Partial<Record<FailureKind, SendError>> = {
+  timeout: 'timeout',
+  server: 'server',
+  bad_request: 'server',
+  too_large: 'too_large',
+};
+
 const hurries = [foregrounded, syncNow];
 
-interface Drain extends Sender {
+interface Drain {
+  services: Services;
+  user: User;
+  signal: AbortSignal;
+  /** Halved when a batch proves too much, until the queue is empty. */
+  batchItems: number;
   /** Whether the server has come back since the last attempt. */
   regained: boolean;
+}
+
+function firstBatch(due: readonly BatchRow[], maxItems: number): BatchRow[] {
+  let characters = 0;
+  return due.slice(0, maxItems).filter((row, index) => {
+    characters += row.payload.length;
+    return index === 0 || characters <= BATCH_CHARACTERS;
+  });
+}
+
+async function deliver(
+  { services, signal }: Drain,
+  batch: readonly BatchRow[],
+): Promise<DenseAnswer | FailureKind> {
+  const deviceId = await storedDeviceId.read(services.database);
+  try {
+    const answer = await services.api.sendItems(deviceId, batch, signal);
+    const answersEach = batch.every(
+      ({ id }, index) => answer.results[index]?.id === id,
+    );
+    return answersEach ? answer : 'server';
+  } catch (error) {
+    return failureKind(error) ?? 'unreachable';
+  }
+}
+
+/** False if the server could not be asked, and nothing came of it. */
+function* sendBatch(drain: Drain, batch: readonly BatchRow[]): Saga<boolean> {
+  const { services, user } = drain;
+  const ids = batch.map(row => row.id);
+  const commit = (work: Work<void>): Promise<void> =>
+    services.commitAs(user.id, work);
+  const mark = (sending: boolean): Promise<void> =>
+    commit(tx => markSending(tx, ids, sending));
+
+  const delivery = deliver(drain, batch);
+  const { quick } = yield* race({
+    quick: call(() => delivery),
+    slow: sleep(services, SHOW_SENDING_AFTER_MS),
+  });
+  if (!quick) {
+    // Even if this fails, the next batch must wait for this one's answer.
+    yield* call(() => mark(true).catch(() => undefined));
+  }
+  const outcome = quick ?? (yield* call(() => delivery));
+  if (typeof outcome !== 'string') {
+    yield* call(() =>
+      commit(tx => settleBatch(tx, services, user, batch, outcome)),
+    );
+    return true;
+  }
+
+  if (outcome === 'too_large' || outcome === 'timeout') {
+    drain.batchItems = Math.ceil(batch.length / 2);
+  }
+  const splits = outcome === 'too_large' && batch.length > 1;
+  const error = splits ? undefined : sendErrorOf[outcome];
+  if (error) {
+    yield* call(() =>
+      commit(tx => spendAttempts(tx, services, user, batch, error)),
+    );
+  } else if (!quick || batch.some(row => row.state === 'sending')) {
+    yield* call(mark, false);
+  }
+  return splits || error !== undefined;
 }
 
 /** Sends all that is due. Gives the time until more is, or null if it was stopped short. */
@@ -52,14 +143,14 @@ function* sendDue(drain: Drain, hurried: boolean): Saga<number | null> {
       ),
     );
     if (rows.length === 0) {
-      drain.batchItems = BATCH_ITEMS;
+      drain.batchItems = limits.batchItems;
     }
     const { due, waitMs } = scheduleOf(rows, services.serverClock.now());
     if (due.length === 0) {
       return waitMs;
     }
     yield* put(sendingChanged(true));
-    if (!(yield* sendInBatches(drain, due))) {
+    if (!(yield* sendBatch(drain, firstBatch(due, drain.batchItems)))) {
       return null;
     }
     drain.regained = false;
@@ -76,7 +167,7 @@ export function* drainOutbox(
     services,
     user,
     signal,
-    batchItems: BATCH_ITEMS,
+    batchItems: limits.batchItems,
     regained: false,
   };
   yield* takeEvery(serverRegained, () => {
