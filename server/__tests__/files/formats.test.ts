@@ -228,16 +228,16 @@ test('reads KML lines in parts, tracks, and the data of a schema', async () => {
   ).toEqual(['35.1,32.1 35.2,32.2', '35,32 35.3,32', '35.1,32 35,32.1']);
 });
 
-test('reads a workbook whose rows are formatted to the end of the sheet', async () => {
+test('reads a workbook whose rows are formatted to a stray value in the sheet’s last cell', async () => {
   const parts = unzipSync(await workbook({ grid }));
   const path = 'xl/worksheets/sheet1.xml';
   const padding = Array.from(
-    { length: 2 ** 20 - grid.length },
+    { length: 2 ** 20 - grid.length - 1 },
     (_, index) => `<row r="${grid.length + index + 1}"/>`,
   );
   const sheet = strFromU8(parts[path]).replace(
     '</sheetData>',
-    `${padding.join('')}$&`,
+    `${padding.join('')}<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>$&`,
   );
   const summary = await city.import('a.xlsx', zip({ ...parts, [path]: sheet }));
   expect(counts(summary)).toEqual({ added: 2 });

@@ -15,7 +15,10 @@ export async function readXlsx(
   );
   const sheets = workbook.map(({ sheet, data }) => {
     const grid = data.map(cells => cells.map(cellText));
-    return { name: sheet, grid, score: findHeader(grid, options).score };
+    const { index, score } = findHeader(grid, options);
+    // What stands beside the table, under no heading, is not part of it.
+    const table = grid.map(cells => cells.slice(0, grid[index].length));
+    return { name: sheet, grid: table, score };
   });
   // A cover page or a sheet of notes names one field at most.
   const neededScore = Math.min(
