@@ -1,11 +1,11 @@
-import type { WebSocket } from 'ws';
 import { findCaller, usersOfSignIns } from '../accounts/callers';
 import type { Caller } from '../accounts/callers';
 import type { Clock } from '../clock';
 import type { Store } from '../store/types';
 import { SYNC_NEEDED } from './feed';
 import type { Audience } from './feed';
-import { deliver, framed } from './frames';
+import { deliver, encoded } from './listener';
+import type { Listener } from './listener';
 
 export const closeCodes = {
   goingAway: 1001,
@@ -18,34 +18,34 @@ export const closeCodes = {
 /** The sockets whose users have been let in. */
 export interface Hub extends Audience {
   /** Lets the socket in and says so, or closes it. */
-  admit(socket: WebSocket, accessToken: string): Promise<void>;
+  admit(listener: Listener, accessToken: string): Promise<void>;
   closeExpired(): void;
 }
 
 export function createHub(store: Store, clock: Clock): Hub {
-  const callers = new Map<WebSocket, Caller>();
+  const callers = new Map<Listener, Caller>();
   let rechecks = 0;
 
-  function dismiss(socket: WebSocket, isDeactivated: boolean): void {
-    callers.delete(socket);
-    socket.close(
+  function dismiss(listener: Listener, isDeactivated: boolean): void {
+    callers.delete(listener);
+    listener.socket.close(
       isDeactivated ? closeCodes.notActivated : closeCodes.unauthorized,
     );
   }
 
-  async function admit(socket: WebSocket, accessToken: string): Promise<void> {
+  async function admit(listener: Listener, accessToken: string): Promise<void> {
     const rechecksBefore = rechecks;
     const caller = await findCaller(store, accessToken, ['access'], clock());
     // A recheck that ran meanwhile did not see this socket, and our answer may predate it.
     if (rechecks !== rechecksBefore) {
-      return admit(socket, accessToken);
+      return admit(listener, accessToken);
     }
     if (!caller?.user.active) {
-      dismiss(socket, caller !== undefined);
-    } else if (socket.readyState === socket.OPEN) {
-      callers.set(socket, caller);
-      socket.once('close', () => callers.delete(socket));
-      deliver(socket, framed([{ type: 'ready' }]));
+      dismiss(listener, caller !== undefined);
+    } else if (listener.socket.readyState === listener.socket.OPEN) {
+      callers.set(listener, caller);
+      listener.socket.once('close', () => callers.delete(listener));
+      deliver(listener, encoded([{ type: 'ready' }]));
     }
   }
 
@@ -53,9 +53,9 @@ export function createHub(store: Store, clock: Clock): Hub {
     admit,
     size: () => callers.size,
     broadcast(messages) {
-      const frames = framed(messages);
-      for (const socket of callers.keys()) {
-        deliver(socket, frames);
+      const texts = encoded(messages);
+      for (const listener of callers.keys()) {
+        deliver(listener, texts);
       }
     },
     async recheck() {
@@ -63,19 +63,19 @@ export function createHub(store: Store, clock: Clock): Hub {
       const present = [...callers];
       const signInIds = present.map(([, { signInId }]) => signInId);
       const users = await usersOfSignIns(store, signInIds);
-      for (const [socket, { signInId }] of present) {
+      for (const [listener, { signInId }] of present) {
         if (!users.get(signInId)?.active) {
           // The app's next request tells it why.
-          deliver(socket, framed([SYNC_NEEDED]));
-          dismiss(socket, users.has(signInId));
+          deliver(listener, encoded([SYNC_NEEDED]));
+          dismiss(listener, users.has(signInId));
         }
       }
     },
     closeExpired() {
       const now = clock();
-      for (const [socket, { expiresAt }] of callers) {
+      for (const [listener, { expiresAt }] of callers) {
         if (expiresAt <= now) {
-          dismiss(socket, false);
+          dismiss(listener, false);
         }
       }
     },

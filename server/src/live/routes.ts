@@ -1,12 +1,13 @@
 import type { WebsocketPluginOptions } from '@fastify/websocket';
 import { clientMessageSchema } from '@waterops/domain';
 import type { ClientMessage } from '@waterops/domain';
-import type { RawData, WebSocket } from 'ws';
+import type { RawData } from 'ws';
 import type { Routes } from '../http/types';
 import { followChanges } from './feed';
-import { deliver, framed } from './frames';
 import { closeCodes, createHub } from './hub';
 import type { Hub } from './hub';
+import { deliver, encoded } from './listener';
+import type { Listener } from './listener';
 
 const AUTH_WITHIN_MS = 5_000;
 const EXPIRY_CHECK_MS = 1_000;
@@ -23,9 +24,10 @@ function readMessage(data: RawData): ClientMessage | undefined {
 
 function converse(
   hub: Hub,
-  socket: WebSocket,
+  listener: Listener,
   onFailure: (error: unknown) => void,
 ): void {
+  const { socket } = listener;
   const silence = setTimeout(
     () => socket.close(closeCodes.unauthorized),
     AUTH_WITHIN_MS,
@@ -37,13 +39,13 @@ function converse(
     const message = readMessage(data);
     if (message?.type === 'auth' && !admission) {
       clearTimeout(silence);
-      admission = hub.admit(socket, message.accessToken).catch(error => {
+      admission = hub.admit(listener, message.accessToken).catch(error => {
         onFailure(error);
         socket.close(closeCodes.fault);
       });
     } else if (message?.type === 'ping' && admission) {
       await admission;
-      deliver(socket, framed([{ type: 'pong' }]));
+      deliver(listener, encoded([{ type: 'pong' }]));
     } else {
       socket.close(closeCodes.badMessage);
     }
@@ -63,8 +65,11 @@ export const liveRoutes: Routes = async (app, { store, clock }) => {
   });
 
   // Public, because the token comes in the first message rather than in the address.
-  app.get('/live', { websocket: true, config: { access: 'public' } }, socket =>
-    converse(hub, socket, onFailure),
+  app.get(
+    '/live',
+    { websocket: true, config: { access: 'public' } },
+    (socket, request) =>
+      converse(hub, { socket, wire: request.socket }, onFailure),
   );
 };
 
