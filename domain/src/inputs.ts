@@ -34,6 +34,7 @@ export function textInput(min: number, max: number): z.ZodString {
 export const idInput = z.guid().toLowerCase();
 
 const zonedTime = { offset: true, abort: true };
+const STORED_TIME = /\.\d{3}Z$/;
 
 /** Java leaves out the seconds when they are zero. */
 export const timeInput = z
@@ -41,11 +42,13 @@ export const timeInput = z
     z.iso.datetime(zonedTime),
     z.iso.datetime({ ...zonedTime, precision: z.TimePrecision.Minute }),
   ])
-  .overwrite(text => new Date(text).toISOString())
+  .overwrite(text =>
+    STORED_TIME.test(text) ? text : new Date(text).toISOString(),
+  )
   // An offset can carry year 0000 or 9999 past the range that sorts as text.
   .refine(text => /^\d{4}-/.test(text));
 
-export const versionInput = z.int32().min(0);
+export const versionInput = z.int().min(0);
 
 export const codeInput = z
   .string(problem('required'))

@@ -48,6 +48,12 @@ export const reportFieldsSchema = z.object({
 });
 
 /** Many programs write null for a field that they leave out. */
+function optional<T extends z.ZodType>(
+  input: T,
+): z.ZodOptional<z.ZodNullable<T>> {
+  return input.nullish().overwrite(value => value ?? undefined);
+}
+
 function orElse<T>(input: z.ZodType<T>, fallback: T): z.ZodType<T> {
   return input.nullish().transform(value => value ?? fallback);
 }
@@ -55,27 +61,27 @@ function orElse<T>(input: z.ZodType<T>, fallback: T): z.ZodType<T> {
 const commandPayload = z.object({
   assetId: idInput,
   action: z.enum(commandActions),
-  note: noteInput.nullish(),
+  note: optional(noteInput),
   issuedAt: timeInput,
   baseVersion: versionInput,
-  issuedBy: z.string().nullish(),
+  issuedBy: optional(z.string()),
 });
 
 const reportPayload = reportFieldsSchema.extend({
   description: orElse(descriptionInput, ''),
   createdAt: timeInput,
-  createdBy: z.string().nullish(),
+  createdBy: optional(z.string()),
 });
 
 const reportUpdatePayload = z
   .object({
     reportId: idInput,
     text: orElse(updateTextInput, ''),
-    statusChange: z.enum(reportStatuses).nullish(),
-    assigneeId: nameInput.nullish(),
+    statusChange: optional(z.enum(reportStatuses)),
+    assigneeId: optional(nameInput),
     createdAt: timeInput,
     baseVersion: orElse(versionInput, 0),
-    authorId: z.string().nullish(),
+    authorId: optional(z.string()),
   })
   .refine(update => update.text !== '' || update.statusChange, {
     path: ['text'],

@@ -52,7 +52,7 @@ describe('commands and edits', () => {
     const seen = await night.save(open(-5));
     expect(
       await day.verdicts(
-        close(-10, { ...seen, version: 99 }),
+        close(-10, { ...seen, version: 2 ** 40 }),
         close(-10, seen),
       ),
     ).toEqual(['superseded', 'accepted']);

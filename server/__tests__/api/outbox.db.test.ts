@@ -103,7 +103,7 @@ test('a chain made wholly offline lands in one batch', async () => {
 });
 
 describe('an id', () => {
-  test('sent again gets its first verdict and the present rows, whatever the order of its keys', async () => {
+  test('sent again gets its first verdict and the present rows, whatever its order of keys and its nulls', async () => {
     const filed = report(valve);
     const items = [
       command(valve, 'close'),
@@ -118,7 +118,10 @@ describe('an id', () => {
       Object.fromEntries(Object.entries(object).reverse());
     const again = await inspector.send(
       ...items.map(item =>
-        reversed({ ...item, payload: reversed(item.payload) }),
+        reversed({
+          ...item,
+          payload: reversed({ note: null, assigneeId: null, ...item.payload }),
+        }),
       ),
     );
     expect(again.results).toEqual(first.results);
@@ -198,7 +201,7 @@ test('a malformed item of any shape is invalid, and its neighbours land', async 
     close({ note: 'half \ud83d' }),
     close({ note: 'x'.repeat(limits.noteMax + 1) }),
     close({ baseVersion: '1' }),
-    close({ baseVersion: 2 ** 40 }),
+    close({ baseVersion: 2 ** 60 }),
     close({ issuedAt: '2026-02-30T00:00:00Z' }),
     close({ issuedAt: '9999-12-31T23:59:59-12:00' }),
     close({ issuedBy: manager.user.id }),

@@ -145,7 +145,7 @@ export function initialSchema(dialect: Dialect): string[] {
       state ${text} not null,
       "rejectReason" ${text},
       "rejectDetail" ${text},
-      "baseVersion" integer not null,
+      "baseVersion" ${long} not null,
       recent integer not null
     )`,
     `create index commands_by_time on commands ("issuedAt")`,
