@@ -53,7 +53,10 @@ export function createCommitQueue(
       }
       return apply(writer, intakes);
     });
-    admitted.forEach((waiting, index) => waiting.resolve(outcomes[index]));
+    // The authors already see their change, so the live events for everyone else go first.
+    setImmediate(() =>
+      admitted.forEach((waiting, index) => waiting.resolve(outcomes[index])),
+    );
   }
 
   const applyWithCare: Apply = async (writer, intakes) => {

@@ -42,11 +42,11 @@ async function saveVersioned<C extends VersionedCollection>(
   );
   const rows = changed.map(record =>
     Object.assign(
+      toStored(collection, record),
       {
         seq: writer.nextSeq(collection),
         stamps: JSON.stringify(ledger.stamps[collection].get(record.id) ?? {}),
       },
-      toStored(collection, record),
       'points' in record && lineExtent(record.points),
     ),
   );
@@ -100,9 +100,9 @@ export async function saveChanges(
     await writer.insertRows(
       'commands',
       added.commands.map(command => ({
+        ...command,
         seq: writer.nextSeq('commands'),
         recent: Number(isSyncedCommand(command)),
-        ...command,
       })),
     );
     const assetIds = new Set(added.commands.map(({ assetId }) => assetId));

@@ -19,6 +19,20 @@ const subjectColumn: Partial<Record<Collection, string>> = {
   reports: 'assetId',
 };
 
+/** What is read of a stored row: its version, and the indexed columns that an update should spare. */
+const comparedColumns: Record<Collection, string> = {
+  zones: '*',
+  users: '*',
+  assets: 'id, version, code, band, lng',
+  waterLines: 'id, version',
+  reports: 'id, version',
+  reportUpdates: 'id',
+  commands: 'id',
+};
+
+/** These have no version, but come only in pages, which arrive in order. Others without one never change. */
+const alwaysNewer: Collection[] = ['zones', 'users'];
+
 const TRIM_HISTORY = `DELETE FROM commands WHERE assetId IN (
     SELECT assetId FROM commands WHERE assetId IN ${LIST}
     GROUP BY assetId HAVING COUNT(*) > ${limits.recentCommands})
@@ -31,10 +45,7 @@ function column({ fields, rows }: DenseTable, field: string): Cell[] {
   return rows.map(row => row[position]);
 }
 
-/**
- * Stores the rows that are new or newer, and returns them. A row without a
- * version never changes, or comes only in pages, which arrive in order.
- */
+/** Stores the rows that are new or newer, and returns them. */
 async function storeTable(
   tx: Transaction,
   collection: Collection,
@@ -46,7 +57,7 @@ async function storeTable(
   const layout = layoutOf(collection, table);
   const stored = await queryList<NamedCells>(
     tx,
-    `SELECT * FROM ${collection} WHERE id IN ${LIST}`,
+    `SELECT ${comparedColumns[collection]} FROM ${collection} WHERE id IN ${LIST}`,
     column(table, 'id'),
   );
   const storedById = new Map(stored.map(row => [row.id, row]));
@@ -56,7 +67,10 @@ async function storeTable(
     const old = storedById.get(row[idAt]);
     if (!old) {
       added.push(row);
-    } else if (versionAt < 0 || Number(row[versionAt]) > Number(old.version)) {
+    } else if (
+      alwaysNewer.includes(collection) ||
+      Number(row[versionAt]) > Number(old.version)
+    ) {
       const update = updateRow(collection, layout, row, old);
       if (update) {
         updates.set(row, update);
