@@ -27,7 +27,7 @@ function filesUnder(objects, id, folder) {
     : [location];
 }
 
-/** Gives the names of the files that the build copies into the app. */
+/** Gives the names of the files that the build compiles, and of those that it copies into the app. */
 function checkXcodeProject() {
   const source = read(project, 'WaterOps.xcodeproj/project.pbxproj');
   const { objects, rootObject } = parseProject(source);
@@ -43,14 +43,26 @@ function checkXcodeProject() {
     'WaterOps.xcodeproj/xcshareddata/xcschemes/WaterOps.xcscheme',
   );
 
-  return Object.values(objects)
-    .find(({ isa }) => isa === 'PBXResourcesBuildPhase')
-    .files.map(id => objects[objects[id].fileRef])
-    .map(file => file.name ?? file.path);
+  const filesOf = phase =>
+    Object.values(objects)
+      .find(({ isa }) => isa === phase)
+      .files.map(id => objects[objects[id].fileRef])
+      .map(file => file.name ?? file.path);
+  return {
+    sources: filesOf('PBXSourcesBuildPhase'),
+    resources: filesOf('PBXResourcesBuildPhase'),
+  };
 }
 
-function checkInfo(resources) {
-  const info = parsePlist(read(app, 'Info.plist'));
+function checkScene({ UIApplicationSceneManifest: manifest }, sources) {
+  const [scene] =
+    manifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+  const file = `${scene.UISceneDelegateClassName.split('.').pop()}.swift`;
+  assert(sources.includes(file), `${file} is not compiled.`);
+  assert(read(app, file).includes(`withModuleName: "${componentName}"`));
+}
+
+function checkInfo(info, resources) {
   assert(
     Object.values(info.NSAppTransportSecurity).every(value => value === false),
     'A release must not allow plain HTTP.',
@@ -90,15 +102,13 @@ function checkImages() {
 }
 
 function checkIosProject() {
-  checkInfo(checkXcodeProject());
+  const { sources, resources } = checkXcodeProject();
+  const info = parsePlist(read(app, 'Info.plist'));
+  checkInfo(info, resources);
+  checkScene(info, sources);
   checkImages();
   assert(
     parsePlist(read(app, 'PrivacyInfo.xcprivacy')).NSPrivacyAccessedAPITypes,
-  );
-  assert(
-    read(app, 'AppDelegate.swift').includes(
-      `withModuleName: "${componentName}"`,
-    ),
   );
 }
 
