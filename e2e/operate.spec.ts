@@ -157,7 +157,9 @@ test('a blocked button says why, and the sheet queues once and keeps its note', 
   await expect(sheet(page)).toContainText('does not move any equipment');
   await note.fill('x'.repeat(501));
   await button(page, 'Confirm').click();
-  await expect(sheet(page)).toContainText('At most 500 characters');
+  await expect(
+    sheet(page).getByText('At most 500 characters').last(),
+  ).toBeInViewport();
   await note.fill('Stiff spindle');
   await button(page, 'Cancel').click();
   await button(page, 'Keep editing').click();

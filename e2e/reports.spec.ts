@@ -99,11 +99,16 @@ test('the report form finds its asset, states its limits, warns of the lock and 
     'Choose the valve or well',
     'At least 3 characters',
   ]);
+  await expect(page.getByTestId('form-error')).toHaveText(
+    'Asset · Choose the valve or well',
+  );
 
   const search = page.getByRole('searchbox');
   await search.fill('77');
   await button(page, /V-77/).click();
-  await expect(page.getByText('Outside your zones')).toBeVisible();
+  await expect(
+    page.getByRole('alert').getByText('Outside your zones'),
+  ).toBeVisible();
   await button(page, 'Change').click();
   await search.fill('v-١٢');
   await button(page, /V-12/).click();

@@ -35,7 +35,6 @@ export const editor = {
     clear: 'مسح',
     addTyped: 'إضافة هذه النقطة',
   },
-  checkFields: 'لم يُحفظ. راجع الحقول المعلَّمة.',
   saved: 'تم حفظ {{code}}',
   retire: {
     action: 'شطب',

@@ -31,7 +31,6 @@ export const editor = {
     clear: 'Clear',
     addTyped: 'Add this point',
   },
-  checkFields: 'Not saved. Check the marked fields.',
   saved: '{{code}} saved',
   retire: {
     action: 'Retire',

@@ -1,3 +1,4 @@
+import { createContext, useContext, useEffect } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
@@ -19,6 +20,13 @@ interface FieldFrameProps extends FieldProps {
   children: ReactNode;
 }
 
+export type FieldError = Required<Pick<FieldProps, 'label' | 'error'>>;
+
+/** Tells the form around a field of its error, until the returned function is called. */
+export const FieldErrorContext = createContext<
+  ((error: FieldError) => () => void) | undefined
+>(undefined);
+
 /** A label above any control, and a slot below it so that an error moves nothing. */
 export function Field({
   label,
@@ -29,6 +37,11 @@ export function Field({
   style,
   children,
 }: FieldFrameProps): ReactElement {
+  const holdError = useContext(FieldErrorContext);
+  useEffect(
+    () => (error ? holdError?.({ label, error }) : undefined),
+    [holdError, label, error],
+  );
   return (
     <View style={[styles.field, style]}>
       <AppText variant="label">{label}</AppText>

@@ -7,7 +7,8 @@ import { Keyboard } from 'react-native';
 import { z } from 'zod';
 import { useTranslation } from '../../i18n';
 import type { Tone } from '../../theme';
-import { useKeyboardIsUp, useLeaveGuard } from '../utils';
+import { problemText, useKeyboardIsUp, useLeaveGuard } from '../utils';
+import { AppText } from './AppText';
 import { Button } from './Button';
 import { Notice } from './Notice';
 import { Sheet } from './Sheet';
@@ -41,11 +42,14 @@ export function NoteSheet({
   const navigation = useNavigation();
   const keyboardIsUp = useKeyboardIsUp();
   const [isAsking, setAsking] = useState(false);
-  const { control, handleSubmit, reset } = useForm({
+  const { control, handleSubmit, reset, formState } = useForm({
     resolver: zodResolver(z.object({ text: note.input })),
     defaultValues: { text: '' },
   });
   const hasText = useWatch({ control, name: 'text' }).trim() !== '';
+  // So long a note pushes the error beneath it out of sight.
+  const isTooLong = formState.errors.text?.message === 'tooLong';
+  const max = note.input.maxLength ?? undefined;
   const guard = useLeaveGuard(sheet.visible && hasText);
   useEffect(() => {
     if (sheet.visible) {
@@ -96,6 +100,11 @@ export function NoteSheet({
       </>
     ) : (
       <>
+        {isTooLong && (
+          <AppText variant="label" tone="danger">
+            {problemText(t, 'tooLong', { max })}
+          </AppText>
+        )}
         {failure && <Notice tone="danger" message={failure} />}
         <Button
           large
@@ -121,7 +130,7 @@ export function NoteSheet({
         control={control}
         name="text"
         label={note.label}
-        max={note.input.maxLength ?? undefined}
+        max={max}
         multiline
       />
     </Sheet>

@@ -9,6 +9,7 @@ export * from './Dialog';
 export * from './EmptyView';
 export * from './FactRow';
 export * from './Field';
+export * from './FormPage';
 export * from './Icon';
 export * from './IconButton';
 export * from './IconTile';

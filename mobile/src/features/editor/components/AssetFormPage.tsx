@@ -3,13 +3,7 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from '../../../i18n';
 import type { Focus } from '../../../services/map';
-import {
-  Button,
-  Dialog,
-  LeaveDialog,
-  Notice,
-  Page,
-} from '../../../shared/components';
+import { Button, Dialog, FormPage } from '../../../shared/components';
 import type { EditedRecord, FormValues } from '../formValues';
 import { useAssetForm } from '../hooks/useAssetForm';
 import { DetailsSection } from './DetailsSection';
@@ -37,19 +31,11 @@ export function AssetFormPage({
   const code = record?.code;
 
   return (
-    <Page
+    <FormPage
       title={record ? t('editor.editTitle', { code }) : t('editor.addTitle')}
       subtitle={record && t(`common.type.${values.type}`)}
-      footer={
-        <>
-          {form.failure && <Notice tone="danger" message={form.failure} />}
-          <Button
-            label={t('common.save')}
-            busy={form.isSaving}
-            onPress={form.save}
-          />
-        </>
-      }
+      saveLabel={t('common.save')}
+      form={form}
     >
       <DetailsSection fields={fields} zones={zones} isNew={!record} />
       <PlaceSection
@@ -81,7 +67,6 @@ export function AssetFormPage({
         }}
         onClose={() => setRetiring(false)}
       />
-      <LeaveDialog guard={form.guard} />
-    </Page>
+    </FormPage>
   );
 }

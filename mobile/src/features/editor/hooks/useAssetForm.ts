@@ -9,21 +9,17 @@ import { newId } from '../../../services/device';
 import { useSubmit } from '../../../services/state';
 import type { Draft } from '../../../services/sync';
 import { useToast } from '../../../shared/components';
+import type { SavableForm } from '../../../shared/components';
 import type { StackRoutes } from '../../../shared/routes';
 import { useLeaveGuard } from '../../../shared/utils';
-import type { LeaveGuard } from '../../../shared/utils';
 import { editOf, formSchema, targetOf } from '../formValues';
 import type { CheckedValues, EditedRecord, FormValues } from '../formValues';
 
 export type Fields = UseFormReturn<FormValues, unknown, CheckedValues>;
 
-interface AssetForm {
+interface AssetForm extends SavableForm {
   fields: Fields;
   targetId: string;
-  failure: string | undefined;
-  isSaving: boolean;
-  guard: LeaveGuard;
-  save(): void;
   retire(): void;
 }
 
@@ -37,8 +33,7 @@ export function useAssetForm(
   const { submit, isSaving, problem, forgetProblem } = useSubmit();
   const [targetId] = useState(() => opened?.id ?? newId());
   const fields = useForm({ resolver: zodResolver(formSchema), defaultValues });
-  const { isDirty, errors, isSubmitted } = fields.formState;
-  const guard = useLeaveGuard(isDirty);
+  const guard = useLeaveGuard(fields.formState.isDirty);
 
   const send = async (draft: Draft, news: string): Promise<boolean> => {
     // The form can still be tapped while it slides away.
@@ -85,13 +80,10 @@ export function useAssetForm(
     }
   };
 
-  const hasErrors = isSubmitted && Object.keys(errors).length > 0;
   return {
     fields,
     targetId,
-    failure: hasErrors
-      ? t('editor.checkFields')
-      : problem && t(`common.block.${problem}`),
+    failure: problem && t(`common.block.${problem}`),
     isSaving,
     guard,
     save: fields.handleSubmit(save),

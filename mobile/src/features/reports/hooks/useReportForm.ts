@@ -14,10 +14,10 @@ import { useTranslation } from '../../../i18n';
 import type { Shown } from '../../../services/database';
 import { useAssetQuery, useSubmit, useUser } from '../../../services/state';
 import { useToast } from '../../../shared/components';
+import type { SavableForm } from '../../../shared/components';
 import { useLeaveGuard } from '../../../shared/utils';
-import type { LeaveGuard } from '../../../shared/utils';
 
-interface ReportForm {
+interface ReportForm extends SavableForm {
   control: Control<z.input<typeof reportFieldsSchema>, unknown, ReportFields>;
   asset: Shown<Asset> | null | undefined;
   assetError: string | undefined;
@@ -25,10 +25,6 @@ interface ReportForm {
   chooseAsset(assetId: string): void;
   /** Whom the chosen priority will lock out. */
   lockWarning: 'locksYou' | 'locksInspectors' | undefined;
-  failure: string | undefined;
-  isSaving: boolean;
-  guard: LeaveGuard;
-  file(): void;
 }
 
 export function useReportForm(presetAssetId = ''): ReportForm {
@@ -72,7 +68,7 @@ export function useReportForm(presetAssetId = ''): ReportForm {
     failure: problem && t(`common.block.${problem}`),
     isSaving,
     guard,
-    file: handleSubmit(async payload => {
+    save: handleSubmit(async payload => {
       // The form can still be tapped while it slides away.
       const submission =
         navigation.isFocused() && (await submit({ kind: 'report', payload }));

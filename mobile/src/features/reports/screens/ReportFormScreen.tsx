@@ -5,12 +5,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../../i18n';
 import {
-  Button,
   FormChoiceField,
+  FormPage,
   FormTextField,
-  LeaveDialog,
   Notice,
-  Page,
 } from '../../../shared/components';
 import type { StackRoutes } from '../../../shared/routes';
 import { space } from '../../../theme';
@@ -23,18 +21,10 @@ export function ReportFormScreen(): ReactElement {
   const form = useReportForm(params?.assetId);
   const { control, lockWarning } = form;
   return (
-    <Page
+    <FormPage
       title={t('reports.newReport')}
-      footer={
-        <>
-          {form.failure && <Notice tone="danger" message={form.failure} />}
-          <Button
-            label={t('reports.form.submit')}
-            busy={form.isSaving}
-            onPress={form.file}
-          />
-        </>
-      }
+      saveLabel={t('reports.form.submit')}
+      form={form}
     >
       <View style={styles.fields}>
         <AssetPicker
@@ -77,8 +67,7 @@ export function ReportFormScreen(): ReactElement {
           multiline
         />
       </View>
-      <LeaveDialog guard={form.guard} />
-    </Page>
+    </FormPage>
   );
 }
 
