@@ -37,6 +37,11 @@ body {
   display: flex;
 }
 
+/* Grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 /* Two-toned to show on any fill, and inset so that no scrolling list clips it. */
 :focus-visible {
   outline: 3px solid CanvasText;

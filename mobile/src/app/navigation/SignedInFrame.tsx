@@ -15,7 +15,7 @@ import {
   RejectionNotice,
   StorageNotice,
 } from '../../features/queue';
-import { useWideLayout } from '../../shared/utils';
+import { useKeyboardIsUp, useWideLayout } from '../../shared/utils';
 import { TopBar } from './TopBar';
 
 interface SignedInFrameProps {
@@ -31,6 +31,7 @@ export function SignedInFrame({
   children,
 }: SignedInFrameProps): ReactElement {
   const isWide = useWideLayout();
+  const keyboardIsUp = useKeyboardIsUp();
   const isOnQueue = state.routes[state.index].name === 'SyncQueue';
   const openQueue = (): void => navigation.navigate('SyncQueue');
   return (
@@ -48,11 +49,13 @@ export function SignedInFrame({
         ) : (
           <ConnectionBanner shape="strip" onPress={openQueue} />
         )}
-        <ScrollView>
-          <StorageNotice />
-          <LastDayNotice />
-          {!isOnQueue && <RejectionNotice onReview={openQueue} />}
-        </ScrollView>
+        {!keyboardIsUp && (
+          <ScrollView>
+            <StorageNotice />
+            <LastDayNotice />
+            {!isOnQueue && <RejectionNotice onReview={openQueue} />}
+          </ScrollView>
+        )}
       </View>
       <View role="main" style={styles.fill}>
         {children}

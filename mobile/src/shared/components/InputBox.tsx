@@ -33,22 +33,25 @@ export function InputBox({
   ...input
 }: InputBoxProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors, tones } = useTheme();
   const direction = useDirection();
   const [isFocused, setFocused] = useState(false);
+  const edge = tones[invalid ? 'danger' : 'brand'].base;
   return (
     <View
       style={[
         styles.box,
         style,
-        isFocused && styles.focused,
-        invalid && styles.invalid,
+        (isFocused || invalid) && { borderColor: edge },
+        isFocused && { boxShadow: `0 0 0 2px ${edge}` },
       ]}
     >
       {leading && <View style={styles.leading}>{leading}</View>}
       <TextInput
         placeholderTextColor={colors.muted}
         aria-invalid={invalid}
+        // It grows instead. iOS leaves an input that scrolls by itself under the keyboard.
+        scrollEnabled={false}
         {...(ltr && platformLocale.directionProps('ltr'))}
         {...input}
         onFocus={event => {
@@ -70,7 +73,7 @@ export function InputBox({
   );
 }
 
-const useStyles = themedStyles(({ colors, tones }) => ({
+const useStyles = themedStyles(({ colors }) => ({
   box: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -79,11 +82,6 @@ const useStyles = themedStyles(({ colors, tones }) => ({
     borderRadius: corners.control,
     backgroundColor: colors.surface,
   },
-  focused: {
-    borderColor: tones.brand.base,
-    boxShadow: `0 0 0 2px ${tones.brand.base}`,
-  },
-  invalid: { borderColor: tones.danger.base },
   leading: { paddingStart: space.md },
   input: {
     flex: 1,

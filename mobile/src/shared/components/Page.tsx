@@ -5,6 +5,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../i18n';
 import { sizes, space, themedStyles } from '../../theme';
+import { useKeyboardIsUp } from '../utils';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -49,7 +50,10 @@ export function Page({
   const isPushed = useNavigationState(state => state.type === 'stack');
   const { fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const homeBar = { paddingBottom: isPushed ? insets.bottom : 0 };
+  const keyboardIsUp = useKeyboardIsUp();
+  const homeBar = {
+    paddingBottom: isPushed && !keyboardIsUp ? insets.bottom : 0,
+  };
 
   // For the browser's tab and history.
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
