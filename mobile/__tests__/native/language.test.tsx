@@ -22,8 +22,9 @@ test('a phone asks to be reopened for a new direction, and remembers the languag
   await see('أعد فتح التطبيق');
   expect(allowRTL).toHaveBeenLastCalledWith(true);
   expect(forceRTL).toHaveBeenLastCalledWith(true);
-  await tap('تم');
-  await until(() => expect(screen.queryByText('أعد فتح التطبيق')).toBeNull());
+  await tap('English', 'radio');
+  await until(() => expect(screen.queryByText(/Reopen|أعد فتح/)).toBeNull());
+  await tap('العربية', 'radio');
 
   screen.unmount();
   await restoreLanguage();

@@ -1,35 +1,35 @@
-import { useState } from 'react';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   directionOf,
   languageNames,
   languages,
-  platformLocale,
+  useDirection,
   useLanguage,
   useTranslation,
 } from '../../i18n';
-import type { Language } from '../../i18n';
+import { sizes } from '../../theme';
 import { Chip } from './Chip';
-import { Dialog } from './Dialog';
+import { Notice } from './Notice';
 import { WrapRow } from './Row';
 
-function awaitsRestart(language: Language): boolean {
-  return platformLocale.layoutDirection(language) !== directionOf(language);
-}
-
+/** The prompt to reopen is no dialog, since iOS shows none while the sign-out dialog is closing. */
 export function LanguageSwitch(): ReactElement {
   const { t, i18n } = useTranslation();
   const current = useLanguage();
-  // Android can start an Arabic phone's first run left-to-right.
-  const [needsRestart, setNeedsRestart] = useState(awaitsRestart(current));
-
-  const choose = (language: Language): void => {
-    i18n.changeLanguage(language);
-    setNeedsRestart(awaitsRestart(language));
-  };
+  const awaitsRestart = useDirection() !== directionOf(current);
 
   return (
     <>
+      {awaitsRestart && (
+        <Notice
+          tone="warning"
+          icon="language"
+          title={t('common.language.restartTitle')}
+          message={t('common.language.restartMessage')}
+          style={styles.prompt}
+        />
+      )}
       <WrapRow role="radiogroup" aria-label={t('common.language.label')}>
         {languages.map(language => (
           <Chip
@@ -37,17 +37,14 @@ export function LanguageSwitch(): ReactElement {
             role="radio"
             label={languageNames[language]}
             selected={language === current}
-            onPress={() => choose(language)}
+            onPress={() => i18n.changeLanguage(language)}
           />
         ))}
       </WrapRow>
-      <Dialog
-        visible={needsRestart}
-        icon="language"
-        title={t('common.language.restartTitle')}
-        message={t('common.language.restartMessage')}
-        onClose={() => setNeedsRestart(false)}
-      />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  prompt: { width: '100%', maxWidth: sizes.dialogWidth },
+});
