@@ -1,4 +1,5 @@
 import { NativeModules } from 'react-native';
+import 'react-native-gesture-handler/jestSetup';
 import {
   NativeRNFBTurboApp,
   NativeRNFBTurboCrashlytics,

@@ -1,5 +1,6 @@
+import { useEffect, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Animated, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../i18n';
 import { corners, shadows, sizes, space, themedStyles } from '../../theme';
@@ -7,6 +8,7 @@ import { useKeyboardIsUp, useWideLayout } from '../utils';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { SheetGrip } from './SheetGrip';
 
 interface SheetProps {
   visible: boolean;
@@ -32,6 +34,12 @@ export function Sheet({
   const isWide = useWideLayout();
   const insets = useSafeAreaInsets();
   const keyboardIsUp = useKeyboardIsUp();
+  const [pull] = useState(() => new Animated.Value(0));
+  useEffect(() => {
+    if (visible) {
+      pull.setValue(0);
+    }
+  }, [visible, pull]);
   return (
     <Overlay
       visible={visible}
@@ -39,32 +47,35 @@ export function Sheet({
       placement={isWide ? 'centre' : 'bottom'}
       onClose={onClose}
     >
-      <View
+      <Animated.View
         style={[
           styles.sheet,
           isWide && styles.floating,
           { paddingBottom: insets.bottom + space.lg },
           keyboardIsUp && styles.aboveKeyboard,
+          { transform: [{ translateY: pull }] },
         ]}
       >
-        {!isWide && <View style={styles.handle} />}
-        <View style={styles.header}>
-          <View style={styles.titles}>
-            <AppText role="heading" aria-level={2} variant="subheading">
-              {title}
-            </AppText>
-            {subtitle ? (
-              <AppText variant="caption" tone="muted">
-                {subtitle}
+        <SheetGrip pull={pull} onClose={onClose}>
+          {!isWide && <View style={styles.handle} />}
+          <View style={styles.header}>
+            <View style={styles.titles}>
+              <AppText role="heading" aria-level={2} variant="subheading">
+                {title}
               </AppText>
-            ) : null}
+              {subtitle ? (
+                <AppText variant="caption" tone="muted">
+                  {subtitle}
+                </AppText>
+              ) : null}
+            </View>
+            <IconButton
+              icon="close"
+              label={t('common.dismiss')}
+              onPress={onClose}
+            />
           </View>
-          <IconButton
-            icon="close"
-            label={t('common.dismiss')}
-            onPress={onClose}
-          />
-        </View>
+        </SheetGrip>
         <ScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
@@ -72,7 +83,7 @@ export function Sheet({
           {children}
         </ScrollView>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
-      </View>
+      </Animated.View>
     </Overlay>
   );
 }
