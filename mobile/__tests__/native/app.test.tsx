@@ -2,9 +2,13 @@ import { execFileSync } from 'node:child_process';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import '@testing-library/react-native/dont-cleanup-after-each';
 import { act, screen, within } from '@testing-library/react-native/pure';
 import { DeviceEventEmitter, I18nManager } from 'react-native';
-import 'react-native-gesture-handler/jestSetup';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
 import {
   accounts,
   addZonesAndAccounts,
@@ -96,6 +100,12 @@ function moveKeyboard(event) {
   act(() => DeviceEventEmitter.emit(event, { endCoordinates }));
 }
 
+function pullSheet(translationY) {
+  act(() =>
+    fireGestureHandler(getByGestureTestId('sheet-pull'), [{ translationY }]),
+  );
+}
+
 test('an inspector closes a valve with no signal, and it arrives after a restart', async () => {
   await mockServer.addAsset('V-1', { status: 'open' });
   launch();
@@ -152,7 +162,10 @@ test('work outlasts a full disk, a failing server and an older app, and each say
   moveKeyboard('keyboardDidShow');
   expect(screen.queryByText('Cancel')).toBeNull();
   moveKeyboard('keyboardDidHide');
+  pullSheet(20);
   await see('Cancel');
+  pullSheet(200);
+  await tap('Keep editing');
 
   sqlite.isFull = true;
   await tap('Confirm');
@@ -188,6 +201,37 @@ test('work outlasts a full disk, a failing server and an older app, and each say
   expect((await mockServer.call('colleague', '/sync')).commands).toContainEqual(
     expect.objectContaining({ state: 'accepted', note: 'Stiff spindle' }),
   );
+});
+
+test('the app works on after Android rebuilds its screen, and notices give way to the keyboard', async () => {
+  const place = { lat: CENTRE.lat + 0.002, lng: CENTRE.lng };
+  const valve = await mockServer.addAsset('V-4', {
+    status: 'unknown',
+    ...place,
+  });
+  launch();
+  await signIn('inspector');
+  await see(/All synced/);
+
+  // As on a change of text size, the new screen does not wait for the old one's database.
+  screen.unmount();
+  launch();
+  await see(/All synced/);
+  act(() => network.switchTo('none'));
+  await showMap(place);
+  await until(() => expect(markerOf('V-4')).toBeDefined());
+  await tapMap(place);
+  await tap('Close');
+  await tap('Confirm');
+  await see(/1 queued/);
+
+  await mockServer.operate('colleague', valve, 'open');
+  act(() => network.switchTo('wifi'));
+  await see('Rejected: Close V-4');
+  moveKeyboard('keyboardDidShow');
+  expect(screen.queryByText('Rejected: Close V-4')).toBeNull();
+  moveKeyboard('keyboardDidHide');
+  await see('Rejected: Close V-4');
 });
 
 test('a manager reaches every screen, and is asked to reopen for Arabic', async () => {

@@ -34,6 +34,8 @@ const overTheBridge = value => JSON.parse(JSON.stringify(value));
 const answer = (callback, value) =>
   setImmediate(() => callback(overTheBridge(value)));
 
+const CLOSING_MS = 50;
+
 let connection;
 let file;
 
@@ -65,14 +67,17 @@ export const SQLite = strict('SQLite', {
     answer(success, 'Database opened');
   },
 
+  // Android queues the closing for the database's thread, and until then answers `open` with success.
   close(_options, success) {
-    if (connection.inTransaction) {
-      connection.exec('ROLLBACK');
-    }
-    file = connection.serialize();
-    connection.close();
-    connection = undefined;
-    answer(success, 'Database closed');
+    setTimeout(() => {
+      if (connection.inTransaction) {
+        connection.exec('ROLLBACK');
+      }
+      file = connection.serialize();
+      connection.close();
+      connection = undefined;
+      success('Database closed');
+    }, CLOSING_MS);
   },
 
   backgroundExecuteSqlBatch({ executes }, success, failure) {

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { serverUrl } from '../../config';
 import { crashReporter } from '../../services/crash';
 import { NewerDatabaseError, openDatabase } from '../../services/database';
@@ -23,6 +24,9 @@ export type Start =
   | { ok: true; store: Engine['store']; stop(): Promise<void> }
   | { ok: false; fault: StartFault };
 
+// Android may rebuild the app's screen while the last one is still closing their one connection.
+const running = new Mutex();
+
 function faultOf(error: unknown): StartFault {
   if (error instanceof DatabaseUnavailableError) {
     return error.reason;
@@ -33,6 +37,7 @@ function faultOf(error: unknown): StartFault {
 
 /** Joins the sync engine to this platform's database, network and keystore. */
 export async function startApp(): Promise<Start> {
+  const release = await running.acquire();
   try {
     await restoreLanguage();
     const database = await openDatabase(await openDriver());
@@ -52,10 +57,11 @@ export async function startApp(): Promise<Start> {
       store: engine.store,
       stop: () => {
         engine.stop();
-        return database.close();
+        return database.close().finally(release);
       },
     };
   } catch (error) {
+    release();
     return { ok: false, fault: faultOf(error) };
   }
 }

@@ -25,7 +25,8 @@ function toError(failure: SQLError): Error {
 /**
  * Runs the statements in one crossing to native code and gives the last one's
  * result. The library's `sqlBatch` would wrap them in a transaction of its
- * own; `readTransaction` does not, and its `addStatement` takes writes too.
+ * own. Its `executeSql` crosses once a statement, and never answers if the
+ * crossing fails. `readTransaction` does neither, and `addStatement` takes writes.
  */
 function runBatch(
   database: SQLiteDatabase,
