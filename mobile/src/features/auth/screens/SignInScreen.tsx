@@ -56,9 +56,7 @@ export function SignInScreen(): ReactElement {
               autoCapitalize="none"
               autoCorrect={false}
               enterKeyHint="next"
-
               onSubmitEditing={focusPassword}
-
               blurOnSubmit={false}
             />
             <FormTextField

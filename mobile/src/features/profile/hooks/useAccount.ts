@@ -1,6 +1,6 @@
 import { coversAllZones } from '@waterops/domain';
 import type { User } from '@waterops/domain';
-import { joinFacts, useTranslation } from '../../../i18n';
+import { useTranslation } from '../../../i18n';
 import { selectUser, signOut } from '../../../services/session';
 import { useAppDispatch, useAppSelector } from '../../../services/state';
 import { selectConnection } from '../../../services/sync';
@@ -31,7 +31,7 @@ export function useAccount(): Account | null {
     user,
     zones: coversAllZones(user)
       ? t('profile.allZones')
-      : joinFacts(...user.zoneIds.map(names.zone)) || t('profile.noZones'),
+      : user.zoneIds.map(names.zone).join('\n') || t('profile.noZones'),
     lastSyncAt,
     queueLength: queued + errors,
     signOut: async () => {
