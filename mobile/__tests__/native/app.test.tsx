@@ -243,7 +243,9 @@ test('a manager reaches every screen, and is asked to reopen for Arabic', async 
   });
   await mockServer.addLine('L-1', [CENTRE, place]);
   await mockServer.operate('supervisor', well, 'start');
-  await mockServer.addReport('inspector', well, { title: 'Noisy pump' });
+  const report = await mockServer.addReport('inspector', well, {
+    title: 'Noisy pump',
+  });
   launch();
   await signIn('manager');
   await see(/All synced/);
@@ -268,7 +270,18 @@ test('a manager reaches every screen, and is asked to reopen for Arabic', async 
 
   await tap('Reports', 'tab');
   await tap(/Noisy pump/);
-  await see('Timeline');
+  await tap('Resolve');
+  await type('Note (optional)', 'Bearing replaced');
+  await mockServer.send('supervisor', 'reportUpdate', {
+    reportId: report.id,
+    text: '',
+    statusChange: 'resolved',
+    createdAt: new Date().toISOString(),
+  });
+  await see('Reopen');
+  await tap('Confirm');
+  await see(/^Someone else changed the status first/);
+  await see('Bearing replaced');
   await tap('Back');
   await tap('History', 'tab');
   await see(/Shift Supervisor/);

@@ -38,6 +38,7 @@ export const reports = {
     timeline: 'التسلسل الزمني',
     filed: 'قُدّم البلاغ',
     update: 'تحديث',
+    overtaken: 'غيّر شخص آخر الحالة قبلك. حُفظت ملاحظتك.',
     addUpdate: 'إضافة تحديث',
     note: 'ملاحظة (اختيارية)',
   },

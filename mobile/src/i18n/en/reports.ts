@@ -38,6 +38,7 @@ export const reports = {
     timeline: 'Timeline',
     filed: 'Filed',
     update: 'Update',
+    overtaken: 'Someone else changed the status first. Your note is kept.',
     addUpdate: 'Add update',
     note: 'Note (optional)',
   },

@@ -75,7 +75,7 @@ export function Page({
               role="heading"
               aria-level={1}
               variant="heading"
-              numberOfLines={2}
+              numberOfLines={3}
             >
               {title}
             </AppText>

@@ -64,7 +64,11 @@ export function Sheet({
                 {title}
               </AppText>
               {subtitle ? (
-                <AppText variant="caption" tone="muted">
+                <AppText
+                  variant="caption"
+                  tone="muted"
+                  numberOfLines={keyboardIsUp ? 1 : undefined}
+                >
                   {subtitle}
                 </AppText>
               ) : null}

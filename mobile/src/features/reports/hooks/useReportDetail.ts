@@ -58,13 +58,14 @@ export function useReportDetail({
   const { submit, isSaving, problem, forgetProblem } = useSubmit();
   const [entry, setEntry] = useState<Entry>({ sheet: null });
   const isInMyZones = coversZone(user, asset.zoneId);
+  const transitions = transitionsOffered(user, report.status);
   // A slow save must not close a sheet that was opened after its own.
   const close = (): void =>
     setEntry(latest => (latest === entry ? { ...entry, sheet: null } : latest));
 
   return {
     isInMyZones,
-    transitions: transitionsOffered(user, report.status),
+    transitions,
     assignees: staff.filter(member => canBeAssigned(member, asset.zoneId)),
     entry,
     failure: problem && t(`common.block.${problem}`),
@@ -82,7 +83,14 @@ export function useReportDetail({
       });
     },
     save: async (text, assigneeId) => {
-      const statusChange = entry.change?.to;
+      const to = entry.change?.to;
+      // As on the server, a note outlives a change of status that someone else overtook.
+      const isOvertaken =
+        text &&
+        to &&
+        report.version !== entry.baseVersion &&
+        !transitions.includes(to);
+      const statusChange = isOvertaken ? undefined : to;
       const submission =
         entry.sheet &&
         (await submit({
@@ -92,6 +100,9 @@ export function useReportDetail({
         }));
       if (submission?.ok) {
         close();
+        if (isOvertaken) {
+          toast(t('reports.detail.overtaken'), 'warning');
+        }
       }
     },
     close,
