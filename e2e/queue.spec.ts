@@ -64,7 +64,7 @@ test('acceptance 11: a command delivered twice has one history entry', async ({
   const page = await openDevice('manager', { serviceWorkers: 'block' });
   await synced(page);
   const deliveries = [];
-  await page.route('**/outbox', async route => {
+  await page.route('**/outbox*', async route => {
     deliveries.push(route.request().postDataJSON().items[0].id);
     const response = await route.fetch();
     // The first reply is lost after the server has stored the command.
@@ -92,7 +92,7 @@ test('the queue says why each action waits, and a failed one goes on Retry', asy
   const valve = await server.addAsset('V-1', { status: 'open' });
   const page = await openDevice('inspector', { serviceWorkers: 'block' });
   await synced(page);
-  await page.route('**/outbox', route =>
+  await page.route('**/outbox*', route =>
     route.fulfill({ status: 500, json: { code: 'internal', message: '' } }),
   );
   await openAsset(page, valve);
@@ -118,7 +118,7 @@ test('the queue says why each action waits, and a failed one goes on Retry', asy
     /Open V-1.*Waiting behind an earlier action on V-1/,
   ]);
 
-  await page.unroute('**/outbox');
+  await page.unroute('**/outbox*');
   await button(page, 'Retry').click();
   await synced(page);
   const { commands } = await server.call('manager', '/commands');
