@@ -165,6 +165,18 @@ describe('throttling', () => {
     expect(outcome(await logIn({}, server, forwarded))).toBe('429 throttled');
     expect(outcome(await logIn({}, behindProxy, forwarded))).toBe('200');
   });
+
+  test('counts the addresses of one IPv6 subscriber together', async () => {
+    const behindProxy = await startTestServer({
+      database: server.database,
+      trustedProxies: ['127.0.0.1'],
+    });
+    const from = async address =>
+      outcome(await logIn({}, behindProxy, { 'x-forwarded-for': address }));
+    await failBefore(10, i => ({ address: `2001:db8:0:1::${i}` }));
+    expect(await from('2001:db8:0:1:ffff::1')).toBe('429 throttled');
+    expect(await from('2001:db8:0:2::1')).toBe('200');
+  });
 });
 
 describe('tokens', () => {

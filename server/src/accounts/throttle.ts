@@ -1,3 +1,4 @@
+import ipaddr from 'ipaddr.js';
 import { MINUTE_MS } from '../clock';
 import { digest } from '../digest';
 import { ApiProblem } from '../problems';
@@ -16,6 +17,15 @@ export interface Attempt {
 // People type passwords into the wrong field, so the text itself is not kept.
 const emailHashOf = (email: string): string => digest(plainEmail(email));
 
+/** One IPv6 subscriber holds a whole /64, and could guess from a new address each time. */
+function subscriberOf(address: string): string {
+  if (!ipaddr.isValid(address)) {
+    return address;
+  }
+  const parsed = ipaddr.process(address);
+  return 'parts' in parsed ? parsed.parts.slice(0, 4).join() : String(parsed);
+}
+
 export async function refuseIfThrottled(
   { db }: Reader,
   { email, address }: Attempt,
@@ -24,7 +34,7 @@ export async function refuseIfThrottled(
   const newestFirst = await db
     .selectFrom('signInFailures')
     .select(['emailHash', 'at'])
-    .where('address', '=', address)
+    .where('address', '=', subscriberOf(address))
     .where('at', '>', now - WINDOW_MS)
     .orderBy('at', 'desc')
     .execute();
@@ -46,7 +56,7 @@ export async function recordFailure(
   now: number,
 ): Promise<void> {
   await writer.insertRows('signInFailures', [
-    { address, emailHash: emailHashOf(email), at: now },
+    { address: subscriberOf(address), emailHash: emailHashOf(email), at: now },
   ]);
   await writer.db
     .deleteFrom('signInFailures')
