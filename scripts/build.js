@@ -7,7 +7,12 @@ const buildDir = path.resolve(root, process.env.BUILD_DIR ?? 'dist');
 const webMode = process.env.WEB_MODE ?? 'production';
 const serverBundle = path.join(buildDir, 'server/waterops.js');
 
-const sharedSources = ['package-lock.json', 'scripts/build.js', 'domain/src'];
+const sharedSources = [
+  'package-lock.json',
+  'patches',
+  'scripts/build.js',
+  'domain/src',
+];
 const serverSources = ['package.json', 'server/src', 'server/assets'];
 const webSources = [
   'App.tsx',

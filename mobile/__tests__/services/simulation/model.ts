@@ -24,7 +24,7 @@ export function writeOf({ kind, payload }) {
 /**
  * What the server should hold, worked out from the items in their order of
  * arrival. It shares no code with the product. It predicts the verdict on each
- * command and edit; for report updates it follows the server's.
+ * command and edit; for updates to a known report it follows the server's.
  */
 export class Model {
   /** Assets and lines: their fields, their version and every write accepted. */
@@ -62,7 +62,7 @@ export class Model {
   predict(item, sender) {
     const { kind, payload } = item;
     if (kind === 'reportUpdate') {
-      return undefined;
+      return this.reports.has(payload.reportId) ? undefined : 'not_found';
     }
     const { role, zoneIds } = sender.user;
     const creates = kind === 'assetEdit' && payload.baseVersion === 0;
