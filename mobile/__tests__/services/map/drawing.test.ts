@@ -7,6 +7,11 @@ import {
   homeBounds,
   linesIn,
 } from '../../../src/services/database/map';
+import {
+  boxOf,
+  cellAt,
+  pixelOf,
+} from '../../../src/services/database/map/grid';
 import { windowFor } from '../../../src/services/map/viewport';
 import {
   asset,
@@ -90,6 +95,11 @@ function meets([west, south, east, north], points) {
   );
 }
 
+function cellOf({ lat, lng }) {
+  const [x, y] = pixelOf([lng, lat]).map(cellAt);
+  return { lng: x, lat: y };
+}
+
 function forAnyScene(check) {
   return fc.assert(
     fc.asyncProperty(
@@ -115,7 +125,7 @@ describe('anywhere on earth, at any zoom', () => {
         waterLines.filter(one => !one.retired && meets(bbox, one.points)),
       );
       expect(codesOf(await linesIn(db, bbox))).toEqual(lines);
-      const drawn = await drawnLines(db, { bbox, cell: null });
+      const drawn = await drawnLines(db, { box: boxOf(bbox), levelsOut: null });
       expect(codesOf(drawn.lines)).toEqual(expect.arrayContaining(lines));
     }));
 
@@ -125,7 +135,7 @@ describe('anywhere on earth, at any zoom', () => {
       const expected = assets.filter(
         one =>
           !one.retired &&
-          meets(window.bbox, [one]) &&
+          meets(window.box.map(cellAt), [cellOf(one)]) &&
           !hidden.includes(one.type) &&
           !hidden.includes(one.status),
       );
@@ -202,7 +212,7 @@ describe('with more lines in view than are drawn one by one', () => {
     expect(codesOf((await drawnLines(db, overview)).lines)).toEqual(
       codesOf([draft, ...grid.filter(one => one.diameterMm === 400)]),
     );
-    const close = await drawnLines(db, { ...overview, cell: null });
+    const close = await drawnLines(db, { ...overview, levelsOut: null });
     expect(close.lines).toHaveLength(grid.length + 1);
   });
 
@@ -216,10 +226,11 @@ describe('with more lines in view than are drawn one by one', () => {
     const sketched = boundsOf(
       strokes.flat().map(([lng, lat]) => ({ lat, lng })),
     );
-    boundsOf(grid.flatMap(({ points }) => points)).forEach((edge, side) =>
-      expect(Math.abs(sketched[side] - edge)).toBeLessThan(
-        overview.cell.width / 4,
-      ),
+    boxOf(boundsOf(grid.flatMap(({ points }) => points))).forEach(
+      (edge, side) =>
+        expect(Math.abs(sketched[side] - edge)).toBeLessThan(
+          18 * 2 ** overview.levelsOut,
+        ),
     );
   });
 });
@@ -242,7 +253,7 @@ test.each([17, 14, 9, 2])(
     const window = windowFor(viewAt(CENTRE, zoom));
     await drawnAssets(watched, window, ['well']);
     await drawnLines(watched, window);
-    await assetsIn(watched, window.bbox);
+    await assetsIn(watched, viewAt(CENTRE, zoom).bbox);
 
     const onTables = steps.filter(detail =>
       / (assets|waterLines)\b/.test(detail),
@@ -272,8 +283,8 @@ test('home is the zones of the user, or else all assets, or else the lines', asy
   expect(await homeBounds(db, ['north'])).toEqual([2, 1, 4, 3]);
   expect(await homeBounds(db, [])).toEqual([-6, -5, 4, 3]);
   expect(await homeBounds(db, ['east'])).toEqual([-6, -5, 4, 3]);
-  expect(await homeBounds(await deviceWith({ waterLines }), [])).toEqual([
-    7, 6, 9, 8,
-  ]);
+  expect(await homeBounds(await deviceWith({ waterLines }), [])).toEqual(
+    [7, 6, 9, 8].map(edge => expect.closeTo(edge, 4)),
+  );
   expect(await homeBounds(await deviceWith({}), [])).toBeNull();
 });

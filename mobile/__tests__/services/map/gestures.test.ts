@@ -57,7 +57,7 @@ test('a small pan loads nothing, and a long one or a new cluster level does', ()
 
   const clustered = nextWindow(undefined, viewAt(CENTRE, 14));
   expect(nextWindow(clustered, viewAt(CENTRE, 14.9))).toBe(clustered);
-  expect(nextWindow(clustered, viewAt(CENTRE, 15)).cell).toBeNull();
+  expect(nextWindow(clustered, viewAt(CENTRE, 15)).levelsOut).toBeNull();
 });
 
 test('the camera closes in on a cluster, however spread or tight it is', () => {

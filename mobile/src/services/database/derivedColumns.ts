@@ -1,11 +1,6 @@
-import type {
-  Cell,
-  Collection,
-  Position,
-  RecordOf,
-  Stored,
-} from '@waterops/domain';
-import { assetBand, lineBand, reachOf } from './map/bands';
+import type { Cell, Collection, RecordOf, Stored } from '@waterops/domain';
+import { linePlace, linePlaceColumns } from './map/bands';
+import { cellAt, pixelOf } from './map/grid';
 import { searchForm } from './map/searchText';
 
 export interface DerivedColumns<C extends Collection> {
@@ -17,20 +12,14 @@ export interface DerivedColumns<C extends Collection> {
 /** Columns that exist only to be searched, filled on every write to a table or its twin. */
 export const derivedColumns: { [C in Collection]?: DerivedColumns<C> } = {
   assets: {
-    names: ['band', 'searchText'],
-    compute: ({ lat, code, name }) => [
-      assetBand(lat),
-      searchForm(`${code} ${name}`),
-    ],
+    names: ['band', 'cell', 'searchText'],
+    compute: ({ lat, lng, code, name }) => {
+      const [x, y] = pixelOf([lng, lat]);
+      return [cellAt(y), cellAt(x), searchForm(`${code} ${name}`)];
+    },
   },
   waterLines: {
-    names: ['band', 'reach', 'startLng', 'startLat', 'endLng', 'endLat'],
-    compute: ({ points }) => {
-      const positions: Position[] = JSON.parse(points);
-      const [start] = positions;
-      const end = positions[positions.length - 1];
-      const reach = reachOf(positions);
-      return [lineBand(start[1], reach), reach, ...start, ...end];
-    },
+    names: linePlaceColumns,
+    compute: ({ points }) => linePlace(JSON.parse(points)),
   },
 };

@@ -12,6 +12,8 @@ import type {
   DrawnLines,
   Marker,
 } from '../database/map';
+import { positionOf } from '../database/map/grid';
+import type { Pixel } from '../database/map/grid';
 import { markerImageOf } from './markerImages';
 import type { Fix } from './types';
 
@@ -72,14 +74,12 @@ export function lineFeature(line: DrawnLine): Feature {
 }
 
 export function lineFeatures({ lines, sketch }: DrawnLines): Feature[] {
-  const strokes = JSON.parse(sketch);
+  const strokes: Pixel[][] = JSON.parse(sketch);
+  const coordinates = strokes.map(stroke => stroke.map(positionOf));
   const features = lines.map(lineFeature);
   return strokes.length > 0
     ? [
-        feature(
-          { type: 'MultiLineString', coordinates: strokes },
-          { sketch: true },
-        ),
+        feature({ type: 'MultiLineString', coordinates }, { sketch: true }),
         ...features,
       ]
     : features;

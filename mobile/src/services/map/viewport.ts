@@ -1,11 +1,13 @@
 import type { Bbox, Point } from '@waterops/domain';
 import type { MapWindow } from '../database/map';
+import { boxOf, CELL_PIXELS, GRID_ZOOM } from '../database/map/grid';
+import type { PixelBox } from '../database/map/grid';
 import type { Camera, Focus, Viewport } from './types';
 
 export const zooms = {
   world: 1,
   /** From here on every asset and line is drawn by itself. */
-  street: 15,
+  street: GRID_ZOOM + 1,
   codes: 16,
   /** Where the map goes to show one asset. */
   asset: 17,
@@ -17,12 +19,9 @@ export const FIT_MARGIN_PIXELS = 56;
 
 const WORLD_PIXELS_AT_ZOOM_0 = 512;
 const EQUATOR_METRES = 40_075_017;
-const CLUSTER_CELL_PIXELS = 72;
 const MARGIN_CELLS = 3;
 const SMALLEST_FIT_PIXELS = 200;
 const CLUSTER_SHARE_OF_VIEW = 0.7;
-/** Cells are squared for a multiple of this latitude, so that a pan keeps the grid. */
-const LATITUDE_STEP = 10;
 
 const cosine = (degrees: number): number => Math.cos((degrees * Math.PI) / 180);
 
@@ -65,7 +64,7 @@ export function closerOn(bounds: Bbox, { bbox, zoom }: Viewport): Camera {
   };
 }
 
-function contains(outer: Bbox, inner: Bbox): boolean {
+function contains(outer: PixelBox, inner: PixelBox): boolean {
   return (
     outer[0] <= inner[0] &&
     outer[1] <= inner[1] &&
@@ -75,27 +74,20 @@ function contains(outer: Bbox, inner: Bbox): boolean {
 }
 
 /** What to load for a view: whole grid cells, with a margin to pan into. */
-export function windowFor({ bbox, centre, zoom }: Viewport): MapWindow {
-  const level = Math.floor(zoom);
-  const width = (360 * CLUSTER_CELL_PIXELS) / worldPixels(level);
-  const height =
-    width * cosine(Math.trunc(centre.lat / LATITUDE_STEP) * LATITUDE_STEP);
-  const edge = (
-    degrees: number,
-    origin: number,
-    size: number,
-    cellsOut: number,
-  ): number =>
-    origin + size * (Math.floor((degrees - origin) / size) + cellsOut);
-  const [west, south, east, north] = bbox;
+export function windowFor({ bbox, zoom }: Viewport): MapWindow {
+  const levelsOut = GRID_ZOOM - Math.floor(zoom);
+  const side = Math.ceil(CELL_PIXELS * 2 ** levelsOut);
+  const edge = (pixels: number, cellsOut: number): number =>
+    side * (Math.floor(pixels / side) + cellsOut);
+  const [left, top, right, bottom] = boxOf(bbox);
   return {
-    bbox: [
-      edge(west, -180, width, -MARGIN_CELLS),
-      edge(south, -90, height, -MARGIN_CELLS),
-      edge(east, -180, width, MARGIN_CELLS + 1),
-      edge(north, -90, height, MARGIN_CELLS + 1),
+    box: [
+      edge(left, -MARGIN_CELLS),
+      edge(top, -MARGIN_CELLS),
+      edge(right, MARGIN_CELLS + 1) - 1,
+      edge(bottom, MARGIN_CELLS + 1) - 1,
     ],
-    cell: level < zooms.street ? { width, height } : null,
+    levelsOut: levelsOut < 0 ? null : levelsOut,
   };
 }
 
@@ -106,8 +98,8 @@ export function nextWindow(
 ): MapWindow {
   const needed = windowFor(viewport);
   return loaded &&
-    loaded.cell?.width === needed.cell?.width &&
-    contains(loaded.bbox, viewport.bbox)
+    loaded.levelsOut === needed.levelsOut &&
+    contains(loaded.box, boxOf(viewport.bbox))
     ? loaded
     : needed;
 }

@@ -1,29 +1,23 @@
-import type { Bbox, Position } from '@waterops/domain';
+import type { Position } from '@waterops/domain';
+import { cellAt, pixelOf } from './grid';
+import type { PixelBox } from './grid';
 
 /*
- * The spatial index. The earth is cut into bands of latitude and rows are
- * indexed by band and longitude, so a rectangle is one range in each band.
- * A line is filed under its first point, among lines of a like reach.
+ * The spatial index. The grid is cut into bands and rows are indexed by band
+ * and then eastwards, so a rectangle is one range in each band. A line is filed
+ * under its first point, among lines of a like reach.
  */
 
-const ASSET_BAND_DEGREES = 0.004;
 /** The greatest reach in each class of lines, which is also its bands' height. */
-const REACH_CLASSES = [0.002, 0.008, 0.032, 0.256, 360];
-const BANDS_PER_CLASS = 100_000;
-/** Past this many bands a view is so wide that longitude excludes little. */
+const REACH_CLASSES = [48, 192, 768, 6_144, 2 ** 24];
+const BANDS_PER_CLASS = 1_000_000;
+/** Past this many bands a view is so wide that its sides exclude little. */
 const MOST_LISTED_BANDS = 200;
 
-export interface Condition {
-  sql: string;
-  params: number[];
-}
-
-function bandAt(lat: number, degrees: number): number {
-  return Math.floor((Math.min(Math.max(lat, -90), 90) + 90) / degrees);
-}
-
-function lineBandAt(lat: number, reachClass: number): number {
-  return reachClass * BANDS_PER_CLASS + bandAt(lat, REACH_CLASSES[reachClass]);
+function lineBandAt(y: number, reachClass: number): number {
+  return (
+    reachClass * BANDS_PER_CLASS + Math.floor(y / REACH_CLASSES[reachClass])
+  );
 }
 
 function bandsBetween(first: number, last: number): string {
@@ -33,57 +27,54 @@ function bandsBetween(first: number, last: number): string {
     : `band IN (${Array.from({ length: count }, (_, step) => first + step)})`;
 }
 
-export function assetBand(lat: number): number {
-  return bandAt(lat, ASSET_BAND_DEGREES);
-}
+/**
+ * `reach` is how far a line strays from its first point along either axis.
+ * `straddle` holds the bits in which its points differ, so a line leaves its
+ * square of 2ⁿ pixels exactly when that is 2ⁿ or more.
+ */
+export const linePlaceColumns = [
+  'band',
+  'reach',
+  'straddle',
+  'startX',
+  'startY',
+  'endX',
+  'endY',
+];
 
-/** How far, in degrees along either axis, a line strays from its first point. */
-export function reachOf(positions: readonly Position[]): number {
-  const [startLng, startLat] = positions[0];
+export function linePlace(positions: readonly Position[]): number[] {
+  const pixels = positions.map(pixelOf);
+  const [startX, startY] = pixels[0];
+  const [endX, endY] = pixels[pixels.length - 1];
   let reach = 0;
-  for (const [lng, lat] of positions) {
-    reach = Math.max(reach, Math.abs(lng - startLng), Math.abs(lat - startLat));
+  let straddle = 0;
+  for (const [x, y] of pixels) {
+    reach = Math.max(reach, Math.abs(x - startX), Math.abs(y - startY));
+    straddle |= (x ^ startX) | (y ^ startY);
   }
-  return reach;
+  const reachClass = REACH_CLASSES.findIndex(greatest => reach <= greatest);
+  const band = lineBandAt(startY, reachClass);
+  return [band, reach, straddle, startX, startY, endX, endY];
 }
 
-export function lineBand(startLat: number, reach: number): number {
-  return lineBandAt(
-    startLat,
-    REACH_CLASSES.findIndex(greatest => reach <= greatest),
-  );
+/** SQL for the assets in service in every cell that the box touches. */
+export function assetsNear(box: PixelBox): string {
+  const [left, top, right, bottom] = box.map(cellAt);
+  return `${bandsBetween(top, bottom)}
+    AND cell BETWEEN ${left} AND ${right} AND retired = 0`;
 }
 
-export function assetsWithin([west, south, east, north]: Bbox): Condition {
-  return {
-    sql: `${bandsBetween(assetBand(south), assetBand(north))}
-      AND lng BETWEEN ? AND ? AND lat BETWEEN ? AND ? AND retired = 0`,
-    params: [west, east, south, north],
-  };
-}
-
-/** Every line that enters the rectangle, and some that pass within their own length of it. */
-export function linesNear([west, south, east, north]: Bbox): Condition {
+/** SQL for every line in service that enters the box, and some that pass within their own length of it. */
+export function linesNear([left, top, right, bottom]: PixelBox): string {
   const classes = REACH_CLASSES.map(
     (greatest, reachClass) =>
       `(${bandsBetween(
-        lineBandAt(south - greatest, reachClass),
-        lineBandAt(north + greatest, reachClass),
-      )} AND startLng BETWEEN ? AND ?)`,
+        lineBandAt(top - greatest, reachClass),
+        lineBandAt(bottom + greatest, reachClass),
+      )} AND startX BETWEEN ${left - greatest} AND ${right + greatest})`,
   );
-  // Android binds text, which only a bare column turns back into a number.
-  const edge = 'CAST(? AS REAL)';
-  return {
-    sql: `(${classes.join(' OR ')})
-      AND startLng BETWEEN ${edge} - reach AND ${edge} + reach
-      AND startLat BETWEEN ${edge} - reach AND ${edge} + reach
-      AND retired = 0`,
-    params: [
-      ...REACH_CLASSES.flatMap(greatest => [west - greatest, east + greatest]),
-      west,
-      east,
-      south,
-      north,
-    ],
-  };
+  return `(${classes.join(' OR ')})
+    AND startX BETWEEN ${left} - reach AND ${right} + reach
+    AND startY BETWEEN ${top} - reach AND ${bottom} + reach
+    AND retired = 0`;
 }

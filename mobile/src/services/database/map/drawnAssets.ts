@@ -1,8 +1,8 @@
 import type { Stored } from '@waterops/domain';
 import type { LocalDatabase } from '../types';
-import { assetsWithin } from './bands';
-import { cellNumber } from './grid';
-import type { CellSize } from './grid';
+import { assetsNear } from './bands';
+import { CELL_PIXELS, cornerOf, pixelOf } from './grid';
+import type { Pixel } from './grid';
 import type {
   Cluster,
   DrawnAssets,
@@ -17,10 +17,10 @@ const CROWDED_SHARE = 0.72;
 /** The marker's own fields mean something only in a group of one. */
 interface Group extends Stored<Marker> {
   count: number;
-  west: number;
-  south: number;
-  east: number;
-  north: number;
+  firstCell: number;
+  lastCell: number;
+  firstBand: number;
+  lastBand: number;
   closed: number;
 }
 
@@ -35,7 +35,10 @@ function toCluster(group: Group): Cluster {
     lat: group.lat,
     lng: group.lng,
     count: group.count,
-    bounds: [group.west, group.south, group.east, group.north],
+    bounds: [
+      ...cornerOf(group.firstCell, group.lastBand + 1),
+      ...cornerOf(group.lastCell + 1, group.firstBand),
+    ],
     hasClosed: group.closed > 0,
     hasLocked: group.underMaintenance > 0,
     unsent: group.unsent,
@@ -47,66 +50,78 @@ function absorb(host: Group, guest: Group): void {
   host.count += guest.count;
   host.closed += guest.closed;
   host.underMaintenance += guest.underMaintenance;
-  host.west = Math.min(host.west, guest.west);
-  host.south = Math.min(host.south, guest.south);
-  host.east = Math.max(host.east, guest.east);
-  host.north = Math.max(host.north, guest.north);
+  host.firstCell = Math.min(host.firstCell, guest.firstCell);
+  host.lastCell = Math.max(host.lastCell, guest.lastCell);
+  host.firstBand = Math.min(host.firstBand, guest.firstBand);
+  host.lastBand = Math.max(host.lastBand, guest.lastBand);
   if (host.unsent !== 'failed') {
     host.unsent = guest.unsent ?? host.unsent;
   }
 }
 
-function mergeCrowded(largestFirst: Group[], cell: CellSize): Group[] {
-  const kept: Group[] = [];
+function mergeCrowded(largestFirst: Group[], levelsOut: number): Group[] {
+  const crowded = CROWDED_SHARE * CELL_PIXELS * 2 ** levelsOut;
+  const kept: { group: Group; at: Pixel }[] = [];
   for (const group of largestFirst) {
+    const [x, y] = pixelOf([group.lng, group.lat]);
     const host = kept.find(
-      other =>
-        Math.hypot(
-          (other.lng - group.lng) / cell.width,
-          (other.lat - group.lat) / cell.height,
-        ) < CROWDED_SHARE,
+      ({ at }) => Math.hypot(at[0] - x, at[1] - y) < crowded,
     );
     if (host) {
-      absorb(host, group);
+      absorb(host.group, group);
     } else {
-      kept.push(group);
+      kept.push({ group, at: [x, y] });
     }
   }
-  return kept;
+  return kept.map(({ group }) => group);
+}
+
+/**
+ * Counts a table by the grid's cells, which its index gives in order. Through
+ * the view, or by larger cells at once, SQLite would sort every asset.
+ */
+function cellsOf(table: string, unsent: string, where: string): string {
+  return `SELECT id, code, type, status, COUNT(*) AS members,
+      SUM(lat) AS lats, SUM(lng) AS lngs, band, cell, ${unsent} AS unsent,
+      SUM(status = 'closed') AS closed, SUM(underMaintenance) AS locked
+    FROM ${table} WHERE ${where} GROUP BY band, cell`;
 }
 
 /** Every asset in the window that no filter hides, alone or counted in a cluster. */
 export async function drawnAssets(
   db: LocalDatabase,
-  { bbox, cell }: MapWindow,
+  { box, levelsOut }: MapWindow,
   hidden: readonly MapFilter[],
 ): Promise<DrawnAssets> {
-  const within = assetsWithin(bbox);
-  const slots = hidden.map(() => '?');
-  const source = `FROM shownAssets WHERE ${within.sql}
-    AND type NOT IN (${slots}) AND status NOT IN (${slots})`;
-  const params = [...within.params, ...hidden, ...hidden];
+  const where = [
+    assetsNear(box),
+    ...hidden.map(() => '? NOT IN (type, status)'),
+  ].join(' AND ');
 
-  if (!cell) {
+  if (levelsOut === null) {
     const rows = await db.query<Stored<Marker>>(
       `SELECT id, code, type, status, lat, lng, underMaintenance, unsent
-       ${source} ORDER BY id`,
-      params,
+       FROM shownAssets WHERE ${where} ORDER BY id`,
+      hidden,
     );
     return { markers: rows.map(toMarker), clusters: [] };
   }
 
+  const notReplaced = 'id NOT IN (SELECT id FROM pendingAssets)';
   // Of 'failed' and 'pending', MIN picks the one that needs attention.
   const groups = await db.query<Group>(
-    `SELECT id, code, type, status, COUNT(*) AS count,
-       AVG(lat) AS lat, AVG(lng) AS lng, MIN(unsent) AS unsent,
-       MIN(lng) AS west, MIN(lat) AS south, MAX(lng) AS east, MAX(lat) AS north,
-       SUM(status = 'closed') AS closed, SUM(underMaintenance) AS underMaintenance
-     ${source} GROUP BY ${cellNumber('lng', 'lat', cell)}
-     ORDER BY count DESC, west, south`,
-    params,
+    `SELECT id, code, type, status, SUM(members) AS count, MIN(unsent) AS unsent,
+       SUM(lats) / SUM(members) AS lat, SUM(lngs) / SUM(members) AS lng,
+       MIN(cell) AS firstCell, MAX(cell) AS lastCell,
+       MIN(band) AS firstBand, MAX(band) AS lastBand,
+       SUM(closed) AS closed, SUM(locked) AS underMaintenance
+     FROM (${cellsOf('assets', 'NULL', `${where} AND ${notReplaced}`)}
+       UNION ALL ${cellsOf('pendingAssets', 'MIN(unsent)', where)})
+     GROUP BY band >> ${levelsOut}, cell >> ${levelsOut}
+     ORDER BY count DESC, firstCell, firstBand`,
+    [...hidden, ...hidden],
   );
-  const merged = mergeCrowded(groups, cell);
+  const merged = mergeCrowded(groups, levelsOut);
   return {
     markers: merged.filter(group => group.count === 1).map(toMarker),
     clusters: merged.filter(group => group.count > 1).map(toCluster),

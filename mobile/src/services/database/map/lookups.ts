@@ -4,9 +4,10 @@ import { readShown } from '../records';
 import type { Shown } from '../records';
 import { forList, LIST } from '../statements';
 import type { LocalDatabase } from '../types';
-import { assetsWithin, linesNear } from './bands';
+import { assetsNear, linesNear } from './bands';
+import { boxOf, positionOf } from './grid';
 
-type Extent = Record<'west' | 'south' | 'east' | 'north', number>;
+type Extent = Record<'west' | 'south' | 'east' | 'north' | 'inPixels', number>;
 
 /** In the order of `ids`, however many they are. */
 export async function assetsById(
@@ -27,8 +28,13 @@ export function assetsIn(
   db: LocalDatabase,
   bbox: Bbox,
 ): Promise<Shown<Asset>[]> {
-  const { sql, params } = assetsWithin(bbox);
-  return readShown(db, 'assets', `WHERE ${sql}`, params);
+  const [west, south, east, north] = bbox;
+  return readShown(
+    db,
+    'assets',
+    `WHERE ${assetsNear(boxOf(bbox))} AND lng BETWEEN ? AND ? AND lat BETWEEN ? AND ?`,
+    [west, east, south, north],
+  );
 }
 
 /** The lines in service whose bounds meet a rectangle. */
@@ -36,8 +42,11 @@ export async function linesIn(
   db: LocalDatabase,
   bbox: Bbox,
 ): Promise<Shown<WaterLine>[]> {
-  const { sql, params } = linesNear(bbox);
-  const lines = await readShown(db, 'waterLines', `WHERE ${sql}`, params);
+  const lines = await readShown(
+    db,
+    'waterLines',
+    `WHERE ${linesNear(boxOf(bbox))}`,
+  );
   return lines.filter(({ points }) => {
     const [west, south, east, north] = boundsOf(points);
     return (
@@ -58,10 +67,10 @@ export async function homeBounds(
   db: LocalDatabase,
   zoneIds: readonly string[],
 ): Promise<Bbox | null> {
-  const assets = `SELECT MIN(lng) AS west, MIN(lat) AS south, MAX(lng) AS east, MAX(lat) AS north
-    FROM shownAssets WHERE retired = 0`;
-  const lines = `SELECT MIN(MIN(startLng, endLng)) AS west, MIN(MIN(startLat, endLat)) AS south,
-      MAX(MAX(startLng, endLng)) AS east, MAX(MAX(startLat, endLat)) AS north
+  const assets = `SELECT MIN(lng) AS west, MIN(lat) AS south, MAX(lng) AS east, MAX(lat) AS north,
+    0 AS inPixels FROM shownAssets WHERE retired = 0`;
+  const lines = `SELECT MIN(MIN(startX, endX)), MAX(MAX(startY, endY)),
+      MAX(MAX(startX, endX)), MIN(MIN(startY, endY)), 1
     FROM shownWaterLines WHERE retired = 0`;
   // One statement, or a page stored in between could pass for zones with nothing in them.
   const [found] = await db.query<Extent>(
@@ -71,5 +80,11 @@ export async function homeBounds(
      WHERE west IS NOT NULL LIMIT 1`,
     zoneIds,
   );
-  return found ? [found.west, found.south, found.east, found.north] : null;
+  if (!found) {
+    return null;
+  }
+  const { west, south, east, north, inPixels } = found;
+  return inPixels
+    ? [...positionOf([west, south]), ...positionOf([east, north])]
+    : [west, south, east, north];
 }

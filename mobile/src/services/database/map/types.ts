@@ -8,12 +8,13 @@ import type {
   WaterLine,
 } from '@waterops/domain';
 import type { Shown } from '../records';
+import type { PixelBox } from './grid';
 
 /** The part of the network that is loaded: the view and a margin around it. */
 export interface MapWindow {
-  bbox: Bbox;
-  /** The size of a cluster's cell in degrees, or null at street zoom, where nothing is merged. */
-  cell: { width: number; height: number } | null;
+  box: PixelBox;
+  /** How far the view is zoomed out from the grid, or null at street zoom, where nothing is merged. */
+  levelsOut: number | null;
 }
 
 /** What a filter chip can switch off. */
@@ -51,6 +52,6 @@ export type DrawnLine = Pick<
 
 export interface DrawnLines {
   lines: DrawnLine[];
-  /** JSON of MultiLineString coordinates that stand for the lines too small to draw one by one. */
+  /** JSON of strokes between the grid's pixels, which stand for the lines too small to draw one by one. */
   sketch: string;
 }

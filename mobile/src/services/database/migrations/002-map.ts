@@ -8,19 +8,20 @@ function addColumns(tables: string[], columns: string[]): string[] {
 export const mapSchema: readonly string[] = [
   ...addColumns(
     ['assets', 'pendingAssets'],
-    ['band INTEGER', 'searchText TEXT'],
+    ['band INTEGER', 'cell INTEGER', 'searchText TEXT'],
   ),
   ...addColumns(
     ['waterLines', 'pendingWaterLines'],
     [
       'band INTEGER',
-      'reach REAL',
-      'startLng REAL',
-      'startLat REAL',
-      'endLng REAL',
-      'endLat REAL',
+      'reach INTEGER',
+      'straddle INTEGER',
+      'startX INTEGER',
+      'startY INTEGER',
+      'endX INTEGER',
+      'endY INTEGER',
     ],
   ),
-  'CREATE INDEX assetsByPlace ON assets (band, lng)',
-  'CREATE INDEX waterLinesByPlace ON waterLines (band, startLng)',
+  'CREATE INDEX assetsByPlace ON assets (band, cell)',
+  'CREATE INDEX waterLinesByPlace ON waterLines (band, startX, reach, straddle, diameterMm)',
 ];
