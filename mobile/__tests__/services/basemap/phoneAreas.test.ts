@@ -182,3 +182,8 @@ test('with no token the phone says so, and its blank style needs no network', as
     /https?:|mapbox:/,
   );
 });
+
+test('codes over raster tiles use the bundled glyphs', () => {
+  const raster = { ...own, tiles: { ...tiles, type: 'raster' } };
+  expect(renderer.styleOf(raster, LOOK, false).style.glyphs).toMatch(/^asset:/);
+});

@@ -43,7 +43,9 @@ export const renderer: Renderer = {
     }
     const style = basemapStyle(tiles, look, serverUrl);
     return {
-      style: tiles ? style : { ...style, glyphs: BUNDLED_GLYPHS },
+      // A raster style has no text, so a saved area of it holds no glyphs.
+      style:
+        tiles?.type === 'vector' ? style : { ...style, glyphs: BUNDLED_GLYPHS },
       labelFont: [BASEMAP_FONT],
     };
   },

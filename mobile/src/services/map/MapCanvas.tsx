@@ -14,9 +14,9 @@ type StyleJson = ComponentProps<typeof Style>['json'];
 
 /** `onMapIdle` waits for tiles, which may never come, so rest is judged by the camera alone. */
 const REST_MS = 120;
-// The Mapbox logo and its credits sit above our own line of attribution.
-const LOGO_POSITION = { bottom: 28, left: 8 };
-const CREDITS_POSITION = { bottom: 28, left: 96 };
+// The Mapbox logo and its credits must stay visible, and our buttons take both bottom corners.
+const LOGO_POSITION = { top: 8, left: 8 };
+const CREDITS_POSITION = { top: 8, right: 8 };
 
 function stopFor(focus: Focus): CameraStop {
   // The camera keeps a padding until it is given another.
