@@ -65,6 +65,11 @@ test('a burst is isolated, widened, found again and reopened with no signal', as
   await expect
     .poll(() => drawnIn(page, 'overlay-line'))
     .toContainEqual({ look: 'highlight' });
+  await expect
+    .poll(async () =>
+      (await drawnIn(page, 'selectedCode')).map(({ code }) => code).sort(),
+    )
+    .toEqual(['V-EAST', 'V-NORTH', 'V-WEST']);
 
   await operateRow(page, 'V-WEST', 'Close V-WEST?');
   await expect(row(page, 'V-WEST')).toHaveText(/Closed.*Pending/);

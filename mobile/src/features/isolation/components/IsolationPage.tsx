@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../../i18n';
@@ -7,6 +8,7 @@ import { useWideLayout } from '../../../shared/utils';
 import { themedStyles } from '../../../theme';
 import { CommandSheet } from '../../assets';
 import { NetworkMap } from '../../map';
+import { isDue } from '../checklist';
 import { useIsolation } from '../hooks/useIsolation';
 import { useSectionView } from '../hooks/useSectionView';
 import { EntryList } from './EntryList';
@@ -24,12 +26,20 @@ export function IsolationPage({ traced }: IsolationPageProps): ReactElement {
   const model = useIsolation(traced);
   const view = useSectionView(traced);
   const { stage, lineCode } = traced.isolation;
-  const { done, total, leftOff } = model;
+  const { entries, done, total, leftOff } = model;
+  const toVisit = useMemo(
+    () =>
+      entries
+        .filter(entry => entry.group === 'valves' || isDue(entry))
+        .map(({ asset }) => asset),
+    [entries],
+  );
 
   const map = (
     <NetworkMap
       focus={view.focus}
       overlay={view.overlay}
+      selected={toVisit}
       controls={
         <IconButton
           variant="floating"

@@ -18,7 +18,8 @@ import type { Network } from './useNetwork';
 /** What is drawn besides the network itself. */
 export interface Extras {
   overlay?: Overlay;
-  selectedAsset?: Marker;
+  /** Drawn with a halo and a code at every zoom, above any cluster. */
+  selected?: Marker | Marker[];
   selectedLine?: DrawnLine;
   fix?: Fix;
 }
@@ -45,6 +46,8 @@ function useUnlessEqual<Value>(value: Value): Value {
   }, [value]);
 }
 
+const markerFeatures = (markers: Marker | Marker[]): Feature[] =>
+  [markers].flat().map(markerFeature);
 const itself = <Value>(value: Value): Value => value;
 
 export function useShapes(
@@ -59,7 +62,7 @@ export function useShapes(
   // Text is the dearest thing to lay out, and a change of status alters none.
   const labels = useUnlessEqual(useCollection(network.assets, labelFeatures));
   const selectedLine = useCollection(extras.selectedLine, lineFeature);
-  const selectedAsset = useCollection(extras.selectedAsset, markerFeature);
+  const selectedAsset = useCollection(extras.selected, markerFeatures);
   const position = useCollection(extras.fix, positionFeatures);
   return useMemo(
     () => ({

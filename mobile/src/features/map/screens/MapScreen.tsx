@@ -78,7 +78,7 @@ export function MapScreen(): ReactElement {
           <NetworkMap
             focus={screen.focus}
             hidden={filters.hidden}
-            selectedAsset={screen.selected}
+            selected={screen.selected}
             selectedLine={taps.isSheetOpen ? taps.line : undefined}
             fix={location.fix}
             controls={controls}

@@ -58,8 +58,16 @@ export function selectedCode(
       'text-font': font,
       'text-size': 16,
       'text-max-width': 20,
-      'text-anchor': 'bottom',
-      'text-offset': [0, -2.2],
+      'text-variable-anchor': ['bottom', 'left', 'right', 'top'],
+      'text-radial-offset': [
+        'interpolate',
+        ['linear'],
+        ['zoom'],
+        zooms.street,
+        1.3,
+        zooms.asset,
+        2.2,
+      ],
       'text-allow-overlap': true,
     },
     paint: {
