@@ -139,3 +139,23 @@ test('a focus that arrives before layout is where the map opens', async () => {
   await showMap(CENTRE);
   expect(screen.UNSAFE_getByType('RNMBXCamera').props.defaultStop.zoom).toBe(9);
 });
+
+test.each([true, false])(
+  'a hosted style is given up unless it loads (loads: %s)',
+  loads => {
+    jest.useFakeTimers();
+    const props = canvasProps({
+      basemapStyle: 'mapbox://styles/a/b',
+      onStyleStall: jest.fn(),
+    });
+    render(<MapCanvas {...props} />);
+    if (loads) {
+      screen
+        .UNSAFE_getByProps({ projection: 'mercator' })
+        .props.onDidFinishLoadingStyle();
+    }
+    jest.advanceTimersByTime(10_000);
+    jest.useRealTimers();
+    expect(props.onStyleStall).toHaveBeenCalledTimes(loads ? 0 : 1);
+  },
+);

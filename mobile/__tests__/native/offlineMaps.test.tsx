@@ -101,6 +101,8 @@ test("a phone keeps Mapbox's streets offline only once it has saved an area", as
   await until(() => expect(JSON.parse(shownStyle()).sources).toEqual({}));
   act(() => network.switchTo('cellular'));
   await see(/All synced/);
+  const { MapView } = require('@rnmapbox/maps');
+  screen.UNSAFE_getByType(MapView).props.onDidFinishLoadingStyle();
 
   await tap('Offline maps');
   await tap('Save a new area');

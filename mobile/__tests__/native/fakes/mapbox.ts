@@ -28,7 +28,11 @@ export const mapboxModules = {
   RNMBXModule: {
     StyleURL: { Street: 'mapbox://styles/mapbox/streets-v11' },
     StyleSource: { DefaultSourceID: 'composite' },
-    EventTypes: { CameraChanged: 'camerachanged', MapIdle: 'mapidle' },
+    EventTypes: {
+      CameraChanged: 'camerachanged',
+      MapIdle: 'mapidle',
+      DidFinishLoadingStyle: 'didfinishloadingstyle',
+    },
     CameraModes: { Flight: 1, Ease: 2, Linear: 3, None: 4, Move: 5 },
     OfflineCallbackName: {},
     setAccessToken,

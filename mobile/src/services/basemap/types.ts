@@ -20,6 +20,8 @@ export interface Basemap {
   mask: Feature<MultiPolygon> | null;
   blankColour: string;
   problem: 'missingToken' | null;
+  /** Draws a blank style until the connection next changes. */
+  abandon(): void;
 }
 
 /** The tiles that this device draws, and so can save. */

@@ -1,6 +1,6 @@
 import { blankColours } from '@waterops/domain';
 import type { BasemapLook } from '@waterops/domain';
-import { useMemo } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { everywhereBut } from './rectangles';
 import { renderer } from './renderer';
 import type { Basemap, TileSource } from './types';
@@ -12,9 +12,13 @@ export function useBasemap({
   language,
 }: BasemapLook): Basemap | undefined {
   const { state, isOnline } = useOffer();
+  const [isAbandoned, setAbandoned] = useState(false);
+  const abandon = useCallback(() => setAbandoned(true), []);
+  useEffect(() => setAbandoned(false), [isOnline]);
   // With nothing saved, a Mapbox style would never load, and markers wait for the style.
   const drawn =
-    (isOnline || state?.saved.length ? state?.offer : null) ?? NO_OFFER;
+    (!isAbandoned && (isOnline || state?.saved.length) ? state?.offer : null) ??
+    NO_OFFER;
   const styled = useMemo(
     () => renderer.styleOf(drawn, { scheme, language }, isOnline),
     [drawn, scheme, language, isOnline],
@@ -25,6 +29,7 @@ export function useBasemap({
     return (
       state && {
         ...styled,
+        abandon,
         attribution: source?.attribution ?? '',
         bounds: source?.bounds ?? null,
         // Tiles once browsed, and the edges of saved ones, would pass for a saved area.
@@ -33,7 +38,7 @@ export function useBasemap({
         problem: state.offer && renderer.problemOf(state.offer),
       }
     );
-  }, [state, drawn, styled, scheme, isOnline]);
+  }, [state, drawn, styled, scheme, isOnline, abandon]);
 }
 
 export interface SourceStatus {

@@ -14,6 +14,8 @@ type StyleJson = ComponentProps<typeof Style>['json'];
 
 /** `onMapIdle` waits for tiles, which may never come, so rest is judged by the camera alone. */
 const REST_MS = 120;
+/** Android never calls `onMapLoadingError`, so a failed style is known only by its silence. */
+const STYLE_PATIENCE_MS = 10_000;
 // The Mapbox logo and its credits must stay visible, and our buttons take both bottom corners.
 const LOGO_POSITION = { top: 8, left: 8 };
 const CREDITS_POSITION = { top: 8, right: 8 };
@@ -57,12 +59,14 @@ export function MapCanvas({
   onLongPress,
   onPan,
   onSettle,
+  onStyleStall,
 }: MapCanvasProps): ReactElement {
   const camera = useRef<ComponentRef<typeof Camera>>(null);
   // The camera is mounted only after layout, and must then start at the latest focus.
   const opening = useMemo(() => stopFor(focus), [focus]);
   const shownFocus = useRef(focus);
   const restTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const styleTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const isMapboxStyle = typeof basemapStyle === 'string';
 
   const base = useMemo(
@@ -90,6 +94,13 @@ export function MapCanvas({
 
   useEffect(() => () => clearTimeout(restTimer.current), []);
 
+  useEffect(() => {
+    if (isMapboxStyle) {
+      styleTimer.current = setTimeout(onStyleStall, STYLE_PATIENCE_MS);
+    }
+    return () => clearTimeout(styleTimer.current);
+  }, [isMapboxStyle, onStyleStall]);
+
   const followCamera = (state: MapState): void => {
     const viewport = viewportOf(state);
     if (state.gestures.isGestureActive) {
@@ -115,6 +126,7 @@ export function MapCanvas({
       attributionEnabled={isMapboxStyle}
       attributionPosition={CREDITS_POSITION}
       onCameraChanged={followCamera}
+      onDidFinishLoadingStyle={() => clearTimeout(styleTimer.current)}
       onMapIdle={followCamera}
       onPress={({ geometry }) =>
         onPress(toPoint(geometry.coordinates as Position))

@@ -60,4 +60,6 @@ export interface MapCanvasProps {
   /** Called on every frame of a drag. */
   onPan(viewport: Viewport): void;
   onSettle(viewport: Viewport): void;
+  /** A hosted style has not loaded, and the network waits for it. */
+  onStyleStall(): void;
 }

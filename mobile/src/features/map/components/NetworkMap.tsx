@@ -123,6 +123,7 @@ export function NetworkMap({
             onLongPress={point => onLongPress?.(point)}
             onPan={network.follow}
             onSettle={settle}
+            onStyleStall={basemap.abandon}
           />
         </ErrorBoundary>
       ) : null}
