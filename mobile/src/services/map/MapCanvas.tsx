@@ -22,12 +22,15 @@ const CREDITS_POSITION = { top: 8, right: 8 };
 
 function stopFor(focus: Focus): CameraStop {
   // The camera keeps a padding until it is given another.
-  const margin = 'bounds' in focus ? FIT_MARGIN_PIXELS : 0;
+  const margin =
+    'bounds' in focus
+      ? FIT_MARGIN_PIXELS
+      : { top: 0, bottom: 0, left: 0, right: 0 };
   const padding = {
-    paddingTop: margin,
-    paddingRight: margin,
-    paddingBottom: margin,
-    paddingLeft: margin,
+    paddingTop: margin.top,
+    paddingRight: margin.right,
+    paddingBottom: margin.bottom,
+    paddingLeft: margin.left,
   };
   if ('bounds' in focus) {
     const [west, south, east, north] = focus.bounds;

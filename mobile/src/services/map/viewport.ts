@@ -15,7 +15,8 @@ export const zooms = {
 } as const;
 
 export const MOVE_MS = 450;
-export const FIT_MARGIN_PIXELS = 56;
+/** The sides keep a marker clear of the zoom buttons, in either direction of text. */
+export const FIT_MARGIN_PIXELS = { top: 56, bottom: 56, left: 92, right: 92 };
 
 const WORLD_PIXELS_AT_ZOOM_0 = 512;
 const EQUATOR_METRES = 40_075_017;
