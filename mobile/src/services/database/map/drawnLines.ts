@@ -38,7 +38,6 @@ export async function drawnLines(
   if (levelsOut === null || diameter === null) {
     return { lines: await readLines(db, near), sketch: '[]' };
   }
-  // The index holds these columns, so a line that fails them is never read.
   const minor = `IFNULL(diameterMm, 0) <= ${diameter}
     AND reach < ${CELL_PIXELS * 2 ** levelsOut} AND unsent IS NULL`;
   const [lines, sketch] = await Promise.all([
