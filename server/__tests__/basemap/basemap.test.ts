@@ -218,7 +218,7 @@ describe("one's own style", () => {
     'source-layer': 'lots',
   };
 
-  test('is pointed at this server alone', async () => {
+  test('is pointed at this server alone, and names the font of asset codes', async () => {
     const { offer, get } = await serve({
       basemap: oneTile(tileTypes.mvt),
       basemapStyle: styleFile({ city: source }, [layer]),
@@ -228,6 +228,7 @@ describe("one's own style", () => {
       await get('/basemap/style.json?base=https://water.test')
     ).text();
     expect(JSON.parse(text).layers.at(-1)['source-layer']).toBe('lots');
+    expect(text).toContain('"text-font":["Noto Sans Regular"]');
     expect(new Set(text.match(/https:\/\/[^/]+/g))).toEqual(
       new Set(['https://water.test']),
     );

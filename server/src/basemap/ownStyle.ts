@@ -1,8 +1,17 @@
 import { readFile } from 'node:fs/promises';
-import { BASEMAP_SOURCE } from '@waterops/domain';
+import { BASEMAP_FONT, BASEMAP_SOURCE } from '@waterops/domain';
 import type { BasemapLayer, OwnTiles } from '@waterops/domain';
 import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
 import type { StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
+
+/** Draws nothing. A phone saves only the fonts that the style names, and asset codes need this one. */
+const codeFontLayer: BasemapLayer = {
+  id: 'basemap-code-font',
+  type: 'symbol',
+  source: BASEMAP_SOURCE,
+  'source-layer': 'waterops-none',
+  layout: { 'text-field': '{code}', 'text-font': [BASEMAP_FONT] },
+};
 
 function layersOf(
   style: StyleSpecification,
@@ -16,11 +25,12 @@ function layersOf(
   if (sources.length !== 1 || sources[0].type !== tileType) {
     throw new Error(`It must have one source, of type "${tileType}".`);
   }
-  return style.layers.map(layer => ({
+  const layers = style.layers.map(layer => ({
     ...layer,
     id: `basemap-own-${layer.id}`,
     ...('source' in layer && { source: BASEMAP_SOURCE }),
   }));
+  return tileType === 'vector' ? [codeFontLayer, ...layers] : layers;
 }
 
 /**
