@@ -229,3 +229,21 @@ test('a query on screen runs again after a change, and not after a sync that bri
   await world.time.pass(5 * MINUTE);
   expect(statuses).toEqual(['open', 'closed']);
 });
+
+test('a change of status sets no column that an index follows', async () => {
+  const crew = await world.signedIn('inspector');
+  const execute = jest.spyOn(crew.disk, 'execute');
+  await crew.command(OPEN_VALVE, 'close');
+  await world.time.pass(SECOND);
+
+  const [update] = execute.mock.calls
+    .map(([[{ sql }]]) => sql)
+    .filter(sql => sql.startsWith('UPDATE assets'));
+  const set = update.split('WHERE')[0].match(/\w+(?= = )/g);
+  const indexes = await crew.disk.query(
+    "SELECT sql FROM sqlite_master WHERE type = 'index' AND tbl_name = 'assets'",
+  );
+  const indexed = indexes.flatMap(({ sql }) => sql?.match(/\w+/g) ?? []);
+  expect(set).toContain('status');
+  expect(set.filter(column => indexed.includes(column))).toEqual([]);
+});

@@ -23,7 +23,7 @@ const subjectColumn: Partial<Record<Collection, string>> = {
 const comparedColumns: Record<Collection, string> = {
   zones: '*',
   users: '*',
-  assets: 'id, version, code, band, lng',
+  assets: 'id, version, code, band, cell',
   waterLines: 'id, version',
   reports: 'id, version',
   reportUpdates: 'id',
