@@ -9,13 +9,14 @@ const RESOURCE_BYTES = 1_000;
 function freshState() {
   return {
     accessToken: null,
-    telemetry: true,
     headers: new Map(),
     packs: new Map(),
   };
 }
 
 export const mapboxState = freshState();
+/** Every value given since the app started. */
+export const telemetrySettings = [];
 
 export function resetMapboxOffline() {
   Object.assign(mapboxState, freshState());
@@ -35,7 +36,7 @@ function requireToken() {
 
 export function setTelemetryEnabled(enabled) {
   requireToken();
-  mapboxState.telemetry = enabled;
+  telemetrySettings.push(enabled);
 }
 
 export function addCustomHeader(name, value, options) {

@@ -3,6 +3,7 @@ import {
   headersSentTo,
   mapboxState,
   resetMapboxOffline,
+  telemetrySettings,
 } from '../../native/fakes/mapboxOffline';
 import {
   addArea,
@@ -170,7 +171,8 @@ test("the map token goes only to our server's basemap, and follows a renewal", a
   for (const host of ['api.mapbox.com', 'water.test.example', 'waterxtest']) {
     expect(headersSentTo(`https://${host}/basemap/tiles`)).toEqual({});
   }
-  expect(mapboxState).toMatchObject({ accessToken: 'pk.a', telemetry: false });
+  expect(mapboxState.accessToken).toBe('pk.a');
+  expect(telemetrySettings).toEqual([false]);
 });
 
 test('with no token the phone says so, and its blank style needs no network', async () => {

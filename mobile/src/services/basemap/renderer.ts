@@ -21,10 +21,16 @@ const mapboxTiles = {
   attribution: '© Mapbox © OpenStreetMap',
 };
 
+// On Android each change of this setting leaves a hidden map view behind.
+let isTelemetryOff = false;
+
 export const renderer: Renderer = {
   async authorise({ mapboxToken }, mapToken) {
     await setAccessToken(mapboxToken ?? NO_TOKEN);
-    setTelemetryEnabled(false);
+    if (!isTelemetryOff) {
+      setTelemetryEnabled(false);
+      isTelemetryOff = true;
+    }
     // Without a pattern the header would go to every host.
     const server = serverUrl.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
     addCustomHeader('Authorization', `Bearer ${mapToken}`, {
