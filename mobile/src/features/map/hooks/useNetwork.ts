@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useCallback, useState } from 'react';
 import type {
@@ -28,7 +29,12 @@ export function useNetwork(hidden: readonly MapFilter[] | null): Network {
   const [window, setWindow] = useState<MapWindow>();
   const isFilling = useIsFilling();
   const showsLines = hidden?.includes('waterLine') === false;
-  const wanted = !isFilling && window && hidden && { window, hidden };
+  // Counting a city again after each change would keep the screen in front waiting.
+  const isResting = !useIsFocused() && window?.levelsOut !== null;
+  const wanted = !isFilling &&
+    !isResting &&
+    window &&
+    hidden && { window, hidden };
   const assets = useDrawnAssetsQuery(wanted || skipToken);
   const lines = useDrawnLinesQuery(
     wanted && showsLines ? wanted.window : skipToken,
