@@ -48,7 +48,11 @@ test('a burst is isolated, widened, found again and reopened with no signal', as
     'V-FAR': at(200, 0),
     'W-1': { ...at(150, 0), type: 'well', status: 'running' },
   });
-  const page = await openDevice('supervisor');
+  const { lat: latitude, lng: longitude } = at(-200, -100);
+  const page = await openDevice('supervisor', {
+    permissions: ['geolocation'],
+    geolocation: { latitude, longitude },
+  });
   await synced(page);
   await goOffline(page);
 
@@ -70,6 +74,8 @@ test('a burst is isolated, widened, found again and reopened with no signal', as
       (await drawnIn(page, 'selectedCode')).map(({ code }) => code).sort(),
     )
     .toEqual(['V-EAST', 'V-NORTH', 'V-WEST']);
+  await button(page, 'My location').click();
+  await expect.poll(() => drawnIn(page, 'position')).toHaveLength(1);
 
   await operateRow(page, 'V-WEST', 'Close V-WEST?');
   await expect(row(page, 'V-WEST')).toHaveText(/Closed.*Pending/);

@@ -1,5 +1,7 @@
+export { LocateButton } from './components/LocateButton';
 export { NetworkMap } from './components/NetworkMap';
 export { useIsolationSave } from './hooks/useIsolationSave';
+export { useMyLocation } from './hooks/useMyLocation';
 export { lengthText } from './lineText';
 export { MapScreen } from './screens/MapScreen';
 export { selectionHistory } from './selectionHistory';

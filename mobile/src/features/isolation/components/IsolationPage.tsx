@@ -7,7 +7,7 @@ import { Button, Dialog, IconButton, Page } from '../../../shared/components';
 import { useWideLayout } from '../../../shared/utils';
 import { themedStyles } from '../../../theme';
 import { CommandSheet } from '../../assets';
-import { NetworkMap } from '../../map';
+import { LocateButton, NetworkMap, useMyLocation } from '../../map';
 import { isDue } from '../checklist';
 import { useIsolation } from '../hooks/useIsolation';
 import { useSectionView } from '../hooks/useSectionView';
@@ -25,6 +25,7 @@ export function IsolationPage({ traced }: IsolationPageProps): ReactElement {
   const isWide = useWideLayout();
   const model = useIsolation(traced);
   const view = useSectionView(traced);
+  const location = useMyLocation(view.showSectionWith);
   const { stage, lineCode } = traced.isolation;
   const { entries, done, total, leftOff } = model;
   const toVisit = useMemo(
@@ -40,6 +41,13 @@ export function IsolationPage({ traced }: IsolationPageProps): ReactElement {
       focus={view.focus}
       overlay={view.overlay}
       selected={toVisit}
+      fix={location.fix}
+      // A phone's strip of map has no height for another button above the zoom.
+      footer={
+        <View style={styles.corner}>
+          <LocateButton location={location} />
+        </View>
+      }
       controls={
         <IconButton
           variant="floating"
@@ -95,6 +103,7 @@ export function IsolationPage({ traced }: IsolationPageProps): ReactElement {
 const useStyles = themedStyles(({ colors }) => ({
   screen: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
+  corner: { alignSelf: 'flex-start' },
   panel: { width: PANEL_WIDTH, borderEndWidth: 1, borderColor: colors.rule },
   strip: {
     height: '36%',

@@ -10,6 +10,7 @@ export interface SectionView {
   focus: Focus;
   showSpot(spot: Point): void;
   showSection(): void;
+  showSectionWith(point: Point): void;
 }
 
 type Feature = Overlay['features'][number];
@@ -29,12 +30,11 @@ export function useSectionView({
     trace.outcome === 'traced'
       ? trace
       : { stretches: undefined, doubts: undefined };
-  const whole = useMemo(
-    () => ({
-      bounds: boundsOf(stretches?.flatMap(({ points }) => points) ?? [at]),
-    }),
+  const outline = useMemo(
+    () => stretches?.flatMap(({ points }) => points) ?? [at],
     [stretches, at],
   );
+  const whole = useMemo(() => ({ bounds: boundsOf(outline) }), [outline]);
   const [chosen, setChosen] = useState<{ within: Focus; focus: Focus }>();
   const overlay = useMemo(
     (): Overlay => ({
@@ -67,5 +67,10 @@ export function useSectionView({
         focus: { centre: { lat, lng }, zoom: CLOSE_UP_ZOOM },
       }),
     showSection: () => setChosen({ within: whole, focus: { ...whole } }),
+    showSectionWith: point =>
+      setChosen({
+        within: whole,
+        focus: { bounds: boundsOf([...outline, point]) },
+      }),
   };
 }

@@ -7,6 +7,7 @@ import { space, themedStyles } from '../../../theme';
 import { AssetDetailPanel } from '../../assets';
 import { FilterStrip } from '../components/FilterStrip';
 import { LegendSheet } from '../components/LegendSheet';
+import { LocateButton } from '../components/LocateButton';
 import { MapFooter } from '../components/MapFooter';
 import { NetworkMap } from '../components/NetworkMap';
 import { NetworkState } from '../components/NetworkState';
@@ -45,16 +46,7 @@ export function MapScreen(): ReactElement {
   const controls = (
     <>
       {isWide && aids}
-      {location.isOffered && (
-        <IconButton
-          variant="floating"
-          tone="brand"
-          icon="locate"
-          label={t('map.myLocation')}
-          disabled={location.isLocating}
-          onPress={location.locate}
-        />
-      )}
+      <LocateButton location={location} />
     </>
   );
 
