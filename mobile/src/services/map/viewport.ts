@@ -16,7 +16,7 @@ export const zooms = {
 
 export const MOVE_MS = 450;
 /** The sides keep a marker clear of the zoom buttons, in either direction of text. */
-export const FIT_MARGIN_PIXELS = { top: 56, bottom: 56, left: 92, right: 92 };
+export const FIT_MARGIN_PIXELS = { top: 36, bottom: 36, left: 92, right: 92 };
 
 const WORLD_PIXELS_AT_ZOOM_0 = 512;
 const EQUATOR_METRES = 40_075_017;

@@ -75,7 +75,7 @@ export function EntryRow({
           </ListRow>
         </View>
         <IconButton
-          icon="locate-outline"
+          icon="map-outline"
           label={t('isolation.showAsset', { code })}
           onPress={() => onShow(asset)}
           style={styles.locate}

@@ -89,7 +89,10 @@ export function markerLayers(
         'icon-image': ['get', 'image'],
         'icon-size': markerScale(34 / IMAGE_PIXELS),
         // Keeps codes from lying half under the selection's halo.
-        'icon-padding': source === 'selectedAsset' ? 14 : 2,
+        'icon-padding':
+          source === 'selectedAsset'
+            ? ['step', ['zoom'], 1, zooms.asset, 12]
+            : 2,
         // Where markers overlap, the exception is the one to see.
         'symbol-sort-key': [
           '+',

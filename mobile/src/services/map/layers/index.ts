@@ -31,8 +31,8 @@ export function networkLayers(
     clusterCounts(theme, labelFont),
     ...markerLayers('assets', theme),
     selectionHalo(theme),
-    ...markerLayers('selectedAsset', theme),
     selectedCode(theme, labelFont),
+    ...markerLayers('selectedAsset', theme),
     ...dotLayers(theme),
   ];
 }

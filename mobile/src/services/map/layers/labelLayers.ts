@@ -58,7 +58,7 @@ export function selectedCode(
       'text-font': font,
       'text-size': 16,
       'text-max-width': 20,
-      'text-variable-anchor': ['bottom', 'left', 'right', 'top'],
+      'text-variable-anchor': ['left', 'right', 'bottom', 'top'],
       'text-radial-offset': [
         'interpolate',
         ['linear'],
@@ -68,7 +68,6 @@ export function selectedCode(
         zooms.asset,
         2.2,
       ],
-      'text-allow-overlap': true,
     },
     paint: {
       'text-color': tones.brand.ink,
