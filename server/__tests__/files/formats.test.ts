@@ -310,6 +310,16 @@ test.each([
   expect(metresBetween(valve, { lat, lng })).toBeLessThan(2);
 });
 
+test.each([6991, 24047, 5513])(
+  'refuses EPSG:%d, which it would misplace',
+  async code => {
+    const table = 'code,x,y\nV-1,219036,645229';
+    await expect(
+      city.import('a.csv', table, { crs: `EPSG:${code}` }),
+    ).rejects.toThrow('save the file as EPSG:4326');
+  },
+);
+
 test('does not take degrees for the metres of a grid', async () => {
   const both = `code,x,y,lat,lng\nV-1,${x},${y},30,33`;
   const summary = await city.import('a.csv', both, { crs: 'EPSG:32636' });
