@@ -18,7 +18,7 @@ import type { Network } from './useNetwork';
 /** What is drawn besides the network itself. */
 export interface Extras {
   overlay?: Overlay;
-  /** Drawn with a halo and a code at every zoom, above any cluster. */
+  /** Drawn above any cluster, with a halo and, where there is room, a code. */
   selected?: Marker | Marker[];
   selectedLine?: DrawnLine;
   fix?: Fix;
