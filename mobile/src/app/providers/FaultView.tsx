@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useTranslation } from '../../i18n';
-import { Button, EmptyView } from '../../shared/components';
+import { EmptyView, PushButton } from '../../shared/components';
 import type { IconName } from '../../shared/components';
 import type { StartFault } from '../store/startApp';
 
@@ -29,7 +29,7 @@ export function FaultView({ fault, onRetry }: FaultViewProps): ReactElement {
         title={t(`shell.fault.${fault}.title`)}
         hint={t(`shell.fault.${fault}.hint`)}
       >
-        <Button
+        <PushButton
           icon="refresh"
           label={t('shell.fault.tryAgain')}
           onPress={onRetry}

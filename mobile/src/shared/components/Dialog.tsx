@@ -5,7 +5,7 @@ import { corners, shadows, sizes, space, themedStyles } from '../../theme';
 import type { Tone } from '../../theme';
 import type { LeaveGuard } from '../utils';
 import { AppText } from './AppText';
-import { Button } from './Button';
+import { PushButton } from './PushButton';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Overlay } from './Overlay';
@@ -69,7 +69,7 @@ export function Dialog({
           {children}
         </ScrollView>
         <ButtonRow style={styles.buttons}>
-          <Button
+          <PushButton
             grow
             variant={confirm ? 'outline' : 'solid'}
             tone={confirm ? 'neutral' : 'brand'}
@@ -77,7 +77,7 @@ export function Dialog({
             onPress={onClose}
           />
           {confirm && (
-            <Button
+            <PushButton
               grow
               tone={tone === 'danger' ? 'danger' : 'brand'}
               {...confirm}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../i18n';
 import { sizes, space } from '../../theme';
 import { AppText } from './AppText';
-import { Button } from './Button';
+import { PushButton } from './PushButton';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
 
@@ -46,7 +46,7 @@ export function LoadFailure({ onRetry }: { onRetry(): void }): ReactElement {
       title={t('common.loadFailed.title')}
       hint={t('common.loadFailed.hint')}
     >
-      <Button
+      <PushButton
         variant="tinted"
         icon="refresh"
         label={t('common.retry')}

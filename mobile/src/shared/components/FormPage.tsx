@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { joinFacts } from '../../i18n';
 import type { LeaveGuard } from '../utils';
 import { AppText } from './AppText';
-import { Button } from './Button';
+import { PushButton } from './PushButton';
 import { LeaveDialog } from './Dialog';
 import { FieldErrorContext } from './Field';
 import type { FieldError } from './Field';
@@ -52,7 +52,11 @@ export function FormPage({
           ) : (
             form.failure && <Notice tone="danger" message={form.failure} />
           )}
-          <Button label={saveLabel} busy={form.isSaving} onPress={form.save} />
+          <PushButton
+            label={saveLabel}
+            busy={form.isSaving}
+            onPress={form.save}
+          />
         </>
       }
     >

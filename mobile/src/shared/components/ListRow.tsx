@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { corners, space } from '../../theme';
 import type { Tone } from '../../theme';
 import { AppText } from './AppText';
-import { Card } from './Card';
+import { Panel } from './Panel';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -22,7 +22,7 @@ interface ListRowProps {
   /** Under the meta line: badges or more text. */
   children?: ReactNode;
   onPress?(): void;
-  /** Without a card of its own, for use inside a `Card flush` or a `Sheet`. */
+  /** Without a card of its own, for use inside a `Panel flush` or a `Sheet`. */
   bare?: boolean;
   testID?: string;
 }
@@ -73,7 +73,7 @@ export function ListRow({
       {content}
     </View>
   );
-  return bare ? row : <Card flush>{row}</Card>;
+  return bare ? row : <Panel flush>{row}</Panel>;
 }
 
 const styles = StyleSheet.create({

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../i18n';
 import { corners, space, themedStyles } from '../../theme';
-import { Card } from './Card';
+import { Panel } from './Panel';
 
 export function ListSkeleton({ rows = 4 }: { rows?: number }): ReactElement {
   const styles = useStyles();
@@ -14,13 +14,13 @@ export function ListSkeleton({ rows = 4 }: { rows?: number }): ReactElement {
       style={styles.list}
     >
       {Array.from({ length: rows }, (_, row) => (
-        <Card key={row} flush style={styles.row}>
+        <Panel key={row} flush style={styles.row}>
           <View style={styles.tile} />
           <View style={styles.lines}>
             <View style={styles.line} />
             <View style={[styles.line, styles.short]} />
           </View>
-        </Card>
+        </Panel>
       ))}
     </View>
   );

@@ -9,7 +9,7 @@ import { useTranslation } from '../../i18n';
 import type { Tone } from '../../theme';
 import { problemText, useKeyboardIsUp, useLeaveGuard } from '../utils';
 import { AppText } from './AppText';
-import { Button } from './Button';
+import { PushButton } from './PushButton';
 import { Notice } from './Notice';
 import { Sheet } from './Sheet';
 import { FormTextField } from './TextField';
@@ -90,13 +90,13 @@ export function NoteSheet({
           title={t('common.leaveForm.title')}
           message={t('common.leaveForm.message')}
         />
-        <Button
+        <PushButton
           variant="tinted"
           tone="danger"
           label={t('common.leaveForm.leave')}
           onPress={leave}
         />
-        <Button label={t('common.leaveForm.stay')} onPress={stay} />
+        <PushButton label={t('common.leaveForm.stay')} onPress={stay} />
       </>
     ) : (
       <>
@@ -106,14 +106,14 @@ export function NoteSheet({
           </AppText>
         )}
         {failure && <Notice tone="danger" message={failure} />}
-        <Button
+        <PushButton
           large
           {...confirm}
           // A sheet that is sliding away can still be tapped.
           onPress={handleSubmit(({ text }) => sheet.visible && onConfirm(text))}
         />
         {!keyboardIsUp && (
-          <Button
+          <PushButton
             variant="outline"
             tone="neutral"
             label={t('common.cancel')}

@@ -1,7 +1,12 @@
 import type { Asset } from '@waterops/domain';
 import type { ReactElement } from 'react';
 import { joinFacts, useTranslation } from '../../../i18n';
-import { assetIcons, Card, FactRow, Section } from '../../../shared/components';
+import {
+  assetIcons,
+  FactRow,
+  Panel,
+  Section,
+} from '../../../shared/components';
 import { useFormat } from '../../../shared/utils';
 import { useNames } from '../../reports';
 
@@ -15,7 +20,7 @@ export function AssetFacts({ asset }: AssetFactsProps): ReactElement {
   const names = useNames();
   return (
     <Section title={t('assets.details.title')}>
-      <Card>
+      <Panel>
         <FactRow
           icon={assetIcons[asset.type]}
           label={t(`common.type.${asset.type}`)}
@@ -39,7 +44,7 @@ export function AssetFacts({ asset }: AssetFactsProps): ReactElement {
             names.person(asset.updatedBy),
           )}
         />
-      </Card>
+      </Panel>
     </Section>
   );
 }

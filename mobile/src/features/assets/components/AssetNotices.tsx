@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Command, Report } from '@waterops/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from '../../../i18n';
-import { AppText, Button, Notice } from '../../../shared/components';
+import { AppText, Notice, PushButton } from '../../../shared/components';
 import { useFormat } from '../../../shared/utils';
 import { useNames } from '../../reports';
 
@@ -35,7 +35,7 @@ export function VerifyNotice({
       })}
     >
       {onConfirm && (
-        <Button
+        <PushButton
           tone="warning"
           label={t('assets.verify.confirm')}
           onPress={onConfirm}
@@ -79,7 +79,7 @@ export function NotSentNotice(): ReactElement {
       title={t('assets.notSent.title')}
       message={t('assets.notSent.message')}
     >
-      <Button
+      <PushButton
         variant="outline"
         tone="danger"
         label={t('assets.notSent.openQueue')}

@@ -3,10 +3,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from '../../../i18n';
 import {
   AppText,
-  Button,
   ButtonRow,
   Notice,
   Page,
+  PushButton,
   Section,
 } from '../../../shared/components';
 import { ReportRow } from '../../reports';
@@ -44,7 +44,7 @@ export function AssetPage({
       actions={
         <>
           {detail.canEdit && (
-            <Button
+            <PushButton
               variant="tinted"
               label={t('common.edit')}
               onPress={detail.edit}
@@ -92,7 +92,7 @@ export function AssetPage({
       )}
       {!asset.retired && (
         <ButtonRow>
-          <Button
+          <PushButton
             grow
             variant="outline"
             icon="add"
@@ -100,7 +100,7 @@ export function AssetPage({
             onPress={detail.newReport}
           />
           {!closeButton && (
-            <Button
+            <PushButton
               grow
               variant="outline"
               icon="map-outline"

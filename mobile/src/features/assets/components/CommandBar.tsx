@@ -4,7 +4,7 @@ import { Fragment } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../../i18n';
-import { Button, statusIcons } from '../../../shared/components';
+import { PushButton, statusIcons } from '../../../shared/components';
 import { space, statusTones, themedStyles } from '../../../theme';
 
 interface CommandBarProps {
@@ -31,7 +31,7 @@ export function CommandBar({
         return (
           <Fragment key={action}>
             {place > 0 && <View style={styles.divider} />}
-            <Button
+            <PushButton
               large
               variant={isBlocked ? 'tinted' : 'solid'}
               tone={isBlocked ? 'neutral' : statusTones[status]}

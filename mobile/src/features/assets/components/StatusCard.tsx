@@ -5,8 +5,8 @@ import { joinFacts, useTranslation } from '../../../i18n';
 import type { Shown } from '../../../services/database';
 import {
   AppText,
-  Card,
   Icon,
+  Panel,
   statusIcons,
   UnsentBadge,
   WrapRow,
@@ -30,7 +30,7 @@ export function StatusCard({ asset }: StatusCardProps): ReactElement {
     tones[asset.retired ? 'neutral' : statusTones[status]];
   const edge = asset.underMaintenance ? tones.warning.base : base;
   return (
-    <Card
+    <Panel
       testID="asset-status"
       aria-live="polite"
       style={[styles.card, { backgroundColor: base, borderColor: edge }]}
@@ -51,7 +51,7 @@ export function StatusCard({ asset }: StatusCardProps): ReactElement {
             : t('assets.noStatusChange')}
         </AppText>
       </View>
-    </Card>
+    </Panel>
   );
 }
 

@@ -5,13 +5,13 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { useTranslation } from '../../../i18n';
 import {
   AppText,
-  Button,
-  Card,
   FormTextField,
   IconButton,
   IconTile,
   LanguageSwitch,
   Notice,
+  Panel,
+  PushButton,
 } from '../../../shared/components';
 import { corners, sizes, space } from '../../../theme';
 import { EndingNotice } from '../components/EndingNotice';
@@ -28,7 +28,7 @@ export function SignInScreen(): ReactElement {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        <Card style={styles.card}>
+        <Panel style={styles.card}>
           <View style={styles.brand}>
             <IconTile icon="valve" size={80} round solid />
             <AppText
@@ -87,12 +87,16 @@ export function SignInScreen(): ReactElement {
                 style={styles.problem}
               />
             )}
-            <Button label={t('auth.signIn')} busy={isBusy} onPress={submit} />
+            <PushButton
+              label={t('auth.signIn')}
+              busy={isBusy}
+              onPress={submit}
+            />
           </View>
           <AppText variant="caption" tone="muted" centered>
             {t('auth.staffOnly')}
           </AppText>
-        </Card>
+        </Panel>
         <LanguageSwitch />
       </ScrollView>
     </SafeAreaView>

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from '../../../i18n';
 import type { Focus } from '../../../services/map';
-import { Button, Dialog, FormPage } from '../../../shared/components';
+import { Dialog, FormPage, PushButton } from '../../../shared/components';
 import type { EditedRecord, FormValues } from '../formValues';
 import { useAssetForm } from '../hooks/useAssetForm';
 import { DetailsSection } from './DetailsSection';
@@ -44,7 +44,7 @@ export function AssetFormPage({
         opening={opening}
       />
       {record && (
-        <Button
+        <PushButton
           variant="tinted"
           tone="danger"
           icon="archive-outline"

@@ -8,10 +8,10 @@ import { joinFacts, useTranslation } from '../../../i18n';
 import { zooms } from '../../../services/map';
 import type { Focus, Overlay } from '../../../services/map';
 import {
-  Button,
   ButtonRow,
-  Card,
   Field,
+  Panel,
+  PushButton,
   Section,
 } from '../../../shared/components';
 import { problemText, useFormat, useWideLayout } from '../../../shared/utils';
@@ -104,7 +104,7 @@ export function PlaceSection({
         hint={isLine ? drawn : undefined}
         error={isLine ? problemText(t, line.error) : undefined}
       >
-        <Card flush style={[styles.map, isWide && styles.tall]}>
+        <Panel flush style={[styles.map, isWide && styles.tall]}>
           <NetworkMap
             focus={focus}
             overlay={overlay}
@@ -113,11 +113,11 @@ export function PlaceSection({
             }
             onLongPress={point => isLine || position.place(point)}
           />
-        </Card>
+        </Panel>
       </Field>
       {isLine && (
         <ButtonRow>
-          <Button
+          <PushButton
             grow
             variant="outline"
             icon="arrow-undo"
@@ -125,7 +125,7 @@ export function PlaceSection({
             disabled={!line.canUndo}
             onPress={line.undo}
           />
-          <Button
+          <PushButton
             grow
             variant="outline"
             label={t('editor.route.clear')}
@@ -136,7 +136,7 @@ export function PlaceSection({
       )}
       <CoordinateFields fields={fields} />
       {isLine && (
-        <Button
+        <PushButton
           variant="outline"
           icon="add"
           label={t('editor.route.addTyped')}

@@ -6,10 +6,10 @@ import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { leftToRight, useTranslation } from '../../../i18n';
 import {
-  Button,
   ButtonRow,
   Chip,
   FormTextField,
+  PushButton,
   Sheet,
   WrapRow,
 } from '../../../shared/components';
@@ -61,14 +61,14 @@ export function PeriodSheet({
       onClose={onClose}
       footer={
         <ButtonRow>
-          <Button
+          <PushButton
             grow
             variant="outline"
             tone="neutral"
             label={t('history.period.any')}
             onPress={() => apply({})}
           />
-          <Button grow label={t('history.period.apply')} onPress={submit} />
+          <PushButton grow label={t('history.period.apply')} onPress={submit} />
         </ButtonRow>
       }
     >

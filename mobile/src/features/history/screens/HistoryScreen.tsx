@@ -3,12 +3,12 @@ import { limits } from '@waterops/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from '../../../i18n';
 import {
-  Button,
   EmptyView,
   ListSkeleton,
   LoadFailure,
   Notice,
   Page,
+  PushButton,
   RecordList,
 } from '../../../shared/components';
 import { FilterBar } from '../components/FilterBar';
@@ -27,7 +27,7 @@ export function HistoryScreen(): ReactElement {
       title={t('history.title')}
       actions={
         isFiltered && (
-          <Button
+          <PushButton
             variant="plain"
             label={t('history.filter.clear')}
             onPress={() => history.setFilter({})}
@@ -63,7 +63,7 @@ export function HistoryScreen(): ReactElement {
               })}
             >
               {fallback === 'serverFault' && (
-                <Button
+                <PushButton
                   variant="outline"
                   label={t('common.retry')}
                   onPress={history.reload}

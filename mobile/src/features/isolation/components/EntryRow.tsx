@@ -7,10 +7,10 @@ import { useUser } from '../../../services/state';
 import {
   assetIcons,
   Badge,
-  Button,
-  Card,
   IconButton,
   ListRow,
+  Panel,
+  PushButton,
   statusIcons,
   WrapRow,
 } from '../../../shared/components';
@@ -48,7 +48,7 @@ export function EntryRow({
   const stuckLabel = t(`isolation.${isStuck ? 'canClose' : fault}`);
 
   return (
-    <Card flush testID="isolation-row">
+    <Panel flush testID="isolation-row">
       <View style={styles.main}>
         <View style={styles.fill}>
           <ListRow
@@ -84,7 +84,7 @@ export function EntryRow({
       {(offersStuck || offersAction) && (
         <WrapRow style={styles.actions}>
           {offersStuck && (
-            <Button
+            <PushButton
               variant="plain"
               label={stuckLabel}
               aria-label={joinFacts(stuckLabel, code)}
@@ -93,7 +93,7 @@ export function EntryRow({
             />
           )}
           {offersAction && (
-            <Button
+            <PushButton
               tone={statusTones[statusAfter[action]]}
               label={t(`common.action.${action}`)}
               aria-label={joinFacts(t(`common.action.${action}`), code)}
@@ -103,7 +103,7 @@ export function EntryRow({
           )}
         </WrapRow>
       )}
-    </Card>
+    </Panel>
   );
 }
 

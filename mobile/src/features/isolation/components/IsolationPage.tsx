@@ -3,7 +3,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../../i18n';
 import type { TracedIsolation } from '../../../services/isolation';
-import { Button, Dialog, IconButton, Page } from '../../../shared/components';
+import {
+  Dialog,
+  IconButton,
+  Page,
+  PushButton,
+} from '../../../shared/components';
 import { useWideLayout } from '../../../shared/utils';
 import { themedStyles } from '../../../theme';
 import { CommandSheet } from '../../assets';
@@ -70,7 +75,7 @@ export function IsolationPage({ traced }: IsolationPageProps): ReactElement {
           }
           subtitle={t('isolation.burstOn', { code: lineCode })}
           actions={
-            <Button
+            <PushButton
               variant="tinted"
               label={t('isolation.finish.action')}
               onPress={() => model.setFinishing(true)}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../../i18n';
-import { Button, Card, IconButton } from '../../../shared/components';
+import { IconButton, Panel, PushButton } from '../../../shared/components';
 import { corners, shadows } from '../../../theme';
 import type { MapScreenModel } from '../hooks/useMapScreen';
 import { useHasAssetsQuery } from '../queries';
@@ -22,7 +22,7 @@ export function MapFooter({ screen }: MapFooterProps): ReactElement {
     <>
       {filters.hidden?.length ? (
         // The chip that hides something may have scrolled out of sight.
-        <Button
+        <PushButton
           variant="tinted"
           tone="warning"
           icon="eye-off-outline"
@@ -33,7 +33,7 @@ export function MapFooter({ screen }: MapFooterProps): ReactElement {
       ) : null}
       <SavedIsolations buttonStyle={styles.floating} />
       {addAsset && hasAssets && !card && (
-        <Button
+        <PushButton
           icon="add"
           label={t('map.addAsset')}
           onPress={() => addAsset()}
@@ -41,7 +41,7 @@ export function MapFooter({ screen }: MapFooterProps): ReactElement {
         />
       )}
       {card && (
-        <Card flush style={styles.selection}>
+        <Panel flush style={styles.selection}>
           <View style={styles.asset}>
             <AssetRow
               asset={card}
@@ -53,7 +53,7 @@ export function MapFooter({ screen }: MapFooterProps): ReactElement {
             label={t('map.clearSelection')}
             onPress={screen.clearSelection}
           />
-        </Card>
+        </Panel>
       )}
     </>
   );

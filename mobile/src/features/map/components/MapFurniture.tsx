@@ -4,9 +4,9 @@ import { useTranslation } from '../../../i18n';
 import type { Basemap } from '../../../services/basemap';
 import {
   AppText,
-  Button,
   IconButton,
   Notice,
+  PushButton,
 } from '../../../shared/components';
 import { corners, shadows, sizes, space, themedStyles } from '../../../theme';
 
@@ -38,7 +38,7 @@ export function MapFurniture({
           )}
           {onRetry && (
             <Notice tone="danger" title={t('common.loadFailed.title')}>
-              <Button
+              <PushButton
                 tone="danger"
                 label={t('common.retry')}
                 onPress={onRetry}

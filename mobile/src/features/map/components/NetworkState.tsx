@@ -5,10 +5,10 @@ import { useAppSelector } from '../../../services/state';
 import { selectConnection } from '../../../services/sync';
 import {
   AppText,
-  Button,
-  Card,
   EmptyView,
+  Panel,
   ProgressBar,
+  PushButton,
 } from '../../../shared/components';
 import { shadows, sizes } from '../../../theme';
 import { useHasAssetsQuery } from '../queries';
@@ -27,7 +27,7 @@ export function NetworkState({
 
   if (firstSyncProgress !== null) {
     return (
-      <Card style={styles.card}>
+      <Panel style={styles.card}>
         <AppText variant="strong">{t('map.firstSync.title')}</AppText>
         <ProgressBar
           label={t('map.firstSync.title')}
@@ -36,25 +36,25 @@ export function NetworkState({
         <AppText variant="caption" tone="muted">
           {t(online ? 'map.firstSync.hint' : 'map.firstSync.waiting')}
         </AppText>
-      </Card>
+      </Panel>
     );
   }
   return hasAssets === false && !isFetching ? (
-    <Card flush style={styles.card}>
+    <Panel flush style={styles.card}>
       <EmptyView
         icon="valve"
         title={t('map.empty.title')}
         hint={t(onAddAsset ? 'map.empty.managerHint' : 'map.empty.hint')}
       >
         {onAddAsset && (
-          <Button
+          <PushButton
             icon="add"
             label={t('map.addAsset')}
             onPress={() => onAddAsset()}
           />
         )}
       </EmptyView>
-    </Card>
+    </Panel>
   ) : null;
 }
 

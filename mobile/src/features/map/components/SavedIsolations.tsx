@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { joinFacts, useTranslation } from '../../../i18n';
 import { useIsolationsQuery } from '../../../services/isolation';
-import { Button, ListRow, Sheet } from '../../../shared/components';
+import { ListRow, PushButton, Sheet } from '../../../shared/components';
 import { useFormat } from '../../../shared/utils';
 
 interface SavedIsolationsProps {
@@ -30,7 +30,7 @@ export function SavedIsolations({
   };
   return (
     <>
-      <Button
+      <PushButton
         tone="warning"
         icon="valve"
         label={

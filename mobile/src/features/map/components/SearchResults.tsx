@@ -4,9 +4,9 @@ import { useTranslation } from '../../../i18n';
 import { SEARCH_LIMIT } from '../../../services/database/map';
 import {
   AppText,
-  Card,
   EmptyView,
   LoadFailure,
+  Panel,
 } from '../../../shared/components';
 import { shadows, space } from '../../../theme';
 import type { AssetSearch } from '../hooks/useAssetSearch';
@@ -25,7 +25,12 @@ export function SearchResults({
     return null;
   }
   return (
-    <Card flush role="region" aria-label={t('map.results')} style={styles.card}>
+    <Panel
+      flush
+      role="region"
+      aria-label={t('map.results')}
+      style={styles.card}
+    >
       {hasFailed ? (
         <LoadFailure onRetry={search.retry} />
       ) : (
@@ -54,7 +59,7 @@ export function SearchResults({
           )}
         </ScrollView>
       )}
-    </Card>
+    </Panel>
   );
 }
 

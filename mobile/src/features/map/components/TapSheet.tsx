@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from '../../../i18n';
-import { Button, ButtonRow, Sheet } from '../../../shared/components';
+import { ButtonRow, PushButton, Sheet } from '../../../shared/components';
 import type { Taps } from '../hooks/useTaps';
 import { LineFacts } from './LineFacts';
 import { NearbyList } from './NearbyList';
@@ -23,7 +23,7 @@ export function TapSheet({ taps }: TapSheetProps): ReactElement {
         line && (
           <ButtonRow>
             {editLine && (
-              <Button
+              <PushButton
                 grow
                 variant="tinted"
                 icon="create-outline"
@@ -31,7 +31,7 @@ export function TapSheet({ taps }: TapSheetProps): ReactElement {
                 onPress={editLine}
               />
             )}
-            <Button
+            <PushButton
               grow
               icon="valve"
               label={t('isolation.start')}

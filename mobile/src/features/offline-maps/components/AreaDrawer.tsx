@@ -8,10 +8,10 @@ import type { OfflineArea, TileSource } from '../../../services/basemap';
 import { useAppDispatch } from '../../../services/state';
 import {
   AppText,
-  Button,
   ButtonRow,
   IconButton,
   Page,
+  PushButton,
 } from '../../../shared/components';
 import { useFormat } from '../../../shared/utils';
 import { NetworkMap } from '../../map';
@@ -83,13 +83,13 @@ export function AreaDrawer({
             </AppText>
           </View>
           <ButtonRow>
-            <Button
+            <PushButton
               grow
               variant="outline"
               label={t('offlineMaps.draw.useView')}
               onPress={takeView}
             />
-            <Button
+            <PushButton
               grow
               label={t('offlineMaps.draw.next')}
               disabled={plan?.problem !== null}

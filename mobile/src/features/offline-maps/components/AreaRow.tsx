@@ -6,10 +6,10 @@ import type { OfflineArea } from '../../../services/basemap';
 import {
   AppText,
   Badge,
-  Button,
   Dialog,
   IconButton,
   ListRow,
+  PushButton,
   WrapRow,
 } from '../../../shared/components';
 import { useFormat } from '../../../shared/utils';
@@ -90,7 +90,7 @@ export function AreaRow({
           </AppText>
         )}
         {(standing === 'interrupted' || standing === 'noSpace') && (
-          <Button
+          <PushButton
             variant="tinted"
             icon="download-outline"
             label={t('offlineMaps.resume')}

@@ -3,13 +3,13 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { joinFacts, useTranslation } from '../../../i18n';
 import {
-  Button,
   EmptyView,
   ListRow,
   ListSkeleton,
   LoadFailure,
   Notice,
   Page,
+  PushButton,
 } from '../../../shared/components';
 import { AreaDrawer } from '../components/AreaDrawer';
 import { AreaRow } from '../components/AreaRow';
@@ -38,7 +38,7 @@ export function OfflineMapsScreen(): ReactElement {
       title={t('offlineMaps.title')}
       subtitle={t('offlineMaps.subtitle')}
       footer={
-        <Button
+        <PushButton
           icon="add"
           label={t('offlineMaps.add')}
           disabled={!source || blocker !== undefined}

@@ -3,12 +3,12 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from '../../../i18n';
 import {
-  Button,
-  Card,
   FactRow,
   LanguageSwitch,
   ListRow,
   Page,
+  Panel,
+  PushButton,
   Section,
 } from '../../../shared/components';
 import { useFormat } from '../../../shared/utils';
@@ -29,7 +29,7 @@ export function AccountScreen(): ReactElement | null {
 
   return (
     <Page title={t('profile.title')}>
-      <Card>
+      <Panel>
         <Identity user={user} />
         <FactRow
           icon="location-outline"
@@ -43,8 +43,8 @@ export function AccountScreen(): ReactElement | null {
             lastSyncAt ? format.dateTime(lastSyncAt) : t('profile.neverSynced')
           }
         />
-      </Card>
-      <Card flush>
+      </Panel>
+      <Panel flush>
         <ListRow
           bare
           icon="cloud-upload-outline"
@@ -63,11 +63,11 @@ export function AccountScreen(): ReactElement | null {
           meta={t('profile.offlineMapsHint')}
           onPress={() => navigation.navigate('OfflineMaps')}
         />
-      </Card>
+      </Panel>
       <Section title={t('common.language.label')}>
         <LanguageSwitch />
       </Section>
-      <Button
+      <PushButton
         variant="tinted"
         tone="danger"
         icon="log-out-outline"

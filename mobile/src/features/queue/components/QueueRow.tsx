@@ -6,9 +6,9 @@ import type { ItemState, QueueEntry } from '../../../services/sync';
 import {
   AppText,
   assetIcons,
-  Button,
   CommandStateBadge,
   ListRow,
+  PushButton,
   WrapRow,
 } from '../../../shared/components';
 import type { IconName } from '../../../shared/components';
@@ -84,7 +84,7 @@ export function QueueRow({
       </AppText>
       {(state === 'failed' || isWaitingToRetry) && (
         <WrapRow>
-          <Button
+          <PushButton
             variant="tinted"
             icon="refresh"
             label={t('common.retry')}
@@ -95,13 +95,13 @@ export function QueueRow({
       {state === 'rejected' && (
         <WrapRow>
           {item.kind === 'command' && (
-            <Button
+            <PushButton
               variant="tinted"
               label={t('queue.viewAsset')}
               onPress={onViewAsset}
             />
           )}
-          <Button
+          <PushButton
             variant="tinted"
             tone="danger"
             label={t('common.discard')}

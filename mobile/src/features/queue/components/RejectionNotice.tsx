@@ -6,7 +6,7 @@ import {
   selectConnection,
   useQueueQuery,
 } from '../../../services/sync';
-import { Button, Notice, WrapRow } from '../../../shared/components';
+import { Notice, PushButton, WrapRow } from '../../../shared/components';
 import { useFormat } from '../../../shared/utils';
 import { describeAction, describeState } from '../wording';
 
@@ -51,12 +51,12 @@ export function RejectionNotice({
       message={[reason, warning].filter(Boolean).join(' ')}
     >
       <WrapRow>
-        <Button
+        <PushButton
           tone="danger"
           label={t('queue.rejected.review')}
           onPress={onReview}
         />
-        <Button
+        <PushButton
           tone="danger"
           variant="plain"
           label={t('common.dismiss')}

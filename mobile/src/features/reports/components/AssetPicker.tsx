@@ -6,8 +6,8 @@ import { useTranslation } from '../../../i18n';
 import type { Shown } from '../../../services/database';
 import {
   AppText,
-  Button,
   Field,
+  PushButton,
   SearchField,
 } from '../../../shared/components';
 import { useAssetChoicesQuery } from '../queries';
@@ -51,7 +51,7 @@ export function AssetPicker({
         <AssetRow
           asset={asset}
           trailing={
-            <Button
+            <PushButton
               variant="plain"
               label={t('reports.form.changeAsset')}
               onPress={() => onChange('')}

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from '../../../i18n';
 import {
   AppText,
-  Button,
   ButtonRow,
-  Card,
   FactRow,
   Notice,
   Page,
+  Panel,
+  PushButton,
 } from '../../../shared/components';
 import { useNames } from '../hooks/useNames';
 import { useReportDetail } from '../hooks/useReportDetail';
@@ -42,7 +42,7 @@ export function ReportPage({ records }: ReportPageProps): ReactElement {
           {assigningFailure && (
             <Notice tone="danger" message={assigningFailure} />
           )}
-          <Button
+          <PushButton
             variant={detail.isInMyZones ? 'solid' : 'tinted'}
             tone={detail.isInMyZones ? 'brand' : 'neutral'}
             icon="chatbox-outline"
@@ -52,7 +52,7 @@ export function ReportPage({ records }: ReportPageProps): ReactElement {
         </>
       }
     >
-      <Card>
+      <Panel>
         <AppText role="heading" aria-level={2} variant="subheading">
           {report.title}
         </AppText>
@@ -69,11 +69,11 @@ export function ReportPage({ records }: ReportPageProps): ReactElement {
               : t('reports.unassigned')
           }
         />
-      </Card>
+      </Panel>
       {detail.transitions.length > 0 && (
         <ButtonRow>
           {detail.transitions.map(to => (
-            <Button
+            <PushButton
               key={to}
               grow
               variant="outline"

@@ -5,7 +5,7 @@ import { joinFacts, useTranslation } from '../../../i18n';
 import type { Shown, Unsent } from '../../../services/database';
 import {
   AppText,
-  Card,
+  Panel,
   Section,
   UnsentBadge,
   WrapRow,
@@ -50,7 +50,7 @@ export function Timeline({ report, updates }: TimelineProps): ReactElement {
   };
   return (
     <Section title={t('reports.detail.timeline')}>
-      <Card>
+      <Panel>
         <View role="list">
           {updates.map(update => (
             <Moment
@@ -72,7 +72,7 @@ export function Timeline({ report, updates }: TimelineProps): ReactElement {
             isEarliest
           />
         </View>
-      </Card>
+      </Panel>
     </Section>
   );
 }

@@ -3,12 +3,12 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from '../../../i18n';
 import {
-  Button,
   Chip,
   ChipStrip,
   EmptyView,
   LoadFailure,
   Page,
+  PushButton,
   RecordList,
 } from '../../../shared/components';
 import { ReportRow } from '../components/ReportRow';
@@ -26,7 +26,7 @@ export function ReportListScreen(): ReactElement {
       title={t('reports.title')}
       scroll={false}
       actions={
-        <Button
+        <PushButton
           icon="add"
           label={t('reports.newReport')}
           onPress={() => navigation.navigate('ReportForm')}

@@ -8,7 +8,7 @@ import { Icon } from './Icon';
 import type { IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-interface ButtonProps {
+interface PushButtonProps {
   label: string;
   onPress(): void;
   variant?: 'solid' | 'tinted' | 'outline' | 'plain';
@@ -27,7 +27,7 @@ interface ButtonProps {
   testID?: string;
 }
 
-export function Button({
+export function PushButton({
   label,
   onPress,
   variant = 'solid',
@@ -38,7 +38,7 @@ export function Button({
   large,
   style,
   ...touchable
-}: ButtonProps): ReactElement {
+}: PushButtonProps): ReactElement {
   const { colors, tones } = useTheme();
   const { base, onBase, tint, ink } = tones[tone];
   const color = variant === 'solid' ? onBase : ink;

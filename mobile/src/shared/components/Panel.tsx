@@ -3,12 +3,12 @@ import { View } from 'react-native';
 import type { ViewProps } from 'react-native';
 import { corners, space, themedStyles } from '../../theme';
 
-interface CardProps extends ViewProps {
+interface PanelProps extends ViewProps {
   /** No padding, for rows that bring their own. */
   flush?: boolean;
 }
 
-export function Card({ flush, style, ...view }: CardProps): ReactElement {
+export function Panel({ flush, style, ...view }: PanelProps): ReactElement {
   const styles = useStyles();
   return (
     <View {...view} style={[styles.card, !flush && styles.padded, style]} />
