@@ -5,6 +5,46 @@ const inApp = folders => folders.map(folder => `mobile/src/${folder}`);
 const features = fs.readdirSync(path.join(__dirname, 'mobile/src/features'));
 const foundations = inApp(['shared', 'theme', 'i18n', 'config']);
 
+/** Lowest first. A folder imports only from the rows above its own. */
+const layers = {
+  'mobile/src/services': [
+    ['api', 'crash', 'device'],
+    ['database'],
+    ['state'],
+    ['sync'],
+    ['session'],
+    ['basemap', 'isolation'],
+    ['map', 'engine'],
+  ],
+  'server/src': [
+    ['store'],
+    ['http'],
+    ['accounts', 'basemap', 'history', 'sync'],
+    ['cli', 'live', 'outbox'],
+    ['backup', 'export', 'serve', 'trace'],
+    ['demo', 'import'],
+  ],
+};
+
+/** A folder that has no row yet can import none of its neighbours, nor they it. */
+function layerZones([parent, rows]) {
+  const folders = fs
+    .readdirSync(path.join(__dirname, parent), { withFileTypes: true })
+    .filter(entry => entry.isDirectory())
+    .map(entry => entry.name);
+  return folders.map(folder => {
+    const row = rows.findIndex(names => names.includes(folder));
+    const allowed = [folder, ...rows.slice(0, Math.max(row, 0)).flat()];
+    return {
+      target: `${parent}/${folder}`,
+      from: folders
+        .filter(other => !allowed.includes(other))
+        .map(other => `${parent}/${other}`),
+      message: 'Imports follow the layers in .eslintrc.js.',
+    };
+  });
+}
+
 /** Imports run one way: app → features → services → domain, and server → domain. */
 const zones = [
   { target: 'domain/src', from: ['server', 'mobile'] },
@@ -20,6 +60,7 @@ const zones = [
   },
   { target: foundations, from: 'mobile/src/services' },
   { target: 'mobile/src/services', from: inApp(['shared', 'i18n']) },
+  ...Object.entries(layers).flatMap(layerZones),
   ...features.map(feature => ({
     target: inApp([
       'app',

@@ -1,5 +1,5 @@
 import { describeFailure } from './cli/output';
-import { buildProgram } from './cli/program';
+import { buildProgram } from './program';
 
 buildProgram()
   .parseAsync()

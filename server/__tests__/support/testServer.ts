@@ -1,5 +1,5 @@
 import { changeUser } from '../../src/accounts/users';
-import { buildServer } from '../../src/http/buildServer';
+import { buildServer } from '../../src/serve/buildServer';
 import { createLogger } from '../../src/http/logging';
 import { cleanUpLater } from './cleanUp';
 import { call, Client } from './client';

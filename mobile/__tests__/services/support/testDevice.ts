@@ -1,7 +1,7 @@
 import { openDatabase, readShown } from '../../../src/services/database';
 import { readStored } from '../../../src/services/database/records';
 import { selectSessionStatus, signIn } from '../../../src/services/session';
-import { createEngine } from '../../../src/services/state';
+import { createEngine } from '../../../src/services/engine';
 import { selectConnection, submitItem } from '../../../src/services/sync';
 import { queueApi } from '../../../src/services/sync/queue';
 import { openNodeDriver } from '../../drivers/nodeDriver';

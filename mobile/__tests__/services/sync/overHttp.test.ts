@@ -3,7 +3,7 @@ import WebSocket from 'ws';
 import { silentReporter } from '../../../src/services/crash/silentReporter';
 import { openDatabase, readShown } from '../../../src/services/database';
 import { signIn } from '../../../src/services/session';
-import { createEngine } from '../../../src/services/state';
+import { createEngine } from '../../../src/services/engine';
 import { selectConnection, submitItem } from '../../../src/services/sync';
 import { openNodeDriver } from '../../drivers/nodeDriver';
 import { TestServer } from '../support/testServer';

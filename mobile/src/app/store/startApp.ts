@@ -13,8 +13,8 @@ import {
   newId,
   vault,
 } from '../../services/device';
-import { createEngine } from '../../services/state';
-import type { Engine } from '../../services/state';
+import { createEngine } from '../../services/engine';
+import type { Engine } from '../../services/engine';
 import { restoreLanguage } from './language';
 
 export type StartFault =

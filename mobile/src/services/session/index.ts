@@ -4,7 +4,7 @@ export {
   selectMapToken,
   selectOfflineHoursLeft,
   selectUser,
-} from './slice';
+} from '../state/sessionSlice';
 export { selectSessionStatus } from './status';
 export { signIn, signOut } from './thunks';
 export type { SignInProblem } from './thunks';

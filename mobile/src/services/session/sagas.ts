@@ -24,16 +24,16 @@ import {
   serverRegained,
   storageChecked,
   timerFired,
-} from '../sync/slice';
+} from '../state/syncSlice';
 import {
   offlineLimitChecked,
   selectUser,
   sessionEnded,
   sessionStarted,
   signInRefused,
-} from './slice';
-import type { Ending } from './slice';
-import { storedSession } from './stored';
+} from '../state/sessionSlice';
+import type { Ending } from '../state/sessionSlice';
+import { storedSession } from '../state/storedSession';
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;

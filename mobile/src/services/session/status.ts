@@ -1,5 +1,5 @@
 import type { EngineState } from '../state/types';
-import { selectOnline } from '../sync/slice';
+import { selectOnline } from '../state/syncSlice';
 
 export type SessionStatus =
   'restoring' | 'signedOut' | 'active' | 'offline' | 'expired' | 'deactivated';

@@ -4,8 +4,12 @@ import type { FailureKind } from '../api/failure';
 import type { AppThunk, Services } from '../state/types';
 import { publishQueue, removeItemsOf, storedDeviceId } from '../sync/outbox';
 import { rebuildOverlay } from '../sync/overlay';
-import { selectLastUser, sessionEnded, sessionStarted } from './slice';
-import { storedSession } from './stored';
+import {
+  selectLastUser,
+  sessionEnded,
+  sessionStarted,
+} from '../state/sessionSlice';
+import { storedSession } from '../state/storedSession';
 
 export type SignInProblem =
   | 'bad_credentials'

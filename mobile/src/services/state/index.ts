@@ -1,5 +1,3 @@
-export { createEngine } from './engine';
-export type { Engine } from './engine';
 export { useAppDispatch, useAppSelector } from './hooks';
 export { localApi, localQuery, tablesChanged } from './localApi';
 export type { AppThunk } from './types';
@@ -9,6 +7,4 @@ export {
   useStaffQuery,
   useZonesQuery,
 } from './lookups';
-export { useSubmit } from './useSubmit';
-export type { Submitter } from './useSubmit';
 export { useUser } from './useUser';

@@ -10,7 +10,7 @@ import { failureKind } from '../api/failure';
 import type { FailureKind } from '../api/failure';
 import type { ServerApi } from '../api/serverApi';
 import type { LocalDatabase } from '../database/types';
-import { selectUser } from '../session/slice';
+import { selectUser } from './sessionSlice';
 import type { EngineState, Services } from './types';
 
 export const tagTypes = [

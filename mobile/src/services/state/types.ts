@@ -2,10 +2,10 @@ import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 import type { AuthApi } from '../api/auth';
 import type { ServerApi } from '../api/serverApi';
 import type { SqlRunner } from '../database/types';
-import type { Credentials } from '../session/credentials';
-import type { SessionState } from '../session/slice';
-import type { ServerClock } from '../sync/serverClock';
-import type { SyncState } from '../sync/slice';
+import type { Credentials } from './credentials';
+import type { SessionState } from './sessionSlice';
+import type { ServerClock } from './serverClock';
+import type { SyncState } from './syncSlice';
 import type { PlatformPorts, StandardPorts } from './ports';
 
 export interface EngineState {

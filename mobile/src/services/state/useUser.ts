@@ -1,5 +1,5 @@
 import type { Actor } from '@waterops/domain';
-import { selectUser } from '../session/slice';
+import { selectUser } from './sessionSlice';
 import { useAppSelector } from './hooks';
 
 /** Covers no zone, so every rule refuses it. */

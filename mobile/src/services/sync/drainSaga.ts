@@ -33,7 +33,7 @@ import {
   serverRegained,
   syncNow,
   timerFired,
-} from './slice';
+} from '../state/syncSlice';
 
 // Far below the server's limit, so that a batch fits through a slow link in time.
 const BATCH_CHARACTERS = 1_000_000;

@@ -14,7 +14,7 @@ import { loadLedger } from './ledger';
 import { UNSETTLED } from './outbox';
 import type { OutboxRow } from './outbox';
 import { layOver, localAct } from './overlay';
-import { itemQueued } from './slice';
+import { itemQueued } from '../state/syncSlice';
 
 type Unstamped<Payload> = Payload extends unknown
   ? Omit<Payload, 'issuedAt' | 'createdAt' | 'baseVersion'>

@@ -3,11 +3,13 @@ export type { ItemState } from './outbox';
 export { useQueueQuery } from './queue';
 export type { Queue, QueueEntry, Rejection } from './queue';
 export { MAX_ATTEMPTS } from './schedule';
-export { selectConnection, selectOnline, syncNow } from './slice';
-export type { Connection } from './slice';
+export { selectConnection, selectOnline, syncNow } from '../state/syncSlice';
+export type { Connection } from '../state/syncSlice';
 export {
   acknowledgeRejections,
   discardItem,
   retryItem,
   submitItem,
 } from './thunks';
+export { useSubmit } from './useSubmit';
+export type { Submitter } from './useSubmit';

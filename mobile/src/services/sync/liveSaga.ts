@@ -12,7 +12,7 @@ import {
   pullWanted,
   serverLost,
   syncNow,
-} from './slice';
+} from '../state/syncSlice';
 import { connect } from './socket';
 import type { Connection, SocketEvent } from './socket';
 

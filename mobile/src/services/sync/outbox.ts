@@ -5,8 +5,8 @@ import { forList, LIST } from '../database/statements';
 import type { SqlRunner } from '../database/types';
 import { tablesChanged } from '../state/localApi';
 import type { Transaction } from '../state/types';
-import { queueCounted } from './slice';
-import type { QueueCounts } from './slice';
+import { queueCounted } from '../state/syncSlice';
+import type { QueueCounts } from '../state/syncSlice';
 
 export type ItemState = 'pending' | 'sending' | 'failed' | 'rejected';
 

@@ -5,14 +5,14 @@ import {
   suspendNetworkIndexes,
 } from '../database/indexes';
 import { metaEntry } from '../database/meta';
-import { userChanged } from '../session/slice';
-import { storedSession } from '../session/stored';
+import { userChanged } from '../state/sessionSlice';
+import { storedSession } from '../state/storedSession';
 import { tablesChanged } from '../state/localApi';
 import type { Services, Transaction } from '../state/types';
 import { storeTables } from './incoming';
 import { rebuildOverlay, refreshUnsentAmong } from './overlay';
-import { positionChanged } from './slice';
-import type { Position } from './slice';
+import { positionChanged } from '../state/syncSlice';
+import type { Position } from '../state/syncSlice';
 
 export const storedPosition = metaEntry<Position>('position');
 

@@ -25,7 +25,7 @@ import {
   sendingChanged,
   syncNow,
   timerFired,
-} from './slice';
+} from '../state/syncSlice';
 
 const YIELD_TO_BATCH_MS = 500;
 const FEWEST_ROWS = 250;

@@ -1,13 +1,13 @@
 import type { User } from '@waterops/domain';
 import { forList, LIST } from '../database/statements';
-import { selectUser } from '../session/slice';
+import { selectUser } from '../state/sessionSlice';
 import type { AppThunk, Services, Transaction } from '../state/types';
 import { enqueue } from './enqueue';
 import type { Draft, Submission } from './enqueue';
 import { publishQueue, UNSETTLED } from './outbox';
 import type { OutboxRow } from './outbox';
 import { refreshOverlay } from './overlay';
-import { itemsRetried } from './slice';
+import { itemsRetried } from '../state/syncSlice';
 
 /** One transaction as the signed-in user, which gives `unstored` if it cannot be made. */
 function asUser<Result>(

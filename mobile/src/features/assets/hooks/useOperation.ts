@@ -2,8 +2,9 @@ import { commandBlock, commandRefusal } from '@waterops/domain';
 import type { Asset, Block, CommandAction } from '@waterops/domain';
 import { useState } from 'react';
 import { useTranslation } from '../../../i18n';
-import { useSubmit, useUser } from '../../../services/state';
-import type { Submitter } from '../../../services/state';
+import { useUser } from '../../../services/state';
+import { useSubmit } from '../../../services/sync';
+import type { Submitter } from '../../../services/sync';
 import { useToast } from '../../../shared/components';
 
 /** A verification starts with no answer, so that a hurried tap confirms nothing unseen. */

@@ -6,7 +6,7 @@ import { useForm } from 'react-hook-form';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from '../../../i18n';
 import { newId } from '../../../services/device';
-import { useSubmit } from '../../../services/state';
+import { useSubmit } from '../../../services/sync';
 import type { Draft } from '../../../services/sync';
 import { useToast } from '../../../shared/components';
 import type { SavableForm } from '../../../shared/components';

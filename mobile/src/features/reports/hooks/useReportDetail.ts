@@ -13,7 +13,8 @@ import type {
 import { useState } from 'react';
 import { useTranslation } from '../../../i18n';
 import type { Shown } from '../../../services/database';
-import { useStaffQuery, useSubmit, useUser } from '../../../services/state';
+import { useStaffQuery, useUser } from '../../../services/state';
+import { useSubmit } from '../../../services/sync';
 import { useToast } from '../../../shared/components';
 import { stepTo } from '../steps';
 import type { Step } from '../steps';

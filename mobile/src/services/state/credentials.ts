@@ -2,7 +2,7 @@ import type { SessionGrant } from '@waterops/domain';
 import type { AuthApi } from '../api/auth';
 import { ApiFailure, failureKind } from '../api/failure';
 import type { Vault } from '../device/types';
-import type { Ending } from './slice';
+import type { Ending } from './sessionSlice';
 
 type Tokens = Pick<SessionGrant, 'accessToken' | 'refreshToken' | 'mapToken'>;
 

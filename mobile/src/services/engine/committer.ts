@@ -1,10 +1,10 @@
 import type { Store, UnknownAction } from '@reduxjs/toolkit';
 import { Mutex } from 'async-mutex';
 import { ApiFailure, failureKind } from '../api/failure';
-import { selectUser } from '../session/slice';
-import { storageChecked } from '../sync/slice';
-import type { PlatformPorts } from './ports';
-import type { Committer, EngineState, Work } from './types';
+import { selectUser } from '../state/sessionSlice';
+import { storageChecked } from '../state/syncSlice';
+import type { PlatformPorts } from '../state/ports';
+import type { Committer, EngineState, Work } from '../state/types';
 
 export type StoreAccess = Pick<Store<EngineState>, 'dispatch' | 'getState'>;
 
@@ -38,7 +38,8 @@ export function createCommitter(
         }
         throw error;
       });
-    // A transaction with nothing to tell may have written nothing, which proves nothing.
+    // Clear the warning only after a real write. A transaction that published
+    // no action may have only read, which works even on a full disk.
     if (published.length > 0) {
       noteFault(false);
     }

@@ -4,7 +4,7 @@ import type { BasemapOptions } from '../basemap/options';
 import { isDemo } from '../store/counter';
 import { addListenOptions } from './listenOptions';
 import type { ListenOptions } from './listenOptions';
-import { withStore } from './withStore';
+import { withStore } from '../cli/withStore';
 
 async function serve(options: ListenOptions & BasemapOptions): Promise<void> {
   const { runServer } = await import('./runServer');

@@ -1,14 +1,14 @@
 import { authApi } from '../api/auth';
 import { serverApi } from '../api/serverApi';
 import { createTransport } from '../api/transport';
-import { Credentials } from '../session/credentials';
-import { mapTokenRenewed, signInRefused } from '../session/slice';
-import { ServerClock } from '../sync/serverClock';
-import { serverLost, serverRegained } from '../sync/slice';
+import { Credentials } from '../state/credentials';
+import { mapTokenRenewed, signInRefused } from '../state/sessionSlice';
+import { ServerClock } from '../state/serverClock';
+import { serverLost, serverRegained } from '../state/syncSlice';
 import { createCommitter } from './committer';
 import type { StoreAccess } from './committer';
-import type { PlatformPorts, StandardPorts } from './ports';
-import type { Services } from './types';
+import type { PlatformPorts, StandardPorts } from '../state/ports';
+import type { Services } from '../state/types';
 
 export function createServices(
   ports: PlatformPorts & StandardPorts,

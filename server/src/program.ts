@@ -1,13 +1,13 @@
 import { Command } from 'commander';
-import { version } from '../../../package.json';
-import { registerBackupCommands } from '../backup/command';
-import { registerDemoCommand } from '../demo/command';
-import { registerExportCommand } from '../export/command';
-import { registerImportCommand } from '../import/command';
-import { registerTraceCommand } from '../trace/command';
-import { registerServeCommand } from './serveCommand';
-import { registerUserCommands } from './userCommands';
-import { registerZoneCommands } from './zoneCommands';
+import { version } from '../../package.json';
+import { registerBackupCommands } from './backup/command';
+import { registerDemoCommand } from './demo/command';
+import { registerExportCommand } from './export/command';
+import { registerImportCommand } from './import/command';
+import { registerTraceCommand } from './trace/command';
+import { registerServeCommand } from './serve/command';
+import { registerUserCommands } from './cli/userCommands';
+import { registerZoneCommands } from './cli/zoneCommands';
 
 const commandGroups: ((program: Command) => void)[] = [
   registerServeCommand,

@@ -1,6 +1,6 @@
 import { metaEntry } from '../database/meta';
 import type { LocalDatabase, Statement } from '../database/types';
-import type { Clock } from '../state/ports';
+import type { Clock } from './ports';
 
 const YEAR_MS = 365 * 24 * 60 * 60_000;
 

@@ -1,6 +1,6 @@
 import type { User } from '@waterops/domain';
 import { metaEntry } from '../database/meta';
-import type { Ending } from './slice';
+import type { Ending } from './sessionSlice';
 
 export const storedSession = metaEntry<{ user: User; ending: Ending | null }>(
   'session',

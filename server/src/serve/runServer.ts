@@ -5,12 +5,12 @@ import { join } from 'node:path';
 import { createSecureContext } from 'node:tls';
 import type { FastifyInstance, FastifyPluginAsync } from 'fastify';
 import { destination } from 'pino';
-import { buildServer } from '../http/buildServer';
-import type { ServerOptions } from '../http/buildServer';
+import { buildServer } from './buildServer';
+import type { ServerOptions } from './buildServer';
 import { createLogger } from '../http/logging';
 import type { Store } from '../store/types';
 import type { ListenOptions } from './listenOptions';
-import { describeFailure, print } from './output';
+import { describeFailure, print } from '../cli/output';
 
 const STOP_WITHIN_MS = 10_000;
 const IDLE_CHECK_MS = 50;

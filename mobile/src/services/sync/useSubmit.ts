@@ -1,8 +1,8 @@
 import type { Block } from '@waterops/domain';
 import { useRef, useState } from 'react';
-import type { Draft, Submission } from '../sync/enqueue';
-import { submitItem } from '../sync/thunks';
-import { useAppDispatch } from './hooks';
+import type { Draft, Submission } from './enqueue';
+import { submitItem } from './thunks';
+import { useAppDispatch } from '../state/hooks';
 
 export interface Submitter {
   /** Gives nothing, and queues nothing, while an earlier call is being saved. */

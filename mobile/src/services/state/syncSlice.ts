@@ -1,6 +1,6 @@
 import { createAction, createSelector, createSlice } from '@reduxjs/toolkit';
 import type { PayloadAction } from '@reduxjs/toolkit';
-import { sessionEnded } from '../session/slice';
+import { sessionEnded } from './sessionSlice';
 
 export interface QueueCounts {
   /** Pending or being sent. */

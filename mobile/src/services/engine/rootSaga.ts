@@ -14,7 +14,11 @@ import {
   restoreSession,
   tendSignIns,
 } from '../session/sagas';
-import { selectUser, sessionEnded, sessionStarted } from '../session/slice';
+import {
+  selectUser,
+  sessionEnded,
+  sessionStarted,
+} from '../state/sessionSlice';
 import { drainOutbox } from '../sync/drainSaga';
 import { stayLive } from '../sync/liveSaga';
 import { releaseWaiting } from '../sync/outbox';
@@ -25,10 +29,10 @@ import {
   networkDetached,
   selectAttached,
   timerFired,
-} from '../sync/slice';
-import { sleep, succeeds } from './effects';
-import type { Saga } from './effects';
-import type { Services } from './types';
+} from '../state/syncSlice';
+import { sleep, succeeds } from '../state/effects';
+import type { Saga } from '../state/effects';
+import type { Services } from '../state/types';
 
 const TIMER_MS = 60_000;
 

@@ -1,19 +1,15 @@
-import { combineSlices, configureStore } from '@reduxjs/toolkit';
-import type { Store, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
+import { configureStore } from '@reduxjs/toolkit';
+import type { Store } from '@reduxjs/toolkit';
 import createSagaMiddleware from 'redux-saga';
-import { sessionSlice } from '../session/slice';
-import { syncSlice } from '../sync/slice';
-import { localApi } from './localApi';
-import { standardPorts } from './ports';
-import type { PlatformPorts, StandardPorts } from './ports';
+import { localApi } from '../state/localApi';
+import { standardPorts } from '../state/ports';
+import type { PlatformPorts, StandardPorts } from '../state/ports';
+import { reducer } from '../state/reducer';
+import type { AppDispatch, RootState } from '../state/reducer';
+import type { Services } from '../state/types';
 import { rootSaga } from './rootSaga';
 import { createServices } from './services';
-import type { Services } from './types';
 
-const reducer = combineSlices(sessionSlice, syncSlice, localApi);
-
-export type RootState = ReturnType<typeof reducer>;
-export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
 export type EnginePorts = PlatformPorts & Partial<StandardPorts>;
 
 export interface Engine {

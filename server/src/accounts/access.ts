@@ -1,8 +1,8 @@
 import { can } from '@waterops/domain';
 import type { Permission } from '@waterops/domain';
 import type { FastifyInstance } from 'fastify';
-import { admissionProblem, findCaller } from '../accounts/callers';
-import type { Caller } from '../accounts/callers';
+import { admissionProblem, findCaller } from './callers';
+import type { Caller } from './callers';
 import type { Clock } from '../clock';
 import { ApiProblem } from '../problems';
 import type { Store } from '../store/types';

@@ -18,13 +18,13 @@ import { outboxRoutes } from '../outbox/routes';
 import { ApiProblem } from '../problems';
 import type { Store } from '../store/types';
 import { syncRoutes } from '../sync/routes';
-import { closeRoutes } from './access';
-import { answerWithProblem } from './errors';
-import { setDefaultHeaders } from './headers';
-import { logRequest } from './logging';
-import { openApiOptions } from './openApi';
-import { serviceRoutes } from './serviceRoutes';
-import { webApp } from './webApp';
+import { closeRoutes } from '../accounts/access';
+import { answerWithProblem } from '../http/errors';
+import { setDefaultHeaders } from '../http/headers';
+import { logRequest } from '../http/logging';
+import { openApiOptions } from '../http/openApi';
+import { serviceRoutes } from '../http/serviceRoutes';
+import { webApp } from '../http/webApp';
 
 export interface ServerOptions {
   store: Store;

@@ -1,0 +1,2 @@
+export { createEngine } from './createEngine';
+export type { Engine } from './createEngine';
