@@ -32,9 +32,8 @@ test('creating needs a position and a new id', () => {
     'invalid',
   );
   expect(network.edit(second, 1, 0).outcome).toBe('invalid');
-  expect(
-    network.edit(second, 1, 0, { targetId: uuid(2) }).changes.assets,
-  ).toEqual([
+  network.edit(second, 1, 0, { targetId: uuid(2) });
+  expect([...network.ledger.assets.values()].slice(1)).toEqual([
     expect.objectContaining({
       name: 'W-1',
       status: 'unknown',

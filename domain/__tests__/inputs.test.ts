@@ -81,6 +81,8 @@ test('a line survives storage', () => {
   const lines = fc.record({
     points: fc.array(fc.record({ lat: degrees, lng: degrees })),
     retired: fc.boolean(),
+    inlet: fc.boolean(),
+    attributes: fc.dictionary(fc.constantFrom('DN', 'المادة'), fc.string()),
   });
   fc.assert(
     fc.property(lines, line => {

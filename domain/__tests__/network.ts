@@ -20,7 +20,9 @@ export const uuid = count =>
 /** A ledger with one valve of unknown status, and ways to send it items. */
 export function smallNetwork() {
   const ledger = emptyLedger();
-  ledger.zoneIds = new Set(['north', 'south']);
+  for (const id of ['north', 'south']) {
+    ledger.zones.set(id, { id, name: id, boundary: [] });
+  }
   for (const actor of [inspector, supervisor, manager]) {
     ledger.users.set(actor.id, { ...actor, fullName: actor.id, active: true });
   }
@@ -31,20 +33,26 @@ export function smallNetwork() {
     actor,
     kind,
     payload,
-    { device = 'phone', id = uuid(++sent), now = minute(600) } = {},
+    {
+      device = 'phone',
+      id = uuid(++sent),
+      now = minute(600),
+      lostAt,
+      ...arrival
+    } = {},
   ) {
     const act = receivedAct(
-      itemSchema.parse({ id, kind, payload }),
+      itemSchema.parse({ id, kind, payload, lostAt }),
       actor,
       device,
-      now,
+      { receivedAt: now, ...arrival },
     );
-    const { verdict, changes } = judgeAct(act, ledger, now);
+    const verdict = judgeAct(act, ledger);
     return {
       id,
       outcome: verdict.detail ?? verdict.reason ?? verdict.status,
       verdict,
-      changes,
+      command: ledger.commands.get(id),
     };
   }
 

@@ -29,20 +29,21 @@ test.each([
   expect(transitionsOffered(actor, from)).toEqual(offered);
 });
 
-test('a later start does not supersede a resolve', () => {
+test('an older resolve neither undoes a later start nor lifts its lock', () => {
   const network = smallNetwork();
-  const report = network.report('low');
+  const report = network.report('urgent');
   network.update(manager, report, start, 9, 1);
   expect(network.update(supervisor, report, resolve, 5, 1).outcome).toBe(
-    'accepted',
+    'superseded',
   );
+  expect(network.valve().underMaintenance).toBe(true);
 });
 
 test('an unseen resolve supersedes even a later change, whose text is kept', () => {
   const network = smallNetwork();
   const report = network.report('low');
   network.update(manager, report, resolve, 5, 1);
-  const { outcome, changes } = network.update(
+  const { outcome } = network.update(
     supervisor,
     report,
     { ...start, text: 'Digging' },
@@ -50,7 +51,7 @@ test('an unseen resolve supersedes even a later change, whose text is kept', () 
     1,
   );
   expect(outcome).toBe('superseded');
-  expect(changes.reportUpdates).toEqual([
+  expect([...network.ledger.reportUpdates.values()].slice(1)).toEqual([
     expect.objectContaining({ text: 'Digging', statusChange: null }),
   ]);
   expect(network.ledger.reports.get(report).status).toBe('resolved');

@@ -1,32 +1,33 @@
 export * from './basemap';
+export * from './checkpoints';
+export { decodePoints, encodePoints } from './codecs';
+export type { Cell } from './codecs';
+export * from './collections';
+export * from './editableFields';
 export * from './geometry';
 export * from './inputs';
-export * from './items';
+export * from './kinds';
+export type { Edit, EditTarget } from './kinds/assetEdit';
+export type { Block } from './kinds/entry';
+export { reportFieldsSchema } from './kinds/report';
+export type { ReportFields } from './kinds/report';
 export * from './limits';
 export * from './numbers';
 export * from './permissions';
 export * from './protocol';
 export * from './records';
+export * from './releases/firstVocabulary';
+export * from './releases/vocabulary';
+export * from './rules/act';
+export * from './rules/arrival';
+export * from './rules/commands';
+export * from './rules/judge';
+export * from './rules/ledger';
+export * from './rules/loadLedger';
+export * from './rules/reports';
+export { isTooFarAhead } from './rules/timeOrder';
+export * from './rules/verdicts';
 export * from './stored';
 export * from './text';
 export * from './trace';
-export * from './rules/arrival';
-export * from './rules/judge';
-export * from './rules/ledger';
-export {
-  actionsOffered,
-  commandRefusal,
-  commandToVerify,
-  isSyncedCommand,
-  statusAfter,
-  statusesOf,
-} from './rules/commands';
-export {
-  canBeAssigned,
-  isOpenStatus,
-  locksAsset,
-  openReportStatuses,
-  reportRefusal,
-  transitionsOffered,
-} from './rules/reports';
-export type { Changes } from './rules/revisions';
+export * from './valves';

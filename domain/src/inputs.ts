@@ -12,6 +12,7 @@ export type InputProblem =
   | 'badLatitude'
   | 'badLongitude'
   | 'badDiameter'
+  | 'badTurns'
   | 'tooFewPoints'
   | 'tooManyPoints';
 
@@ -77,7 +78,36 @@ export const diameterInput = z
   .max(limits.diameterMaxMm)
   .nullable();
 
+export const turnsInput = z
+  .number(problem('badTurns'))
+  .positive()
+  .max(limits.turnsMax)
+  .nullable();
+
+export const attributesInput = z
+  .record(nameInput, textInput(0, limits.attributeTextMax))
+  .refine(
+    attributes =>
+      Object.keys(attributes).length <= limits.attributeCountMax &&
+      JSON.stringify(attributes).length <= limits.attributesLengthMax,
+    problem('tooLong'),
+  );
+
 export const pointsInput = z
   .array(z.object({ lat: latitudeInput, lng: longitudeInput }))
   .min(limits.linePointsMin, problem('tooFewPoints'))
   .max(limits.linePointsMax, problem('tooManyPoints'));
+
+/** Many programs write null for a field that they leave out. */
+export function optional<T extends z.ZodType>(
+  input: T,
+): z.ZodOptional<z.ZodNullable<T>> {
+  return input.nullish().overwrite(value => value ?? undefined);
+}
+
+export function orElse<T>(input: z.ZodType<T>, fallback: T): z.ZodType<T> {
+  return input.nullish().transform(value => value ?? fallback);
+}
+
+/** An item may name its author, who must then be the one who sends it. */
+export const authorInput = optional(z.string().max(limits.nameMax));

@@ -1,4 +1,4 @@
-import type { Role, StaffMember } from './records';
+import type { Refusal, Role, StaffMember } from './records';
 
 export type Actor = Pick<StaffMember, 'id' | 'role' | 'zoneIds'>;
 
@@ -6,6 +6,7 @@ export type Actor = Pick<StaffMember, 'id' | 'role' | 'zoneIds'>;
 const rolesAllowedTo = {
   operateValves: ['inspector', 'supervisor', 'manager'],
   fileReports: ['inspector', 'supervisor', 'manager'],
+  recordChecks: ['inspector', 'supervisor', 'manager'],
   operateWells: ['supervisor', 'manager'],
   operateUnderMaintenance: ['supervisor', 'manager'],
   progressReports: ['supervisor', 'manager'],
@@ -32,4 +33,22 @@ export function coversAllZones(actor: Actor): boolean {
 
 export function coversZone(actor: Actor, zoneId: string): boolean {
   return coversAllZones(actor) || actor.zoneIds.includes(zoneId);
+}
+
+/** Why someone may not use a permission on an asset or line, if they may not. */
+export function refusalOn(
+  record: { retired: boolean; zoneId: string } | undefined,
+  actor: Actor,
+  permission: Permission,
+): Refusal | undefined {
+  if (!record) {
+    return 'not_found';
+  }
+  if (record.retired) {
+    return 'retired';
+  }
+  if (!can(actor, permission)) {
+    return 'role';
+  }
+  return coversZone(actor, record.zoneId) ? undefined : 'zone';
 }

@@ -1,16 +1,9 @@
 import { z } from 'zod';
-import {
-  assetSchema,
-  collections,
-  collectionSchemas,
-  commandSchema,
-  refusals,
-  rejectReasons,
-  reportSchema,
-  userSchema,
-} from './records';
-import type { Collection } from './records';
-import type { Cell } from './stored';
+import type { Cell } from './codecs';
+import { byCollection, collectionEntry, collections } from './collections';
+import type { RecordSet, RowEvent } from './collections';
+import { commandSchema, refusals, rejectReasons, userSchema } from './records';
+import { inOwnTerms } from './releases/foreignRows';
 
 export const problemSchema = z.object({
   code: z.string(),
@@ -25,15 +18,24 @@ export const sessionGrantSchema = z.object({
   serverTime: z.iso.datetime(),
 });
 
-const recordSetSchema = z.object({
-  zones: z.array(collectionSchemas.zones),
-  users: z.array(collectionSchemas.users),
-  assets: z.array(collectionSchemas.assets),
-  waterLines: z.array(collectionSchemas.waterLines),
-  reports: z.array(collectionSchemas.reports),
-  reportUpdates: z.array(collectionSchemas.reportUpdates),
-  commands: z.array(collectionSchemas.commands),
-});
+const recordSetSchema = z.object(
+  byCollection<z.ZodType>(name => z.array(collectionEntry(name).schema)) as {
+    [C in keyof RecordSet]: z.ZodType<RecordSet[C], RecordSet[C]>;
+  },
+);
+
+const checkpoint = z
+  .string()
+  .optional()
+  .describe(
+    'The point in history that these rows are from. Give it as `seen`.',
+  );
+
+export const seenSchema = z
+  .string()
+  .max(100)
+  .nullish()
+  .describe('The latest checkpoint or cursor that the caller has had.');
 
 const pageHeaderSchema = z.object({
   cursor: z.string(),
@@ -44,6 +46,10 @@ const pageHeaderSchema = z.object({
     .describe('How far this page reaches through all changes, from 0 to 1.'),
   serverTime: z.iso.datetime(),
   me: userSchema,
+  speaks: z
+    .string()
+    .optional()
+    .describe("The id of the server's vocabulary, which changes with it."),
 });
 
 export const syncPageSchema = pageHeaderSchema.extend(recordSetSchema.shape);
@@ -56,20 +62,35 @@ const denseTableSchema = z.object({
 
 /** What `encoding=dense` asks for: rows of stored values in place of records. */
 const denseTablesSchema = z.object(
-  Object.fromEntries(
-    collections.map(name => [name, denseTableSchema]),
-  ) as Record<Collection, typeof denseTableSchema>,
+  byCollection(name =>
+    denseTableSchema
+      .overwrite(table => inOwnTerms(name, table))
+      .default({ fields: [], rows: [] }),
+  ),
 );
 
 export const encodingSchema = z.enum(['records', 'dense']).default('records');
 
 export const densePageSchema = pageHeaderSchema.extend(denseTablesSchema.shape);
 
+/** What an item can wait for, through no fault of its own or of the server's. */
+export const waits = ['newer_server', 'subject'] as const;
+
+// A later release's word is dropped, so that it cannot fail the whole answer.
 const itemResultSchema = z.object({
   id: z.string(),
-  status: z.enum(['accepted', 'rejected', 'error']),
-  reason: z.enum(rejectReasons).optional(),
-  detail: z.enum(refusals).optional(),
+  status: z.enum(['accepted', 'rejected', 'error']).catch('error'),
+  reason: z.enum(rejectReasons).optional().catch(undefined),
+  detail: z.enum(refusals).optional().catch(undefined),
+  waitsFor: z
+    .enum(waits)
+    .optional()
+    .catch(undefined)
+    .describe('Beside `error`: nothing failed, but it cannot be judged yet.'),
+  duplicate: z
+    .boolean()
+    .optional()
+    .describe('Beside `superseded`: the later change did the same.'),
   field: z
     .string()
     .optional()
@@ -80,6 +101,7 @@ const itemResultSchema = z.object({
 export const outboxAnswerSchema = z.object({
   results: z.array(itemResultSchema),
   changed: recordSetSchema,
+  checkpoint,
   serverTime: z.iso.datetime(),
 });
 
@@ -94,18 +116,29 @@ export const historyPageSchema = z.object({
 });
 
 export const clientMessageSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('auth'), accessToken: z.string() }),
+  z.object({
+    type: z.literal('auth'),
+    accessToken: z.string(),
+    seen: seenSchema,
+  }),
   z.object({ type: z.literal('ping') }),
 ]);
 
+export type ServerMessage =
+  | { type: 'ready' | 'pong' | 'sync.needed' }
+  | (RowEvent & { checkpoint?: string });
+
+const rowEventSchemas = collections.flatMap(name => {
+  const { event, schema } = collectionEntry(name);
+  return event
+    ? z.object({ type: z.literal(event.type), [event.key]: schema, checkpoint })
+    : [];
+});
+
 export const serverMessageSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('ready') }),
-  z.object({ type: z.literal('pong') }),
-  z.object({ type: z.literal('asset.changed'), asset: assetSchema }),
-  z.object({ type: z.literal('report.changed'), report: reportSchema }),
-  z.object({ type: z.literal('command.result'), command: commandSchema }),
-  z.object({ type: z.literal('sync.needed') }),
-]);
+  z.object({ type: z.literal(['ready', 'pong', 'sync.needed']) }),
+  ...rowEventSchemas,
+]) as z.ZodType as z.ZodType<ServerMessage>;
 
 export type Problem = z.infer<typeof problemSchema>;
 export type SessionGrant = z.infer<typeof sessionGrantSchema>;
@@ -118,4 +151,4 @@ export type Verdict = Omit<ItemResult, 'id'>;
 export type DenseAnswer = z.infer<typeof denseAnswerSchema>;
 export type HistoryPage = z.infer<typeof historyPageSchema>;
 export type ClientMessage = z.infer<typeof clientMessageSchema>;
-export type ServerMessage = z.infer<typeof serverMessageSchema>;
+export type Wait = (typeof waits)[number];

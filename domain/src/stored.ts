@@ -1,63 +1,31 @@
+import type { Cell, Codec } from './codecs';
+import { byCollection, collectionEntry, fieldsOf } from './collections';
+import type { Collection, RecordOf, RecordSet } from './collections';
 import type { DenseTable, DenseTables } from './protocol';
-import { collections, collectionSchemas } from './records';
-import type { Collection, Point, RecordOf, RecordSet } from './records';
-import { isSyncedCommand } from './rules/commands';
-
-export type Cell = string | number | null;
 
 /**
  * A record as both databases and the dense sync page hold it, so that a first
- * sync converts nothing: booleans are 0 or 1, `zoneIds` is JSON text, and
- * `points` is the JSON text of GeoJSON coordinates.
+ * sync converts nothing: booleans are 0 or 1, and lists and objects JSON text.
  */
 export type Stored<T> = {
-  [F in keyof T]: T[F] extends boolean
-    ? number
-    : T[F] extends unknown[]
-      ? string
-      : T[F];
-};
-
-export function fieldsOf<C extends Collection>(
-  collection: C,
-): (keyof RecordOf<C> & string)[] {
-  return Object.keys(
-    collectionSchemas[collection].shape,
-  ) as (keyof RecordOf<C> & string)[];
-}
-
-export function encodePoints(points: readonly Point[]): string {
-  return JSON.stringify(points.map(({ lat, lng }) => [lng, lat]));
-}
-
-export function decodePoints(text: string): Point[] {
-  const positions: [number, number][] = JSON.parse(text);
-  return positions.map(([lng, lat]) => ({ lat, lng }));
-}
-
-interface FieldCodec {
-  encode(value: unknown): Cell;
-  decode(cell: Cell): unknown;
-}
-
-const flag: FieldCodec = { encode: Number, decode: Boolean };
-const jsonList: FieldCodec = { encode: JSON.stringify, decode: JSON.parse };
-const positions: FieldCodec = { encode: encodePoints, decode: decodePoints };
-
-const codecs: Partial<Record<Collection, Record<string, FieldCodec>>> = {
-  users: { active: flag, zoneIds: jsonList },
-  assets: { underMaintenance: flag, retired: flag },
-  waterLines: { points: positions, retired: flag },
+  [F in keyof T]: T[F] extends Cell
+    ? T[F]
+    : T[F] extends boolean
+      ? number
+      : F extends 'points' | 'zoneIds'
+        ? string
+        : string | null;
 };
 
 function convert(
   collection: Collection,
   source: object,
-  direction: keyof FieldCodec,
+  direction: keyof Codec,
 ): unknown {
   const converted: Record<string, unknown> = { ...source };
-  for (const [field, codec] of Object.entries(codecs[collection] ?? {})) {
-    converted[field] = codec[direction](converted[field] as Cell);
+  const { codecs } = collectionEntry(collection);
+  for (const field in codecs) {
+    converted[field] = codecs[field][direction](converted[field] as Cell);
   }
   return converted;
 }
@@ -77,15 +45,25 @@ export function fromStored<C extends Collection>(
   return convert(collection, row, 'decode') as RecordOf<C>;
 }
 
+function codecsFor(
+  collection: Collection,
+  fields: readonly string[],
+): (Codec | undefined)[] {
+  const { codecs } = collectionEntry(collection);
+  return fields.map(field => codecs[field]);
+}
+
 export function toDense<C extends Collection>(
   collection: C,
   records: readonly RecordOf<C>[],
   otherFields: readonly string[] = [],
 ): DenseTable {
   const fields = [...fieldsOf(collection), ...otherFields];
-  const encoders = fields.map(field => codecs[collection]?.[field]?.encode);
+  const codecs = codecsFor(collection, fields);
   const rows = records.map((record: Record<string, unknown>) =>
-    fields.map((field, at) => encoders[at]?.(record[field]) ?? record[field]),
+    codecs.map((codec, at) =>
+      codec ? codec.encode(record[fields[at]]) : record[fields[at]],
+    ),
   );
   return { fields, rows: rows as Cell[][] };
 }
@@ -96,23 +74,31 @@ export function fromDense<C extends Collection>(
   rows: readonly Cell[][],
 ): RecordOf<C>[] {
   const fields = fieldsOf(collection);
-  const decoders = fields.map(field => codecs[collection]?.[field]?.decode);
+  const codecs = codecsFor(collection, fields);
+  // Copies of one object share its layout. Built field by field, a wide record becomes a slow hash table.
+  const blank = Object.fromEntries<unknown>(fields.map(field => [field, null]));
   return rows.map(row => {
-    const record: Record<string, unknown> = {};
-    fields.forEach((field, at) => {
-      record[field] = decoders[at]?.(row[at]) ?? row[at];
+    const record = { ...blank };
+    codecs.forEach((codec, at) => {
+      record[fields[at]] = codec ? codec.decode(row[at]) : row[at];
     });
     return record as RecordOf<C>;
   });
 }
 
+export function reachesDevices(
+  collection: Collection,
+  record: Record<string, unknown>,
+): boolean {
+  return collectionEntry(collection).recent?.admits?.(record) ?? true;
+}
+
 /** Those of the records that devices keep, in the form that they store. */
 export function denseTablesOf(records: RecordSet): DenseTables {
-  const kept = {
-    ...records,
-    commands: records.commands.filter(isSyncedCommand),
-  };
-  return Object.fromEntries(
-    collections.map(name => [name, toDense<Collection>(name, kept[name])]),
-  ) as DenseTables;
+  return byCollection(name =>
+    toDense<Collection>(
+      name,
+      records[name].filter(record => reachesDevices(name, record)),
+    ),
+  );
 }

@@ -9,11 +9,20 @@ const catalogue = {
   not_activated: [403, 'Account not activated. Contact system administration.'],
   forbidden: [403, 'Your role does not allow this.'],
   not_found: [404, 'There is nothing at this address.'],
+  history_lost: [
+    409,
+    'The server has lost changes that you have seen. Sync, then send again.',
+  ],
   too_large: [
     413,
     `The request is too large. A batch holds up to ${limits.batchItems} items and ${limits.batchBytes / 2 ** 20} MB, and any other body 16 kB.`,
   ],
   unsupported_type: [415, 'Send the body as application/json.'],
+  upgrade_app: [426, 'This app is too old for the server. Upgrade the app.'],
+  upgrade_server: [
+    426,
+    'The server is too old for this app. Upgrade the server.',
+  ],
   throttled: [429, 'Too many failed sign-ins. Try again later.'],
   busy: [429, 'Too many requests are waiting. Try again shortly.'],
   internal: [500, 'The server failed. Send the request again later.'],

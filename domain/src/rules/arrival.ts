@@ -1,30 +1,32 @@
-import { statedTime } from '../items';
-import type { Item } from '../items';
-import { limits } from '../limits';
+import type { Item } from '../kinds';
 import type { Actor } from '../permissions';
-import type { Act } from './ledger';
+import { statedTime } from './act';
+import type { Act, Arrival } from './act';
+import { isTooFarAhead } from './timeOrder';
 
 /** An item as the server receives it. A time too far ahead becomes the time of arrival. */
 export function receivedAct(
   item: Item,
   actor: Actor,
   deviceId: string,
-  receivedAt: string,
-): Act {
+  arrival: Arrival,
+): Act & { item: Item } {
+  const { receivedAt, restoredAt } = arrival;
   const stated = statedTime(item);
-  const believable =
-    stated <= receivedAt ||
-    Date.parse(stated) - Date.parse(receivedAt) <= limits.clockSkewMs;
-  // Two people who share a phone have separate queues, which can arrive out of order.
+  const predatesRestore = restoredAt && stated < restoredAt;
   return {
     item,
     actor,
-    at: believable ? stated : receivedAt,
+    at: isTooFarAhead(stated, receivedAt) ? receivedAt : stated,
+    // The user is part of the origin because each user of a shared phone has their
+    // own queue. One user's older work can arrive after the other's newer work.
     origin: `${actor.id}/${deviceId}`,
+    arrival,
+    lostAt: item.lostAt ?? (predatesRestore ? restoredAt : null),
   };
 }
 
-/** Times that were too far ahead all become one, but still tell their own order. */
+/** Items that were clamped share one `at`, so the times that they stated break the tie. */
 function timeOrderKey({ at, item }: Act): string {
   return at + statedTime(item) + item.id;
 }
@@ -33,9 +35,11 @@ function timeOrderKey({ at, item }: Act): string {
  * For a batch from no known device: each asset's commands swap places among
  * themselves until they are in order of time. Other items stay where they are.
  */
-export function commandsInTimeOrder<A extends Act>(acts: readonly A[]): A[] {
+export function commandsInTimeOrder<A extends Act & { item: Item }>(
+  acts: readonly A[],
+): A[] {
   const latestFirst = new Map<string, A[]>();
-  const queueOf = ({ item }: A): A[] | undefined => {
+  const queueOf = ({ item }: { item: Item }): A[] | undefined => {
     if (item.kind !== 'command') {
       return undefined;
     }

@@ -1,6 +1,8 @@
-import type { ItemOf } from '../items';
-import { can, coversZone } from '../permissions';
+import type { CommandPayload } from '../kinds/command';
+import type { Block, Rule } from '../kinds/entry';
+import { can, refusalOn } from '../permissions';
 import type { Actor, Permission } from '../permissions';
+import type { Verdict } from '../protocol';
 import type {
   Asset,
   AssetStatus,
@@ -9,12 +11,11 @@ import type {
   CommandAction,
   Refusal,
 } from '../records';
+import type { Act } from './act';
 import { findSuperseding, stampFields } from './conflicts';
-import type { Act, Ledger, Stamp } from './ledger';
 import { reviseAsset } from './revisions';
-import type { Changes } from './revisions';
 
-type CommandAct = Act<ItemOf<'command'>>;
+type CommandAct = Act<CommandPayload>;
 
 export const statusAfter = {
   open: 'open',
@@ -56,38 +57,32 @@ export function commandRefusal(
   if (!actionsByType[asset.type].includes(action)) {
     return 'wrong_action';
   }
-  if (asset.retired) {
-    return 'retired';
-  }
-  if (!can(actor, permissionByType[asset.type])) {
-    return 'role';
-  }
-  if (!coversZone(actor, asset.zoneId)) {
-    return 'zone';
-  }
-  if (asset.underMaintenance && !can(actor, 'operateUnderMaintenance')) {
-    return 'under_maintenance';
-  }
-  return undefined;
-}
-
-export function commandSuperseding(
-  act: CommandAct,
-  ledger: Ledger,
-): Stamp | undefined {
-  const { assetId, baseVersion } = act.item.payload;
-  const version = ledger.assets.get(assetId)?.version ?? 0;
-  return findSuperseding(
-    ledger.stamps.assets.get(assetId),
-    ['status'],
-    act,
-    baseVersion,
-    version,
+  const isLockedOut =
+    asset.underMaintenance && !can(actor, 'operateUnderMaintenance');
+  return (
+    refusalOn(asset, actor, permissionByType[asset.type]) ??
+    (isLockedOut ? 'under_maintenance' : undefined)
   );
 }
 
+function alreadyDone(
+  asset: Asset | undefined,
+  action: CommandAction,
+): Block | undefined {
+  const target = statusAfter[action];
+  return asset?.status === target ? `already_${target}` : undefined;
+}
+
+export function commandBlock(
+  actor: Actor,
+  asset: Asset | undefined,
+  action: CommandAction,
+): Block | undefined {
+  return commandRefusal(actor, asset, action) ?? alreadyDone(asset, action);
+}
+
 /** The history entry of a command that has not been judged yet. */
-export function queuedCommand({ item, actor, at }: CommandAct): Command {
+function queuedCommand({ item, actor, at }: CommandAct): Command {
   const { assetId, action, note, issuedAt, baseVersion } = item.payload;
   return {
     id: item.id,
@@ -102,26 +97,56 @@ export function queuedCommand({ item, actor, at }: CommandAct): Command {
     rejectReason: null,
     rejectDetail: null,
     baseVersion,
+    duplicateOf: null,
   };
 }
 
-export function applyCommand(act: CommandAct, ledger: Ledger): Changes {
-  const { assetId, action } = act.item.payload;
-  const asset = ledger.assets.get(assetId);
-  if (!asset) {
-    return {};
-  }
-  const next = reviseAsset(ledger, asset, { status: statusAfter[action] }, act);
-  stampFields(ledger, 'assets', next, ['status'], act);
-  return { assets: [next], commands: [queuedCommand(act)] };
+function judgedCommand(act: CommandAct, verdict: Verdict): Command {
+  const { status, reason, detail, duplicate, supersededBy } = verdict;
+  return {
+    ...queuedCommand(act),
+    receivedAt: act.arrival?.receivedAt ?? null,
+    state: status === 'accepted' ? 'accepted' : 'rejected',
+    rejectReason: reason ?? null,
+    rejectDetail: detail ?? null,
+    duplicateOf: (duplicate && supersededBy?.userId) || null,
+  };
 }
 
-/** Someone with no right to an asset must not push its real history off devices. */
-export function isSyncedCommand({
-  rejectDetail,
-}: Pick<Command, 'rejectDetail'>): boolean {
-  return rejectDetail !== 'role' && rejectDetail !== 'zone';
-}
+export const commandRule: Rule<CommandPayload> = {
+  refusal: ({ actor, item: { payload } }, { assets }) =>
+    commandRefusal(actor, assets.get(payload.assetId), payload.action),
+  deviceBlock: ({ item: { payload } }, { assets }) =>
+    alreadyDone(assets.get(payload.assetId), payload.action),
+  superseding(act, { assets, stamps }) {
+    const { assetId, baseVersion } = act.item.payload;
+    return findSuperseding(
+      stamps.assets.get(assetId),
+      ['status'],
+      act,
+      baseVersion,
+      assets.get(assetId)?.version ?? 0,
+    );
+  },
+  isDuplicate: ({ item: { payload } }, { assets }) =>
+    alreadyDone(assets.get(payload.assetId), payload.action) !== undefined,
+  apply(act, ledger) {
+    const { assetId, action, baseVersion } = act.item.payload;
+    const asset = ledger.assets.get(assetId);
+    if (!asset) {
+      return {};
+    }
+    const status = statusAfter[action];
+    const next = reviseAsset(asset, { status }, act, baseVersion);
+    stampFields(ledger, 'assets', next, ['status'], act);
+    return { assets: [next], commands: [queuedCommand(act)] };
+  },
+  applySuperseded: act => ({ commands: [queuedCommand(act)] }),
+  afterVerdict: (act, { assets }, verdict) =>
+    assets.has(act.item.payload.assetId)
+      ? { commands: [judgedCommand(act, verdict)] }
+      : {},
+};
 
 /**
  * The latest command that the maintenance lock refused and that contradicts

@@ -1,10 +1,9 @@
-import type {
-  Act,
-  FieldStamps,
-  Ledger,
-  Stamp,
-  VersionedCollection,
-} from './ledger';
+import type { VersionedCollection } from '../collections';
+import { statedTime } from './act';
+import type { Act } from './act';
+import type { FieldStamps, Ledger, Stamp } from './ledger';
+import { isLater } from './timeOrder';
+import type { Moment } from './timeOrder';
 
 /** Whether a change was made elsewhere after the version that the actor saw. */
 export function isUnseen(
@@ -13,13 +12,20 @@ export function isUnseen(
   baseVersion: number,
   recordVersion: number,
 ): boolean {
-  // A version from the future, as after a restore, proves nothing was seen.
-  const seenVersion = baseVersion > recordVersion ? 0 : baseVersion;
+  // Version numbers are used again after a restore, so one from before it proves nothing.
+  const isOfLostHistory = act.lostAt || baseVersion > recordVersion;
+  const seenVersion = isOfLostHistory ? 0 : baseVersion;
   return stamp.origin !== act.origin && stamp.version > seenVersion;
 }
 
-function isLater(stamp: Stamp, act: Act): boolean {
-  return stamp.at === act.at ? stamp.itemId > act.item.id : stamp.at > act.at;
+function momentOf({ item, at, arrival }: Act): Moment {
+  const stated = statedTime(item);
+  const isClampInDoubt = stated !== at && arrival?.clockBehindSince;
+  return { itemId: item.id, at, statedAt: isClampInDoubt ? stated : undefined };
+}
+
+export function cameAfter(stamp: Stamp, act: Act): boolean {
+  return isLater(stamp, momentOf(act), act.arrival);
 }
 
 /** The unseen, later change to one of the fields that an item sets, if there is one. */
@@ -36,7 +42,7 @@ export function findSuperseding(
       stamp =>
         stamp &&
         isUnseen(stamp, act, baseVersion, recordVersion) &&
-        isLater(stamp, act),
+        cameAfter(stamp, act),
     );
 }
 
@@ -47,11 +53,13 @@ export function stampFields(
   fields: readonly string[],
   act: Act,
 ): void {
+  const { itemId, at, statedAt } = momentOf(act);
   const stamp: Stamp = {
-    itemId: act.item.id,
+    itemId,
     origin: act.origin,
     userId: act.actor.id,
-    at: act.at,
+    at,
+    statedAt,
     version: record.version,
   };
   const stamps = { ...ledger.stamps[collection].get(record.id) };

@@ -1,109 +1,114 @@
-import type { EditTarget, Item } from '../items';
-import type { Actor } from '../permissions';
-import type { Asset, Report, StaffMember, WaterLine } from '../records';
+import { byCollection } from '../collections';
+import type {
+  Collection,
+  RecordOf,
+  RecordSet,
+  WrittenCollection,
+} from '../collections';
+import type { Moment } from './timeOrder';
 
 /** The change that a field's present value came from. */
-export interface Stamp {
-  itemId: string;
+export interface Stamp extends Moment {
   origin: string;
   userId: string;
-  at: string;
   version: number;
 }
 
 export type FieldStamps = Record<string, Stamp | undefined>;
-export type VersionedCollection = 'assets' | 'waterLines' | 'reports';
 
-/**
- * The few rows that a run of items can read or change. The server and the
- * device each load one from their own database, then run the same rules on it.
- * Rules replace its rows and never alter one in place.
- */
-export interface Ledger {
-  assets: Map<string, Asset>;
-  waterLines: Map<string, WaterLine>;
-  reports: Map<string, Report>;
-  users: Map<string, StaffMember>;
-  zoneIds: Set<string>;
-  /** The id of the record that holds each code. */
-  codeOwners: Record<EditTarget, Map<string, string>>;
-  /** By record id. Only the server has any to load. */
-  stamps: Record<VersionedCollection, Map<string, FieldStamps>>;
+/** The rows that one item wrote. */
+export type Changes = Partial<Pick<RecordSet, WrittenCollection>>;
+
+/** A way to find rows other than by id. Both databases need an index for it. */
+export interface Lookup<C extends Collection = Collection> {
+  collection: C;
+  field: string;
+  /** Narrows them to those whose `field` holds one of these words. */
+  only?: { field: string; values: readonly string[] };
 }
 
-/** An item together with who did it, when, and from where. */
-export interface Act<I extends Item = Item> {
-  item: I;
-  actor: Actor;
-  /** The time to believe. */
-  at: string;
-  /** One user on one device: their items never supersede each other. */
-  origin: string;
+type Key = string | null | undefined;
+/** A row by its id. With no id, it names nothing. */
+export type RowKey<C extends Collection = Collection> = readonly [C, Key];
+export type Need = RowKey | readonly [Lookup, Key];
+
+type Rows = { [C in Collection]: Map<string, RecordOf<C>> };
+type AnyRow = Record<string, unknown> & { id: string };
+type Index = Map<unknown, Set<string>>;
+
+/**
+ * The few rows that a run of items can read or change, by id. The server and the
+ * device each load one from their own database, then run the same rules on it.
+ */
+export interface Ledger extends Rows {
+  /** By record id. The server stores them; a device can only infer a few. */
+  stamps: Record<Collection, Map<string, FieldStamps>>;
+  indexes: Map<Lookup, Index>;
 }
 
 export function emptyLedger(): Ledger {
   return {
-    assets: new Map(),
-    waterLines: new Map(),
-    reports: new Map(),
-    users: new Map(),
-    zoneIds: new Set(),
-    codeOwners: { asset: new Map(), waterLine: new Map() },
-    stamps: { assets: new Map(), waterLines: new Map(), reports: new Map() },
+    ...byCollection(() => new Map()),
+    stamps: byCollection(() => new Map()),
+    indexes: new Map(),
   };
 }
 
-/**
- * What to load for some items. With each of `reportIds` the rules also need
- * the report's asset and all of that asset's open reports.
- */
-export interface LedgerNeeds {
-  assetIds: Set<string>;
-  lineIds: Set<string>;
-  reportIds: Set<string>;
-  userIds: Set<string>;
-  zoneIds: Set<string>;
-  codes: Record<EditTarget, Set<string>>;
+function rowsOf(ledger: Ledger, collection: Collection): Map<string, AnyRow> {
+  return ledger[collection];
 }
 
-export function ledgerNeeds(items: Iterable<Item>): LedgerNeeds {
-  const needs: LedgerNeeds = {
-    assetIds: new Set(),
-    lineIds: new Set(),
-    reportIds: new Set(),
-    userIds: new Set(),
-    zoneIds: new Set(),
-    codes: { asset: new Set(), waterLine: new Set() },
-  };
-  for (const { kind, payload } of items) {
-    if (kind === 'assetEdit') {
-      const { target, targetId, changes } = payload;
-      needs[target === 'asset' ? 'assetIds' : 'lineIds'].add(targetId);
-      addIfGiven(needs.zoneIds, changes.zoneId);
-      addIfGiven(needs.codes[target], changes.code);
-    } else if (kind === 'reportUpdate') {
-      needs.reportIds.add(payload.reportId);
-      addIfGiven(needs.userIds, payload.assigneeId);
-    } else {
-      needs.assetIds.add(payload.assetId);
+function addToIndex(index: Index, { field }: Lookup, row: AnyRow): void {
+  index.set(row[field], (index.get(row[field]) ?? new Set()).add(row.id));
+}
+
+export function enterRow(
+  ledger: Ledger,
+  collection: Collection,
+  row: AnyRow,
+): void {
+  rowsOf(ledger, collection).set(row.id, row);
+  ledger.indexes.forEach((index, lookup) => {
+    if (lookup.collection === collection) {
+      addToIndex(index, lookup, row);
     }
-  }
-  return needs;
+  });
 }
 
-function addIfGiven(set: Set<string>, value: string | null | undefined): void {
-  if (value) {
-    set.add(value);
+export function enterChanges(ledger: Ledger, changes: Changes): Changes {
+  for (const collection of Object.keys(changes) as WrittenCollection[]) {
+    changes[collection]?.forEach(row => enterRow(ledger, collection, row));
   }
+  return changes;
 }
 
-/** The line, or the asset with its reports, within which items keep their order. */
-export function subjectOf({ kind, payload }: Item, ledger: Ledger): string {
-  if (kind === 'assetEdit') {
-    return payload.targetId;
+export function findRow<C extends Collection>(
+  ledger: Ledger,
+  [collection, id]: RowKey<C>,
+): RecordOf<C> | undefined {
+  const rows: Rows[C] = ledger[collection];
+  return id ? rows.get(id) : undefined;
+}
+
+/** The rows that a lookup finds now, with what earlier items in the run have changed. */
+export function findRows<C extends Collection>(
+  ledger: Ledger,
+  lookup: Lookup<C>,
+  key: Key,
+): RecordOf<C>[] {
+  const { field, only } = lookup;
+  const rows = rowsOf(ledger, lookup.collection);
+  const index: Index = ledger.indexes.get(lookup) ?? new Map();
+  if (!ledger.indexes.has(lookup)) {
+    rows.forEach(row => addToIndex(index, lookup, row));
+    ledger.indexes.set(lookup, index);
   }
-  if (kind === 'reportUpdate') {
-    return ledger.reports.get(payload.reportId)?.assetId ?? payload.reportId;
-  }
-  return payload.assetId;
+  // The index only grows, so it also lists rows that no longer match.
+  return [...((key && index.get(key)) || [])]
+    .flatMap(id => rows.get(id) ?? [])
+    .filter(
+      row =>
+        row[field] === key &&
+        (!only || only.values.includes(String(row[only.field]))),
+    ) as RecordOf<C>[];
 }

@@ -1,8 +1,6 @@
-import type { Asset, RecordSet } from '../records';
-import type { Act, Ledger } from './ledger';
-
-/** The rows that one item wrote. */
-export type Changes = Partial<Omit<RecordSet, 'zones' | 'users'>>;
+import type { Asset } from '../records';
+import type { Act } from './act';
+import { isTooFarAhead } from './timeOrder';
 
 interface Versioned {
   version: number;
@@ -10,39 +8,40 @@ interface Versioned {
   updatedBy?: string;
 }
 
-/** A change to the very version that stands came after it, whatever the clocks say. */
-function followsVersion({ item }: Act, version: number): boolean {
-  const isDirect = item.kind === 'command' || item.kind === 'assetEdit';
-  return isDirect && item.payload.baseVersion === version;
-}
-
-/** The record's next version. Work that arrives late does not turn "last change" back. */
+/**
+ * The record's next version. Work that arrives late does not turn "last change" back,
+ * unless it is known to have come later: its `baseVersion` is the version that stands.
+ */
 export function revise<T extends Versioned>(
   record: T,
   changes: Partial<T>,
-  act: Act,
+  { at, actor, arrival, lostAt }: Act<unknown>,
+  baseVersion?: number,
 ): T {
   const next = { ...record, ...changes, version: record.version + 1 };
-  if (act.at >= record.updatedAt || followsVersion(act, record.version)) {
-    next.updatedAt = act.at;
+  if (
+    at >= record.updatedAt ||
+    (baseVersion === record.version && !lostAt) ||
+    (arrival && isTooFarAhead(record.updatedAt, arrival.receivedAt))
+  ) {
+    next.updatedAt = at;
     if ('updatedBy' in next) {
-      next.updatedBy = act.actor.id;
+      next.updatedBy = actor.id;
     }
   }
   return next;
 }
 
 export function reviseAsset(
-  ledger: Ledger,
   asset: Asset,
   changes: Partial<Asset>,
-  act: Act,
+  act: Act<unknown>,
+  baseVersion?: number,
 ): Asset {
-  const next = revise(asset, changes, act);
+  const next = revise(asset, changes, act, baseVersion);
   if (changes.status) {
     next.statusAt = act.at;
     next.statusBy = act.actor.id;
   }
-  ledger.assets.set(next.id, next);
   return next;
 }

@@ -9,15 +9,23 @@ export type TabRoutes = {
   Profile: undefined;
 };
 
+/** The id of a rejected item, for the form to open on and replace. */
+type Resend = { resend?: string };
+
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   AssetDetail: { assetId: string };
   /** With `id` it edits that record. Without, it creates one, near `lat` and `lng` if given. */
   AssetForm:
-    | { target?: EditTarget; id?: string; lat?: number; lng?: number }
+    | ({
+        target?: EditTarget;
+        id?: string;
+        lat?: number;
+        lng?: number;
+      } & Resend)
     | undefined;
-  ReportDetail: { reportId: string };
-  ReportForm: { assetId?: string } | undefined;
+  ReportDetail: { reportId: string } & Resend;
+  ReportForm: ({ assetId?: string } & Resend) | undefined;
   Isolation: { isolationId: string };
   SyncQueue: undefined;
   OfflineMaps: undefined;

@@ -221,7 +221,7 @@ describe('reports', () => {
     });
   });
 
-  test('a later change among open statuses does not supersede a resolve', async () => {
+  test('a later change of status supersedes an older one, a resolve too', async () => {
     const filed = await day.save(report(valve));
     await manager.send(move(filed, 'in_progress'));
     const earlier = { createdAt: at(-20) };
@@ -230,6 +230,6 @@ describe('reports', () => {
         move(filed, 'assigned', { ...earlier, assigneeId: day.user.id }),
         move(filed, 'resolved', earlier),
       ),
-    ).toEqual(['superseded', 'accepted']);
+    ).toEqual(['superseded', 'superseded']);
   });
 });

@@ -68,9 +68,7 @@ test('a first sync brings the whole network, retired records too, and no address
   });
   const { email: _email, ...colleague } = manager.user;
   expect(synced.users).toContainEqual(colleague);
-  expect(JSON.stringify(synced.pages)).not.toMatch(
-    /stamps|seq|passwordHash|boundary/,
-  );
+  expect(JSON.stringify(synced.pages)).not.toMatch(/stamps|seq|passwordHash/);
 });
 
 async function expectDenseToMatch(since = '') {

@@ -1,6 +1,6 @@
 import { limits, nameInput, zoneIdInput } from '@waterops/domain';
 import type { Zone } from '@waterops/domain';
-import { findRecords, readRecords } from '../store/records';
+import { findRecords } from '../store/records';
 import type { Reader, Writer } from '../store/types';
 import { checked } from './checked';
 
@@ -23,7 +23,11 @@ function checkedZone({ id, name }: Zone): Zone {
 }
 
 export function listZones(reader: Reader): Promise<Zone[]> {
-  return readRecords(reader, 'zones', query => query.orderBy('id'));
+  return reader.db
+    .selectFrom('zones')
+    .select(['id', 'name'])
+    .orderBy('id')
+    .execute();
 }
 
 /** Creates the zones, or replaces those that exist. Each id may appear once. */

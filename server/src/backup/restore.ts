@@ -18,7 +18,7 @@ function openSoundBackup(file: string): Database.Database {
     if (verdict !== 'ok') {
       throw new Error(String(verdict));
     }
-    backup.prepare('select version, epoch from "schemaVersion", counter').get();
+    backup.prepare('select version, head from "schemaVersion", counter').get();
     return backup;
   } catch (error) {
     backup?.close();

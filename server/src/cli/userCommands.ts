@@ -8,7 +8,7 @@ import { generatePassword, hashPassword } from '../accounts/passwords';
 import { replacePassword, signOutEverywhere } from '../accounts/signIns';
 import { addUser, changeUser, listUsers, requireUser } from '../accounts/users';
 import type { Writer } from '../store/types';
-import { parseList } from '../serve/listenOptions';
+import { parseList } from './parseList';
 import { print, printColumns } from './output';
 import { withStore } from './withStore';
 

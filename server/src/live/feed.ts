@@ -1,9 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { Collection, RecordOf, ServerMessage } from '@waterops/domain';
+import { collectionEntry } from '@waterops/domain';
+import type { Collection, ServerMessage } from '@waterops/domain';
+import { hasLost, latestCheckpoint } from '../store/checkpoints';
 import { changedSince, readCounter } from '../store/counter';
-import type { Counter } from '../store/counter';
 import { readRecords } from '../store/records';
-import type { Reader, Store } from '../store/types';
+import type { Counter, Reader, Store } from '../store/types';
 import { collectionsChanged, within } from '../sync/changes';
 
 const SOCKETS_PER_MS_OF_REST = 6;
@@ -11,35 +12,33 @@ const LONGEST_REST_MS = 70;
 
 export const SYNC_NEEDED: ServerMessage = { type: 'sync.needed' };
 
-const eventFor: {
-  [C in Collection]?: (record: RecordOf<C>) => ServerMessage;
-} = {
-  assets: asset => ({ type: 'asset.changed', asset }),
-  reports: report => ({ type: 'report.changed', report }),
-  commands: command => ({ type: 'command.result', command }),
-};
-
 export interface Audience {
   size(): number;
   /** Drops those whose account or sign-in no longer lets them listen. */
   recheck(): Promise<void>;
+  /** Each device then connects again, and learns whether it must reset. */
+  dropAll(): void;
   broadcast(messages: readonly ServerMessage[]): void;
 }
 
-async function eventsOf<C extends Collection>(
+async function eventsOf(
   reader: Reader,
-  collection: C,
+  collection: Collection,
   after: number,
-  through: number,
+  counter: Counter,
 ): Promise<ServerMessage[]> {
-  const toEvent = eventFor[collection];
-  if (!toEvent) {
+  const { event } = collectionEntry(collection);
+  if (!event) {
     return [SYNC_NEEDED];
   }
   const records = await readRecords(reader, collection, query =>
-    within(query, { after, through }).orderBy('seq'),
+    within(query, { after, through: counter.head }).orderBy('seq'),
   );
-  return records.map(record => toEvent(record));
+  const checkpoint = latestCheckpoint(counter);
+  return records.map(
+    record =>
+      ({ type: event.type, [event.key]: record, checkpoint }) as ServerMessage,
+  );
 }
 
 /**
@@ -62,7 +61,7 @@ async function eventsSince(
   }
   const events = new Set<ServerMessage>();
   for (const name of names) {
-    for (const event of await eventsOf(reader, name, after, counter.head)) {
+    for (const event of await eventsOf(reader, name, after, counter)) {
       events.add(event);
     }
   }
@@ -93,7 +92,7 @@ export async function followChanges(
   audience: Audience,
   onFailure: (error: unknown) => void,
 ): Promise<() => Promise<void>> {
-  let seen = (await readCounter(store)).head;
+  let seen = await readCounter(store);
   const stopping = new AbortController();
   let behind = false;
   let running: Promise<void> | undefined;
@@ -102,16 +101,22 @@ export async function followChanges(
     const { counter, events } = await store.read(async reader => {
       const now = await readCounter(reader);
       const sockets = audience.size();
-      const news = sockets === 0 ? [] : eventsSince(reader, now, seen, sockets);
+      if (sockets === 0 || now.mark === seen.mark) {
+        return { counter: now, events: [] };
+      }
+      if (await hasLost(reader, latestCheckpoint(seen))) {
+        audience.dropAll();
+      }
+      const news = eventsSince(reader, now, seen.head, sockets);
       return { counter: now, events: await news };
     });
     if (
-      changedSince(counter, 'users', seen) ||
-      changedSince(counter, 'signIns', seen)
+      changedSince(counter, 'users', seen.head) ||
+      changedSince(counter, 'signIns', seen.head)
     ) {
       await audience.recheck();
     }
-    seen = counter.head;
+    seen = counter;
     if (events.length > 0) {
       audience.broadcast(events);
       await restAfterWritingTo(audience.size(), stopping.signal);

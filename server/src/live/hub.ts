@@ -1,6 +1,7 @@
 import { findCaller, usersOfSignIns } from '../accounts/callers';
 import type { Caller } from '../accounts/callers';
 import type { Clock } from '../clock';
+import { hasLost } from '../store/checkpoints';
 import type { Store } from '../store/types';
 import { SYNC_NEEDED } from './feed';
 import type { Audience } from './feed';
@@ -13,12 +14,18 @@ export const closeCodes = {
   badMessage: 4400,
   unauthorized: 4401,
   notActivated: 4403,
+  historyLost: 4409,
 } as const;
+
+interface Greeting {
+  accessToken: string;
+  seen?: string | null;
+}
 
 /** The sockets whose users have been let in. */
 export interface Hub extends Audience {
   /** Lets the socket in and says so, or closes it. */
-  admit(listener: Listener, accessToken: string): Promise<void>;
+  admit(listener: Listener, greeting: Greeting): Promise<void>;
   closeExpired(): void;
 }
 
@@ -33,15 +40,19 @@ export function createHub(store: Store, clock: Clock): Hub {
     );
   }
 
-  async function admit(listener: Listener, accessToken: string): Promise<void> {
+  async function admit(listener: Listener, greeting: Greeting): Promise<void> {
+    const { accessToken, seen } = greeting;
     const rechecksBefore = rechecks;
+    const mustReset = await hasLost(store, seen);
     const caller = await findCaller(store, accessToken, ['access'], clock());
     // A recheck that ran meanwhile did not see this socket, and our answer may predate it.
     if (rechecks !== rechecksBefore) {
-      return admit(listener, accessToken);
+      return admit(listener, greeting);
     }
     if (!caller?.user.active) {
       dismiss(listener, caller !== undefined);
+    } else if (mustReset) {
+      listener.socket.close(closeCodes.historyLost);
     } else if (listener.socket.readyState === listener.socket.OPEN) {
       callers.set(listener, caller);
       listener.socket.once('close', () => callers.delete(listener));
@@ -57,6 +68,10 @@ export function createHub(store: Store, clock: Clock): Hub {
       for (const listener of callers.keys()) {
         deliver(listener, texts);
       }
+    },
+    dropAll() {
+      callers.forEach((_, { socket }) => socket.close(closeCodes.historyLost));
+      callers.clear();
     },
     async recheck() {
       rechecks += 1;

@@ -39,7 +39,7 @@ function converse(
     const message = readMessage(data);
     if (message?.type === 'auth' && !admission) {
       clearTimeout(silence);
-      admission = hub.admit(listener, message.accessToken).catch(error => {
+      admission = hub.admit(listener, message).catch(error => {
         onFailure(error);
         socket.close(closeCodes.fault);
       });

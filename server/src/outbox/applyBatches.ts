@@ -1,24 +1,19 @@
 import {
   judgeAct,
+  loadLedger,
   refusedFor,
   statedTime,
   SYSTEM_USER_ID,
 } from '@waterops/domain';
-import type {
-  Actor,
-  Command,
-  ItemResult,
-  RecordSet,
-  ReportUpdate,
-  Verdict,
-} from '@waterops/domain';
+import type { Actor, ItemResult, RecordSet, Verdict } from '@waterops/domain';
 import type { JudgedItemRow } from '../store/tables';
 import type { Writer } from '../store/types';
-import { idsOf, itemsOf, readBatch } from './intake';
+import { answeredItems, idsOf, itemsOf, readBatch } from './intake';
 import type { Batch, Entry, Intake } from './intake';
-import { loadLedger } from './loadLedger';
+import { findJudged } from './pastVerdicts';
 import { originalsOf, saveChanges } from './saveChanges';
-import { byId, loadOwnRows, touchedRows } from './touchedRows';
+import { storedRows } from './storedRows';
+import { touchedRows } from './touchedRows';
 
 /** The command line, which may do anything that a manager of all zones may. */
 export const systemActor: Actor = {
@@ -39,26 +34,22 @@ export async function applyIntakes(
   intakes: readonly Intake[],
 ): Promise<Outcome[]> {
   const entries = intakes.flatMap(intake => intake.entries);
-  const judged = byId(
-    await writer.db
-      .selectFrom('judgedItems')
-      .select(['id', 'userId', 'content', 'verdict'])
-      .where(writer.isAnyOf('id', idsOf(entries)))
-      .execute(),
-  );
-  const own = await loadOwnRows(writer, [...judged.keys()]);
-  const ledger = await loadLedger(writer, itemsOf(entries));
+  const judged = await findJudged(writer, idsOf(entries));
+  const items = itemsOf(entries);
+  const resent = items.filter(({ id }) => judged.has(id));
+  const ledger = await loadLedger(storedRows(writer), items, resent);
   const originals = originalsOf(ledger);
   const records: JudgedItemRow[] = [];
-  const commands: Command[] = [];
-  const reportUpdates: ReportUpdate[] = [];
 
   function verdictOn(
-    { id, content, act, field }: Entry,
+    { id, content, act, field, isOfUnknownKind }: Entry,
     { actor, deviceId, receivedAt }: Intake,
   ): Verdict {
     if (!id) {
       return { ...refusedFor('invalid'), field };
+    }
+    if (isOfUnknownKind) {
+      return { status: 'error', waitsFor: 'newer_server' };
     }
     const first = judged.get(id);
     if (first) {
@@ -66,24 +57,24 @@ export async function applyIntakes(
         ? JSON.parse(first.verdict)
         : refusedFor('id_reused');
     }
-    const { verdict, changes } = act
-      ? judgeAct(act, ledger, receivedAt)
-      : { verdict: { ...refusedFor('invalid'), field } };
-    commands.push(...(changes?.commands ?? []));
-    reportUpdates.push(...(changes?.reportUpdates ?? []));
-    const record: JudgedItemRow = {
-      id,
-      userId: actor.id,
-      role: actor.role,
-      deviceId,
-      kind: act?.item.kind ?? null,
-      content,
-      statedAt: act ? statedTime(act.item) : null,
-      receivedAt,
-      verdict: JSON.stringify(verdict),
-    };
-    judged.set(id, record);
-    records.push(record);
+    const verdict: Verdict = act
+      ? judgeAct(act, ledger)
+      : { ...refusedFor('invalid'), field };
+    if (verdict.status !== 'error') {
+      const record: JudgedItemRow = {
+        id,
+        userId: actor.id,
+        role: actor.role,
+        deviceId,
+        kind: act?.item.kind ?? null,
+        content,
+        statedAt: act ? statedTime(act.item) : null,
+        receivedAt,
+        verdict: JSON.stringify(verdict),
+      };
+      judged.set(id, record);
+      records.push(record);
+    }
     return verdict;
   }
 
@@ -96,14 +87,11 @@ export async function applyIntakes(
     return results;
   });
 
-  await saveChanges(writer, ledger, originals, { commands, reportUpdates });
+  await saveChanges(writer, ledger, originals);
   await writer.insertRows('judgedItems', records);
-
-  commands.forEach(row => own.commands.set(row.id, row));
-  reportUpdates.forEach(row => own.reportUpdates.set(row.id, row));
   return answers.map((results, index) => ({
     results,
-    changed: touchedRows(intakes[index], results, ledger, own),
+    changed: touchedRows(answeredItems(intakes[index], results), ledger),
   }));
 }
 
@@ -112,6 +100,6 @@ export async function applyBatch(
   writer: Writer,
   batch: Batch,
 ): Promise<Outcome> {
-  const [outcome] = await applyIntakes(writer, [readBatch(batch)]);
+  const [outcome] = await applyIntakes(writer, [readBatch(writer, batch)]);
   return outcome;
 }

@@ -3,7 +3,8 @@ import { admissionProblem, usersOfSignIns } from '../accounts/callers';
 import { isoTime } from '../clock';
 import type { Clock } from '../clock';
 import { ApiProblem } from '../problems';
-import type { Store, Writer } from '../store/types';
+import { hasLost, latestCheckpoint } from '../store/checkpoints';
+import type { Counter, Store, Writer } from '../store/types';
 import { applyIntakes } from './applyBatches';
 import type { Outcome } from './applyBatches';
 import { readBatch } from './intake';
@@ -13,10 +14,20 @@ import { applyOneByOne } from './isolateFailures';
 const ITEMS_PER_COMMIT = 4 * limits.batchItems;
 const MOST_WAITING_BATCHES = 5_000;
 
-type Submission = Pick<Batch, 'deviceId' | 'items'> & { signInId: string };
+type Submission = Pick<Batch, 'deviceId' | 'items'> & {
+  signInId: string;
+  seen?: string | null;
+};
+
+export type Answer = Outcome & { checkpoint: string };
+
+interface Listeners {
+  onFailure(error: unknown): void;
+  onCommit(counter: Counter): void;
+}
 
 interface Waiting extends Submission {
-  resolve(outcome: Outcome): void;
+  resolve(answer: Answer): void;
   reject(error: unknown): void;
 }
 
@@ -29,14 +40,14 @@ type Apply = (writer: Writer, intakes: Intake[]) => Promise<Outcome[]>;
 export function createCommitQueue(
   store: Store,
   clock: Clock,
-  onFailure: (error: unknown) => void,
-): (submission: Submission) => Promise<Outcome> {
+  { onFailure, onCommit }: Listeners,
+): (submission: Submission) => Promise<Answer> {
   const queue: Waiting[] = [];
   let draining = false;
 
   async function commit(group: Waiting[], apply: Apply): Promise<void> {
     const admitted: Waiting[] = [];
-    const outcomes = await store.write(async writer => {
+    const { outcomes, counter } = await store.write(async writer => {
       // Read under the lock: an account can change while its batch waits.
       const signInIds = group.map(({ signInId }) => signInId);
       const users = await usersOfSignIns(writer, signInIds);
@@ -44,18 +55,28 @@ export function createCommitQueue(
       const intakes: Intake[] = [];
       for (const waiting of group) {
         const actor = users.get(waiting.signInId);
-        if (actor?.active) {
-          admitted.push(waiting);
-          intakes.push(readBatch({ ...waiting, actor, receivedAt }));
-        } else {
+        if (!actor?.active) {
           waiting.reject(admissionProblem(actor));
+        } else if (await hasLost(writer, waiting.seen)) {
+          // The device has earlier work to bring back first, or its order would be lost.
+          waiting.reject(new ApiProblem('history_lost'));
+        } else {
+          admitted.push(waiting);
+          intakes.push(readBatch(writer, { ...waiting, actor, receivedAt }));
         }
       }
-      return apply(writer, intakes);
+      return {
+        outcomes: await apply(writer, intakes),
+        counter: writer.counter,
+      };
     });
+    onCommit(counter);
+    const checkpoint = latestCheckpoint(counter);
     // The authors already see their change, so the live events for everyone else go first.
     setImmediate(() =>
-      admitted.forEach((waiting, index) => waiting.resolve(outcomes[index])),
+      admitted.forEach((waiting, index) =>
+        waiting.resolve({ ...outcomes[index], checkpoint }),
+      ),
     );
   }
 

@@ -2,15 +2,26 @@ import { randomUUID } from 'node:crypto';
 import {
   commandsInTimeOrder,
   idInput,
+  itemKinds,
   itemSchema,
   receivedAct,
 } from '@waterops/domain';
-import type { Act, Actor, Item } from '@waterops/domain';
+import type { Act, Actor, Item, ItemResult } from '@waterops/domain';
 import stableStringify from 'fast-json-stable-stringify';
-import { compile } from 'zod';
+import { compile, z } from 'zod';
 import { digest } from '../digest';
+import { recordClock } from '../store/clockRecord';
+import type { Writer } from '../store/types';
 
 const compiledItemSchema = compile(itemSchema, { strict: true });
+
+const itemOfUnknownKind = z.object({
+  kind: z
+    .string()
+    .regex(/^[\w .-]{1,64}$/)
+    .refine(kind => !itemKinds.some(known => known === kind)),
+});
+const LONGEST_FIELD_PATH = 200;
 
 /** Items from one user, in the order they acted. The items are checked here. */
 export interface Batch {
@@ -30,9 +41,11 @@ export interface Entry {
   /** The same for two items exactly when they say the same. */
   content: string;
   /** None if the item is malformed. */
-  act?: Act;
+  act?: Act & { item: Item };
   /** Where a malformed item first goes wrong. */
   field?: string;
+  /** A later release may know it, so it is not called malformed. */
+  isOfUnknownKind?: boolean;
 }
 
 /** A batch that has been read, with its entries in the order to judge them. */
@@ -45,6 +58,16 @@ export interface Intake {
 
 export function itemsOf(entries: readonly Entry[]): Item[] {
   return entries.flatMap(({ act }) => act?.item ?? []);
+}
+
+/** The items whose rows go into the answer. Those under a reused id are some other item's doing. */
+export function answeredItems(
+  { entries }: Intake,
+  results: readonly ItemResult[],
+): Item[] {
+  return itemsOf(
+    entries.filter(({ position }) => results[position].detail !== 'id_reused'),
+  );
 }
 
 export function idsOf(entries: readonly Entry[]): string[] {
@@ -67,8 +90,11 @@ function inTimeOrder(entries: readonly Entry[]): Entry[] {
   return entries.map(entry => (entry.act ? sorted[next++].entry : entry));
 }
 
-export function readBatch(batch: Batch): Intake {
+export function readBatch({ counter }: Writer, batch: Batch): Intake {
   const { actor, receivedAt } = batch;
+  recordClock(counter, receivedAt);
+  const { restoredAt, clockBehindSince } = counter;
+  const arrival = { receivedAt, restoredAt, clockBehindSince };
   const deviceId = batch.deviceId ?? randomUUID();
   const entries = batch.items.map((sent, position): Entry => {
     const fields: { id?: unknown } = Object(sent);
@@ -77,8 +103,10 @@ export function readBatch(batch: Batch): Intake {
     if (error) {
       const id = idInput.safeParse(sentId).data;
       const content = id ? fingerprintOf(fields) : '';
-      const field = error.issues[0].path.join('.') || undefined;
-      return { position, sentId, id, content, field };
+      const path = error.issues[0].path.join('.');
+      const field = path.slice(0, LONGEST_FIELD_PATH) || undefined;
+      const isOfUnknownKind = itemOfUnknownKind.safeParse(sent).success;
+      return { position, sentId, id, content, field, isOfUnknownKind };
     }
     return {
       position,
@@ -86,7 +114,7 @@ export function readBatch(batch: Batch): Intake {
       id: item.id,
       // Parsing has put the keys in the schema's order.
       content: JSON.stringify(item.payload),
-      act: receivedAct(item, actor, deviceId, receivedAt),
+      act: receivedAct(item, actor, deviceId, arrival),
     };
   });
   return {

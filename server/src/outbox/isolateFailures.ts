@@ -1,13 +1,13 @@
-import { subjectOf } from '@waterops/domain';
+import { loadLedger, subjectOf } from '@waterops/domain';
 import type { Item, ItemResult } from '@waterops/domain';
 import { sql } from 'kysely';
 import type { Writer } from '../store/types';
 import { applyIntakes } from './applyBatches';
 import type { Outcome } from './applyBatches';
-import { idsOf, itemsOf } from './intake';
+import { answeredItems } from './intake';
 import type { Entry, Intake } from './intake';
-import { loadLedger } from './loadLedger';
-import { loadOwnRows, touchedRows } from './touchedRows';
+import { storedRows } from './storedRows';
+import { touchedRows } from './touchedRows';
 
 /**
  * The slow way, for a batch that the database would not take whole. An item
@@ -23,7 +23,7 @@ export async function applyOneByOne(
   const held = new Set<string>();
 
   const subject = async (item: Item): Promise<string> =>
-    subjectOf(item, await loadLedger(writer, [item]));
+    subjectOf(item, await loadLedger(storedRows(writer), [item]));
 
   async function attempt(entry: Entry): Promise<ItemResult | undefined> {
     await sql`savepoint item`.execute(writer.db);
@@ -51,7 +51,7 @@ export async function applyOneByOne(
     results[entry.position] = result ?? { id: entry.sentId, status: 'error' };
   }
 
-  const ledger = await loadLedger(writer, itemsOf(intake.entries));
-  const own = await loadOwnRows(writer, idsOf(intake.entries));
-  return { results, changed: touchedRows(intake, results, ledger, own) };
+  const items = answeredItems(intake, results);
+  const ledger = await loadLedger(storedRows(writer), items, items);
+  return { results, changed: touchedRows(items, ledger) };
 }

@@ -18,6 +18,7 @@ import { outboxRoutes } from '../outbox/routes';
 import { ApiProblem } from '../problems';
 import type { Store } from '../store/types';
 import { syncRoutes } from '../sync/routes';
+import { refuseOtherProtocols } from '../sync/vocabulary';
 import { closeRoutes } from '../accounts/access';
 import { answerWithProblem } from '../http/errors';
 import { setDefaultHeaders } from '../http/headers';
@@ -73,6 +74,7 @@ export function buildServer(options: ServerOptions): FastifyInstance {
   app.setSerializerCompiler(() => answer => JSON.stringify(answer));
   app.setErrorHandler(answerWithProblem);
   app.addHook('onRequest', setDefaultHeaders);
+  app.addHook('onRequest', refuseOtherProtocols);
   app.addHook('onResponse', logRequest);
 
   app.register(compress, {

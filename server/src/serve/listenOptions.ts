@@ -1,5 +1,6 @@
 import { InvalidArgumentError, Option } from 'commander';
 import type { Command } from 'commander';
+import { parseList } from '../cli/parseList';
 
 export interface ListenOptions {
   host: string;
@@ -8,11 +9,6 @@ export interface ListenOptions {
   tlsKey?: string;
   trustProxy?: string[];
   logLevel: string;
-}
-
-/** An option that is given again adds to its list. */
-export function parseList(text: string, earlier: string[] = []): string[] {
-  return [...earlier, ...text.split(',').flatMap(entry => entry.trim() || [])];
 }
 
 /** Node takes an empty host, as an unset shell variable gives, for every address. */

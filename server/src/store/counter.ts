@@ -1,18 +1,15 @@
-import { randomUUID } from 'node:crypto';
-import type { Reader, Topic, Transaction, Writer } from './types';
+import { randomBytes } from 'node:crypto';
+import { isoTime } from '../clock';
+import type { Counter, Reader, Topic, Transaction, Writer } from './types';
 
-export interface Counter {
-  epoch: string;
-  head: number;
-  latest: Partial<Record<Topic, number>>;
-}
+const MARK_BYTES = 9;
 
 export async function readCounter({ db }: Reader): Promise<Counter> {
-  const { epoch, head, latest } = await db
+  const row = await db
     .selectFrom('counter')
     .selectAll()
     .executeTakeFirstOrThrow();
-  return { epoch, head, latest: JSON.parse(latest) };
+  return { ...row, latest: JSON.parse(row.latest) };
 }
 
 export function changedSince(
@@ -32,36 +29,45 @@ export async function withCounter<T>(
   transaction: Transaction,
   work: (writer: Writer) => Promise<T>,
 ): Promise<T> {
-  const { head: before, latest } = await readCounter(transaction);
-  let head = before;
-  const result = await work({
-    ...transaction,
-    nextSeq: topic => (latest[topic] = ++head),
-  });
-  if (head > before) {
+  const counter = await readCounter(transaction);
+  const { head: headBefore, latest } = counter;
+  const before = JSON.stringify(counter);
+  // Every counter value that this transaction takes goes under a new mark.
+  const nextSeq = (topic: Topic): number => {
+    if (counter.head === headBefore) {
+      counter.mark = randomBytes(MARK_BYTES).toString('base64url');
+    }
+    return (latest[topic] = ++counter.head);
+  };
+  const result = await work({ ...transaction, counter, nextSeq });
+  const { head, mark } = counter;
+  if (head > headBefore) {
+    await transaction.insertRows('commits', [{ head, mark }]);
+  }
+  if (JSON.stringify(counter) !== before) {
     await transaction.db
       .updateTable('counter')
-      .set({ head, latest: JSON.stringify(latest) })
+      .set({ ...counter, latest: JSON.stringify(latest) })
       .execute();
   }
   return result;
 }
 
 /** Makes every device sign in again and sync from the beginning. */
-export async function markAsRestored(writer: Writer): Promise<void> {
-  await writer.db.updateTable('counter').set({ epoch: randomUUID() }).execute();
+export async function markAsRestored(
+  writer: Writer,
+  now = Date.now(),
+): Promise<void> {
+  await writer.db.deleteFrom('commits').execute();
   await writer.db.deleteFrom('signIns').execute();
+  writer.counter.restoredAt = isoTime(now);
   writer.nextSeq('signIns');
 }
 
-export async function markAsDemo({ db }: Writer): Promise<void> {
-  await db.updateTable('counter').set({ demo: 1 }).execute();
+export async function markAsDemo({ counter }: Writer): Promise<void> {
+  counter.demo = 1;
 }
 
-export async function isDemo({ db }: Reader): Promise<boolean> {
-  const { demo } = await db
-    .selectFrom('counter')
-    .select('demo')
-    .executeTakeFirstOrThrow();
-  return demo === 1;
+export async function isDemo(reader: Reader): Promise<boolean> {
+  return (await readCounter(reader)).demo === 1;
 }

@@ -1,31 +1,44 @@
 import type {
-  Asset,
-  Command,
+  Collection,
+  CollectionWith,
   ItemKind,
-  Report,
-  ReportUpdate,
+  RecordOf,
   Role,
   Stored,
-  User,
-  WaterLine,
-  Zone,
+  VersionedCollection,
 } from '@waterops/domain';
 import type { LineExtent } from './lineExtent';
 
-/** `seq` is the row's place among all changes; no two rows share one. */
-type Synced<T> = Stored<T> & { seq: number };
+/** Columns that only the server has. */
+interface PrivateColumns {
+  users: { email: string; passwordHash: string | null };
+  waterLines: LineExtent;
+}
 
-/** `stamps` is the JSON text of the record's `FieldStamps`. */
-type Versioned<T> = Synced<T> & { stamps: string };
+type SyncedRow<C extends Collection> = Stored<RecordOf<C>> & {
+  /** The row's place among all changes; no two rows share one. */
+  seq: number;
+} & (C extends keyof PrivateColumns ? PrivateColumns[C] : unknown) &
+  // The JSON text of the record's `FieldStamps`.
+  (C extends VersionedCollection ? { stamps: string } : unknown) &
+  // 1 for the rows that sync carries.
+  (C extends CollectionWith<{ recent: object }> ? { recent: number } : unknown);
+
+type SyncedTables = { [C in Collection]: SyncedRow<C> };
 
 /** The single row that every writing transaction locks and raises. */
-interface CounterRow {
-  /** Tells this database from any other, and from itself before a restore. */
-  epoch: string;
+export interface CounterRow {
   head: number;
+  /** The mark of the commit that took `head`. */
+  mark: string;
   /** JSON text: the last `seq` that each topic took. */
   latest: string;
   demo: number;
+  restoredAt: string | null;
+  /** The latest time at which an item was received. */
+  latestTime: string | null;
+  /** Set while the server's clock reads earlier than `latestTime`. */
+  clockBehindSince: string | null;
 }
 
 /** An item and its verdict. Never changed or removed. */
@@ -83,18 +96,11 @@ interface SignInFailureRow {
   at: number;
 }
 
-export interface Tables {
+export interface Tables extends SyncedTables {
   schemaVersion: { version: number };
   counter: CounterRow;
-  /** `boundary` is the JSON text of MultiPolygon coordinates, for placing imported rows. */
-  zones: Synced<Zone> & { boundary: string | null };
-  users: Synced<User> & { passwordHash: string | null };
-  assets: Versioned<Asset>;
-  waterLines: Versioned<WaterLine> & LineExtent;
-  reports: Versioned<Report>;
-  reportUpdates: Synced<ReportUpdate>;
-  /** `recent` marks the commands that sync carries. */
-  commands: Synced<Command> & { recent: number };
+  /** One row for each transaction that raised the counter, to `head`. */
+  commits: { head: number; mark: string };
   judgedItems: JudgedItemRow;
   accountEvents: AccountEventRow;
   signIns: SignInRow;

@@ -6,7 +6,7 @@ import type {
   RawBuilder,
   SqlBool,
 } from 'kysely';
-import type { Tables } from './tables';
+import type { CounterRow, Tables } from './tables';
 
 export type Dialect = 'sqlite' | 'postgres';
 export type StoreLocation = { file: string } | { url: string };
@@ -34,7 +34,13 @@ export interface Transaction extends Reader {
 /** What a change can be about. Running servers watch `signIns` for ones that ended. */
 export type Topic = Collection | 'signIns' | 'accountEvents';
 
+export interface Counter extends Omit<CounterRow, 'latest'> {
+  latest: Partial<Record<Topic, number>>;
+}
+
 export interface Writer extends Transaction {
+  /** As it stands within the transaction. Changes to it are stored with the commit. */
+  counter: Counter;
   /** Raises the change counter, which is stored when the transaction commits. */
   nextSeq(topic: Topic): number;
 }

@@ -1,12 +1,11 @@
-import { collections } from '@waterops/domain';
+import { collectionEntry, collections } from '@waterops/domain';
 import type { Collection } from '@waterops/domain';
 import { sql } from 'kysely';
 import type { Expression } from 'kysely';
 import { changedSince } from '../store/counter';
-import type { Counter } from '../store/counter';
 import { fromCollection } from '../store/records';
 import type { CollectionQuery } from '../store/records';
-import type { Reader } from '../store/types';
+import type { Counter, Reader } from '../store/types';
 
 /** A stretch of the change counter: above `after`, up to and including `through`. */
 export interface Span {
@@ -17,13 +16,6 @@ export interface Span {
 const PAGE_TEXT_BYTES = 2 * 1024 * 1024;
 /** So few rows are a small page, however long their text. */
 const FEW_ROWS = 16;
-
-const longText: Partial<Record<Collection, string>> = {
-  waterLines: 'points',
-  reports: 'description',
-  reportUpdates: 'text',
-  commands: 'note',
-};
 
 export function collectionsChanged(
   counter: Counter,
@@ -47,7 +39,7 @@ export function syncedRows(
 ): CollectionQuery {
   const rows = within(fromCollection(reader, collection), span);
   // A literal, because a partial index does not serve a bound value.
-  return collection === 'commands'
+  return collectionEntry(collection).recent
     ? rows.where('recent', '=', sql.lit(1))
     : rows;
 }
@@ -85,13 +77,14 @@ async function textBytes(
 ): Promise<number> {
   let total = 0;
   for (const name of names) {
-    const column = longText[name];
-    if (column) {
-      const bytes = sql`sum(octet_length(${sql.ref(column)}))`.as('bytes');
-      const [[sum]] = await reader.selectCells(
-        syncedRows(reader, name, span).select(bytes),
+    const sums = collectionEntry(name).longText?.map(column =>
+      sql`sum(octet_length(${sql.ref(column)}))`.as(column),
+    );
+    if (sums) {
+      const [bytes] = await reader.selectCells(
+        syncedRows(reader, name, span).select(sums),
       );
-      total += Number(sum);
+      bytes.forEach(sum => (total += Number(sum)));
     }
   }
   return total;
@@ -100,15 +93,16 @@ async function textBytes(
 /** The next page's stretch: at most `rows` rows, and fewer where they are long. */
 export async function nextSpan(
   reader: Reader,
-  counter: Counter,
-  after: number,
+  names: Collection[],
+  rest: Span,
   rows: number,
 ): Promise<Span> {
-  const names = collectionsChanged(counter, after);
-  const rest = { after, through: counter.head };
-  const span = { after, through: await lastOfRows(reader, names, rest, rows) };
+  const span = {
+    ...rest,
+    through: await lastOfRows(reader, names, rest, rows),
+  };
   const fits =
-    Math.min(rows, span.through - after) <= FEW_ROWS ||
+    Math.min(rows, span.through - span.after) <= FEW_ROWS ||
     (await textBytes(reader, names, span)) <= PAGE_TEXT_BYTES;
-  return fits ? span : nextSpan(reader, counter, after, Math.ceil(rows / 2));
+  return fits ? span : nextSpan(reader, names, rest, Math.ceil(rows / 2));
 }

@@ -1,12 +1,13 @@
 import { collections, fieldsOf } from '@waterops/domain';
 import type { Collection, SyncPage } from '@waterops/domain';
-import { changedSince, readCounter } from '../store/counter';
-import type { Counter } from '../store/counter';
+import { checkpointAt, hasLost, placeOf } from '../store/checkpoints';
+import { readCounter } from '../store/counter';
 import { recordsOf } from '../store/records';
 import type { CollectionQuery } from '../store/records';
 import type { Reader, Store } from '../store/types';
-import { nextSpan, syncedRows } from './changes';
+import { collectionsChanged, nextSpan, syncedRows } from './changes';
 import { RecentRows } from './recentRows';
+import { spokenVocabulary } from './vocabulary';
 
 interface Encoding {
   defaultRows: number;
@@ -46,14 +47,21 @@ type Personal = Pick<SyncPage, 'me' | 'serverTime'>;
 
 export interface PageRequest {
   since?: string;
+  seen?: string | null;
+  only?: string;
   encoding: keyof typeof encodings;
   limit?: number;
 }
 
-/** None if the cursor is from another database, or from a future that a restore undid. */
-function placeOf(cursor: string, { epoch, head }: Counter): number | undefined {
-  const [, cursorEpoch, seq] = /^([^.]+)\.(\d+)$/.exec(cursor) ?? [];
-  return cursorEpoch === epoch && Number(seq) <= head ? Number(seq) : undefined;
+/** None if the caller holds anything that this database does not. */
+async function startOf(
+  reader: Reader,
+  { since, seen }: PageRequest,
+): Promise<number | undefined> {
+  if (await hasLost(reader, seen)) {
+    return undefined;
+  }
+  return since ? placeOf(reader, since) : 0;
 }
 
 async function pageMembers(
@@ -63,16 +71,21 @@ async function pageMembers(
 ): Promise<string[]> {
   const encoding: Encoding = encodings[request.encoding];
   const counter = await readCounter(reader);
-  const place = request.since ? placeOf(request.since, counter) : 0;
+  const place = await startOf(reader, request);
   const limit = request.limit ?? encoding.defaultRows;
-  const span = await nextSpan(reader, counter, place ?? 0, limit);
+  const rest = { after: place ?? 0, through: counter.head };
+  const names = collectionsChanged(counter, rest.after).filter(
+    name => request.only?.split(',').includes(name) ?? true,
+  );
+  const span = await nextSpan(reader, names, rest, limit);
 
   const hasMore = span.through < counter.head;
   const header: Omit<SyncPage, Collection | keyof Personal> = {
-    cursor: `${counter.epoch}.${span.through}`,
+    cursor: await checkpointAt(reader, counter, span.through),
     hasMore,
     reset: place === undefined,
     progress: hasMore ? span.through / counter.head : 1,
+    speaks: spokenVocabulary.id,
   };
   const members = [JSON.stringify(header).slice(1, -1)];
   const rowsOf = (name: Collection): Promise<string> =>
@@ -84,9 +97,7 @@ async function pageMembers(
           syncedRows(reader, name, span).orderBy('seq'),
         );
   for (const name of collections) {
-    const rows = changedSince(counter, name, span.after)
-      ? await rowsOf(name)
-      : '[]';
+    const rows = names.includes(name) ? await rowsOf(name) : '[]';
     members.push(`"${name}":${encoding.table(name, rows)}`);
   }
   return members;

@@ -1,7 +1,7 @@
 import { fieldsOf } from '@waterops/domain';
 import type { Collection } from '@waterops/domain';
-import type { Counter } from '../store/counter';
-import type { Reader } from '../store/types';
+import { hasLost, latestCheckpoint } from '../store/checkpoints';
+import type { Counter, Reader } from '../store/types';
 import { syncedRows } from './changes';
 import type { Span } from './changes';
 
@@ -16,7 +16,7 @@ const keptCollections: Collection[] = ['assets', 'commands'];
  * which rows a page holds, and a row never changes under one number.
  */
 export class RecentRows {
-  private epoch = '';
+  private checkpoint = '';
   private texts = new Map<number, string>();
 
   covers(name: Collection, after: number, { head }: Counter): boolean {
@@ -28,12 +28,17 @@ export class RecentRows {
     reader: Reader,
     name: Collection,
     span: Span,
-    { epoch }: Counter,
+    counter: Counter,
   ): Promise<string> {
-    if (epoch !== this.epoch || this.texts.size > 2 * KEPT_CHANGES) {
-      this.epoch = epoch;
+    const checkpoint = latestCheckpoint(counter);
+    if (
+      this.texts.size > 2 * KEPT_CHANGES ||
+      (checkpoint !== this.checkpoint &&
+        (await hasLost(reader, this.checkpoint)))
+    ) {
       this.texts = new Map();
     }
+    this.checkpoint = checkpoint;
     const { texts } = this;
     const [[listed]] = await reader.selectCells(
       reader.db

@@ -2,6 +2,8 @@ import { negotiate } from '@fastify/accept-negotiator';
 import {
   densePageSchema,
   encodingSchema,
+  seenSchema,
+  spokenVocabularySchema,
   syncPageSchema,
 } from '@waterops/domain';
 import { z } from 'zod';
@@ -9,9 +11,16 @@ import { isoTime } from '../clock';
 import type { Routes } from '../http/types';
 import { createPageReader, pageEnding } from './pages';
 import { createSharedPages } from './sharedPages';
+import { spokenVocabulary } from './vocabulary';
 
 const querySchema = z.object({
   since: z.string().optional().describe("The last page's cursor."),
+  seen: seenSchema,
+  only: z
+    .string()
+    .max(1_000)
+    .optional()
+    .describe('The collections to read, with commas between. By default, all.'),
   encoding: encodingSchema,
   limit: z.coerce
     .number()
@@ -27,6 +36,18 @@ const response = { 200: z.union([syncPageSchema, densePageSchema]) };
 export const syncRoutes: Routes = async (app, { store, clock }) => {
   const readBeginning = createPageReader(store);
   const sharedPage = createSharedPages(store, readBeginning);
+
+  app.get(
+    '/vocabulary',
+    {
+      schema: {
+        summary:
+          'The kinds, collections, fields and words that the server knows',
+        response: { 200: spokenVocabularySchema },
+      },
+    },
+    async () => spokenVocabulary,
+  );
 
   app.get(
     '/sync',

@@ -20,8 +20,8 @@ export function createSharedPages(
   const inTurn = pLimit(4);
 
   return async request => {
-    const { epoch, head } = await readCounter(store);
-    const key = JSON.stringify([epoch, head, request]);
+    const { mark, head } = await readCounter(store);
+    const key = JSON.stringify([mark, head, request]);
     let page = pages.get(key);
     if (!page) {
       page = inTurn(async () => gzipBeginning(await readBeginning(request)));

@@ -1,7 +1,7 @@
 import { openDatabase } from '../../../src/services/database';
 import { toDense } from '@waterops/domain';
 import { insertRows, layoutOf } from '../../../src/services/database/rowWrites';
-import { overlaidTables } from '../../../src/services/database/tables';
+import { overlayOf } from '../../../src/services/database/tables';
 import { openNodeDriver } from '../../drivers/nodeDriver';
 
 export const CENTRE = { lat: 31.95, lng: 35.91 };
@@ -11,6 +11,7 @@ const TWIN_COLUMNS = ['unsent', 'subjectId'];
 const common = {
   zoneId: 'north',
   retired: false,
+  attributes: {},
   updatedAt: '2026-01-01T00:00:00.000Z',
   updatedBy: 'system',
   version: 1,
@@ -28,6 +29,15 @@ export function asset(code, fields = {}) {
     statusAt: null,
     statusBy: null,
     underMaintenance: false,
+    kind: null,
+    kindLabel: null,
+    normalStatus: null,
+    diameterMm: null,
+    turns: null,
+    closes: null,
+    locationNote: null,
+    condition: null,
+    checkedAt: null,
     ...fields,
   };
 }
@@ -39,6 +49,7 @@ export function line(code, points, fields = {}) {
     code,
     points,
     diameterMm: 100,
+    inlet: false,
     ...fields,
   };
 }
@@ -47,7 +58,7 @@ function insertions(table, collection, records, ownColumns = []) {
   const dense = toDense(collection, records, ownColumns);
   return insertRows(
     table,
-    layoutOf(collection, dense, ownColumns),
+    layoutOf(collection, dense, dense.fields),
     dense.rows,
     'REPLACE',
   );
@@ -64,7 +75,7 @@ export async function deviceWith({ assets = [], waterLines = [] }) {
         .map(record => ({ ...record, subjectId: record.id }));
       await sql.execute([
         ...insertions(name, name, stored),
-        ...insertions(overlaidTables[name].twin, name, unsent, TWIN_COLUMNS),
+        ...insertions(overlayOf(name).twin, name, unsent, TWIN_COLUMNS),
       ]);
     }
   });

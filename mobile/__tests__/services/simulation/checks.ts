@@ -49,8 +49,8 @@ export function checkEachCrewKeptItsOrder({ actions, model }) {
 }
 
 function lastTenOfEachAsset(commands) {
-  const synced = commands.filter(
-    ({ rejectDetail }) => !['role', 'zone'].includes(rejectDetail),
+  const synced = commands.filter(({ rejectDetail }) =>
+    [null, 'under_maintenance'].includes(rejectDetail),
   );
   const rank = ({ issuedAt, id }) => issuedAt + id;
   return synced.filter(

@@ -1,4 +1,4 @@
-import { retryItem } from '../../../src/services/sync';
+import { retryItems } from '../../../src/services/sync';
 import { OPEN_VALVE, staff } from '../support/town';
 import { DAY, HOUR, MINUTE } from '../support/virtualTime';
 import { outboxOf } from './checks';
@@ -99,7 +99,7 @@ async function exhaustAttempts({ time }, device, user) {
     left > 0 && device.app.alive;
     left--
   ) {
-    await device.run(retryItem(row.id));
+    await device.run(retryItems(row.id));
     await time.pass(320);
   }
   device.link.fateOf = fateOf;

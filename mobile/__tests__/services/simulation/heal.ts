@@ -1,5 +1,5 @@
 import { selectUser } from '../../../src/services/session';
-import { retryItem } from '../../../src/services/sync';
+import { retryItems } from '../../../src/services/sync';
 import { MINUTE, SECOND } from '../support/virtualTime';
 import { checkDevicesEqualServer, outboxOf } from './checks';
 
@@ -14,7 +14,7 @@ async function emptyQueue(device) {
     await device.signIn(userId);
   }
   for (const { id } of unsent.filter(row => row.state === 'failed')) {
-    await device.run(retryItem(id));
+    await device.run(retryItems(id));
   }
   return unsent.length === 0 && userId === signedIn;
 }

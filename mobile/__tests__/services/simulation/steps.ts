@@ -1,6 +1,10 @@
 import assert from 'node:assert';
 import { selectUser } from '../../../src/services/session';
-import { discardItem, retryItem, submitItem } from '../../../src/services/sync';
+import {
+  discardItem,
+  retryItems,
+  submitItem,
+} from '../../../src/services/sync';
 import { staff } from '../support/town';
 import { outboxOf } from './checks';
 import { nextDraft } from './drafts';
@@ -34,7 +38,7 @@ async function tendQueue(run, device, user) {
   }
   const discards = row.state === 'rejected';
   run.attempts.get(row.id).discarded ||= discards;
-  await device.run((discards ? discardItem : retryItem)(row.id));
+  await device.run((discards ? discardItem : retryItems)(row.id));
   return `${discards ? 'discards' : 'retries'} ${row.id}`;
 }
 

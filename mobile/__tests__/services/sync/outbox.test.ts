@@ -263,7 +263,7 @@ test('news of an item that is still queued causes no flicker and no second entry
     seen.add(`${status} ${underMaintenance} ${await Promise.all(lists)}`);
   }
   expect([...seen]).toEqual(['closed true 1,1,1']);
-  expect(crew.link.calls('/outbox').length).toBeGreaterThan(1);
+  expect(crew.link.calls('/verdicts')).toHaveLength(1);
 });
 
 test('a slow batch shows as being sent', async () => {

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { Provider } from 'react-redux';
+import { ClockContext } from '../../shared/utils';
 import { startApp } from '../store/startApp';
 import type { Start } from '../store/startApp';
 import { FaultView } from './FaultView';
@@ -31,7 +32,9 @@ export function EngineProvider({
     return <Splash />;
   }
   return start.ok ? (
-    <Provider store={start.store}>{children}</Provider>
+    <Provider store={start.store}>
+      <ClockContext value={start.now}>{children}</ClockContext>
+    </Provider>
   ) : (
     <FaultView fault={start.fault} onRetry={retry} />
   );

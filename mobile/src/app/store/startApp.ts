@@ -21,7 +21,7 @@ export type StartFault =
   DatabaseUnavailableError['reason'] | 'newerDatabase' | 'storage';
 
 export type Start =
-  | { ok: true; store: Engine['store']; stop(): Promise<void> }
+  | (Omit<Engine, 'stop'> & { ok: true; stop(): Promise<void> })
   | { ok: false; fault: StartFault };
 
 // Android may rebuild the app's screen while the last one is still closing their one connection.
@@ -53,8 +53,8 @@ export async function startApp(): Promise<Start> {
       newId,
     });
     return {
+      ...engine,
       ok: true,
-      store: engine.store,
       stop: () => {
         engine.stop();
         return database.close().finally(release);

@@ -49,15 +49,20 @@ export const typedPointSchema = z.object({
     .pipe(longitudeInput),
 });
 
+const typedDiameter = z
+  .string()
+  .transform(text => (text.trim() ? parseDecimal(text) : null))
+  .pipe(diameterInput);
+
 const fieldsByType = z.discriminatedUnion('type', [
-  z.object({ ...assetFieldsSchema.shape, ...typedPointSchema.shape }),
+  z.object({
+    ...assetFieldsSchema.omit({ diameterMm: true }).shape,
+    ...typedPointSchema.shape,
+  }),
   z.object({
     ...lineFieldsSchema.shape,
     type: z.literal('waterLine'),
-    diameterMm: z
-      .string()
-      .transform(text => (text.trim() ? parseDecimal(text) : null))
-      .pipe(diameterInput),
+    diameterMm: typedDiameter,
   }),
 ]);
 

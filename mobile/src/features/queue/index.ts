@@ -2,4 +2,4 @@ export { ConnectionBanner } from './components/ConnectionBanner';
 export { RejectionNotice } from './components/RejectionNotice';
 export { StorageNotice } from './components/StorageNotice';
 export { SyncQueueScreen } from './screens/SyncQueueScreen';
-export { describeAction } from './wording';
+export { describeAction } from './itemViews';

@@ -14,6 +14,10 @@ export const auth = {
     throttled: 'Too many failed attempts. Wait 15 minutes and try again.',
     no_connection: 'No connection to the server. Signing in needs one.',
     server_fault: 'The server has a problem. Try again shortly.',
+    upgrade_app:
+      'This app is too old for the server. Upgrade the app. Your queued actions are kept.',
+    upgrade_server:
+      'The server is too old for this app. Ask system administration to upgrade it. Your queued actions are kept.',
     storage:
       'This device could not store the sign-in. Free some space and try again.',
   },

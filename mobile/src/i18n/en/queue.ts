@@ -3,6 +3,10 @@ export const queue = {
   lastSync: 'Last sync: {{age}}',
   syncNow: 'Sync now',
   viewAsset: 'View asset',
+  retryAll: 'Retry all',
+  editAndResend: 'Edit and resend',
+  failing:
+    'Syncing fails, so the map may be out of date. The app keeps trying, and your actions are kept. If this lasts, tell system administration.',
   storageFault:
     'This device cannot store changes, so the map may be out of date. Free some space.',
   banner: {
@@ -10,6 +14,9 @@ export const queue = {
     online: 'Online',
     syncing: 'Syncing',
     synced: 'All synced',
+    failing: 'Syncing fails',
+    upgrade_app: 'Upgrade the app',
+    upgrade_server: 'The server needs an upgrade',
     firstSync: 'Syncing the network: {{percent}}%',
     queued_one: '{{count}} queued',
     queued_other: '{{count}} queued',
@@ -31,6 +38,7 @@ export const queue = {
       start: 'Start {{code}}',
       stop: 'Stop {{code}}',
     },
+    check: 'Check of {{code}}',
     report: 'New report on {{code}}',
     update: {
       text: 'Update a report on {{code}}',
@@ -59,6 +67,10 @@ export const queue = {
   error: {
     timeout: 'The server did not answer in time.',
     server: 'The server had a problem.',
+    newer_server:
+      'The server needs an upgrade to take this. It is kept, and sent by itself then.',
+    subject:
+      'The server was restored from a backup, and lacks what this is about. It waits up to 7 days for a colleague’s device to bring that back.',
     too_large: 'It is too large for the server.',
   },
   why: {
@@ -68,6 +80,9 @@ export const queue = {
     backingOff: '{{cause}} Attempt {{next}} of {{attempts}} is at {{time}}.',
     failed: '{{cause}} Stopped after {{attempts}} attempts.',
     refused: 'Not permitted: {{cause}}.',
+    refusedUnexplained:
+      'The server refused this, for a reason that this app does not know.',
+    resending: 'The server lost this in a restore, so it is being sent again.',
     superseded: 'Superseded: someone else changed it first.',
     supersededBy: 'Superseded: {{person}} changed it on {{time}}.',
   },

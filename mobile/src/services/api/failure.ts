@@ -1,4 +1,8 @@
+/** The app and the server cannot work together until this one is upgraded. */
+export type Mismatch = 'upgrade_app' | 'upgrade_server';
+
 export type FailureKind =
+  | Mismatch
   /** No answer, or one from something that is not our server, such as a captive portal. */
   | 'unreachable'
   /** Our server answers health checks, but did not answer this in time. */
@@ -9,6 +13,10 @@ export type FailureKind =
   | 'unauthorised'
   | 'not_activated'
   | 'forbidden'
+  /** Our server has no such thing, or is too old to have the route. */
+  | 'not_found'
+  /** Its database has gone back in time, and the device must sync first. */
+  | 'history_lost'
   | 'bad_request';
 
 /** The only error that a call to the server throws. It holds nothing that was sent. */

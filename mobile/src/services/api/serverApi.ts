@@ -1,5 +1,14 @@
-import { denseAnswerSchema, densePageSchema } from '@waterops/domain';
-import type { DenseAnswer, DensePage, ItemKind } from '@waterops/domain';
+import {
+  denseAnswerSchema,
+  densePageSchema,
+  spokenVocabularySchema,
+} from '@waterops/domain';
+import type {
+  DenseAnswer,
+  DensePage,
+  ItemKind,
+  SpokenVocabulary,
+} from '@waterops/domain';
 import type { ZodType } from 'zod';
 import type { Send } from './transport';
 
@@ -10,62 +19,84 @@ export interface EncodedItem {
   id: string;
   kind: ItemKind;
   payload: string;
+  lostAt: string | null;
+}
+
+interface Envelope {
+  deviceId: string | null;
+  seen: string | null;
+}
+
+export interface PageQuery {
+  since: string | null;
+  seen?: string | null;
+  only?: string;
+  limit: number;
 }
 
 /** The calls that need a sign-in. */
 export interface ServerApi {
+  /** For the module of any other resource. */
+  send: Send;
   get<Body>(
     path: string,
     schema: ZodType<Body>,
     params?: object,
   ): Promise<Body>;
-  syncPage(
-    since: string | null,
-    limit: number,
-    signal: AbortSignal,
-  ): Promise<DensePage>;
+  vocabulary(signal: AbortSignal): Promise<SpokenVocabulary>;
+  syncPage(query: PageQuery, signal: AbortSignal): Promise<DensePage>;
   sendItems(
-    deviceId: string | null,
+    envelope: Envelope,
     items: readonly EncodedItem[],
+    signal: AbortSignal,
+  ): Promise<DenseAnswer>;
+  pastVerdicts(
+    question: { ids: readonly string[]; seen: string | null },
     signal: AbortSignal,
   ): Promise<DenseAnswer>;
 }
 
-function batchBody(
-  deviceId: string | null,
-  items: readonly EncodedItem[],
-): string {
-  const encoded = items.map(
-    ({ id, kind, payload }) =>
-      `{"id":"${id}","kind":"${kind}","payload":${payload}}`,
-  );
-  return `{"deviceId":${JSON.stringify(deviceId)},"items":[${encoded}]}`;
+function batchBody(envelope: Envelope, items: readonly EncodedItem[]): string {
+  const encoded = items.map(({ id, kind, payload, lostAt }) => {
+    const lost = lostAt ? `,"lostAt":"${lostAt}"` : '';
+    return `{"id":"${id}","kind":"${kind}","payload":${payload}${lost}}`;
+  });
+  return `${JSON.stringify(envelope).slice(0, -1)},"items":[${encoded}]}`;
 }
 
 export function serverApi(send: Send): ServerApi {
+  const params = { encoding: 'dense' };
   return {
-    get: (url, schema, params) => send({ url, params }, schema),
-    syncPage: (since, limit, signal) =>
+    send,
+    get: (url, schema, query) => send({ url, params: query }, schema),
+    vocabulary: signal =>
+      send({ url: '/vocabulary', signal }, spokenVocabularySchema),
+    syncPage: (query, signal) =>
       send(
         {
           url: '/sync',
-          params: { since, limit, encoding: 'dense' },
+          params: { ...query, ...params },
           timeout: PAGE_TIMEOUT_MS,
           signal,
         },
         densePageSchema,
       ),
-    sendItems: (deviceId, items, signal) =>
+    sendItems: (envelope, items, signal) =>
       send(
         {
           method: 'POST',
           url: '/outbox',
-          params: { encoding: 'dense' },
-          data: batchBody(deviceId, items),
+          params,
+          data: batchBody(envelope, items),
           headers: { 'Content-Type': 'application/json' },
           transformRequest: [],
           signal,
         },
+        denseAnswerSchema,
+      ),
+    pastVerdicts: (data, signal) =>
+      send(
+        { method: 'POST', url: '/verdicts', params, data, signal },
         denseAnswerSchema,
       ),
   };

@@ -1,4 +1,4 @@
-import { problemSchema } from '@waterops/domain';
+import { problemSchema, PROTOCOL, PROTOCOL_HEADER } from '@waterops/domain';
 import type { Problem } from '@waterops/domain';
 import axios from 'axios';
 import type { AxiosAdapter, AxiosRequestConfig, AxiosResponse } from 'axios';
@@ -10,12 +10,23 @@ const REQUEST_TIMEOUT_MS = 30_000;
 const PROBE_TIMEOUT_MS = 5_000;
 const NO_CONTENT = 204;
 const CAPTIVE_PORTAL = 511;
+/** Timers are not exact, so a call that lasted this share of its time has run out of it. */
+const NEARLY_ALL = 0.95;
+
+const kindsNamedByCode: readonly FailureKind[] = [
+  'not_activated',
+  'not_found',
+  'history_lost',
+  'upgrade_app',
+  'upgrade_server',
+];
 
 export interface TransportOptions {
   serverUrl: string;
   adapter?: AxiosAdapter;
   /** Told after each call whether it was our server that answered. */
   onReach(reached: boolean): void;
+  uptime(): number;
   expectTime(): (serverTime: string) => void;
 }
 
@@ -36,10 +47,15 @@ function kindOf(status: number, problem: Problem | undefined): FailureKind {
   if (!problem || status < 400 || status === CAPTIVE_PORTAL) {
     return 'unreachable';
   }
-  if (status === 403) {
-    return problem.code === 'not_activated' ? 'not_activated' : 'forbidden';
-  }
-  return status === 401 ? 'unauthorised' : 'bad_request';
+  const byStatus: Partial<Record<number, FailureKind>> = {
+    401: 'unauthorised',
+    403: 'forbidden',
+  };
+  return (
+    kindsNamedByCode.find(kind => kind === problem.code) ??
+    byStatus[status] ??
+    'bad_request'
+  );
 }
 
 export function createTransport(options: TransportOptions): Send {
@@ -47,7 +63,7 @@ export function createTransport(options: TransportOptions): Send {
     baseURL: options.serverUrl,
     adapter: options.adapter,
     timeout: REQUEST_TIMEOUT_MS,
-    transitional: { clarifyTimeoutError: true },
+    headers: { [PROTOCOL_HEADER]: PROTOCOL },
     validateStatus: null,
   });
 
@@ -59,14 +75,16 @@ export function createTransport(options: TransportOptions): Send {
   }
 
   async function exchange(request: AxiosRequestConfig): Promise<AxiosResponse> {
+    const startedAt = options.uptime();
     try {
       return await http.request(request);
-    } catch (error) {
+    } catch {
+      // Android reports a timeout as a broken connection, so only the time tells them apart.
+      const hasTimedOut =
+        options.uptime() - startedAt >=
+        NEARLY_ALL * (request.timeout ?? REQUEST_TIMEOUT_MS);
       // A network that swallows every packet also ends in a timeout.
-      const reached =
-        axios.isAxiosError(error) &&
-        error.code === 'ETIMEDOUT' &&
-        (await answersProbe());
+      const reached = hasTimedOut && (await answersProbe());
       if (!request.signal?.aborted) {
         options.onReach(reached);
       }

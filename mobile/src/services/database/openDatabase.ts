@@ -55,7 +55,13 @@ async function migrate(driver: SqlDriver): Promise<void> {
       ...viewDefinitions(),
       `PRAGMA user_version = ${migrations.length}`,
     ];
-    await transact(driver, () => driver.execute(steps.map(sql => ({ sql }))));
+    await transact(driver, async () => {
+      for (const step of steps) {
+        await (typeof step === 'string'
+          ? driver.execute([{ sql: step }])
+          : step(driver));
+      }
+    });
   }
 }
 

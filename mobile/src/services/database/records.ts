@@ -1,7 +1,6 @@
-import { fieldsOf, fromStored } from '@waterops/domain';
+import { fieldsOf, fromStored, writtenCollections } from '@waterops/domain';
 import type { Cell, Collection, RecordOf, Stored } from '@waterops/domain';
-import { overlaidTables } from './tables';
-import type { OverlaidCollection } from './tables';
+import { overlayOf } from './tables';
 import type { SqlRunner } from './types';
 
 /** Whether a row on screen rests on work that the server has not answered for. */
@@ -33,10 +32,10 @@ export async function readShown<C extends Collection>(
   clause = '',
   params: readonly Cell[] = [],
 ): Promise<Shown<RecordOf<C>>[]> {
-  const source =
-    collection in overlaidTables
-      ? `unsent FROM ${overlaidTables[collection as OverlaidCollection].view}`
-      : `NULL AS unsent FROM ${collection}`;
+  const overlaid = writtenCollections.find(name => name === collection);
+  const source = overlaid
+    ? `unsent FROM ${overlayOf(overlaid).view}`
+    : `NULL AS unsent FROM ${collection}`;
   const rows = await db.query<Stored<RecordOf<C>>>(
     `SELECT ${fieldsOf(collection)}, ${source} ${clause}`,
     params,

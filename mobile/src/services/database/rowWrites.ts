@@ -13,22 +13,22 @@ export interface RowLayout {
   appendCells(row: readonly Cell[], cells: Cell[]): void;
 }
 
+/** `columns` are those of the table's fields that are to be written. */
 export function layoutOf(
   collection: Collection,
   { fields }: DenseTable,
-  ownColumns: readonly string[] = [],
+  columns: readonly string[] = fieldsOf(collection),
 ): RowLayout {
-  const given = [...fieldsOf(collection), ...ownColumns];
-  const positions = given.map(field => fields.indexOf(field));
+  const positions = columns.map(field => fields.indexOf(field));
   const derive = derivedColumns[collection]?.compute as
     ((row: NamedCells) => Cell[]) | undefined;
-  const named = Object.fromEntries<Cell>(given.map(field => [field, null]));
+  const named = Object.fromEntries<Cell>(fields.map(field => [field, null]));
   return {
-    columns: [...given, ...derivedNames(collection)],
+    columns: [...columns, ...derivedNames(collection)],
     appendCells(row, cells) {
-      for (let column = 0; column < given.length; column++) {
+      for (let column = 0; column < columns.length; column++) {
         const cell = row[positions[column]];
-        named[given[column]] = cell;
+        named[columns[column]] = cell;
         cells.push(cell);
       }
       if (derive) {

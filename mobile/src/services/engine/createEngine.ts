@@ -14,6 +14,8 @@ export type EnginePorts = PlatformPorts & Partial<StandardPorts>;
 
 export interface Engine {
   store: Store<RootState> & { dispatch: AppDispatch };
+  /** The time by the server's clock, as well as the device can tell it. */
+  now(): number;
   /** Ends every loop, call and timer. The database stays open. */
   stop(): void;
 }
@@ -44,6 +46,7 @@ export function createEngine(ports: EnginePorts): Engine {
   const root = sagas.run(rootSaga, services);
   return {
     store,
+    now: () => services.serverClock.now(),
     stop() {
       root.cancel();
       store.dispatch(localApi.util.resetApiState());

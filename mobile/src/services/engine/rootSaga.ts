@@ -21,13 +21,17 @@ import {
 } from '../state/sessionSlice';
 import { drainOutbox } from '../sync/drainSaga';
 import { stayLive } from '../sync/liveSaga';
-import { releaseWaiting } from '../sync/outbox';
+import { forgetOldItems } from '../sync/keptItems';
+import { unmarkSending } from '../sync/outbox';
 import { pullChanges } from '../sync/pullSaga';
 import {
   foregrounded,
+  itemQueued,
+  itemsRetried,
   networkAttached,
   networkDetached,
   selectAttached,
+  syncNow,
   timerFired,
 } from '../state/syncSlice';
 import { sleep, succeeds } from '../state/effects';
@@ -38,21 +42,23 @@ const TIMER_MS = 60_000;
 
 function* relayPlatform({ connectivity, foreground }: Services): Saga {
   const events = eventChannel<UnknownAction>(emit => {
-    let wasAttached = true;
     const subscriptions = [
-      connectivity.subscribe(attached => {
-        if (attached !== wasAttached) {
-          wasAttached = attached;
-          emit(attached ? networkAttached() : networkDetached());
-        }
-      }),
+      connectivity.subscribe(attached =>
+        emit(attached ? networkAttached() : networkDetached()),
+      ),
       foreground.subscribe(() => emit(foregrounded())),
     ];
     return () => subscriptions.forEach(unsubscribe => unsubscribe());
   }, buffers.expanding());
   try {
     while (true) {
-      yield* put(yield* take(events));
+      const event = yield* take(events);
+      const known = (yield* select(selectAttached))
+        ? networkAttached
+        : networkDetached;
+      if (event.type !== known.type) {
+        yield* put(event);
+      }
     }
   } finally {
     events.close();
@@ -66,6 +72,14 @@ function* runTimer(services: Services): Saga {
   }
 }
 
+/** The platform's "no network" can be stale, above all after the app was in the background. */
+function* doubtDetachment({ auth }: Services): Saga {
+  do {
+    yield* take([timerFired, foregrounded, syncNow, itemsRetried, itemQueued]);
+  } while (!(yield* succeeds(auth.health)));
+  yield* put(networkAttached());
+}
+
 /** Begun afresh for each user and each network, so nothing waits on a dead connection. */
 function* work(services: Services): Saga {
   const user = yield* select(selectUser);
@@ -74,10 +88,13 @@ function* work(services: Services): Saga {
   }
   yield* fork(keepOfflineLimit, services, user.id);
   yield* succeeds(() =>
-    services.commitAs(user.id, tx => releaseWaiting(tx, user.id)),
+    services.commitAs(user.id, async tx => {
+      await tx.execute([forgetOldItems(services)]);
+      await unmarkSending(tx, user.id);
+    }),
   );
   if (!(yield* select(selectAttached))) {
-    return;
+    return yield* doubtDetachment(services);
   }
   const calls = new AbortController();
   try {

@@ -18,6 +18,7 @@ export function createServices(
   const send = createTransport({
     serverUrl: ports.serverUrl,
     adapter: ports.httpAdapter,
+    uptime: () => ports.clock.uptime(),
     expectTime: () => serverClock.expectTime(),
     onReach(reached) {
       if (store.getState().sync.reached !== reached) {

@@ -14,7 +14,7 @@ import type { Saga } from '../state/effects';
 import { localApi, tablesChanged, tagTypes } from '../state/localApi';
 import type { Services } from '../state/types';
 import { countQueue } from '../sync/outbox';
-import { storedPosition } from '../sync/pages';
+import { storedPosition } from '../sync/position';
 import {
   foregrounded,
   networkAttached,

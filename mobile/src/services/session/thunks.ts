@@ -1,6 +1,6 @@
 import type { SessionGrant } from '@waterops/domain';
 import { failureKind } from '../api/failure';
-import type { FailureKind } from '../api/failure';
+import type { FailureKind, Mismatch } from '../api/failure';
 import type { AppThunk, Services } from '../state/types';
 import { publishQueue, removeItemsOf, storedDeviceId } from '../sync/outbox';
 import { rebuildOverlay } from '../sync/overlay';
@@ -12,6 +12,7 @@ import {
 import { storedSession } from '../state/storedSession';
 
 export type SignInProblem =
+  | Mismatch
   | 'bad_credentials'
   | 'not_activated'
   | 'throttled'
@@ -31,6 +32,10 @@ const problemOf: Record<FailureKind, SignInProblem> = {
   timeout: 'server_fault',
   server: 'server_fault',
   forbidden: 'server_fault',
+  not_found: 'server_fault',
+  history_lost: 'server_fault',
+  upgrade_app: 'upgrade_app',
+  upgrade_server: 'upgrade_server',
 };
 
 async function startSession(

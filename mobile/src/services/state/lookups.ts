@@ -19,7 +19,7 @@ export const { useAssetQuery, useStaffQuery, useZonesQuery } =
         readShown(db, 'users', 'ORDER BY fullName'),
       ),
       zones: localQuery<Zone[]>(build, ['zones'], db =>
-        readShown(db, 'zones', 'ORDER BY name'),
+        db.query('SELECT id, name FROM zones ORDER BY name'),
       ),
     }),
   });

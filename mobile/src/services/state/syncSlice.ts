@@ -1,5 +1,6 @@
 import { createAction, createSelector, createSlice } from '@reduxjs/toolkit';
 import type { PayloadAction } from '@reduxjs/toolkit';
+import type { FailureKind, Mismatch } from '../api/failure';
 import { sessionEnded } from './sessionSlice';
 
 export interface QueueCounts {
@@ -14,11 +15,15 @@ export interface QueueCounts {
 /** How far this device has followed the server's changes. */
 export interface Position {
   cursor: string | null;
+  /** The latest checkpoint that an answer or event brought, which can be past the cursor. */
+  seen?: string;
   /** Whether it holds the whole network. False again after a reset. */
   complete: boolean;
   progress: number;
   lastSyncAt: string | null;
 }
+
+export type PullOutcome = 'succeeded' | 'storage' | FailureKind;
 
 export interface SyncState {
   attached: boolean;
@@ -26,6 +31,8 @@ export interface SyncState {
   reached: boolean;
   sending: boolean;
   pulling: boolean;
+  /** How the latest sync ended. Null until one has, on this network. */
+  lastPull: PullOutcome | null;
   storageFault: boolean;
   position: Position;
   counts: QueueCounts;
@@ -36,6 +43,11 @@ export interface Connection extends QueueCounts {
   /** Work that is worth showing: routine checks for changes are not. */
   syncing: boolean;
   hasSynced: boolean;
+  /** Whether the latest sync succeeded. */
+  isCurrent: boolean;
+  /** The server answers, yet the latest sync failed. */
+  isFailing: boolean;
+  mismatch: Mismatch | null;
   /** From 0 to 1 until the device holds the whole network, and then null. */
   firstSyncProgress: number | null;
   lastSyncAt: string | null;
@@ -43,13 +55,21 @@ export interface Connection extends QueueCounts {
   storageFault: boolean;
 }
 
+export const firstPosition: Position = {
+  cursor: null,
+  complete: false,
+  progress: 0,
+  lastSyncAt: null,
+};
+
 const initialState: SyncState = {
   attached: true,
   reached: true,
   sending: false,
   pulling: false,
   storageFault: false,
-  position: { cursor: null, complete: false, progress: 0, lastSyncAt: null },
+  lastPull: null,
+  position: firstPosition,
   counts: { queued: 0, failed: 0, rejected: 0, unacknowledged: 0 },
 };
 
@@ -58,12 +78,19 @@ function isOnline({ attached, reached }: SyncState): boolean {
 }
 
 function describe(state: SyncState): Connection {
-  const { position, counts, storageFault } = state;
+  const { position, counts, storageFault, lastPull } = state;
+  const wasAnswered = lastPull !== null && lastPull !== 'unreachable';
   return {
     ...counts,
     online: isOnline(state),
     syncing: isOnline(state) && (state.sending || state.pulling),
     hasSynced: position.complete,
+    isCurrent: isOnline(state) && lastPull === 'succeeded',
+    isFailing: wasAnswered && lastPull !== 'succeeded',
+    mismatch:
+      lastPull === 'upgrade_app' || lastPull === 'upgrade_server'
+        ? lastPull
+        : null,
     firstSyncProgress: position.complete ? null : position.progress,
     lastSyncAt: position.lastSyncAt,
     errors: counts.failed + counts.rejected,
@@ -79,7 +106,7 @@ function setter<Field extends keyof SyncState>(
   };
 }
 
-const idle = { sending: false, pulling: false };
+const idle = { sending: false, pulling: false, lastPull: null };
 
 export const syncSlice = createSlice({
   name: 'sync',
@@ -98,6 +125,10 @@ export const syncSlice = createSlice({
     syncNow: state => ({ ...state, pulling: state.attached }),
     itemQueued(state) {
       state.counts.queued += 1;
+    },
+    pullEnded(state, { payload }: PayloadAction<PullOutcome>) {
+      state.pulling = false;
+      state.lastPull = payload;
     },
     sendingChanged: setter('sending'),
     pullingChanged: setter('pulling'),
@@ -125,6 +156,7 @@ export const {
   itemQueued,
   sendingChanged,
   pullingChanged,
+  pullEnded,
   storageChecked,
   positionChanged,
   queueCounted,

@@ -1,5 +1,5 @@
-import { limits } from '@waterops/domain';
-import type { DenseAnswer, User } from '@waterops/domain';
+import { firstVocabulary, limits } from '@waterops/domain';
+import type { User } from '@waterops/domain';
 import { buffers } from 'redux-saga';
 import {
   actionChannel,
@@ -7,153 +7,112 @@ import {
   flush,
   put,
   race,
+  select,
   take,
   takeEvery,
 } from 'typed-redux-saga';
-import { failureKind } from '../api/failure';
-import type { FailureKind } from '../api/failure';
-import { retryDelay, sleep } from '../state/effects';
+import { retryDelay, sleep, succeeds } from '../state/effects';
 import type { Saga } from '../state/effects';
-import type { Services, Work } from '../state/types';
-import {
-  markSending,
-  releaseWaiting,
-  storedDeviceId,
-  UNSETTLED,
-} from './outbox';
-import type { SendError } from './outbox';
-import { scheduleOf } from './schedule';
-import { settleBatch, spendAttempts } from './settle';
-import type { BatchRow } from './settle';
 import {
   foregrounded,
   itemQueued,
   itemsRetried,
+  pullEnded,
+  selectPosition,
   sendingChanged,
   serverRegained,
   syncNow,
   timerFired,
 } from '../state/syncSlice';
+import type { Services } from '../state/types';
+import { UNSETTLED } from './outbox';
+import { latestSeen } from './position';
+import { scheduleOf, waitOf } from './schedule';
+import { firstBatch, sendBatch, settleJudged } from './sendBatch';
+import type { Sender } from './sendBatch';
+import { awaitNewerServer, batchColumns } from './settle';
+import type { BatchRow } from './settle';
+import { itemsBeyond, storedVocabulary } from './vocabulary';
 
-// Far below the server's limit, so that a batch fits through a slow link in time.
-const BATCH_CHARACTERS = 1_000_000;
-// Most batches are answered sooner, and are spared a write and a flash on screen.
-const SHOW_SENDING_AFTER_MS = 250;
+const hurries = [foregrounded, syncNow, itemsRetried];
 
-/** Other failures say nothing about the items, and cost no attempt. */
-const sendErrorOf: Partial<Record<FailureKind, SendError>> = {
-  timeout: 'timeout',
-  server: 'server',
-  bad_request: 'server',
-  too_large: 'too_large',
-};
+const hasPulled = (action: unknown): boolean =>
+  pullEnded.match(action) && action.payload === 'succeeded';
 
-const hurries = [foregrounded, syncNow];
-
-interface Drain {
-  services: Services;
-  user: User;
-  signal: AbortSignal;
-  /** Halved when a batch proves too much, until the queue is empty. */
-  batchItems: number;
+interface Drain extends Sender {
   /** Whether the server has come back since the last attempt. */
   regained: boolean;
 }
 
-function firstBatch(due: readonly BatchRow[], maxItems: number): BatchRow[] {
-  let characters = 0;
-  return due.slice(0, maxItems).filter((row, index) => {
-    characters += row.payload.length;
-    return index === 0 || characters <= BATCH_CHARACTERS;
-  });
-}
-
-async function deliver(
-  { services, signal }: Drain,
-  batch: readonly BatchRow[],
-): Promise<DenseAnswer | FailureKind> {
-  const deviceId = await storedDeviceId.read(services.database);
-  try {
-    const answer = await services.api.sendItems(deviceId, batch, signal);
-    const answersEach = batch.every(
-      ({ id }, index) => answer.results[index]?.id === id,
-    );
-    return answersEach ? answer : 'server';
-  } catch (error) {
-    return failureKind(error) ?? 'unreachable';
-  }
-}
-
-/** False if the server could not be asked, and nothing came of it. */
-function* sendBatch(drain: Drain, batch: readonly BatchRow[]): Saga<boolean> {
+function* unsettledRows(drain: Drain): Saga<BatchRow[]> {
   const { services, user } = drain;
-  const ids = batch.map(row => row.id);
-  const commit = (work: Work<void>): Promise<void> =>
-    services.commitAs(user.id, work);
-  const mark = (sending: boolean): Promise<void> =>
-    commit(tx => markSending(tx, ids, sending));
+  // Read first: if a reset puts older items in the outbox after this, the server refuses the batch.
+  drain.seen = latestSeen(yield* select(selectPosition));
+  return yield* call(() =>
+    services.database.query<BatchRow>(
+      `SELECT ${batchColumns} FROM outbox
+        WHERE userId = ? AND ${UNSETTLED} ORDER BY seq`,
+      [user.id],
+    ),
+  );
+}
 
-  const delivery = deliver(drain, batch);
-  const { quick } = yield* race({
-    quick: call(() => delivery),
-    slow: sleep(services, SHOW_SENDING_AFTER_MS),
-  });
-  if (!quick) {
-    // Even if this fails, the next batch must wait for this one's answer.
-    yield* call(() => mark(true).catch(() => undefined));
-  }
-  const outcome = quick ?? (yield* call(() => delivery));
-  if (typeof outcome !== 'string') {
-    yield* call(() =>
-      commit(tx => settleBatch(tx, services, user, batch, outcome)),
-    );
-    return true;
-  }
-
-  if (outcome === 'too_large' || outcome === 'timeout') {
-    drain.batchItems = Math.ceil(batch.length / 2);
-  }
-  const splits = outcome === 'too_large' && batch.length > 1;
-  const error = splits ? undefined : sendErrorOf[outcome];
-  if (error) {
-    yield* call(() =>
-      commit(tx => spendAttempts(tx, services, user, batch, error)),
-    );
-  } else if (!quick || batch.some(row => row.state === 'sending')) {
-    yield* call(mark, false);
-  }
-  return splits || error !== undefined;
+function withoutBackOff(row: BatchRow, now: number): BatchRow {
+  return waitOf(row, now) > 0
+    ? { ...row, nextAttemptAt: null, isEarly: true }
+    : row;
 }
 
 /** Sends all that is due. Gives the time until more is, or null if it was stopped short. */
-function* sendDue(drain: Drain, hurried: boolean): Saga<number | null> {
+function* sendDue(drain: Drain, isHurried: boolean): Saga<number | null> {
   const { services, user } = drain;
-  if (hurried || drain.regained) {
-    drain.regained = false;
-    yield* call(() =>
-      services.commitAs(user.id, tx => releaseWaiting(tx, user.id)),
-    );
-  }
+  const tried = new Set<number>();
   while (true) {
-    const rows = yield* call(() =>
-      services.database.query<BatchRow>(
-        `SELECT seq, id, kind, payload, subjectId, state, attempts, nextAttemptAt
-          FROM outbox WHERE userId = ? AND ${UNSETTLED} ORDER BY seq`,
-        [user.id],
-      ),
+    const stored = yield* unsettledRows(drain);
+    const now = services.serverClock.now();
+    const rows = stored.map(row =>
+      isHurried && !tried.has(row.seq) ? withoutBackOff(row, now) : row,
     );
     if (rows.length === 0) {
       drain.batchItems = limits.batchItems;
     }
-    const { due, waitMs } = scheduleOf(rows, services.serverClock.now());
+    const { due, waitMs } = scheduleOf(rows, now);
     if (due.length === 0) {
       return waitMs;
     }
+
+    const server = yield* call(() => storedVocabulary.read(services.database));
+    const beyond = itemsBeyond(server ?? firstVocabulary, rows);
+    const waiting = due.filter(row => beyond.has(row));
+    if (waiting.length > 0) {
+      yield* call(() =>
+        services.commitAs(user.id, tx =>
+          awaitNewerServer(tx, services, user, waiting),
+        ),
+      );
+      waiting.forEach(row => tried.add(row.seq));
+      continue;
+    }
+
     yield* put(sendingChanged(true));
-    if (!(yield* sendBatch(drain, firstBatch(due, drain.batchItems)))) {
+    const batch = firstBatch(due, drain.batchItems);
+    const outcome = yield* sendBatch(drain, batch);
+    if (outcome === 'unanswered') {
       return null;
     }
+    if (outcome === 'tried') {
+      batch.forEach(row => tried.add(row.seq));
+    }
     drain.regained = false;
+  }
+}
+
+function* askAboutTheRest(drain: Drain): Saga {
+  const rows = (yield* unsettledRows(drain)).filter(
+    row => row.lastError !== 'newer_server',
+  );
+  if (rows.length > 0) {
+    yield* call(settleJudged, drain, rows);
   }
 }
 
@@ -168,30 +127,37 @@ export function* drainOutbox(
     user,
     signal,
     batchItems: limits.batchItems,
-    regained: false,
+    seen: null,
+    regained: true,
   };
   yield* takeEvery(serverRegained, () => {
     drain.regained = true;
   });
   const wakes = yield* actionChannel(
-    [itemQueued, itemsRetried, timerFired, serverRegained, ...hurries],
+    [itemQueued, timerFired, serverRegained, hasPulled, ...hurries],
     buffers.sliding(1),
   );
   const hurryings = yield* actionChannel(hurries, buffers.sliding(1));
+  const pulls = yield* actionChannel(hasPulled, buffers.sliding(1));
   let failures = 0;
   while (true) {
-    const hurried = (yield* flush(hurryings)).length > 0;
+    const isHurried = (yield* flush(hurryings)).length > 0 || drain.regained;
+    drain.regained = false;
     let waitMs: number | null = null;
     try {
-      waitMs = yield* sendDue(drain, hurried);
+      waitMs = yield* sendDue(drain, isHurried);
     } catch {
       // The disk failed, which is on screen already. The items are still queued.
     }
     yield* put(sendingChanged(false));
     failures = waitMs === null ? failures + 1 : 0;
-    waitMs ??= retryDelay(services, failures);
-    yield* waitMs === Infinity
+    const dueAt =
+      services.clock.uptime() + (waitMs ?? retryDelay(services, failures));
+    if ((yield* flush(pulls)).length > 0) {
+      yield* succeeds(() => askAboutTheRest(drain));
+    }
+    yield* dueAt === Infinity
       ? take(wakes)
-      : race([take(wakes), sleep(services, waitMs)]);
+      : race([take(wakes), sleep(services, dueAt - services.clock.uptime())]);
   }
 }

@@ -1,4 +1,11 @@
-import { findBlock, itemSchema, statedTime, subjectOf } from '@waterops/domain';
+import {
+  findBlock,
+  findRow,
+  itemSchema,
+  kindEntry,
+  statedTime,
+  subjectOf,
+} from '@waterops/domain';
 import type {
   Actor,
   Block,
@@ -7,13 +14,12 @@ import type {
   ItemOf,
   Ledger,
 } from '@waterops/domain';
-import { readShown } from '../database/records';
 import { tablesChanged } from '../state/localApi';
 import type { Services, Transaction } from '../state/types';
-import { loadLedger } from './ledger';
-import { UNSETTLED } from './outbox';
+import { shownLedger } from './ledger';
+import { discardRejected, publishQueue, UNSETTLED } from './outbox';
 import type { OutboxRow } from './outbox';
-import { layOver, localAct } from './overlay';
+import { layOver, localAct } from './twins';
 import { itemQueued } from '../state/syncSlice';
 
 type Unstamped<Payload> = Payload extends unknown
@@ -28,6 +34,8 @@ export type Draft = {
   baseVersion?: number;
   /** Lets a command state the status that is already shown. */
   confirmsStatus?: boolean;
+  /** The id of a rejected item that this one corrects, which is discarded with it. */
+  replaces?: string;
 };
 
 export type Submission =
@@ -48,18 +56,16 @@ async function nextStamp(
   return new Date(Math.max(now, earliest)).toISOString();
 }
 
-/** The record whose version an item is based on, unless the item is a new report. */
-function targetOf(item: Item, ledger: Ledger): { version: number } | undefined {
-  const subjectId = subjectOf(item, ledger);
-  return item.kind === 'reportUpdate'
-    ? ledger.reports.get(item.payload.reportId)
-    : (ledger.assets.get(subjectId) ?? ledger.waterLines.get(subjectId));
-}
-
-function reportTitleOf(item: Item, ledger: Ledger): string | null {
-  const reportId =
-    item.kind === 'reportUpdate' ? item.payload.reportId : item.id;
-  return ledger.reports.get(reportId)?.title ?? null;
+/** The queue keeps the code and title of what an item is about, since the records may go. */
+function labelOf(
+  item: Item,
+  ledger: Ledger,
+  field: 'code' | 'title',
+): string | undefined {
+  return kindEntry(item.kind)
+    .touches(item, ledger)
+    .map(key => Object(findRow(ledger, key))[field])
+    .find(Boolean);
 }
 
 export async function enqueue(
@@ -83,9 +89,11 @@ export async function enqueue(
   if (!item) {
     return { ok: false, problem: 'invalid' };
   }
-  const ledger = await loadLedger(tx, readShown, [item]);
-  if (item.kind !== 'report' && draft.baseVersion === undefined) {
-    item.payload.baseVersion = targetOf(item, ledger)?.version ?? 1;
+  const ledger = await shownLedger(tx, [item]);
+  const base = kindEntry(item.kind).basedOn?.(item.payload);
+  if (base && draft.baseVersion === undefined) {
+    const baseVersion = findRow(ledger, base)?.version ?? 1;
+    Object.assign(item.payload, { baseVersion });
   }
   const block = findBlock(localAct(item, actor), ledger);
   if (block && !(draft.confirmsStatus && block.startsWith('already_'))) {
@@ -94,8 +102,10 @@ export async function enqueue(
 
   const subjectId = subjectOf(item, ledger);
   await layOver(tx, actor, [{ item, state: 'pending', subjectId }], ledger);
-  const subject =
-    ledger.assets.get(subjectId) ?? ledger.waterLines.get(subjectId);
+  if (draft.replaces) {
+    await discardRejected(tx, actor.id, draft.replaces);
+    await publishQueue(tx, actor.id);
+  }
   await tx.execute([
     {
       sql: `INSERT INTO outbox (id, userId, kind, payload, madeAt, subjectId,
@@ -107,8 +117,8 @@ export async function enqueue(
         JSON.stringify(item.payload),
         statedTime(item),
         subjectId,
-        subject?.code ?? '',
-        reportTitleOf(item, ledger),
+        labelOf(item, ledger, 'code') ?? '',
+        labelOf(item, ledger, 'title') ?? null,
       ],
     },
   ]);

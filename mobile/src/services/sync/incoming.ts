@@ -1,4 +1,4 @@
-import { collections, limits } from '@waterops/domain';
+import { collectionEntry, collections, fieldsOf } from '@waterops/domain';
 import type {
   Cell,
   Collection,
@@ -12,37 +12,54 @@ import type { Statement } from '../database/types';
 import { tablesChanged } from '../state/localApi';
 import type { Transaction } from '../state/types';
 
-/** The column that names the asset or line whose overlay a row lies under. */
-const subjectColumn: Partial<Record<Collection, string>> = {
-  assets: 'id',
-  waterLines: 'id',
-  reports: 'assetId',
-};
+/** Which stored rows give way: only older ones, or also those that the arriving row repeats. */
+type Replacing = 'older' | 'same';
 
-/** What is read of a stored row: its version, and the indexed columns that an update should spare. */
-const comparedColumns: Record<Collection, string> = {
-  zones: '*',
-  users: '*',
-  assets: 'id, version, code, band, cell',
-  waterLines: 'id, version',
-  reports: 'id, version',
-  reportUpdates: 'id',
-  commands: 'id',
-};
-
-/** These have no version, but come only in pages, which arrive in order. Others without one never change. */
-const alwaysNewer: Collection[] = ['zones', 'users'];
-
-const TRIM_HISTORY = `DELETE FROM commands WHERE assetId IN (
-    SELECT assetId FROM commands WHERE assetId IN ${LIST}
-    GROUP BY assetId HAVING COUNT(*) > ${limits.recentCommands})
-  AND id NOT IN (
-    SELECT id FROM commands AS recent WHERE recent.assetId = commands.assetId
-    ORDER BY issuedAt DESC, id DESC LIMIT ${limits.recentCommands})`;
+/**
+ * What is read of a stored row. An update leaves out the columns that it finds unchanged,
+ * so reading the assets' indexed ones stores changes of status a fifth faster.
+ */
+function comparedColumns(collection: Collection): string {
+  if (collection === 'assets') {
+    return 'id, version, code, band, cell';
+  }
+  return collectionEntry(collection).nature === 'versioned'
+    ? 'id, version'
+    : 'id';
+}
 
 function column({ fields, rows }: DenseTable, field: string): Cell[] {
   const position = fields.indexOf(field);
   return rows.map(row => row[position]);
+}
+
+function trimToRecent(collection: Collection, added: DenseTable): Statement[] {
+  const { recent, subject } = collectionEntry(collection);
+  const [field] = subject;
+  return recent
+    ? forList(
+        `DELETE FROM ${collection} WHERE ${field} IN (
+          SELECT ${field} FROM ${collection} WHERE ${field} IN ${LIST}
+          GROUP BY ${field} HAVING COUNT(*) > ${recent.count})
+        AND id NOT IN (
+          SELECT id FROM ${collection} AS recent
+          WHERE recent.${field} = ${collection}.${field}
+          ORDER BY ${recent.by} DESC, id DESC LIMIT ${recent.count})`,
+        new Set(column(added, field)),
+      )
+    : [];
+}
+
+/** Many fields are empty in a whole page, and each one that is left out saves a bound value in every row. */
+function insertNew(collection: Collection, table: DenseTable): Statement[] {
+  const filled = fieldsOf(collection).filter(field => {
+    const at = table.fields.indexOf(field);
+    return table.rows.some(row => row[at] !== null);
+  });
+  const layout = layoutOf(collection, table, filled);
+  return filled.length > 0
+    ? insertRows(collection, layout, table.rows, 'FAIL')
+    : [];
 }
 
 /** Stores the rows that are new or newer, and returns them. */
@@ -50,26 +67,30 @@ async function storeTable(
   tx: Transaction,
   collection: Collection,
   table: DenseTable,
+  replacing: Replacing,
 ): Promise<DenseTable> {
   const { fields, rows } = table;
+  const { nature } = collectionEntry(collection);
   const idAt = fields.indexOf('id');
   const versionAt = fields.indexOf('version');
   const layout = layoutOf(collection, table);
   const stored = await queryList<NamedCells>(
     tx,
-    `SELECT ${comparedColumns[collection]} FROM ${collection} WHERE id IN ${LIST}`,
+    `SELECT ${comparedColumns(collection)} FROM ${collection} WHERE id IN ${LIST}`,
     column(table, 'id'),
   );
   const storedById = new Map(stored.map(row => [row.id, row]));
-  const added: Cell[][] = [];
+  // A directory's rows have no version, but come only in pages, which arrive in order.
+  const leastGain = replacing === 'same' || nature === 'directory' ? 0 : 1;
+  const added: DenseTable = { fields, rows: [] };
   const updates = new Map<Cell[], Statement>();
   for (const row of rows) {
     const old = storedById.get(row[idAt]);
     if (!old) {
-      added.push(row);
+      added.rows.push(row);
     } else if (
-      alwaysNewer.includes(collection) ||
-      Number(row[versionAt]) > Number(old.version)
+      Number(row[versionAt] ?? 0) - Number(old.version ?? 0) >=
+      leastGain
     ) {
       const update = updateRow(collection, layout, row, old);
       if (update) {
@@ -78,31 +99,28 @@ async function storeTable(
     }
   }
   await tx.execute([
-    ...insertRows(collection, layout, added, 'FAIL'),
+    ...insertNew(collection, added),
     ...updates.values(),
-    ...(collection === 'commands'
-      ? forList(
-          TRIM_HISTORY,
-          new Set(column({ fields, rows: added }, 'assetId')),
-        )
-      : []),
+    ...trimToRecent(collection, added),
   ]);
-  return { fields, rows: [...added, ...updates.keys()] };
+  return { fields, rows: [...added.rows, ...updates.keys()] };
 }
 
-/** Returns the assets and lines whose rows, or whose reports, changed. */
+/** Returns the subjects of the rows that changed. */
 export async function storeTables(
   tx: Transaction,
   tables: DenseTables,
+  replacing: Replacing = 'older',
 ): Promise<string[]> {
   const changed: Collection[] = [];
   const subjects: Cell[][] = [];
   for (const name of collections.filter(one => tables[one].rows.length > 0)) {
-    const written = await storeTable(tx, name, tables[name]);
-    const subject = subjectColumn[name];
+    const written = await storeTable(tx, name, tables[name], replacing);
     if (written.rows.length > 0) {
       changed.push(name);
-      subjects.push(subject ? column(written, subject) : []);
+      for (const field of collectionEntry(name).subject) {
+        subjects.push(column(written, field));
+      }
     }
   }
   if (changed.length > 0) {

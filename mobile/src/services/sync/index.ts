@@ -1,6 +1,6 @@
 export type { Draft, Submission } from './enqueue';
 export type { ItemState } from './outbox';
-export { useQueueQuery } from './queue';
+export { useQueueQuery, useRejectedItem } from './queue';
 export type { Queue, QueueEntry, Rejection } from './queue';
 export { MAX_ATTEMPTS } from './schedule';
 export { selectConnection, selectOnline, syncNow } from '../state/syncSlice';
@@ -8,7 +8,7 @@ export type { Connection } from '../state/syncSlice';
 export {
   acknowledgeRejections,
   discardItem,
-  retryItem,
+  retryItems,
   submitItem,
 } from './thunks';
 export { useSubmit } from './useSubmit';

@@ -1,64 +1,73 @@
-import { emptyLedger, ledgerNeeds, openReportStatuses } from '@waterops/domain';
-import type { Collection, Item, Ledger, RecordOf } from '@waterops/domain';
-import type { readStored } from '../database/records';
+import { loadLedger } from '@waterops/domain';
+import type { Item, Ledger, RowSource, Stamp } from '@waterops/domain';
+import { readShown, readStored } from '../database/records';
 import { forList, LIST } from '../database/statements';
 import type { SqlRunner } from '../database/types';
 
-// The plus keeps SQLite from walking every open report by the status index.
-const OPEN_ON_ASSET = `+status IN ('${openReportStatuses.join("','")}') AND assetId`;
+function rowSource(sql: SqlRunner, read: typeof readStored): RowSource {
+  return async ({ collection, field, only }, keys) => {
+    // The plus keeps SQLite from preferring an index on the words to the one on the keys.
+    const among = only
+      ? `+${only.field} IN ('${only.values.join("','")}') AND`
+      : '';
+    const parts = [];
+    for (const part of forList(`WHERE ${among} ${field} IN ${LIST}`, keys)) {
+      parts.push(await read(sql, collection, part.sql, part.params));
+    }
+    return parts.flat();
+  };
+}
 
-/** The rows that the rules need for these items: the server's, or those on screen. */
-export async function loadLedger(
+function inferredStamp(
+  at: string | null,
+  userId: string | null,
+  version: number,
+): Stamp | undefined {
+  const origin = userId ?? '';
+  return at ? { itemId: '', origin, userId: origin, at, version } : undefined;
+}
+
+/**
+ * Sync carries no stamps, but it tells when each status and condition was set. That
+ * is enough to show a colleague's later change in place of the user's unsent one.
+ */
+async function inferStamps(sql: SqlRunner, ledger: Ledger): Promise<void> {
+  for (const asset of ledger.assets.values()) {
+    ledger.stamps.assets.set(asset.id, {
+      status: inferredStamp(asset.statusAt, asset.statusBy, asset.version),
+      condition: inferredStamp(asset.checkedAt, null, asset.version),
+    });
+  }
+  const clause = `WHERE statusChange IS NOT NULL AND reportId IN ${LIST} ORDER BY createdAt`;
+  for (const part of forList(clause, ledger.reports.keys())) {
+    const updates = await readStored(
+      sql,
+      'reportUpdates',
+      part.sql,
+      part.params,
+    );
+    for (const { reportId, createdAt, authorId } of updates) {
+      const version = ledger.reports.get(reportId)?.version ?? 0;
+      const status = inferredStamp(createdAt, authorId, version);
+      ledger.stamps.reports.set(reportId, { status });
+    }
+  }
+}
+
+/** The rows that the rules need for these items, as the screens show them. */
+export function shownLedger(
   sql: SqlRunner,
-  read: typeof readStored,
   items: readonly Item[],
 ): Promise<Ledger> {
-  async function load<C extends Collection>(
-    collection: C,
-    column: string,
-    values: Iterable<string>,
-  ): Promise<Map<string, RecordOf<C>>> {
-    const found = new Map<string, RecordOf<C>>();
-    for (const part of forList(`WHERE ${column} IN ${LIST}`, values)) {
-      for (const record of await read(sql, collection, part.sql, part.params)) {
-        found.set(record.id, record);
-      }
-    }
-    return found;
-  }
+  return loadLedger(rowSource(sql, readShown), items);
+}
 
-  async function owners(
-    collection: 'assets' | 'waterLines',
-    codes: Set<string>,
-  ): Promise<Map<string, string>> {
-    const records = await load(collection, 'code', codes);
-    return new Map([...records.values()].map(({ code, id }) => [code, id]));
-  }
-
-  const needs = ledgerNeeds(items);
-  const named = await load('reports', 'id', needs.reportIds);
-  // An update may be to a report that is itself still among the items.
-  const reported = new Set([
-    ...[...named.values()].map(report => report.assetId),
-    ...items.flatMap(item =>
-      item.kind === 'report' && needs.reportIds.has(item.id)
-        ? [item.payload.assetId]
-        : [],
-    ),
-  ]);
-  return {
-    ...emptyLedger(),
-    assets: await load('assets', 'id', [...needs.assetIds, ...reported]),
-    waterLines: await load('waterLines', 'id', needs.lineIds),
-    reports: new Map([
-      ...named,
-      ...(await load('reports', OPEN_ON_ASSET, reported)),
-    ]),
-    users: await load('users', 'id', needs.userIds),
-    zoneIds: new Set((await load('zones', 'id', needs.zoneIds)).keys()),
-    codeOwners: {
-      asset: await owners('assets', needs.codes.asset),
-      waterLine: await owners('waterLines', needs.codes.waterLine),
-    },
-  };
+/** The same rows as the server last gave them. */
+export async function storedLedger(
+  sql: SqlRunner,
+  items: readonly Item[],
+): Promise<Ledger> {
+  const ledger = await loadLedger(rowSource(sql, readStored), items);
+  await inferStamps(sql, ledger);
+  return ledger;
 }

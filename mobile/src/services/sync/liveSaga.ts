@@ -1,15 +1,17 @@
-import { denseTablesOf, emptyRecordSet } from '@waterops/domain';
+import { byCollection, collectionEntry, denseTablesOf } from '@waterops/domain';
 import type { RecordSet, User } from '@waterops/domain';
-import { flush, put, race, take } from 'typed-redux-saga';
+import { flush, put, race, select, take } from 'typed-redux-saga';
 import { retryDelay, sleep, succeeds } from '../state/effects';
 import type { Saga } from '../state/effects';
 import type { Services } from '../state/types';
 import { storeTables } from './incoming';
 import { refreshUnsentAmong } from './overlay';
+import { latestSeen, noteSeen } from './position';
 import {
   cursorFellBehind,
   foregrounded,
   pullWanted,
+  selectPosition,
   serverLost,
   syncNow,
 } from '../state/syncSlice';
@@ -20,25 +22,17 @@ const PING_AFTER_MS = 20_000;
 const ANSWER_WITHIN_MS = 10_000;
 
 /** These leave the device short of something that only a sync brings. */
-const NEED_A_SYNC = ['ready', 'sync.needed', 'report.changed'];
+const NEED_A_SYNC = ['ready', 'sync.needed'];
 
-function lastOfEach<Row extends { id: string }>(records: Row[]): Row[] {
-  return [...new Map(records.map(record => [record.id, record])).values()];
-}
-
+/** The last of each record that the events carry. */
 function recordsIn(events: readonly SocketEvent[]): RecordSet | null {
-  const records = {
-    ...emptyRecordSet(),
-    assets: lastOfEach(
-      events.flatMap(one => ('asset' in one ? one.asset : [])),
-    ),
-    reports: lastOfEach(
-      events.flatMap(one => ('report' in one ? one.report : [])),
-    ),
-    commands: lastOfEach(
-      events.flatMap(one => ('command' in one ? one.command : [])),
-    ),
-  };
+  const records = byCollection(name => {
+    const { event } = collectionEntry(name);
+    const carried = events.flatMap(one =>
+      one.type === event?.type ? Object(one)[event.key] : [],
+    );
+    return [...new Map(carried.map(record => [record.id, record])).values()];
+  });
   return Object.values(records).some(list => list.length > 0) ? records : null;
 }
 
@@ -62,10 +56,14 @@ function* applyEvents(
 ): Saga {
   const records = recordsIn(events);
   if (records) {
+    const checkpoints = events.flatMap(event =>
+      'checkpoint' in event ? (event.checkpoint ?? []) : [],
+    );
     yield* succeeds(() =>
       services.commitAs(user.id, async tx => {
         const changed = await storeTables(tx, denseTablesOf(records));
         await refreshUnsentAmong(tx, user, changed);
+        await noteSeen(tx, checkpoints.at(-1));
       }),
     );
     yield* put(cursorFellBehind());
@@ -77,7 +75,10 @@ function* applyEvents(
 
 /** Listens until the socket closes or falls silent. True if the server had let it in. */
 function* listen(services: Services, user: User): Saga<boolean> {
-  const connection = connect(services);
+  const connection = connect(
+    services,
+    latestSeen(yield* select(selectPosition)),
+  );
   let ready = false;
   try {
     while (true) {

@@ -1,4 +1,4 @@
-import type { Item } from '@waterops/domain';
+import type { Item, Wait } from '@waterops/domain';
 import type { EncodedItem } from '../api/serverApi';
 import { metaEntry } from '../database/meta';
 import { forList, LIST } from '../database/statements';
@@ -22,16 +22,25 @@ export interface OutboxRow extends EncodedItem {
   state: ItemState;
   attempts: number;
   nextAttemptAt: number | null;
-  lastError: SendError | null;
+  /** Why its last try came to nothing. */
+  lastError: SendError | Wait | null;
   verdict: string | null;
   acknowledged: number;
+  /** Set on an item that is sent again after a restore: how it was judged before. */
+  earlierOutcome: string | null;
+  /** 1 once it has waited in a way that lets later items go ahead. */
+  late: number;
 }
 
 export const UNSETTLED = "state <> 'rejected'";
 
 export const storedDeviceId = metaEntry<string>('deviceId');
 
-export function itemOf({ id, kind, payload }: EncodedItem): Item {
+export function itemOf({
+  id,
+  kind,
+  payload,
+}: Omit<EncodedItem, 'lostAt'>): Item {
   return { id, kind, payload: JSON.parse(payload) };
 }
 
@@ -58,9 +67,26 @@ export async function publishQueue(
   tx.publish(tablesChanged(['outbox']));
 }
 
+/** What the server had once and lost is not the user's to throw away. It waits for their next sign-in. */
 export function removeItemsOf(tx: Transaction, userId: string): Promise<void> {
   return tx.execute([
-    { sql: 'DELETE FROM outbox WHERE userId = ?', params: [userId] },
+    {
+      sql: 'DELETE FROM outbox WHERE userId = ? AND earlierOutcome IS NULL',
+      params: [userId],
+    },
+  ]);
+}
+
+export function discardRejected(
+  tx: Transaction,
+  userId: string,
+  id: string,
+): Promise<void> {
+  return tx.execute([
+    {
+      sql: "DELETE FROM outbox WHERE id = ? AND userId = ? AND state = 'rejected'",
+      params: [id, userId],
+    },
   ]);
 }
 
@@ -82,24 +108,20 @@ export async function markSending(
   tx.publish(tablesChanged(['outbox', 'commands']));
 }
 
-/** Makes due every item that waits on its back-off, or that a crash left `sending`. */
-export async function releaseWaiting(
+/** For items that a crash, or a change of network, left `sending`. */
+export async function unmarkSending(
   tx: Transaction,
   userId: string,
 ): Promise<void> {
-  const waiting = await tx.query<Pick<OutboxRow, 'id'>>(
-    `SELECT id FROM outbox WHERE userId = ? AND (state = 'sending'
-      OR state = 'pending' AND nextAttemptAt IS NOT NULL)`,
+  const rows = await tx.query<Pick<OutboxRow, 'id'>>(
+    "SELECT id FROM outbox WHERE userId = ? AND state = 'sending'",
     [userId],
   );
-  const ids = waiting.map(row => row.id);
-  if (ids.length > 0) {
-    await tx.execute(
-      forList(
-        `UPDATE outbox SET nextAttemptAt = NULL WHERE id IN ${LIST}`,
-        ids,
-      ),
+  if (rows.length > 0) {
+    await markSending(
+      tx,
+      rows.map(row => row.id),
+      false,
     );
-    await markSending(tx, ids, false);
   }
 }

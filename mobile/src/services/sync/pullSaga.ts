@@ -1,3 +1,4 @@
+import { firstVocabulary } from '@waterops/domain';
 import type { DensePage, User } from '@waterops/domain';
 import { buffers } from 'redux-saga';
 import {
@@ -10,14 +11,17 @@ import {
   takeLeading,
 } from 'typed-redux-saga';
 import { failureKind } from '../api/failure';
-import { retryDelay, sleep, succeeds } from '../state/effects';
+import type { PageQuery } from '../api/serverApi';
+import { retryDelay, sleep } from '../state/effects';
 import type { Saga } from '../state/effects';
 import type { Services } from '../state/types';
-import { storePage } from './pages';
+import { storePage, storeRefillPage } from './pages';
+import { latestSeen } from './position';
 import { catchUpDelay } from './schedule';
 import {
   cursorFellBehind,
   foregrounded,
+  pullEnded,
   pullingChanged,
   pullWanted,
   selectPosition,
@@ -26,6 +30,8 @@ import {
   syncNow,
   timerFired,
 } from '../state/syncSlice';
+import type { PullOutcome } from '../state/syncSlice';
+import { adoptVocabulary, storedRefill, storedVocabulary } from './vocabulary';
 
 const YIELD_TO_BATCH_MS = 500;
 const FEWEST_ROWS = 250;
@@ -39,26 +45,53 @@ interface Pull {
   signal: AbortSignal;
   /** Larger pages share a commit. Smaller ones fit through a slow link in time. */
   pageRows: number;
+  /** The id of the server's vocabulary, once it has been compared with the device's rows. */
+  speaks?: string;
+}
+
+function requestPage(
+  pull: Pull,
+  query: Omit<PageQuery, 'limit'>,
+): Promise<DensePage> {
+  const { services, signal, pageRows: limit } = pull;
+  const request = services.api.syncPage({ ...query, limit }, signal);
+  request.catch(error => {
+    if (failureKind(error) === 'timeout') {
+      pull.pageRows = Math.max(Math.ceil(pull.pageRows / 4), FEWEST_ROWS);
+    }
+  });
+  return request;
+}
+
+async function learnVocabulary(pull: Pull, page: DensePage): Promise<void> {
+  const { services, user, signal } = pull;
+  const { speaks = firstVocabulary.id } = page;
+  if (speaks !== pull.speaks) {
+    const known = [
+      await storedVocabulary.read(services.database),
+      firstVocabulary,
+    ];
+    const vocabulary =
+      known.find(one => one?.id === speaks) ??
+      (await services.api.vocabulary(signal));
+    await services.commitAs(user.id, tx =>
+      adoptVocabulary(tx, user.id, vocabulary),
+    );
+    pull.speaks = vocabulary.id;
+  }
 }
 
 function* pullPages(pull: Pull): Saga {
-  const { services, user, signal } = pull;
-  const requestPage = (cursor: string | null): Promise<DensePage> => {
-    const request = services.api.syncPage(cursor, pull.pageRows, signal);
-    request.catch(error => {
-      if (failureKind(error) === 'timeout') {
-        pull.pageRows = Math.max(Math.ceil(pull.pageRows / 4), FEWEST_ROWS);
-      }
-    });
-    return request;
-  };
-
-  const { cursor, complete } = yield* select(selectPosition);
-  if (!complete) {
+  const { services, user } = pull;
+  const position = yield* select(selectPosition);
+  if (!position.complete) {
     yield* put(pullingChanged(true));
   }
   let requestedAt = services.clock.uptime();
-  let request = requestPage(cursor);
+  let request = requestPage(pull, {
+    since: position.cursor,
+    seen: position.seen,
+  });
   while (true) {
     const page = yield* call(() => request);
     if (page.hasMore) {
@@ -67,16 +100,49 @@ function* pullPages(pull: Pull): Saga {
       }
       // The next page travels while this one is stored. The pause lets the request leave.
       requestedAt = services.clock.uptime();
-      request = requestPage(page.cursor);
+      const { seen } = yield* select(selectPosition);
+      request = requestPage(pull, {
+        since: page.cursor,
+        seen: page.reset ? null : seen,
+      });
       yield* put(pullingChanged(true));
       yield* sleep(services, 0);
     }
+    yield* call(learnVocabulary, pull, page);
     yield* call(() =>
       services.commitAs(user.id, tx => storePage(tx, services, page)),
     );
     if (!page.hasMore) {
       return;
     }
+  }
+}
+
+/** One page at a time, so that new changes need not wait for all of it. */
+function* refillOnce(pull: Pull): Saga {
+  const { services, user } = pull;
+  const refill = yield* call(() => storedRefill.read(services.database));
+  if (refill) {
+    const page = yield* call(requestPage, pull, {
+      since: refill.cursor,
+      seen: latestSeen(yield* select(selectPosition)),
+      only: refill.collections.join(),
+    });
+    yield* call(() =>
+      services.commitAs(user.id, tx => storeRefillPage(tx, page)),
+    );
+    yield* put(pullWanted());
+  }
+}
+
+function* syncOnce(pull: Pull): Saga<PullOutcome> {
+  try {
+    yield* pullPages(pull);
+    yield* refillOnce(pull);
+    return 'succeeded';
+  } catch (error) {
+    // The committer has reported what the disk refused.
+    return failureKind(error) ?? 'storage';
   }
 }
 
@@ -101,8 +167,9 @@ export function* pullChanges(
       // Its answer brings the same rows, and is cheaper to store first.
       yield* race([take(sendingChanged), sleep(services, YIELD_TO_BATCH_MS)]);
     }
-    const pulled = yield* succeeds(() => pullPages(pull));
-    yield* put(pullingChanged(false));
+    const outcome = yield* syncOnce(pull);
+    yield* put(pullEnded(outcome));
+    const pulled = outcome === 'succeeded';
     failures = pulled ? 0 : failures + 1;
     yield* pulled
       ? take(wakes)

@@ -1,13 +1,21 @@
-import type { Item, RejectReason, Refusal, Verdict } from '@waterops/domain';
+import type {
+  Item,
+  ItemKind,
+  ItemOf,
+  Refusal,
+  RejectReason,
+  Verdict,
+} from '@waterops/domain';
 import { readStored } from '../database/records';
 import type { LocalDatabase } from '../database/types';
 import { localApi, localQuery } from '../state/localApi';
 import { itemOf } from './outbox';
-import type { ItemState, OutboxRow, SendError } from './outbox';
+import type { ItemState, OutboxRow } from './outbox';
 import { scheduleOf } from './schedule';
 
 export interface Rejection {
-  reason: RejectReason;
+  /** Null, like `detail`, if this release does not know the server's word. */
+  reason: RejectReason | null;
   detail: Refusal | null;
   /** `name` is null for the system, and for someone whom the device has not heard of. */
   supersededBy: { userId: string; name: string | null; at: string } | null;
@@ -24,9 +32,11 @@ export interface QueueEntry {
   reportTitle: string | null;
   state: ItemState;
   attempts: number;
-  lastError: SendError | null;
+  lastError: OutboxRow['lastError'];
   nextAttemptAt: string | null;
   heldBack: boolean;
+  /** The server had it once, and lost it in a restore. Signing out leaves it queued. */
+  isResend: boolean;
   rejection: Rejection | null;
 }
 
@@ -46,7 +56,7 @@ function rejectionOf(
   }
   const { reason, detail, supersededBy }: Verdict = JSON.parse(verdict);
   return {
-    reason: reason ?? 'not permitted',
+    reason: reason ?? null,
     detail: detail ?? null,
     supersededBy: supersededBy
       ? { ...supersededBy, name: names.get(supersededBy.userId) ?? null }
@@ -87,6 +97,7 @@ async function readQueue(
         ? null
         : new Date(row.nextAttemptAt).toISOString(),
     heldBack: heldBack.has(row),
+    isResend: row.earlierOutcome !== null,
     rejection: rejectionOf(row, names),
   }));
   return { entries, othersCount };
@@ -103,3 +114,16 @@ export const queueApi = localApi.injectEndpoints({
 });
 
 export const { useQueueQuery } = queueApi;
+
+/** The rejected item that a form was opened to correct: null if there is none, undefined until that is known. */
+export function useRejectedItem<K extends ItemKind>(
+  kind: K,
+  id: string | undefined,
+): ItemOf<K> | null | undefined {
+  const { data, isError } = useQueueQuery(undefined, { skip: !id });
+  if (id && !data && !isError) {
+    return undefined;
+  }
+  const entry = data?.entries.find(one => one.id === id && one.rejection);
+  return entry?.item.kind === kind ? (entry.item as ItemOf<K>) : null;
+}

@@ -24,11 +24,10 @@ function decode(data: string): ServerMessage {
   }
 }
 
-export function connect({
-  serverUrl,
-  openSocket,
-  credentials,
-}: Services): Connection {
+export function connect(
+  { serverUrl, openSocket, credentials }: Services,
+  seen: string | null,
+): Connection {
   const socket = openSocket(
     `${serverUrl.replace(/^http/, 'ws').replace(/\/$/, '')}/live`,
   );
@@ -39,6 +38,7 @@ export function connect({
       send({
         type: 'auth',
         accessToken: credentials.tokens?.accessToken ?? '',
+        seen,
       });
     socket.onmessage = ({ data }) => emit(decode(data));
     socket.onerror = socket.onclose = () => emit({ type: 'closed' });

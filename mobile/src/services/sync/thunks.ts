@@ -4,13 +4,13 @@ import { selectUser } from '../state/sessionSlice';
 import type { AppThunk, Services, Transaction } from '../state/types';
 import { enqueue } from './enqueue';
 import type { Draft, Submission } from './enqueue';
-import { publishQueue, UNSETTLED } from './outbox';
+import { discardRejected, publishQueue } from './outbox';
 import type { OutboxRow } from './outbox';
 import { refreshOverlay } from './overlay';
 import { itemsRetried } from '../state/syncSlice';
 
 /** One transaction as the signed-in user, which gives `unstored` if it cannot be made. */
-function asUser<Result>(
+export function asUser<Result>(
   unstored: Result,
   work: (tx: Transaction, user: User, services: Services) => Promise<Result>,
 ): AppThunk<Promise<Result>> {
@@ -43,38 +43,35 @@ export function submitItem(draft: Draft): AppThunk<Promise<Submission>> {
   );
 }
 
-/** Starts afresh with the item and with the others on its asset or line, which keep their order. */
-export function retryItem(id: string): AppThunk<Promise<boolean>> {
+/**
+ * Gives failed items ten new attempts, and sends all that waits at once. With an `id`,
+ * only the failed items that share its subject start afresh.
+ */
+export function retryItems(id?: string): AppThunk<Promise<boolean>> {
   return changeQueue(async (tx, user) => {
-    const rows = await tx.query<Pick<OutboxRow, 'subjectId'>>(
-      `SELECT subjectId FROM outbox WHERE id = ? AND userId = ? AND ${UNSETTLED}`,
-      [id, user.id],
+    const failed = await tx.query<Pick<OutboxRow, 'seq' | 'subjectId'>>(
+      `SELECT seq, subjectId FROM outbox WHERE userId = ? AND state = 'failed'
+        ${id ? 'AND subjectId = (SELECT subjectId FROM outbox WHERE id = ?)' : ''}`,
+      id ? [user.id, id] : [user.id],
     );
-    const subjects = rows.map(row => row.subjectId);
     await tx.execute(
       forList(
-        `UPDATE outbox SET nextAttemptAt = NULL, state = 'pending',
-          attempts = CASE state WHEN 'failed' THEN 0 ELSE attempts END
-        WHERE userId = ? AND state IN ('pending', 'failed') AND subjectId IN ${LIST}`,
-        subjects,
-        [user.id],
+        `UPDATE outbox SET state = 'pending', attempts = 0 WHERE seq IN ${LIST}`,
+        failed.map(row => row.seq),
       ),
     );
-    await refreshOverlay(tx, user, subjects);
+    await refreshOverlay(
+      tx,
+      user,
+      failed.map(row => row.subjectId),
+    );
     tx.publish(itemsRetried());
   });
 }
 
 /** Only a rejected item can be discarded. */
 export function discardItem(id: string): AppThunk<Promise<boolean>> {
-  return changeQueue((tx, user) =>
-    tx.execute([
-      {
-        sql: "DELETE FROM outbox WHERE id = ? AND userId = ? AND state = 'rejected'",
-        params: [id, user.id],
-      },
-    ]),
-  );
+  return changeQueue((tx, user) => discardRejected(tx, user.id, id));
 }
 
 export function acknowledgeRejections(

@@ -7,6 +7,7 @@ import { useMemo } from 'react';
 import { leftToRight, useLanguage, useTranslation } from '../../i18n';
 import { ageText } from './ageText';
 import { useMinute } from './useMinute';
+import { useNow } from './useNow';
 
 /** An ISO 8601 time, or milliseconds since 1970. */
 type Time = string | number;
@@ -36,6 +37,7 @@ const numbers = new Intl.NumberFormat('en', { maximumFractionDigits: 1 });
 export function useFormat(): Formats {
   const { t } = useTranslation();
   const language = useLanguage();
+  const now = useNow();
   const minute = useMinute();
 
   return useMemo(() => {
@@ -45,7 +47,7 @@ export function useFormat(): Formats {
       date: time => format(time, datePatterns[language], { locale }),
       time: time => format(time, 'HH:mm:ss'),
       age: time =>
-        ageText(t, Math.max(minute, Date.now()) - new Date(time).getTime()),
+        ageText(t, Math.max(minute, now()) - new Date(time).getTime()),
       number: value => numbers.format(value),
       coordinates: ({ lat, lng }) =>
         leftToRight(`${lat.toFixed(6)}, ${lng.toFixed(6)}`),
@@ -53,5 +55,5 @@ export function useFormat(): Formats {
         fullName ??
         t(userId === SYSTEM_USER_ID ? 'common.system' : 'common.unknownPerson'),
     };
-  }, [language, minute, t]);
+  }, [language, minute, now, t]);
 }

@@ -1,4 +1,5 @@
 import { useSyncExternalStore } from 'react';
+import { useNow } from './useNow';
 
 const MINUTE_MS = 60_000;
 const listeners = new Set<() => void>();
@@ -17,11 +18,11 @@ function subscribe(listener: () => void): () => void {
   };
 }
 
-function currentMinute(): number {
-  return Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS;
-}
-
 /** The start of the current minute. One timer serves every row on screen. */
 export function useMinute(): number {
-  return useSyncExternalStore(subscribe, currentMinute);
+  const now = useNow();
+  return useSyncExternalStore(
+    subscribe,
+    () => Math.floor(now() / MINUTE_MS) * MINUTE_MS,
+  );
 }

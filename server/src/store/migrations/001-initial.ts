@@ -1,11 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Dialect } from '../types';
-
-const columnTypes = {
-  sqlite: { text: 'text', long: 'integer' },
-  // Ids and times must sort by their bytes, whatever the database's language.
-  postgres: { text: 'text collate "C"', long: 'bigint' },
-};
+import { columnTypes } from './columnTypes';
 
 const APPEND_ONLY = ['judgedItems', 'accountEvents'];
 const REFUSAL = 'the record is append-only';

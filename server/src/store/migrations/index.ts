@@ -1,9 +1,15 @@
 import { sql } from 'kysely';
 import type { Backend, Dialect, Reader } from '../types';
 import { initialSchema } from './001-initial';
+import { checkpointsSchema } from './002-checkpoints';
+import { valvesSchema } from './003-valves';
 
 /** Append only: a database's version is the number of these that it has run. */
-const migrations: ((dialect: Dialect) => string[])[] = [initialSchema];
+const migrations: ((dialect: Dialect) => string[])[] = [
+  initialSchema,
+  checkpointsSchema,
+  valvesSchema,
+];
 
 const SCHEMA_VERSION = migrations.length;
 

@@ -14,6 +14,7 @@ import {
   WrapRow,
 } from '../../../shared/components';
 import type { IconName } from '../../../shared/components';
+import { useFormat } from '../../../shared/utils';
 import { corners, space, themedStyles, useTheme } from '../../../theme';
 import type { Tone } from '../../../theme';
 
@@ -30,10 +31,15 @@ interface Look {
   tone?: Tone;
 }
 
-function lookOf(
-  t: TFunction,
-  { online, syncing, firstSyncProgress, queued, errors }: Connection,
-): Look {
+function lookOf(t: TFunction, connection: Connection): Look {
+  const { online, syncing, firstSyncProgress, queued, errors } = connection;
+  if (connection.isFailing) {
+    return {
+      word: t(`queue.banner.${connection.mismatch ?? 'failing'}`),
+      icon: 'warning',
+      tone: 'danger',
+    };
+  }
   if (!online) {
     return {
       word: t('queue.banner.offline'),
@@ -53,7 +59,7 @@ function lookOf(
   if (syncing) {
     return { word: t('queue.banner.syncing'), icon: 'sync', tone: 'brand' };
   }
-  return queued + errors > 0
+  return queued + errors > 0 || !connection.isCurrent
     ? { word: t('queue.banner.online'), icon: 'cloud-outline' }
     : { word: t('queue.banner.synced'), icon: 'cloud-done-outline' };
 }
@@ -68,7 +74,12 @@ export function ConnectionBanner({
   const insets = useSafeAreaInsets();
   const connection = useAppSelector(selectConnection);
   const { word, icon, tone } = lookOf(t, connection);
-  const { queued, errors, firstSyncProgress } = connection;
+  const { queued, errors, firstSyncProgress, lastSyncAt } = connection;
+  const format = useFormat();
+  const ageWords =
+    !connection.isCurrent &&
+    lastSyncAt &&
+    t('queue.lastSync', { age: format.age(lastSyncAt) });
   const ink = tone ? tones[tone].ink : colors.muted;
   const queuedWords = queued > 0 && t('queue.banner.queued', { count: queued });
   const errorWords = errors > 0 && t('queue.banner.errors', { count: errors });
@@ -83,29 +94,36 @@ export function ConnectionBanner({
     >
       <Touchable
         testID="connection-banner"
-        aria-label={[word, queuedWords, errorWords, t('queue.title')]
+        aria-label={[word, queuedWords, errorWords, ageWords, t('queue.title')]
           .filter(Boolean)
           .join('. ')}
         onPress={onPress}
         style={styles.button}
       >
         <Icon name={icon} color={ink} />
-        <WrapRow style={styles.words}>
-          <AppText variant="label" tone={tone ?? 'muted'}>
-            {word}
-          </AppText>
-          {queuedWords && (
-            <>
-              <View style={[styles.dot, { backgroundColor: ink }]} />
-              <AppText variant="label" tone={tone}>
-                {queuedWords}
-              </AppText>
-            </>
+        <View style={styles.words}>
+          <WrapRow style={styles.headline}>
+            <AppText variant="label" tone={tone ?? 'muted'}>
+              {word}
+            </AppText>
+            {queuedWords && (
+              <>
+                <View style={[styles.dot, { backgroundColor: ink }]} />
+                <AppText variant="label" tone={tone}>
+                  {queuedWords}
+                </AppText>
+              </>
+            )}
+            {errorWords && (
+              <Badge tone="danger" icon="alert-circle" label={errorWords} />
+            )}
+          </WrapRow>
+          {ageWords && (
+            <AppText variant="caption" tone={tone ?? 'muted'} numberOfLines={1}>
+              {ageWords}
+            </AppText>
           )}
-          {errorWords && (
-            <Badge tone="danger" icon="alert-circle" label={errorWords} />
-          )}
-        </WrapRow>
+        </View>
         <Icon name="chevron-forward" size={16} color={ink} />
       </Touchable>
       {firstSyncProgress !== null && (
@@ -131,9 +149,9 @@ const useStyles = themedStyles(({ colors, tones }) => ({
     alignItems: 'center',
     gap: space.sm,
     paddingHorizontal: space.lg,
-    paddingVertical: space.xs,
   },
-  words: { flexGrow: 1, flexShrink: 1, rowGap: 0 },
+  words: { flexGrow: 1, flexShrink: 1 },
+  headline: { rowGap: 0 },
   dot: { width: 4, height: 4, borderRadius: corners.pill },
   progress: {
     position: 'absolute',

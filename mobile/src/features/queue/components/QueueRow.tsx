@@ -1,39 +1,28 @@
-import type { CommandAction, CommandState, ItemKind } from '@waterops/domain';
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import type { CommandState } from '@waterops/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../../i18n';
 import type { ItemState, QueueEntry } from '../../../services/sync';
 import {
   AppText,
-  assetIcons,
   CommandStateBadge,
   ListRow,
   PushButton,
   WrapRow,
 } from '../../../shared/components';
-import type { IconName } from '../../../shared/components';
 import { useFormat } from '../../../shared/utils';
 import { space, themedStyles } from '../../../theme';
 import { useNames } from '../../reports';
-import { describeAction, describeContent, describeState } from '../wording';
+import { viewOf } from '../itemViews';
+import { describeState } from '../wording';
 
 interface QueueRowProps {
   entry: QueueEntry;
   isOnline: boolean;
   onRetry(): void;
   onDiscard(): void;
-  onViewAsset(): void;
 }
-
-const icons: Record<CommandAction | Exclude<ItemKind, 'command'>, IconName> = {
-  open: assetIcons.valve,
-  close: assetIcons.valve,
-  start: assetIcons.well,
-  stop: assetIcons.well,
-  report: 'clipboard-outline',
-  reportUpdate: 'chatbox-outline',
-  assetEdit: 'create-outline',
-};
 
 const badges: Record<ItemState, CommandState> = {
   pending: 'queued',
@@ -47,15 +36,19 @@ export function QueueRow({
   isOnline,
   onRetry,
   onDiscard,
-  onViewAsset,
 }: QueueRowProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
   const names = useNames();
-  const { item, state } = entry;
-  const action = describeAction(t, entry);
-  const content = describeContent(t, format, entry, names.zone);
+  const navigation = useNavigation();
+  const { state } = entry;
+  const { icon, action, assetId, form, ...view } = viewOf(t, entry);
+  const content = view
+    .content({ format, zoneName: names.zone })
+    .filter(Boolean);
+  // Someone who is no longer a manager has no Asset Form.
+  const hasForm = form && navigation.getState()?.routeNames.includes(form.name);
   const isError = state === 'failed' || state === 'rejected';
   const isWaitingToRetry =
     state === 'pending' && entry.nextAttemptAt !== null && isOnline;
@@ -63,7 +56,7 @@ export function QueueRow({
   return (
     <ListRow
       testID="queue-row"
-      icon={icons[item.kind === 'command' ? item.payload.action : item.kind]}
+      icon={icon}
       tone={isError ? 'danger' : 'brand'}
       title={action}
       meta={format.dateTime(entry.madeAt)}
@@ -94,11 +87,22 @@ export function QueueRow({
       )}
       {state === 'rejected' && (
         <WrapRow>
-          {item.kind === 'command' && (
+          {hasForm && (
+            <PushButton
+              variant="tinted"
+              label={t('queue.editAndResend')}
+              onPress={() =>
+                navigation.dispatch(
+                  CommonActions.navigate(form.name, form.params),
+                )
+              }
+            />
+          )}
+          {assetId && (
             <PushButton
               variant="tinted"
               label={t('queue.viewAsset')}
-              onPress={onViewAsset}
+              onPress={() => navigation.navigate('AssetDetail', { assetId })}
             />
           )}
           <PushButton

@@ -8,7 +8,8 @@ import {
 } from '../../../services/sync';
 import { Notice, PushButton, WrapRow } from '../../../shared/components';
 import { useFormat } from '../../../shared/utils';
-import { describeAction, describeState } from '../wording';
+import { describeAction } from '../itemViews';
+import { describeState } from '../wording';
 
 interface RejectionNoticeProps {
   onReview(): void;

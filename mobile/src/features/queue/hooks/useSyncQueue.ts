@@ -5,7 +5,7 @@ import { useAppDispatch, useAppSelector } from '../../../services/state';
 import {
   acknowledgeRejections,
   discardItem,
-  retryItem,
+  retryItems,
   selectConnection,
   syncNow,
   useQueueQuery,
@@ -22,7 +22,8 @@ interface SyncQueue {
   isError: boolean;
   reload(): void;
   sync(): void;
-  retry(id: string): void;
+  /** With no id, it retries all that failed. */
+  retry(id?: string): void;
   discard(id: string): void;
 }
 
@@ -71,7 +72,7 @@ export function useSyncQueue(): SyncQueue {
     isError,
     reload: refetch,
     sync: () => dispatch(syncNow()),
-    retry: id => dispatch(retryItem(id)).then(tellIfUnstored),
+    retry: id => dispatch(retryItems(id)).then(tellIfUnstored),
     discard: id => dispatch(discardItem(id)).then(tellIfUnstored),
   };
 }

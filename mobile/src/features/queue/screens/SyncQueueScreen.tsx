@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from '../../../i18n';
@@ -8,19 +7,18 @@ import {
   EmptyView,
   IconButton,
   LoadFailure,
-  Notice,
   Page,
   RecordList,
 } from '../../../shared/components';
 import { useFormat } from '../../../shared/utils';
+import { QueueNotices } from '../components/QueueNotices';
 import { QueueRow } from '../components/QueueRow';
 import { useSyncQueue } from '../hooks/useSyncQueue';
-import { describeAction } from '../wording';
+import { describeAction } from '../itemViews';
 
 export function SyncQueueScreen(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const navigation = useNavigation();
   const queue = useSyncQueue();
   const { online, lastSyncAt } = queue.connection;
   // The entry outlives the question, so that the dialog keeps its words as it fades.
@@ -51,12 +49,11 @@ export function SyncQueueScreen(): ReactElement {
         isLoading={queue.isLoading}
         onRefresh={queue.sync}
         ListHeaderComponent={
-          queue.othersCount > 0 ? (
-            <Notice
-              icon="people"
-              message={t('queue.others', { count: queue.othersCount })}
-            />
-          ) : undefined
+          <QueueNotices
+            connection={queue.connection}
+            othersCount={queue.othersCount}
+            onRetryAll={() => queue.retry()}
+          />
         }
         empty={
           queue.isError ? (
@@ -74,9 +71,6 @@ export function SyncQueueScreen(): ReactElement {
             entry={entry}
             isOnline={online}
             onRetry={() => queue.retry(entry.id)}
-            onViewAsset={() =>
-              navigation.navigate('AssetDetail', { assetId: entry.subjectId })
-            }
             onDiscard={() => {
               setDiscarding(entry);
               setAsking(true);

@@ -1,3 +1,5 @@
+import { ID, tableWithTwin } from './steps';
+
 const recordColumns = {
   Assets: `type TEXT NOT NULL, code TEXT NOT NULL, name TEXT NOT NULL,
     zoneId TEXT NOT NULL, lat REAL NOT NULL, lng REAL NOT NULL,
@@ -20,20 +22,15 @@ const recordColumns = {
     baseVersion INTEGER NOT NULL`,
 };
 
-const ID = 'id TEXT NOT NULL PRIMARY KEY';
-
 // No foreign keys: a child may arrive before its parent.
 export const recordsSchema: readonly string[] = [
   'CREATE TABLE meta (key TEXT NOT NULL PRIMARY KEY, value TEXT NOT NULL)',
   `CREATE TABLE zones (${ID}, name TEXT NOT NULL)`,
   `CREATE TABLE users (${ID}, fullName TEXT NOT NULL, role TEXT NOT NULL,
     active INTEGER NOT NULL, zoneIds TEXT NOT NULL)`,
-  ...Object.entries(recordColumns).flatMap(([name, columns]) => [
-    `CREATE TABLE ${name[0].toLowerCase()}${name.slice(1)} (${ID}, ${columns})`,
-    `CREATE TABLE pending${name} (${ID}, ${columns},
-      unsent TEXT NOT NULL, subjectId TEXT NOT NULL)`,
-    `CREATE INDEX pending${name}BySubject ON pending${name} (subjectId)`,
-  ]),
+  ...Object.entries(recordColumns).flatMap(([name, columns]) =>
+    tableWithTwin(name, columns),
+  ),
   'CREATE INDEX assetsByCode ON assets (code)',
   'CREATE INDEX waterLinesByCode ON waterLines (code)',
   'CREATE INDEX reportsByAsset ON reports (assetId, status)',

@@ -1,8 +1,4 @@
-function addColumns(tables: string[], columns: string[]): string[] {
-  return tables.flatMap(table =>
-    columns.map(column => `ALTER TABLE ${table} ADD COLUMN ${column}`),
-  );
-}
+import { addColumns } from './steps';
 
 /** The twins hold only a crew's unsent work, too little to index. */
 export const mapSchema: readonly string[] = [

@@ -1,0 +1,45 @@
+import { readCheckpoint, writeCheckpoint } from '@waterops/domain';
+import type { Counter, Reader } from './types';
+
+export function latestCheckpoint({ head, mark }: Counter): string {
+  return writeCheckpoint({ mark, seq: head });
+}
+
+async function markAt({ db }: Reader, seq: number): Promise<string | null> {
+  const commit = await db
+    .selectFrom('commits')
+    .select('mark')
+    .where('head', '>=', seq)
+    .orderBy('head')
+    .limit(1)
+    .executeTakeFirst();
+  return commit?.mark ?? null;
+}
+
+export async function checkpointAt(
+  reader: Reader,
+  counter: Counter,
+  seq: number,
+): Promise<string> {
+  const mark = seq === counter.head ? null : await markAt(reader, seq);
+  return writeCheckpoint({ mark: mark ?? counter.mark, seq });
+}
+
+/** The checkpoint's number, or none if it is from another database or from a history that this one has lost. */
+export async function placeOf(
+  reader: Reader,
+  checkpoint: string,
+): Promise<number | undefined> {
+  const point = readCheckpoint(checkpoint);
+  return point && point.mark === (await markAt(reader, point.seq))
+    ? point.seq
+    : undefined;
+}
+
+/** Whether the caller has had rows that this database does not hold. */
+export async function hasLost(
+  reader: Reader,
+  seen: string | null | undefined,
+): Promise<boolean> {
+  return seen ? (await placeOf(reader, seen)) === undefined : false;
+}
