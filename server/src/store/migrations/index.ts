@@ -3,12 +3,22 @@ import type { Backend, Dialect, Reader } from '../types';
 import { initialSchema } from './001-initial';
 import { checkpointsSchema } from './002-checkpoints';
 import { valvesSchema } from './003-valves';
+import { importsSchema } from './004-imports';
+import { accountsSchema } from './005-accounts';
+import { reportsSchema } from './006-reports';
+import { jobsSchema } from './007-jobs';
+import { historySchema } from './008-history';
 
 /** Append only: a database's version is the number of these that it has run. */
 const migrations: ((dialect: Dialect) => string[])[] = [
   initialSchema,
   checkpointsSchema,
   valvesSchema,
+  importsSchema,
+  accountsSchema,
+  reportsSchema,
+  jobsSchema,
+  historySchema,
 ];
 
 const SCHEMA_VERSION = migrations.length;

@@ -1,0 +1,5 @@
+import type { Dialect } from '../types';
+
+export function importsSchema(_dialect: Dialect): string[] {
+  return [];
+}

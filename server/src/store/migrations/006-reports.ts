@@ -1,0 +1,5 @@
+import type { Dialect } from '../types';
+
+export function reportsSchema(_dialect: Dialect): string[] {
+  return [];
+}
