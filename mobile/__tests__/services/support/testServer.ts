@@ -1,13 +1,15 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { copyFileSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import {
   buildServer,
   changeUser,
+  markAsRestored,
   openStore,
   readRecords,
   signOutEverywhere,
 } from '@waterops/server';
+import Database from 'better-sqlite3';
 import { emailOf, foundTown } from './town';
 import { DAY } from './virtualTime';
 
@@ -15,6 +17,8 @@ import { DAY } from './virtualTime';
 export class TestServer {
   folder = mkdtempSync(join(tmpdir(), 'waterops-sync-'));
   file = join(this.folder, 'server.db');
+  backupFile = join(this.folder, 'backup.db');
+  clockError = 0;
   app = null;
   store = null;
   sockets = new Set();
@@ -24,7 +28,7 @@ export class TestServer {
   jammedAssetId = null;
 
   constructor(now) {
-    this.now = now;
+    this.now = () => now() + this.clockError;
   }
 
   static async found(now) {
@@ -61,6 +65,25 @@ export class TestServer {
     this.sockets.forEach(socket => socket.terminate());
     await app?.close();
     await (app && store.close());
+  }
+
+  backUp() {
+    rmSync(this.backupFile, { force: true });
+    const database = new Database(this.file);
+    database.prepare('vacuum into ?').run(this.backupFile);
+    database.close();
+  }
+
+  /** Unannounced, it is as if a snapshot of the machine were put back. */
+  async restore({ announced }) {
+    await this.stop();
+    copyFileSync(this.backupFile, this.file);
+    if (announced) {
+      const store = await openStore({ file: this.file });
+      await store.write(writer => markAsRestored(writer, this.now()));
+      await store.close();
+    }
+    await this.start();
   }
 
   async dispose() {
