@@ -2,8 +2,19 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { EditTarget } from '@waterops/domain';
 
 export type TabRoutes = {
-  /** `assetId` moves the map to that asset and selects it. */
-  Map: { assetId?: string } | undefined;
+  Map:
+    | {
+        /** Moves the map to that asset and selects it. */
+        assetId?: string;
+        lineId?: string;
+        /** With `lng`, marks a place. */
+        lat?: number;
+        lng?: number;
+        list?: 'now';
+        /** The id of the report that an isolation is wanted for. */
+        isolateFor?: string;
+      }
+    | undefined;
   Reports: undefined;
   History: undefined;
   Profile: undefined;
@@ -25,8 +36,16 @@ export type StackRoutes = {
       } & Resend)
     | undefined;
   ReportDetail: { reportId: string } & Resend;
-  ReportForm: ({ assetId?: string } & Resend) | undefined;
+  ReportForm:
+    | ({
+        assetId?: string;
+        lineId?: string;
+        lat?: number;
+        lng?: number;
+      } & Resend)
+    | undefined;
   Isolation: { isolationId: string };
+  Alerts: undefined;
   SyncQueue: undefined;
   OfflineMaps: undefined;
 };

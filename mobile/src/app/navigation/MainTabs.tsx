@@ -2,17 +2,18 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ComponentType, ReactElement } from 'react';
 import { HistoryScreen } from '../../features/history';
-import { MapScreen, selectionHistory } from '../../features/map';
+import { selectionHistory } from '../../features/map';
 import { AccountScreen } from '../../features/profile';
 import { ReportListScreen } from '../../features/reports';
 import { BottomBar } from './BottomBar';
+import { MapTab } from './MapTab';
 import { useTabs } from './tabs';
 import type { TabName } from './tabs';
 
 const Tabs = createBottomTabNavigator();
 
 const screens: Record<TabName, ComponentType> = {
-  Map: MapScreen,
+  Map: MapTab,
   Reports: ReportListScreen,
   History: HistoryScreen,
   Profile: AccountScreen,

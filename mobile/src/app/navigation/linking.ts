@@ -1,6 +1,8 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import type { StackRoutes } from '../../shared/routes';
 
+const parse = { lat: Number, lng: Number };
+
 export const linking: LinkingOptions<StackRoutes> = {
   // Only the browser has addresses: no link from outside opens the phone app.
   prefixes: [],
@@ -10,16 +12,17 @@ export const linking: LinkingOptions<StackRoutes> = {
     screens: {
       Tabs: {
         screens: {
-          Map: 'map',
+          Map: { path: 'map', parse },
           Reports: 'reports',
           History: 'history',
           Profile: 'profile',
         },
       },
       AssetDetail: 'assets/:assetId',
-      AssetForm: { path: 'edit', parse: { lat: Number, lng: Number } },
+      AssetForm: { path: 'edit', parse },
       ReportDetail: 'reports/:reportId',
-      ReportForm: 'new-report',
+      ReportForm: { path: 'new-report', parse },
+      Alerts: 'alerts',
       Isolation: 'isolations/:isolationId',
       SyncQueue: 'queue',
       OfflineMaps: 'offline-maps',

@@ -18,6 +18,8 @@ export const tagTypes = [
   'outbox',
   'offlineAreas',
   'isolations',
+  'photos',
+  'alerts',
 ] as const;
 
 export type Tag = (typeof tagTypes)[number];
