@@ -1,5 +1,7 @@
 import { NativeModules } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
+import { ImagePicker } from './fakes/camera';
+import { ReactNativeFs } from './fakes/files';
 import {
   NativeRNFBTurboApp,
   NativeRNFBTurboCrashlytics,
@@ -16,10 +18,12 @@ import {
 
 Object.assign(NativeModules, {
   ...mapboxModules,
+  ImagePicker,
   NativeRNFBTurboApp,
   NativeRNFBTurboCrashlytics,
   Networking,
   PermissionsAndroid,
+  ReactNativeFs,
   RNAsyncStorage,
   RNCGeolocation,
   RNCNetInfo,

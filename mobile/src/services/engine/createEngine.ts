@@ -1,6 +1,6 @@
 import { configureStore } from '@reduxjs/toolkit';
-import type { Store } from '@reduxjs/toolkit';
-import createSagaMiddleware from 'redux-saga';
+import type { Store, UnknownAction } from '@reduxjs/toolkit';
+import createSagaMiddleware, { END } from 'redux-saga';
 import { localApi } from '../state/localApi';
 import { standardPorts } from '../state/ports';
 import type { PlatformPorts, StandardPorts } from '../state/ports';
@@ -8,6 +8,7 @@ import { reducer } from '../state/reducer';
 import type { AppDispatch, RootState } from '../state/reducer';
 import type { Services } from '../state/types';
 import { rootSaga } from './rootSaga';
+import { sendQueued } from './sendQueued';
 import { createServices } from './services';
 
 export type EnginePorts = PlatformPorts & Partial<StandardPorts>;
@@ -16,6 +17,8 @@ export interface Engine {
   store: Store<RootState> & { dispatch: AppDispatch };
   /** The time by the server's clock, as well as the device can tell it. */
   now(): number;
+  /** For a background run: syncs at once, and ends when the queue is empty or its time is up. */
+  sendQueued(): Promise<void>;
   /** Ends every loop, call and timer. The database stays open. */
   stop(): void;
 }
@@ -47,8 +50,10 @@ export function createEngine(ports: EnginePorts): Engine {
   return {
     store,
     now: () => services.serverClock.now(),
+    sendQueued: () => sagas.run(sendQueued, services).toPromise(),
     stop() {
       root.cancel();
+      store.dispatch(END as UnknownAction);
       store.dispatch(localApi.util.resetApiState());
     },
   };

@@ -1,0 +1,3 @@
+import { strict } from './nativeModule';
+
+export const ReactNativeFs = strict('ReactNativeFs', {});

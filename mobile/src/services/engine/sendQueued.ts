@@ -1,0 +1,52 @@
+import { all, call, put, race, select, take } from 'typed-redux-saga';
+import { sleep, succeeds } from '../state/effects';
+import type { Saga } from '../state/effects';
+import {
+  selectUser,
+  sessionEnded,
+  sessionStarted,
+} from '../state/sessionSlice';
+import {
+  networkAttached,
+  pullEnded,
+  queueCounted,
+  selectAttached,
+  selectConnection,
+  syncNow,
+} from '../state/syncSlice';
+import type { EngineState, Services } from '../state/types';
+
+/** Both platforms allow a background task about 30 seconds, start-up included. */
+const TIME_ALLOWED_MS = 20_000;
+
+function* untilQueueIsEmpty(): Saga {
+  while ((yield* select(selectConnection)).queued > 0) {
+    yield* take(queueCounted);
+  }
+}
+
+function* syncOnce({ auth }: Services): Saga {
+  const { phase } = yield* select((state: EngineState) => state.session);
+  if (phase === 'restoring') {
+    yield* take([sessionStarted, sessionEnded]);
+  }
+  if (!(yield* select(selectUser))) {
+    return;
+  }
+  // In the background, the platform's "no network" is often out of date.
+  if ((yield* select(selectAttached)) || (yield* succeeds(auth.health))) {
+    // Read again, because a second "attached" would cut short a send that has begun.
+    const wake = (yield* select(selectAttached)) ? syncNow : networkAttached;
+    yield* all([take(pullEnded), put(wake())]);
+    yield* untilQueueIsEmpty();
+  }
+}
+
+/** Sends nothing itself: it wakes the engine's own loops and waits for them, so no item travels twice. */
+export function* sendQueued(services: Services): Saga {
+  yield* race([
+    call(syncOnce, services),
+    take(sessionEnded),
+    sleep(services, TIME_ALLOWED_MS),
+  ]);
+}
