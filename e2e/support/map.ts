@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 const HOLD_MS = 700;
+const DOUBLE_TAP_MS = 400;
 
 /** The map that the user sees: others may stay mounted beneath it. */
 export function visibleMap(page) {
@@ -95,8 +96,7 @@ export function pixelOf(page, { lat, lng }) {
   return onMap(page, (map, place) => ({ ...map.project(place) }), [lng, lat]);
 }
 
-/** Taps a place, which must be in view and clear of the controls. */
-export async function tapMap(page, point, options = {}) {
+async function clickAt(page, point, options = {}) {
   await mapIdle(page);
   await visibleMap(page).click({
     position: await pixelOf(page, point),
@@ -104,8 +104,21 @@ export async function tapMap(page, point, options = {}) {
   });
 }
 
+/** Taps a place, which must be in view and clear of the controls, and waits until that counts as a single tap. */
+export async function tapMap(page, point) {
+  await clickAt(page, point);
+  await page.evaluate(
+    ms => new Promise(resolve => setTimeout(resolve, ms)),
+    DOUBLE_TAP_MS,
+  );
+}
+
+export function doubleTapMap(page, point) {
+  return clickAt(page, point, { clickCount: 2 });
+}
+
 export function longPressMap(page, point) {
-  return tapMap(page, point, { delay: HOLD_MS });
+  return clickAt(page, point, { delay: HOLD_MS });
 }
 
 /** Moves to an asset, waits for its marker and taps it. */
@@ -116,5 +129,5 @@ export async function tapAsset(page, asset) {
       return drawnAsset(page, asset.code);
     })
     .toBeDefined();
-  await tapMap(page, asset);
+  await clickAt(page, asset);
 }

@@ -1,3 +1,4 @@
+export type { LineAction, LineSpot, MapAddOn, Pin } from './addOns';
 export { LocateButton } from './components/LocateButton';
 export { NetworkMap } from './components/NetworkMap';
 export { useIsolationSave } from './hooks/useIsolationSave';

@@ -37,6 +37,11 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
     };
     created.on('moveend', settle);
     created.on('drag', () => latest().onPan(viewportOf(created)));
+    created.on('zoomstart', ({ originalEvent }) => {
+      if (originalEvent && originalEvent.type !== 'wheel') {
+        latest().onZoomGesture();
+      }
+    });
     created.on('style.load', () => sendChangedShapes());
     watchPresses(
       created,

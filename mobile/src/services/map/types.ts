@@ -21,8 +21,19 @@ export interface Fix {
   accuracyMetres: number;
 }
 
-export type OverlayLook = 'draft' | 'area' | 'highlight' | 'warning' | 'doubt';
+export type OverlayLook =
+  'draft' | 'area' | 'highlight' | 'warning' | 'doubt' | 'dry';
 export type Overlay = FeatureCollection<Geometry, { look: OverlayLook }>;
+
+/** Work under way at a place. It is drawn at every zoom, and listed in Now. */
+export interface Pin extends Point {
+  id: string;
+  kind: 'job' | 'report';
+  title: string;
+  meta?: string;
+  zoneIds: readonly string[];
+  open(): void;
+}
 
 /** What lies within a thumb's reach of a tap, nearest first. */
 export interface Hits {
@@ -57,6 +68,8 @@ export interface MapCanvasProps {
   label: string;
   onPress(point: Point): void;
   onLongPress(point: Point): void;
+  /** The map has begun to zoom under a finger, so the last presses were a double tap. */
+  onZoomGesture(): void;
   /** Called on every frame of a drag. */
   onPan(viewport: Viewport): void;
   onSettle(viewport: Viewport): void;

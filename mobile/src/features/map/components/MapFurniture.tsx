@@ -14,7 +14,7 @@ interface MapFurnitureProps {
   basemap: Basemap | undefined;
   controls: ReactNode;
   children: ReactNode;
-  onZoom(step: number): void;
+  onZoom?(step: number): void;
   /** Present when the network could not be read. */
   onRetry?(): void;
 }
@@ -49,19 +49,21 @@ export function MapFurniture({
         </View>
         <View style={styles.buttons}>
           {controls}
-          <View style={styles.zoom}>
-            <IconButton
-              icon="add"
-              label={t('map.zoomIn')}
-              onPress={() => onZoom(1)}
-            />
-            <View style={styles.rule} />
-            <IconButton
-              icon="remove"
-              label={t('map.zoomOut')}
-              onPress={() => onZoom(-1)}
-            />
-          </View>
+          {onZoom && (
+            <View style={styles.zoom}>
+              <IconButton
+                icon="add"
+                label={t('map.zoomIn')}
+                onPress={() => onZoom(1)}
+              />
+              <View style={styles.rule} />
+              <IconButton
+                icon="remove"
+                label={t('map.zoomOut')}
+                onPress={() => onZoom(-1)}
+              />
+            </View>
+          )}
         </View>
       </View>
       {basemap?.attribution ? (

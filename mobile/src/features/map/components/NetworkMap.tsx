@@ -13,17 +13,19 @@ import {
   networkLayers,
   withinZoomLimit,
 } from '../../../services/map';
-import type { Focus, Hits, Viewport } from '../../../services/map';
+import type { Focus, Viewport } from '../../../services/map';
 import { EmptyView } from '../../../shared/components';
 import { themedStyles, useTheme } from '../../../theme';
 import { NONE_HIDDEN } from '../hooks/useFilters';
 import { useNetwork } from '../hooks/useNetwork';
 import { useOpeningFocus } from '../hooks/useOpeningFocus';
+import { usePresses } from '../hooks/usePresses';
+import type { PressHandlers } from '../hooks/usePresses';
 import { useShapes } from '../hooks/useShapes';
 import type { Extras } from '../hooks/useShapes';
 import { MapFurniture } from './MapFurniture';
 
-interface NetworkMapProps extends Extras {
+interface NetworkMapProps extends Extras, PressHandlers {
   /** The map moves whenever this is a new object. Without one it opens where the main map was left. */
   focus?: Focus;
   /** With null, which means not yet known, the network waits. */
@@ -32,7 +34,7 @@ interface NetworkMapProps extends Extras {
   controls?: ReactNode;
   /** Beside the zoom buttons, along the bottom edge. */
   footer?: ReactNode;
-  onPress?(point: Point, hits: Hits): void;
+  zoomButtons?: boolean;
   onLongPress?(point: Point): void;
   onViewportChange?(viewport: Viewport): void;
 }
@@ -43,7 +45,9 @@ export function NetworkMap({
   hidden = NONE_HIDDEN,
   controls,
   footer,
+  zoomButtons = true,
   onPress,
+  onAssetPress,
   onLongPress,
   onViewportChange,
   ...extras
@@ -58,6 +62,7 @@ export function NetworkMap({
   const network = useNetwork(hidden);
   const shapes = useShapes(network, basemap?.mask, extras);
   const viewport = useRef<Viewport>(undefined);
+  const presses = usePresses({ onPress, onAssetPress });
 
   const opening = useOpeningFocus(basemap);
   const asked = focus ?? opening;
@@ -84,7 +89,7 @@ export function NetworkMap({
   const press = (point: Point): void => {
     if (viewport.current) {
       const { zoom } = viewport.current;
-      onPress?.(
+      presses.press(
         point,
         hitsAt(point, zoom, network.assets, network.lines.lines),
       );
@@ -121,6 +126,7 @@ export function NetworkMap({
             label={t('map.canvas')}
             onPress={press}
             onLongPress={point => onLongPress?.(point)}
+            onZoomGesture={presses.dropWaiting}
             onPan={network.follow}
             onSettle={settle}
             onStyleStall={basemap.abandon}
@@ -130,7 +136,7 @@ export function NetworkMap({
       <MapFurniture
         basemap={basemap}
         controls={controls}
-        onZoom={zoomBy}
+        onZoom={zoomButtons ? zoomBy : undefined}
         onRetry={network.hasFailed ? network.retry : undefined}
       >
         {footer}

@@ -12,7 +12,7 @@ import {
   markerFeature,
   positionFeatures,
 } from '../../../services/map';
-import type { Fix, Overlay, Shapes } from '../../../services/map';
+import type { Fix, Overlay, Pin, Shapes } from '../../../services/map';
 import type { Network } from './useNetwork';
 
 /** What is drawn besides the network itself. */
@@ -21,6 +21,7 @@ export interface Extras {
   /** Drawn above any cluster, with a halo and, where there is room, a code. */
   selected?: Marker | Marker[];
   selectedLine?: DrawnLine;
+  pins?: readonly Pin[];
   fix?: Fix;
 }
 

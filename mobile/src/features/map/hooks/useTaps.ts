@@ -61,9 +61,6 @@ export function useTaps(
     tapped.current = point;
     if (cluster) {
       zoomInOn(cluster.bounds);
-    } else if (assets.length === 1) {
-      // A valve always sits on a line, so lines do not compete with it.
-      openAsset(assets[0]);
     } else if (reached.isOverview && lines.length > MOST_LINES_IN_OVERVIEW) {
       zoomInOn(boundsAround(point, NEIGHBOURHOOD_METRES));
     } else if (assets.length === 0 && lines.length === 1) {
@@ -100,6 +97,7 @@ export function useTaps(
     closeSheet,
     chooseLine: chosen => show({ line: chosen }),
     chooseAsset: asset => {
+      Keyboard.dismiss();
       closeSheet();
       openAsset(asset);
     },

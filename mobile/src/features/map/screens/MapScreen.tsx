@@ -76,6 +76,7 @@ export function MapScreen(): ReactElement {
             controls={controls}
             footer={<MapFooter screen={screen} />}
             onPress={taps.tap}
+            onAssetPress={taps.chooseAsset}
             onLongPress={screen.addAsset}
             onViewportChange={screen.followViewport}
           />

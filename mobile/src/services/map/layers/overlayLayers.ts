@@ -11,6 +11,7 @@ function isGeometry(...types: string[]): ExpressionSpecification {
 const isPoint = isGeometry('Point', 'MultiPoint');
 const isPolygon = isGeometry('Polygon', 'MultiPolygon');
 const isDoubt: ExpressionSpecification = ['==', ['get', 'look'], 'doubt'];
+const isDry: ExpressionSpecification = ['==', ['get', 'look'], 'dry'];
 
 function colourByLook({ tones }: Theme): ExpressionSpecification {
   return [
@@ -37,10 +38,21 @@ export function groundLayers(theme: Theme): LayerSpecification[] {
       paint: { 'fill-color': colourByLook(theme), 'fill-opacity': 0.12 },
     },
     {
+      id: 'overlay-dry',
+      type: 'line',
+      source: 'overlay',
+      filter: isDry,
+      paint: {
+        'line-color': theme.tones.danger.base,
+        'line-width': 4,
+        'line-dasharray': [1.5, 1],
+      },
+    },
+    {
       id: 'overlay-line',
       type: 'line',
       source: 'overlay',
-      filter: ['!', isPoint],
+      filter: ['!', ['any', isPoint, isDry]],
       layout: { 'line-cap': 'round', 'line-join': 'round' },
       paint: {
         'line-color': colourByLook(theme),
