@@ -6,6 +6,7 @@ export * from './collections';
 export * from './editableFields';
 export * from './geometry';
 export * from './inputs';
+export * from './jobs';
 export * from './kinds';
 export type { Edit, EditTarget } from './kinds/assetEdit';
 export type { Block } from './kinds/entry';

@@ -45,6 +45,11 @@ export type StackRoutes = {
       } & Resend)
     | undefined;
   Isolation: { isolationId: string };
+  Trace: { lineId: string; lat: number; lng: number; reportId?: string };
+  Jobs: undefined;
+  Job: { jobId: string };
+  SwitchList: { listId: string };
+  SwitchListForm: ({ listId?: string } & Resend) | undefined;
   Alerts: undefined;
   SyncQueue: undefined;
   OfflineMaps: undefined;

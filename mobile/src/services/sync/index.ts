@@ -1,3 +1,4 @@
+export { enqueue } from './enqueue';
 export type { Draft, Submission } from './enqueue';
 export type { ItemState } from './outbox';
 export { useQueueQuery, useRejectedItem } from './queue';
@@ -7,6 +8,7 @@ export { selectConnection, selectOnline, syncNow } from '../state/syncSlice';
 export type { Connection } from '../state/syncSlice';
 export {
   acknowledgeRejections,
+  asUser,
   discardItem,
   retryItems,
   submitItem,
