@@ -1,4 +1,5 @@
 import type { Store } from '../store/types';
+import { headerScorer } from './columns';
 import type { ImportOptions } from './options';
 import { assetChanges, lineChanges } from './plan/changes';
 import type { Job, Plan } from './plan/plan';
@@ -14,7 +15,10 @@ async function openRows(
   path: string,
   options: ImportOptions,
 ): Promise<Pick<Job, 'interpreter' | 'rows'>> {
-  const { rows, ...layout } = await readSource(path, options);
+  const { rows, ...layout } = await readSource(path, {
+    ...options,
+    scoreHeader: headerScorer(options),
+  });
   const interpreter = new Interpreter(layout, options);
   return { interpreter, rows: interpreter.select(rows) };
 }

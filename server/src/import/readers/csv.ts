@@ -1,7 +1,6 @@
 import Papa from 'papaparse';
-import type { ImportOptions } from '../options';
 import { decodeText, TOO_MANY_ROWS } from './source';
-import type { Source } from './source';
+import type { ReadOptions, Source } from './source';
 import { findHeader, HEADER_SEARCH_ROWS, tableSource } from './table';
 
 const SEPARATORS = [',', ';', '\t', '|'];
@@ -15,7 +14,7 @@ function hasMoreLinesThanASheet(text: string): boolean {
 }
 
 /** Counting separators is misled by decimal commas and titles, so the best header decides. */
-function findSeparator(text: string, options: ImportOptions): string {
+function findSeparator(text: string, options: ReadOptions): string {
   const head = text.slice(0, HEADER_SEARCH_CHARACTERS);
   const scores = SEPARATORS.map(delimiter => {
     const { data } = Papa.parse<string[]>(head, {
@@ -27,7 +26,7 @@ function findSeparator(text: string, options: ImportOptions): string {
   return SEPARATORS[scores.indexOf(Math.max(...scores))];
 }
 
-export function readCsv(bytes: Uint8Array, options: ImportOptions): Source {
+export function readCsv(bytes: Uint8Array, options: ReadOptions): Source {
   const text = decodeText(bytes, options).replace(/\r\n?/g, '\n');
   if (hasMoreLinesThanASheet(text)) {
     throw new Error(TOO_MANY_ROWS);

@@ -1,8 +1,7 @@
-import type { ImportOptions } from '../options';
 import { featureSource } from './features';
 import type { LooseFeature } from './features';
 import { decodeText, readingAs } from './source';
-import type { Source } from './source';
+import type { ReadOptions, Source } from './source';
 
 interface LooseGeoJson extends LooseFeature {
   type?: unknown;
@@ -18,7 +17,7 @@ function declaredCrs({ crs }: LooseGeoJson): string | undefined {
 
 export async function readGeoJson(
   bytes: Uint8Array,
-  options: ImportOptions,
+  options: ReadOptions,
 ): Promise<Source> {
   const text = decodeText(bytes, options);
   const json = await readingAs<LooseGeoJson | null>('GeoJSON', () =>

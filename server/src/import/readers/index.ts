@@ -1,30 +1,34 @@
 import { readFile, stat } from 'node:fs/promises';
 import { extname } from 'node:path';
 import { importLimits } from '../options';
-import type { ImportOptions } from '../options';
 import { readCsv } from './csv';
 import { readGeoJson } from './geojson';
 import { readKml, readKmz } from './kml';
 import { readShapefile } from './shapefile';
 import { TOO_MANY_ROWS } from './source';
-import type { Reader, Source } from './source';
+import type { Reader, ReadOptions, Source } from './source';
 import { readXlsx } from './xlsx';
 
-const readersByExtension: Record<string, Reader | undefined> = {
-  '.geojson': readGeoJson,
-  '.json': readGeoJson,
-  '.zip': readShapefile,
-  '.kml': readKml,
-  '.kmz': readKmz,
+export const tableReaders = {
   '.csv': readCsv,
   '.tsv': readCsv,
   '.txt': readCsv,
   '.xlsx': readXlsx,
 };
 
+const allReaders: Record<string, Reader | undefined> = {
+  '.geojson': readGeoJson,
+  '.json': readGeoJson,
+  '.zip': readShapefile,
+  '.kml': readKml,
+  '.kmz': readKmz,
+  ...tableReaders,
+};
+
 export async function readSource(
   path: string,
-  options: ImportOptions,
+  options: ReadOptions,
+  readersByExtension = allReaders,
 ): Promise<Source> {
   const read = readersByExtension[extname(path).toLowerCase()];
   if (!read) {

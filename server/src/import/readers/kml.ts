@@ -1,9 +1,8 @@
-import type { ImportOptions } from '../options';
 import { unzipMatching } from './archive';
 import { featureSource } from './features';
 import type { LooseFeature } from './features';
 import { chooseLayer, decodeText, readingAs } from './source';
-import type { Source } from './source';
+import type { ReadOptions, Source } from './source';
 import { elementsNamed, findAll } from './xmlElements';
 import type { XmlElement } from './xmlElements';
 
@@ -77,7 +76,7 @@ function* placemarksOf(text: string): Generator<LooseFeature> {
 
 export function readKml(
   bytes: Uint8Array,
-  options: ImportOptions,
+  options: ReadOptions,
 ): Promise<Source> {
   const text = decodeText(bytes, options);
   return readingAs('KML', () => featureSource(placemarksOf(text)));
@@ -85,7 +84,7 @@ export function readKml(
 
 export async function readKmz(
   bytes: Uint8Array,
-  options: ImportOptions,
+  options: ReadOptions,
 ): Promise<Source> {
   const files = await unzipMatching(bytes, /\.kml$/i);
   // GDAL's doc.kml only links to the files that hold the layers.

@@ -1,6 +1,5 @@
 import { parseDbf, parseShp } from 'shpjs';
 import { importLimits } from '../options';
-import type { ImportOptions } from '../options';
 import { unzipMatching } from './archive';
 import { featureSource } from './features';
 import {
@@ -9,7 +8,7 @@ import {
   readingAs,
   TOO_MANY_ROWS,
 } from './source';
-import type { Source } from './source';
+import type { ReadOptions, Source } from './source';
 
 const UNDECODED = '\ufffd';
 const DELETED_MARK = '*'.charCodeAt(0);
@@ -47,7 +46,7 @@ function wholeLetters(text: string): string {
 
 export async function readShapefile(
   bytes: Uint8Array,
-  options: ImportOptions,
+  options: ReadOptions,
 ): Promise<Source> {
   const files = await unzipMatching(bytes, /\.(shp|dbf|prj|cpg)$/i);
   const paths = Object.keys(files);

@@ -1,5 +1,5 @@
+import type { HeaderScorer } from '../headings';
 import { importLimits } from '../options';
-import type { ImportOptions } from '../options';
 import { listed, quoted } from '../problems';
 
 export interface SourceRow {
@@ -26,9 +26,15 @@ export interface Source extends Layout {
   rows: SourceRow[];
 }
 
+export interface ReadOptions {
+  scoreHeader: HeaderScorer;
+  encoding?: string;
+  layer?: string;
+}
+
 export type Reader = (
   bytes: Uint8Array,
-  options: ImportOptions,
+  options: ReadOptions,
 ) => Source | Promise<Source>;
 
 /** Pasting and saving bring in spaces and line ends that look the same as plain ones. */
@@ -55,7 +61,7 @@ export const ENCODING_ADVICE =
 
 export function decodeText(
   bytes: Uint8Array,
-  { encoding = 'utf-8' }: ImportOptions,
+  { encoding = 'utf-8' }: ReadOptions,
 ): string {
   try {
     return new TextDecoder(encoding, { fatal: true }).decode(bytes);

@@ -1,8 +1,6 @@
 import { unguardFormulas } from '../../export/formulaGuard';
-import { headerScorer } from '../columns';
-import type { ImportOptions } from '../options';
 import { tidyText } from './source';
-import type { Source, SourceRow } from './source';
+import type { ReadOptions, Source, SourceRow } from './source';
 
 /** How far down a header is looked for, past titles and notes. */
 export const HEADER_SEARCH_ROWS = 30;
@@ -18,13 +16,12 @@ const filledCount = (cells: readonly string[]): number =>
 
 export function findHeader(
   grid: readonly string[][],
-  options: ImportOptions,
+  options: ReadOptions,
 ): Header {
-  const fieldsNamed = headerScorer(options);
   let best: Header = { index: 0, score: 0 };
   grid.slice(0, HEADER_SEARCH_ROWS).forEach((cells, index) => {
     const width = filledCount(cells);
-    const score = fieldsNamed(cells) + width / (width + 1);
+    const score = options.scoreHeader(cells) + width / (width + 1);
     if (score > best.score) {
       best = { index, score };
     }
@@ -33,7 +30,7 @@ export function findHeader(
 }
 
 /** The rows under the header, without empty ones and repeats of the header. */
-export function tableSource(grid: string[][], options: ImportOptions): Source {
+export function tableSource(grid: string[][], options: ReadOptions): Source {
   const { index: headerIndex } = findHeader(grid, options);
   const columns = (grid[headerIndex] ?? []).map(tidyText);
   const rows: SourceRow[] = [];

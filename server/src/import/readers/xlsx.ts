@@ -1,13 +1,12 @@
 import readWorkbook from 'read-excel-file/universal';
-import type { ImportOptions } from '../options';
 import { checkUnzippedSize } from './archive';
 import { cellText, chooseLayer, readingAs } from './source';
-import type { Source } from './source';
+import type { ReadOptions, Source } from './source';
 import { findHeader, tableSource } from './table';
 
 export async function readXlsx(
   bytes: Uint8Array,
-  options: ImportOptions,
+  options: ReadOptions,
 ): Promise<Source> {
   await checkUnzippedSize(bytes);
   const workbook = await readingAs('an Excel workbook', () =>
