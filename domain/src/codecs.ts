@@ -22,6 +22,15 @@ export const json: Codec = { encode: JSON.stringify, decode: JSON.parse };
 /** The JSON text of GeoJSON coordinates. */
 export const positions: Codec = { encode: encodePoints, decode: decodePoints };
 
+/**
+ * For text that was once required. Older apps store dense rows in a NOT NULL
+ * column, so one null would stop their sync for good.
+ */
+export const blankIfNull: Codec = {
+  encode: value => String(value ?? ''),
+  decode: cell => cell || null,
+};
+
 /** For a field that is mostly empty, which is then NULL. */
 export function jsonUnless(empty: '[]' | '{}'): Codec {
   return {

@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { flag, json, jsonUnless, positions } from './codecs';
+import { blankIfNull, flag, json, jsonUnless, positions } from './codecs';
 import type { Cell, Codec } from './codecs';
 import { limits } from './limits';
 import {
@@ -82,14 +82,14 @@ const table = {
   }),
   reports: collection(reportSchema, {
     nature: 'versioned',
-    codecs: {},
-    subject: ['assetId'],
+    codecs: { assetId: blankIfNull, photoIds: jsonUnless('[]') },
+    subject: ['assetId', 'lineId'],
     longText: ['description'],
     event: { type: 'report.changed', key: 'report' },
   }),
   reportUpdates: collection(reportUpdateSchema, {
     nature: 'log',
-    codecs: {},
+    codecs: { reopened: flag, photoIds: jsonUnless('[]') },
     subject: ['reportId'],
     longText: ['text'],
   }),

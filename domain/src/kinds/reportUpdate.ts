@@ -10,10 +10,10 @@ import {
   versionInput,
 } from '../inputs';
 import { reportStatuses } from '../records';
-import type { Ledger } from '../rules/ledger';
-import { openReportsOnAsset } from '../rules/reports';
-import { reportUpdateRule } from '../rules/reportUpdates';
+import { needsOfSubject, subjectKeyOf } from '../rules/reports';
+import { hasContent, reportUpdateRule } from '../rules/reportUpdates';
 import type { KindEntry } from './entry';
+import { photoIdsInput } from './report';
 
 const payloadSchema = z
   .object({
@@ -24,8 +24,9 @@ const payloadSchema = z
     createdAt: timeInput,
     baseVersion: orElse(versionInput, 0),
     authorId: authorInput,
+    photoIds: photoIdsInput,
   })
-  .refine(update => update.text !== '' || update.statusChange, {
+  .refine(update => hasContent(update) || update.statusChange, {
     path: ['text'],
     error: 'required',
   })
@@ -35,26 +36,18 @@ const payloadSchema = z
 
 export type UpdatePayload = z.infer<typeof payloadSchema>;
 
-function assetIdOf(
-  { reportId }: UpdatePayload,
-  ledger: Ledger,
-): string | undefined {
-  return ledger.reports.get(reportId)?.assetId;
-}
-
 export const reportUpdate: KindEntry<UpdatePayload> = {
   payload: payloadSchema,
   author: payload => payload.authorId,
-  subject: ({ payload }, ledger) =>
-    assetIdOf(payload, ledger) ?? payload.reportId,
-  needs: ({ payload }, ledger) => [
+  subject: ({ payload }, { reports }) =>
+    subjectKeyOf(reports.get(payload.reportId))[1] ?? payload.reportId,
+  needs: ({ payload }, { reports }) => [
     ['reports', payload.reportId],
     ['users', payload.assigneeId],
-    ['assets', assetIdOf(payload, ledger)],
-    [openReportsOnAsset, assetIdOf(payload, ledger)],
+    ...needsOfSubject(reports.get(payload.reportId)),
   ],
-  touches: ({ id, payload }, ledger) => [
-    ['assets', assetIdOf(payload, ledger)],
+  touches: ({ id, payload }, { reports }) => [
+    subjectKeyOf(reports.get(payload.reportId)),
     ['reports', payload.reportId],
     ['reportUpdates', id],
   ],

@@ -10,9 +10,15 @@ export const reportStatuses = [
   'closed',
 ] as const;
 
+const photoIds = z
+  .array(z.string())
+  .default([])
+  .describe('Each is at /photos/{id} once its author has sent it.');
+
+/** About an asset, or else about a place on a line. */
 export const reportSchema = z.object({
   id: z.string(),
-  assetId: z.string(),
+  assetId: z.string().nullable(),
   title: z.string(),
   description: z.string(),
   priority: z.enum(priorities).catch('medium'),
@@ -22,6 +28,14 @@ export const reportSchema = z.object({
   createdAt: time,
   updatedAt: time,
   version: z.int(),
+  lineId: z.string().nullable().default(null),
+  lat: z.number().nullable().default(null),
+  lng: z.number().nullable().default(null),
+  resolvedAt: time
+    .nullable()
+    .default(null)
+    .describe('When it was resolved, or closed while open. Null while open.'),
+  photoIds,
 });
 
 export const reportUpdateSchema = z.object({
@@ -32,6 +46,8 @@ export const reportUpdateSchema = z.object({
   statusChange: z.enum(reportStatuses).nullable().catch(null),
   assigneeId: z.string().nullable(),
   createdAt: time,
+  reopened: z.boolean().default(false),
+  photoIds,
 });
 
 export type Priority = (typeof priorities)[number];

@@ -1,10 +1,10 @@
 import type { Rule } from '../kinds/entry';
 import type { UpdatePayload } from '../kinds/reportUpdate';
 import { can, coversZone } from '../permissions';
-import type { Asset, Refusal, Report } from '../records';
+import type { Asset, Refusal, Report, WaterLine } from '../records';
 import type { Act } from './act';
 import { cameAfter, findSuperseding, isUnseen, stampFields } from './conflicts';
-import { findRows } from './ledger';
+import { findRow, findRows } from './ledger';
 import type { Changes, Ledger, Stamp } from './ledger';
 import {
   canBeAssigned,
@@ -12,6 +12,7 @@ import {
   locksAsset,
   openReportsOnAsset,
   setMaintenance,
+  subjectKeyOf,
   transitionPermission,
 } from './reports';
 import { revise } from './revisions';
@@ -21,13 +22,21 @@ type UpdateAct = Act<UpdatePayload>;
 /** The stamp of the last resolve, close or reopening. */
 const MILESTONE = 'milestone';
 
-function reportWithAsset(
+/** Whether there is more to an update than a change of status. */
+export function hasContent(update: {
+  text: string;
+  photoIds?: readonly string[] | null;
+}): boolean {
+  return Boolean(update.text || update.photoIds?.length);
+}
+
+function reportWithSubject(
   act: UpdateAct,
   ledger: Ledger,
-): { report: Report; asset: Asset } | undefined {
+): { report: Report; subject: Asset | WaterLine } | undefined {
   const report = ledger.reports.get(act.item.payload.reportId);
-  const asset = report && ledger.assets.get(report.assetId);
-  return asset && { report, asset };
+  const subject = report && findRow(ledger, subjectKeyOf(report));
+  return subject && { report, subject };
 }
 
 /** It undoes no work and lifts no lock, so nothing supersedes it. */
@@ -72,18 +81,18 @@ function updateRefusal(act: UpdateAct, ledger: Ledger): Refusal | undefined {
   if (statusChange === 'assigned' && !assigneeId) {
     return 'invalid';
   }
-  const found = reportWithAsset(act, ledger);
+  const found = reportWithSubject(act, ledger);
   if (!found) {
     return 'not_found';
   }
-  const { report, asset } = found;
+  const { report, subject } = found;
   const leastNeeded = statusChange
     ? transitionPermission('new', statusChange)
     : 'fileReports';
   if (!can(act.actor, leastNeeded ?? 'progressReports')) {
     return 'role';
   }
-  if (!coversZone(act.actor, asset.zoneId)) {
+  if (!coversZone(act.actor, subject.zoneId)) {
     return 'zone';
   }
   // A change overtaken by a milestone was a fair one when made: it is superseded, not refused.
@@ -95,13 +104,13 @@ function updateRefusal(act: UpdateAct, ledger: Ledger): Refusal | undefined {
   if (!needed) {
     return 'bad_transition';
   }
-  if (needed === 'reopenReports' && asset.retired) {
+  if (needed === 'reopenReports' && subject.retired) {
     return 'retired';
   }
   if (!can(act.actor, needed)) {
     return 'role';
   }
-  return assigneeId && !(assignee && canBeAssigned(assignee, asset.zoneId))
+  return assigneeId && !(assignee && canBeAssigned(assignee, subject.zoneId))
     ? 'bad_transition'
     : undefined;
 }
@@ -120,33 +129,39 @@ function updateSuperseding(act: UpdateAct, ledger: Ledger): Stamp | undefined {
 }
 
 function applyUpdate(act: UpdateAct, ledger: Ledger): Changes {
-  const found = reportWithAsset(act, ledger);
+  const found = reportWithSubject(act, ledger);
   if (!found) {
     return {};
   }
-  const { report, asset } = found;
+  const { report } = found;
   const { text, statusChange = null, assigneeId = null } = act.item.payload;
+  const status = statusChange ?? report.status;
+  const wasOpen = isOpenStatus(report.status);
+  const isOpen = isOpenStatus(status);
+  const reopened = isOpen && !wasOpen;
+  const finished = wasOpen && !isOpen;
   const next = revise(
     report,
     {
-      status: statusChange ?? report.status,
+      status,
       assigneeId: assigneeId ?? report.assigneeId,
+      ...(finished && { resolvedAt: act.at }),
+      ...(reopened && { resolvedAt: null }),
     },
     act,
   );
 
-  const wasOpen = isOpenStatus(report.status);
-  const isOpen = isOpenStatus(next.status);
   if (statusChange) {
     const fields = wasOpen && isOpen ? ['status'] : ['status', MILESTONE];
     stampFields(ledger, 'reports', next, fields, act);
   }
+  const asset = findRow(ledger, ['assets', report.assetId]);
   const wasLastOpen = (): boolean =>
-    findRows(ledger, openReportsOnAsset, asset.id).length === 1;
+    findRows(ledger, openReportsOnAsset, report.assetId).length === 1;
   let assets: Asset[] = [];
-  if (isOpen && !wasOpen && locksAsset(next.priority)) {
+  if (asset && reopened && locksAsset(next.priority)) {
     assets = setMaintenance(asset, true, act);
-  } else if (wasOpen && !isOpen && wasLastOpen()) {
+  } else if (asset && finished && wasLastOpen()) {
     assets = setMaintenance(asset, false, act);
   }
   const update = {
@@ -157,6 +172,8 @@ function applyUpdate(act: UpdateAct, ledger: Ledger): Changes {
     statusChange,
     assigneeId,
     createdAt: act.at,
+    reopened,
+    photoIds: act.item.payload.photoIds ?? [],
   };
   return { reports: [next], reportUpdates: [update], assets };
 }
@@ -165,11 +182,11 @@ export const reportUpdateRule: Rule<UpdatePayload> = {
   refusal: updateRefusal,
   superseding: updateSuperseding,
   apply: applyUpdate,
-  // What the user wrote is kept, without the change of status beside it.
+  // The text and photos are kept, without the change of status beside them.
   applySuperseded(act, ledger) {
     const { item } = act;
     const payload = { ...item.payload, statusChange: null, assigneeId: null };
-    return payload.text
+    return hasContent(payload)
       ? applyUpdate({ ...act, item: { ...item, payload } }, ledger)
       : {};
   },

@@ -10,9 +10,11 @@ import type {
   Report,
   ReportStatus,
   StaffMember,
+  WaterLine,
 } from '../records';
 import type { Act } from './act';
-import type { Lookup } from './ledger';
+import { findRow } from './ledger';
+import type { Lookup, Need, RowKey } from './ledger';
 import { reviseAsset } from './revisions';
 
 export const openReportStatuses: readonly ReportStatus[] = [
@@ -26,6 +28,21 @@ export const openReportsOnAsset: Lookup<'reports'> = {
   field: 'assetId',
   only: { field: 'status', values: openReportStatuses },
 };
+
+type Naming = Partial<Pick<Report, 'assetId' | 'lineId'>>;
+
+/** The asset or line that a report is about. */
+export function subjectKeyOf(
+  report: Naming | undefined,
+): RowKey<'assets' | 'waterLines'> {
+  return report?.lineId
+    ? ['waterLines', report.lineId]
+    : ['assets', report?.assetId];
+}
+
+export function needsOfSubject(report: Naming | undefined): Need[] {
+  return [subjectKeyOf(report), [openReportsOnAsset, report?.assetId]];
+}
 
 export function isOpenStatus(status: ReportStatus): boolean {
   return openReportStatuses.includes(status);
@@ -71,9 +88,9 @@ export function transitionsOffered(
 
 export function reportRefusal(
   actor: Actor,
-  asset: Asset | undefined,
+  subject: Asset | WaterLine | undefined,
 ): Refusal | undefined {
-  return refusalOn(asset, actor, 'fileReports');
+  return refusalOn(subject, actor, 'fileReports');
 }
 
 export function setMaintenance(
@@ -87,10 +104,12 @@ export function setMaintenance(
 }
 
 export const reportRule: Rule<ReportPayload> = {
-  refusal: ({ actor, item }, { assets }) =>
-    reportRefusal(actor, assets.get(item.payload.assetId)),
-  apply(act, { assets }) {
-    const { assetId, title, description, priority } = act.item.payload;
+  refusal: ({ actor, item }, ledger) =>
+    reportRefusal(actor, findRow(ledger, subjectKeyOf(item.payload))),
+  apply(act, ledger) {
+    const { payload } = act.item;
+    const { assetId = null, lineId = null, lat = null, lng = null } = payload;
+    const { title, description, priority, photoIds } = payload;
     const report: Report = {
       id: act.item.id,
       assetId,
@@ -103,8 +122,13 @@ export const reportRule: Rule<ReportPayload> = {
       createdAt: act.at,
       updatedAt: act.at,
       version: 1,
+      lineId,
+      lat,
+      lng,
+      resolvedAt: null,
+      photoIds: photoIds ?? [],
     };
-    const asset = assets.get(assetId);
+    const asset = findRow(ledger, ['assets', assetId]);
     return {
       reports: [report],
       assets:

@@ -1,8 +1,9 @@
 import { readShown } from '../../services/database';
 import { searchAssets } from '../../services/database/map';
-import { localApi, localQuery, readAsset } from '../../services/state';
+import { localApi, localQuery } from '../../services/state';
 import { readOpenReports, readReportPage } from './reportRows';
 import type { Bookmark, ReportPage, ReportTab } from './reportRows';
+import { readSubject } from './subjects';
 
 export const {
   useAssetChoicesQuery,
@@ -25,15 +26,15 @@ export const {
         ({ queryArg, pageParam }) =>
         (db, { user }) =>
           readReportPage(db, queryArg, user.id, pageParam),
-      providesTags: ['reports', 'assets'],
+      providesTags: ['reports', 'assets', 'waterLines'],
     }),
     reportDetail: localQuery(
       build,
-      ['reports', 'reportUpdates', 'assets'],
+      ['reports', 'reportUpdates', 'assets', 'waterLines'],
       async (db, id: string) => {
         const [report] = await readShown(db, 'reports', 'WHERE id = ?', [id]);
-        const asset = report && (await readAsset(db, report.assetId));
-        if (!asset) {
+        const subject = report && (await readSubject(db, report));
+        if (!subject) {
           return null;
         }
         const [updates, openReports] = await Promise.all([
@@ -43,10 +44,10 @@ export const {
             'WHERE reportId = ? ORDER BY createdAt DESC, id DESC',
             [id],
           ),
-          readOpenReports(db, asset.id, 2),
+          readOpenReports(db, subject.id, 2),
         ]);
         const isLastOpen = openReports.length === 1 && openReports[0].id === id;
-        return { report, asset, updates, isLastOpen };
+        return { report, subject, updates, isLastOpen };
       },
     ),
   }),

@@ -1,12 +1,13 @@
 import { openReportStatuses, priorities } from '@waterops/domain';
 import type { Cell, Priority, Report, ReportStatus } from '@waterops/domain';
-import { LIST, queryList, readShown } from '../../services/database';
+import { readShown } from '../../services/database';
 import type { LocalDatabase, Shown } from '../../services/database';
+import { withSubjectCodes } from './subjects';
 
 export const reportTabs = ['open', 'mine', 'done'] as const;
 export type ReportTab = (typeof reportTabs)[number];
 
-export type ListedReport = Shown<Report> & { assetCode: string | undefined };
+export type ListedReport = Shown<Report> & { subjectCode: string | undefined };
 
 /** The last row of a page, and the run that it belongs to. */
 export interface Bookmark extends Pick<Report, 'id' | 'createdAt'> {
@@ -91,19 +92,7 @@ export async function readReportPage(
     }
   }
 
-  const assets = await queryList<{ id: string; code: string }>(
-    db,
-    `SELECT id, code FROM shownAssets WHERE id IN ${LIST}`,
-    new Set(reports.map(report => report.assetId)),
-  );
-  const codes = new Map(assets.map(({ id, code }) => [id, code]));
-  return {
-    reports: reports.map(report => ({
-      ...report,
-      assetCode: codes.get(report.assetId),
-    })),
-    next,
-  };
+  return { reports: await withSubjectCodes(db, reports), next };
 }
 
 /** One asset's open reports, urgent first and then newest first. */

@@ -1,5 +1,7 @@
 import { isOpenStatus, locksAsset } from '@waterops/domain';
-import type { Asset, Report, ReportStatus } from '@waterops/domain';
+import type { Report, ReportStatus } from '@waterops/domain';
+import { isAsset } from './subjects';
+import type { Subject } from './subjects';
 
 export type Step =
   | 'assign'
@@ -29,19 +31,21 @@ export function effectsOf(
   step: Step,
   {
     report,
-    asset,
+    subject,
     isLastOpen,
-  }: { report: Report; asset: Asset; isLastOpen: boolean },
+  }: { report: Report; subject: Subject; isLastOpen: boolean },
 ): ('unlocks' | 'locks' | 'final')[] {
   const applies = {
     unlocks:
       (step === 'resolve' || step === 'close') &&
       isLastOpen &&
-      asset.underMaintenance,
+      isAsset(subject) &&
+      subject.underMaintenance,
     locks:
       step === 'reopen' &&
       locksAsset(report.priority) &&
-      !asset.underMaintenance,
+      isAsset(subject) &&
+      !subject.underMaintenance,
     final: step === 'close',
   };
   return (['unlocks', 'locks', 'final'] as const).filter(name => applies[name]);

@@ -1,1 +1,36 @@
-export const photos = {};
+export const photos = {
+  label: 'الصور (اختيارية)',
+  hint: 'الحد الأقصى {{photosPerItem}}. تُرسل الصور بعد النص.',
+  camera: 'التقاط صورة',
+  library: 'اختيار صورة',
+  numbered: 'الصورة {{number}} من {{total}}',
+  remove: 'إزالة الصورة',
+  previous: 'الصورة السابقة',
+  next: 'الصورة التالية',
+  count_zero: 'لا صور',
+  count_one: 'صورة واحدة',
+  count_two: 'صورتان',
+  count_few: '{{count}} صور',
+  count_many: '{{count}} صورة',
+  count_other: '{{count}} صورة',
+  unsent_zero: 'لا صور تنتظر الإرسال.',
+  unsent_one: 'صورة واحدة تنتظر الإرسال.',
+  unsent_two: 'صورتان تنتظران الإرسال.',
+  unsent_few: '{{count}} صور تنتظر الإرسال.',
+  unsent_many: '{{count}} صورة تنتظر الإرسال.',
+  unsent_other: '{{count}} صورة تنتظر الإرسال.',
+  missing: {
+    unsent: 'لم تصل بعد',
+    offline: 'تحتاج إلى اتصال',
+  },
+  problem: {
+    permission:
+      'لا يملك التطبيق إذن استخدام الكاميرا. اسمح به من إعدادات الجهاز، أو اختر صورة.',
+    noCamera: 'لا توجد كاميرا في هذا الجهاز. اختر صورة بدلًا من ذلك.',
+    unreadable: 'تعذّرت قراءة هذه الصورة. جرّب صورة أخرى.',
+    tooLarge: 'هذه الصورة أكبر من أن تُرسل. جرّب صورة أخرى.',
+    tooMany: 'لم تُضف بعض الصور: الحد الأقصى {{photosPerItem}}.',
+    storage:
+      'لم تُضف الصورة: تعذّر تخزينها على هذا الجهاز. حرّر بعض المساحة وأعد المحاولة.',
+  },
+};

@@ -14,6 +14,7 @@ import { useNames } from '../hooks/useNames';
 import { useReportDetail } from '../hooks/useReportDetail';
 import type { ReportRecords } from '../hooks/useReportDetail';
 import { stepTo } from '../steps';
+import { isAsset } from '../subjects';
 import { AssetRow } from './AssetRow';
 import { ReportBadges } from './ReportBadges';
 import { Timeline } from './Timeline';
@@ -28,7 +29,7 @@ export function ReportPage({ records }: ReportPageProps): ReactElement {
   const navigation = useNavigation();
   const names = useNames();
   const detail = useReportDetail(records);
-  const { report, asset, updates } = records;
+  const { report, subject, updates } = records;
   // The sheet of people closes on a choice, so the page has to say that it was not saved.
   const assigningFailure =
     detail.entry.change?.to === 'assigned' && detail.failure;
@@ -36,7 +37,7 @@ export function ReportPage({ records }: ReportPageProps): ReactElement {
   return (
     <Page
       title={t('reports.detail.title')}
-      subtitle={asset.code}
+      subtitle={subject.code}
       footer={
         <>
           {assigningFailure && (
@@ -83,12 +84,14 @@ export function ReportPage({ records }: ReportPageProps): ReactElement {
           ))}
         </ButtonRow>
       )}
-      <AssetRow
-        asset={asset}
-        onPress={() =>
-          navigation.navigate('AssetDetail', { assetId: asset.id })
-        }
-      />
+      {isAsset(subject) && (
+        <AssetRow
+          asset={subject}
+          onPress={() =>
+            navigation.navigate('AssetDetail', { assetId: subject.id })
+          }
+        />
+      )}
       <Timeline report={report} updates={updates} />
       <UpdateSheets records={records} detail={detail} />
     </Page>

@@ -14,11 +14,11 @@ import { ReportBadges } from './ReportBadges';
 interface ReportRowProps {
   report: Shown<Report>;
   /** Left out where the asset is already named. */
-  assetCode?: string;
+  subjectCode?: string;
 }
 
 export const ReportRow = memo(
-  ({ report, assetCode }: ReportRowProps): ReactElement => {
+  ({ report, subjectCode }: ReportRowProps): ReactElement => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const format = useFormat();
@@ -31,7 +31,7 @@ export const ReportRow = memo(
         tone={isOpen ? priorityTones[report.priority] : 'neutral'}
         title={report.title}
         meta={joinFacts(
-          assetCode,
+          subjectCode,
           format.age(report.createdAt),
           report.assigneeId
             ? names.person(report.assigneeId)

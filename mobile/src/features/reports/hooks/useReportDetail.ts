@@ -4,7 +4,6 @@ import {
   transitionsOffered,
 } from '@waterops/domain';
 import type {
-  Asset,
   Report,
   ReportStatus,
   ReportUpdate,
@@ -18,10 +17,11 @@ import { useSubmit } from '../../../services/sync';
 import { useToast } from '../../../shared/components';
 import { stepTo } from '../steps';
 import type { Step } from '../steps';
+import type { Subject } from '../subjects';
 
 export interface ReportRecords {
   report: Shown<Report>;
-  asset: Shown<Asset>;
+  subject: Subject;
   updates: Shown<ReportUpdate>[];
   /** Whether it is the only open report on its asset. */
   isLastOpen: boolean;
@@ -50,7 +50,7 @@ export interface ReportDetail {
 
 export function useReportDetail({
   report,
-  asset,
+  subject,
 }: ReportRecords): ReportDetail {
   const { t } = useTranslation();
   const toast = useToast();
@@ -58,7 +58,7 @@ export function useReportDetail({
   const { data: staff = [] } = useStaffQuery();
   const { submit, isSaving, problem, forgetProblem } = useSubmit();
   const [entry, setEntry] = useState<Entry>({ sheet: null });
-  const isInMyZones = coversZone(user, asset.zoneId);
+  const isInMyZones = coversZone(user, subject.zoneId);
   const transitions = transitionsOffered(user, report.status);
   // A slow save must not close a sheet that was opened after its own.
   const close = (): void =>
@@ -67,7 +67,7 @@ export function useReportDetail({
   return {
     isInMyZones,
     transitions,
-    assignees: staff.filter(member => canBeAssigned(member, asset.zoneId)),
+    assignees: staff.filter(member => canBeAssigned(member, subject.zoneId)),
     entry,
     failure: problem && t(`common.block.${problem}`),
     isSaving,

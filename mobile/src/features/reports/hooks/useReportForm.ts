@@ -2,11 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import {
   can,
+  idInput,
   locksAsset,
   reportFieldsSchema,
   reportRefusal,
 } from '@waterops/domain';
-import type { Asset, ReportFields } from '@waterops/domain';
+import type { Asset } from '@waterops/domain';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import type { Control, RefCallBack } from 'react-hook-form';
 import type { z } from 'zod';
@@ -18,8 +19,14 @@ import { useToast } from '../../../shared/components';
 import type { SavableForm } from '../../../shared/components';
 import { useLeaveGuard } from '../../../shared/utils';
 
+const formSchema = reportFieldsSchema.extend({ assetId: idInput });
+
 interface ReportForm extends SavableForm {
-  control: Control<z.input<typeof reportFieldsSchema>, unknown, ReportFields>;
+  control: Control<
+    z.input<typeof formSchema>,
+    unknown,
+    z.output<typeof formSchema>
+  >;
   asset: Shown<Asset> | null | undefined;
   assetError: string | undefined;
   assetSearchRef: RefCallBack;
@@ -35,7 +42,7 @@ export function useReportForm(presetAssetId = ''): ReportForm {
   const user = useUser();
   const { submit, isSaving, problem } = useSubmit();
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(reportFieldsSchema),
+    resolver: zodResolver(formSchema),
     defaultValues: {
       assetId: presetAssetId,
       title: '',

@@ -51,7 +51,7 @@ export function ReportListScreen(): ReactElement {
         testID="report-list"
         data={list.reports}
         renderItem={({ item }) => (
-          <ReportRow report={item} assetCode={item.assetCode} />
+          <ReportRow report={item} subjectCode={item.subjectCode} />
         )}
         isLoading={list.isLoading}
         onEndReached={list.loadMore}
