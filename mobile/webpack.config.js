@@ -40,7 +40,7 @@ function precompression() {
   ];
 }
 
-module.exports = (_env, { mode, outputPath }) => {
+module.exports = ({ live }, { mode, outputPath }) => {
   const isProduction = mode === 'production';
   return {
     context: __dirname,
@@ -84,7 +84,10 @@ module.exports = (_env, { mode, outputPath }) => {
       ],
     },
     plugins: [
-      new DefinePlugin({ __DEV__: !isProduction }),
+      new DefinePlugin({
+        __DEV__: !isProduction,
+        'process.env.LIVE_RELOAD': Boolean(live),
+      }),
       new HtmlPlugin({ template: 'public/index.html' }),
       new CssPlugin({ filename: 'static/[name].[contenthash].css' }),
       new CopyPlugin({
@@ -96,17 +99,19 @@ module.exports = (_env, { mode, outputPath }) => {
           },
         ],
       }),
-      new GenerateSW({
-        swDest: 'service-worker.js',
-        navigateFallback: '/index.html',
-        navigateFallbackDenylist: [/^\/(openapi\.json|health|ready)$/],
-        exclude: [/\.(br|gz|txt)$/],
-        maximumFileSizeToCacheInBytes: 32 * 1024 * 1024,
-        inlineWorkboxRuntime: true,
-        disableDevLogs: true,
-        clientsClaim: true,
-        skipWaiting: true,
-      }),
+      // It would serve the last build in place of the one just made.
+      !live &&
+        new GenerateSW({
+          swDest: 'service-worker.js',
+          navigateFallback: '/index.html',
+          navigateFallbackDenylist: [/^\/(openapi\.json|health|ready)$/],
+          exclude: [/\.(br|gz|txt)$/],
+          maximumFileSizeToCacheInBytes: 32 * 1024 * 1024,
+          inlineWorkboxRuntime: true,
+          disableDevLogs: true,
+          clientsClaim: true,
+          skipWaiting: true,
+        }),
       ...(isProduction ? precompression() : []),
     ],
     optimization: {

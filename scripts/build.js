@@ -46,28 +46,33 @@ function buildIfStale(name, sources, build) {
   }
 }
 
+function bundleOptions(outfile) {
+  return {
+    absWorkingDir: root,
+    entryPoints: ['server/src/main.ts'],
+    outfile,
+    bundle: true,
+    platform: 'node',
+    target: 'node20',
+    external: [
+      ...Object.keys(require('../package.json').dependencies),
+      'pg-native',
+    ],
+    banner: { js: '#!/usr/bin/env node' },
+    logLevel: 'warning',
+  };
+}
+
+function copyServerAssets(bundle) {
+  fs.cpSync(path.join(root, 'server/assets'), path.join(bundle, '../assets'), {
+    recursive: true,
+  });
+}
+
 function buildServer() {
   buildIfStale('server', serverSources, () => {
-    require('esbuild').buildSync({
-      absWorkingDir: root,
-      entryPoints: ['server/src/main.ts'],
-      outfile: serverBundle,
-      bundle: true,
-      platform: 'node',
-      target: 'node20',
-      external: [
-        ...Object.keys(require('../package.json').dependencies),
-        'pg-native',
-      ],
-      banner: { js: '#!/usr/bin/env node' },
-      logLevel: 'warning',
-    });
-    const assets = path.join(root, 'server/assets');
-    if (fs.existsSync(assets)) {
-      fs.cpSync(assets, path.join(buildDir, 'server/assets'), {
-        recursive: true,
-      });
-    }
+    require('esbuild').buildSync(bundleOptions(serverBundle));
+    copyServerAssets(serverBundle);
     // Outside the repository, the bundle would not find its native modules.
     const modules = path.join(buildDir, 'node_modules');
     if (!buildDir.startsWith(root) && !fs.existsSync(modules)) {
@@ -92,7 +97,13 @@ function buildWeb() {
   });
 }
 
-module.exports = { buildServer, buildWeb, serverBundle };
+module.exports = {
+  buildServer,
+  buildWeb,
+  bundleOptions,
+  copyServerAssets,
+  serverBundle,
+};
 
 if (require.main === module) {
   buildServer();

@@ -19,4 +19,6 @@ AppRegistry.runApplication('WaterOps', {
 });
 
 // Browsers offer none on plain HTTP, where the app says why it cannot start.
-navigator.serviceWorker?.register('/service-worker.js').catch(console.error);
+if (!process.env.LIVE_RELOAD) {
+  navigator.serviceWorker?.register('/service-worker.js').catch(console.error);
+}
