@@ -54,3 +54,9 @@ export type Priority = (typeof priorities)[number];
 export type ReportStatus = (typeof reportStatuses)[number];
 export type Report = z.infer<typeof reportSchema>;
 export type ReportUpdate = z.infer<typeof reportUpdateSchema>;
+
+export const awaitedPhotosSchema = z.object({ ids: z.array(z.string()) });
+
+export function isJpeg(bytes: Uint8Array): boolean {
+  return bytes[0] === 0xff && bytes[1] === 0xd8 && bytes[2] === 0xff;
+}
