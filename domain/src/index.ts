@@ -4,6 +4,7 @@ export { decodePoints, encodePoints } from './codecs';
 export type { Cell } from './codecs';
 export * from './collections';
 export * from './editableFields';
+export * from './formulaGuard';
 export * from './geometry';
 export * from './inputs';
 export * from './jobs';

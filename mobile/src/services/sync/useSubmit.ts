@@ -13,7 +13,7 @@ export interface Submitter {
   forgetProblem(): void;
 }
 
-export function useSubmit(): Submitter {
+export function useSubmit(queue = submitItem): Submitter {
   const dispatch = useAppDispatch();
   const [isSaving, setSaving] = useState(false);
   const [problem, setProblem] = useState<Submitter['problem']>();
@@ -30,7 +30,7 @@ export function useSubmit(): Submitter {
       }
       isUnderWay.current = true;
       setSaving(true);
-      const submission = await dispatch(submitItem(draft));
+      const submission = await dispatch(queue(draft));
       isUnderWay.current = false;
       setSaving(false);
       setProblem(submission.ok ? undefined : submission.problem);
