@@ -1,6 +1,7 @@
 import { NativeModules } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 import { ImagePicker } from './fakes/camera';
+import { RNCClipboard } from './fakes/clipboard';
 import { ReactNativeFs } from './fakes/files';
 import {
   NativeRNFBTurboApp,
@@ -25,6 +26,7 @@ Object.assign(NativeModules, {
   PermissionsAndroid,
   ReactNativeFs,
   RNAsyncStorage,
+  RNCClipboard,
   RNCGeolocation,
   RNCNetInfo,
   RNDeviceInfo,

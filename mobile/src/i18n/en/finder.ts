@@ -1,1 +1,42 @@
-export const finder = {};
+export const finder = {
+  open: 'Find it',
+  title: 'Find {{code}}',
+  locating: 'Finding your position…',
+  denied:
+    'Location is off for this app. Allow it in the device’s settings to see the distance and direction.',
+  unavailable:
+    'Could not find your position. Turn location on, or move into the open.',
+  approximate:
+    'Your position is approximate. Allow precise location, or move into the open.',
+  metres: '{{value}} m',
+  kilometres: '{{value}} km',
+  about: 'About {{distance}}',
+  within: 'Within {{distance}}',
+  lookAround: 'Look around you',
+  noDirection: 'Direction unknown',
+  accuracy: 'Accuracy: {{distance}}',
+  upIsNorth: 'Up is north',
+  upIsAhead: 'Up is the way you are going',
+  north: 'N',
+  compass: {
+    n: 'North',
+    ne: 'North-east',
+    e: 'East',
+    se: 'South-east',
+    s: 'South',
+    sw: 'South-west',
+    w: 'West',
+    nw: 'North-west',
+  },
+  locationNote: 'Location note',
+  coordinates: 'Coordinates',
+  directions: 'Directions',
+  copy: 'Copy',
+  copied: 'Copied',
+  share: 'Share',
+  failed: {
+    directions: 'This device has no maps app. Copy the coordinates instead.',
+    copy: 'The coordinates could not be copied.',
+    share: 'The place could not be shared. Copy the coordinates instead.',
+  },
+};

@@ -1,8 +1,8 @@
 import Geolocation from '@react-native-community/geolocation';
 import { PermissionsAndroid, Platform } from 'react-native';
-import { readPosition } from './position';
+import { readPosition, watchPosition } from './position';
 import { settings } from './settings';
-import type { Locator } from './types';
+import type { Locator, Unsubscribe } from './types';
 
 // Neither platform tells "refused" from "never asked" without asking, so a refusal is remembered.
 const REFUSED = 'locationRefused';
@@ -24,7 +24,15 @@ async function isStillRefused(): Promise<boolean> {
     ));
   }
   // iOS does not ask twice: while the refusal stands, this fails at once.
-  return (await readPosition(PROBE_MS)).status === 'denied';
+  return (await readPosition({ timeout: PROBE_MS })).status === 'denied';
+}
+
+/** On Android, a user who allows only an approximate position has refused the GPS. */
+async function mayUseGps(): Promise<boolean> {
+  return (
+    Platform.OS !== 'android' ||
+    PermissionsAndroid.check('android.permission.ACCESS_FINE_LOCATION')
+  );
 }
 
 export const locator: Locator = {
@@ -37,8 +45,28 @@ export const locator: Locator = {
     return isRefused;
   },
   async locate() {
-    const outcome = await readPosition();
+    let outcome = await readPosition();
+    if (outcome.status === 'unavailable' && !(await mayUseGps())) {
+      outcome = await readPosition({ enableHighAccuracy: false });
+    }
     await settings.write(REFUSED, outcome.status === 'denied');
     return outcome;
+  },
+  follow(listener) {
+    let isWanted = true;
+    let stopWatching: Unsubscribe | undefined;
+    void locator.locate().then(async first => {
+      const enableHighAccuracy = await mayUseGps();
+      if (isWanted) {
+        listener(first);
+        if (first.status !== 'denied') {
+          stopWatching = watchPosition(listener, { enableHighAccuracy });
+        }
+      }
+    });
+    return () => {
+      isWanted = false;
+      stopWatching?.();
+    };
   },
 };

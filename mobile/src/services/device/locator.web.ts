@@ -1,4 +1,4 @@
-import { readPosition } from './position';
+import { readPosition, watchPosition } from './position';
 import type { Locator } from './types';
 
 export const locator: Locator = {
@@ -9,4 +9,5 @@ export const locator: Locator = {
     return state === 'denied';
   },
   locate: () => readPosition(),
+  follow: watchPosition,
 };

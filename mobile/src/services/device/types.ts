@@ -20,13 +20,28 @@ export interface Foreground {
 }
 
 export type LocationOutcome =
-  | { status: 'found'; point: Point; accuracyMetres: number }
+  | {
+      status: 'found';
+      point: Point;
+      accuracyMetres: number;
+      /** The way that the user is moving, in degrees clockwise from north. */
+      course?: number;
+    }
   | { status: 'denied' | 'unavailable' };
 
 export interface Locator {
   /** Whether the user has refused location. It never prompts. */
   isDenied(): Promise<boolean>;
   locate(): Promise<LocationOutcome>;
+  /** Calls back as the user moves. */
+  follow(listener: (outcome: LocationOutcome) => void): Unsubscribe;
+}
+
+export interface OtherApps {
+  hasAppleMaps: boolean;
+  copy(text: string): Promise<void>;
+  /** Some desktop browsers have no share sheet. */
+  share?(text: string): Promise<unknown>;
 }
 
 export interface Disk {

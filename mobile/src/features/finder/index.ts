@@ -1,0 +1,1 @@
+export { FindIt } from './components/FindIt';
