@@ -1,6 +1,8 @@
 import { lengthInMetres, traceLimits, traceSection } from '../../src';
 import {
   codes,
+  grid,
+  inlet,
   line,
   lineCodes,
   place,
@@ -63,7 +65,7 @@ describe('connections', () => {
     },
   );
 
-  test('lines that cross do not join, even at a shared point', async () => {
+  test('lines that cross do not join, even at a vertex of one', async () => {
     const crossing = line('OVER', [20, -50], [20, 0], [20, 50]);
     expect(await answer([...main, crossing], [0, 0])).toEqual(
       plain(['W', 'E'], ['MAIN']),
@@ -72,6 +74,25 @@ describe('connections', () => {
       await answer([...main, crossing], [20, 0], { lineId: 'OVER' }),
     ).toEqual(plain([], ['OVER']));
   });
+
+  test.each([
+    [20, 0, true],
+    [20, 0.04, true],
+    [124.99, 0.04, true],
+    [20, 0.06, false],
+  ])(
+    'lines with vertices at %d m and %d m further on join: %s',
+    async (x, apart, joins) => {
+      const records = [
+        line('MAIN', [-300, 0], [x, 0], [300, 0]),
+        line('CROSS', [x, -90], [x + apart, 0], [x, 90]),
+        valve('N', [x, 50]),
+      ];
+      expect(await answer(records, [0, 0])).toEqual(
+        joins ? plain(['N'], ['CROSS', 'MAIN']) : plain([], ['MAIN']),
+      );
+    },
+  );
 
   test('retired records are ignored', async () => {
     const retired = [
@@ -224,6 +245,70 @@ describe('valves', () => {
   });
 });
 
+describe('valves that stop no water', () => {
+  test.each(['air', 'washout', 'check', 'control', 'other'])(
+    'one of kind %s bounds nothing, and raises no doubt',
+    async kind => {
+      const others = [
+        valve('ON', [30, 0], { kind, status: 'closed' }),
+        valve('BURST', [0, 0], { kind }),
+        valve('BESIDE', [-20, 2], { kind }),
+      ];
+      const trace = await traceAt([...main, ...others], [0, 0]);
+      expect(codes(trace.valves)).toEqual(['W', 'E']);
+      expect([trace.doubts, trace.valvesAtBreak]).toEqual([[], []]);
+    },
+  );
+
+  test.each([
+    ['ok', 'open', false],
+    ['stiff', 'open', false],
+    ['seized', 'open', true],
+    ['seized', 'closed', false],
+    ['not_found', 'unknown', true],
+    ['not_found', 'closed', false],
+    ['passing', 'open', true],
+    ['passing', 'closed', true],
+  ])(
+    'one found %s that is %s is passed: %s',
+    async (condition, status, isPassed) => {
+      const checked = [30, 200].map(x =>
+        valve(`AT-${x}`, [x, 0], { condition, status }),
+      );
+      const trace = await traceAt([...main, ...checked], [0, 0]);
+      expect([codes(trace.valves), codes(trace.passedValves)]).toEqual(
+        isPassed ? [['W', 'E'], ['AT-30']] : [['AT-30', 'W'], []],
+      );
+    },
+  );
+});
+
+describe('inlets', () => {
+  const feed = inlet('FEED', [20, 0], [20, 200]);
+  const inletsAndValves = async (records, xy = [0, 0]) => {
+    const trace = await traceAt([...main, ...records], xy);
+    return [codes(trace.inlets), codes(trace.valves)];
+  };
+
+  test('one that no valve shuts out is named, with where its water enters', async () => {
+    const { inlets } = await traceAt([...main, feed], [0, 0]);
+    expect(codes(inlets)).toEqual(['FEED']);
+    expect(inlets[0].at.lat).toBeCloseTo(place([20, 200]).lat, 7);
+  });
+
+  test('a valve on it shuts it out, also at its very end, but not for a burst before the valve', async () => {
+    for (const y of [150, 200]) {
+      expect(await inletsAndValves([feed, valve('IN', [20, y])])).toEqual([
+        [],
+        ['W', 'E', 'IN'],
+      ]);
+    }
+    expect(
+      await inletsAndValves([feed, valve('IN', [20, 150])], [20, 170]),
+    ).toEqual([['FEED'], ['IN']]);
+  });
+});
+
 describe('doubts', () => {
   test.each([0.51, 2.9, -1])(
     'an end %d m from a line is marked, seen from either',
@@ -296,16 +381,6 @@ describe('doubts', () => {
 });
 
 describe('cost and limits', () => {
-  function grid(side, block) {
-    return Array.from({ length: side * side }, (_, n) => {
-      const [x, y] = [(n % side) * block, Math.floor(n / side) * block];
-      return [
-        line(`H-${n}`, [x, y], [x + block, y]),
-        line(`V-${n}`, [x, y], [x, y + block]),
-      ];
-    }).flat();
-  }
-
   test('far from any line there is no trace', async () => {
     expect(
       (await traceAt(main, [0, traceLimits.searchMetres - 1])).outcome,

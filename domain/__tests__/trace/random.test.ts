@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { codes, line, lineCodes, traceAt, valve } from './network';
+import { codes, dryAt, line, lineCodes, traceAt, valve, well } from './network';
 
 /*
  * A network is first made as a graph, which is the model, and only then drawn:
@@ -24,12 +24,18 @@ const plans = fc.record({
       startsLine: chance(4),
       valve: chance(3),
       stuck: chance(1),
+      closed: chance(2),
       jitter,
     }),
     STREETS * (SIDE - 1),
   ),
   nodes: list(
-    fc.record({ valve: chance(2), stuck: chance(1), jitter }),
+    fc.record({
+      valve: chance(2),
+      stuck: chance(1),
+      closed: chance(2),
+      jitter,
+    }),
     SIDE * SIDE,
   ),
   turn: fc.integer({ min: 0, max: 359 }),
@@ -45,7 +51,7 @@ function build({ blocks, nodes, turn }) {
   const records = [];
   const stuck = [];
   const addValve = (code, xy, plan) => {
-    records.push(valve(code, xy));
+    records.push(valve(code, xy, { status: plan.closed ? 'closed' : 'open' }));
     if (plan.stuck) {
       stuck.push(code);
     }
@@ -160,4 +166,59 @@ test('the listed valves seal the smallest section, and each of them is needed', 
     { seed: 20270106, numRuns: 500 },
   );
   expect(listedInAll).toBeGreaterThan(1_000);
+}, 60_000);
+
+test('the dry lines are those that a source reaches before the closure and not after', async () => {
+  const wellPlans = fc.array(
+    fc.record({ half: fc.nat(), stopped: chance(2) }),
+    {
+      minLength: 1,
+      maxLength: 3,
+    },
+  );
+  const seen = { someDry: 0, noneDry: 0, noSource: 0 };
+  await fc.assert(
+    fc.asyncProperty(plans, wellPlans, async (plan, wells) => {
+      const { records, stuck, halves, links } = build(plan);
+      fc.pre(halves.length > 0);
+      const halfAt = n => halves[n % halves.length];
+      const burst = halfAt(plan.burst);
+      records.push(
+        ...wells.map(({ half, stopped }, n) =>
+          well(`W-${n}`, halfAt(half).xy, {
+            status: stopped ? 'stopped' : 'running',
+          }),
+        ),
+      );
+      const listed = codes(
+        (await traceAt(records, burst.xy, { stuck })).valves,
+      );
+      const dry = await dryAt(records, burst.xy, { stuck });
+
+      const fedWithout = shut =>
+        new Set(
+          wells
+            .filter(({ stopped }) => !stopped)
+            .flatMap(({ half }) => [
+              ...reachable(links, halfAt(half), code => shut.includes(code)),
+            ]),
+        );
+      if (!fedWithout([]).has(burst)) {
+        seen.noSource++;
+        expect(dry).toEqual({ outcome: 'noSource' });
+        return;
+      }
+      const closed = codes(records.filter(({ status }) => status === 'closed'));
+      const section = reachable(links, burst, code => listed.includes(code));
+      const after = fedWithout([...closed, ...listed]);
+      const lost = [...fedWithout(closed)].filter(
+        half => !after.has(half) && !section.has(half),
+      );
+      seen[lost.length > 0 ? 'someDry' : 'noneDry']++;
+      expect(lineCodes(dry)).toEqual([...new Set(codes(lost))].sort());
+      expect(Math.round(dry.metres / (BLOCK / 2))).toBe(lost.length);
+    }),
+    { seed: 20270109, numRuns: 500 },
+  );
+  expect(Math.min(...Object.values(seen))).toBeGreaterThan(30);
 }, 60_000);

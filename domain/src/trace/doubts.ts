@@ -1,10 +1,12 @@
+import { isShutoff } from '../valves';
 import { covers, passesThrough } from './pipe';
-import type { Pass, Place, Segment } from './pipe';
+import type { Pass, Place, Segment, Vertex } from './pipe';
 import { distance } from './plane';
 import type { Xy } from './plane';
+import { reachable } from './reachable';
 import { isInside, touches } from './section';
 import type { Section } from './section';
-import type { PipeEnd, Square, Survey } from './survey';
+import type { Square, Survey } from './survey';
 import { traceLimits } from './types';
 import type { Doubt, TraceAsset } from './types';
 
@@ -14,7 +16,7 @@ const { joinMetres, doubtMetres } = traceLimits;
  * Whether pipes lead from one place to another within twice `metres` of the spot,
  * through valves too. Fittings drawn close together are then not taken for faults.
  */
-function arePiped(
+export function arePiped(
   segments: readonly Segment[],
   spot: Xy,
   start: Place,
@@ -24,13 +26,11 @@ function arePiped(
   const passes = passesThrough(segments, spot, 2 * metres);
   const passAt = ({ pipe, at }: Place): Pass[] =>
     passes.filter(pass => pass.pipe === pipe && covers(pass, at));
-  const reached = new Set(passAt(start));
-  for (const pass of reached) {
+  const reached = reachable(passAt(start), pass =>
     pass.pipe.joins
       .filter(join => covers(pass, join.at))
-      .flatMap(join => passAt({ pipe: join.other, at: join.otherAt }))
-      .forEach(next => reached.add(next));
-  }
+      .flatMap(join => passAt(join.other)),
+  );
   return passAt(goal).some(pass => reached.has(pass));
 }
 
@@ -42,7 +42,7 @@ function isAtGate({ gates }: Section, { pipe, at }: Place): boolean {
 function gapAt(
   section: Section,
   segments: readonly Segment[],
-  end: PipeEnd,
+  end: Vertex,
 ): Pass | undefined {
   const isEndInside = isInside(section, end);
   return passesThrough(segments, end.xy, doubtMetres).find(
@@ -103,6 +103,7 @@ export function findDoubts(
     }
     doubts.push(
       ...assets
+        .filter(({ asset }) => asset.type === 'well' || isShutoff(asset))
         .filter(isNear)
         .flatMap(placed => assetDoubt(section, segments, placed) ?? []),
     );

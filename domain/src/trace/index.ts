@@ -1,2 +1,3 @@
+export { traceDry } from './traceDry';
 export { traceSection } from './traceSection';
 export * from './types';

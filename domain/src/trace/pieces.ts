@@ -1,5 +1,7 @@
 import { covers } from './pipe';
-import type { Cut, Join, Pipe, Span } from './pipe';
+import type { Cut, Join, Pipe, Place, Span } from './pipe';
+import { traceLimits } from './types';
+import type { TraceAsset } from './types';
 
 /**
  * A pipe is divided into gates, which are the parts within reach of a valve,
@@ -15,19 +17,26 @@ export interface Piece extends Span {
   next?: Piece;
 }
 
-/** The map cannot tell in which order valves this close together stand. */
-const SAME_PLACE_METRES = 0.05;
+type Stops = (valve: TraceAsset) => boolean;
 
 export function isGate(piece: Piece): boolean {
   return piece.cuts.length > 0;
 }
 
-export function pieceAt(pieces: readonly Piece[], at: number): Piece {
+export function middleOf({ pipe, from, to }: Piece): Place {
+  return { pipe, at: (from + to) / 2 };
+}
+
+export function wellsIn(piece: Piece): Cut[] {
+  return piece.pipe.wells.filter(({ at }) => covers(piece, at));
+}
+
+function pieceAt(pieces: readonly Piece[], at: number): Piece {
   const [first, second] = pieces.filter(piece => covers(piece, at));
   return second && isGate(second) ? second : first;
 }
 
-export function divide(pipe: Pipe, passed: ReadonlySet<string>): Piece[] {
+function divide(pipe: Pipe, stops: Stops): Piece[] {
   const pieces: Piece[] = [];
   const add = (from: number, to: number, cuts: Cut[]): void => {
     const previous = pieces[pieces.length - 1];
@@ -39,7 +48,7 @@ export function divide(pipe: Pipe, passed: ReadonlySet<string>): Piece[] {
   };
 
   let reached = 0;
-  const cuts = pipe.cuts.filter(cut => !passed.has(cut.valveId));
+  const cuts = pipe.cuts.filter(({ asset }) => stops(asset));
   for (const cut of cuts.sort((a, b) => a.from - b.from)) {
     const last = pieces[pieces.length - 1];
     if (last && cut.from <= reached) {
@@ -62,6 +71,30 @@ export function divide(pipe: Pipe, passed: ReadonlySet<string>): Piece[] {
   return pieces;
 }
 
+/** Surveyed pipes as pieces, with a gate at each valve that `stops` picks. */
+export class Division {
+  private readonly divided = new Map<Pipe, Piece[]>();
+
+  constructor(private readonly stops: Stops) {}
+
+  piecesOf(pipe: Pipe): Piece[] {
+    const pieces = this.divided.get(pipe) ?? divide(pipe, this.stops);
+    this.divided.set(pipe, pieces);
+    return pieces;
+  }
+
+  pieceAt({ pipe, at }: Place): Piece {
+    return pieceAt(this.piecesOf(pipe), at);
+  }
+
+  neighbours({ previous, next, joins }: Piece): Piece[] {
+    return [
+      ...[previous, next].filter(piece => piece !== undefined),
+      ...joins.map(({ other }) => this.pieceAt(other)),
+    ];
+  }
+}
+
 /** The valves that water meets first on entering a gate from a piece beside it. */
 export function firstCuts(gate: Piece, from: Piece): Cut[] {
   if (from.next !== gate && from.previous !== gate) {
@@ -69,5 +102,7 @@ export function firstCuts(gate: Piece, from: Piece): Cut[] {
   }
   const depth = (cut: Cut): number => Math.abs(cut.at - from.from);
   const least = Math.min(...gate.cuts.map(depth));
-  return gate.cuts.filter(cut => depth(cut) <= least + SAME_PLACE_METRES);
+  return gate.cuts.filter(
+    cut => depth(cut) <= least + traceLimits.samePlaceMetres,
+  );
 }

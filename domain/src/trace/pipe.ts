@@ -1,6 +1,6 @@
 import { between, clamp, distance, isWithinReach } from './plane';
 import type { Plane, Xy } from './plane';
-import type { TraceLine } from './types';
+import type { TraceAsset, TraceLine } from './types';
 
 /** Part of a pipe, in metres from its first point. */
 export interface Span {
@@ -13,30 +13,37 @@ export interface Place {
   at: number;
 }
 
+export interface Vertex extends Place {
+  xy: Xy;
+}
+
 /** One run of a pipe through a circle. `at` is where it is nearest to the centre, `metres` away. */
 export interface Pass extends Span, Place {
   metres: number;
 }
 
+/** Where a valve or a well stands on a pipe. */
 export interface Cut extends Pass {
-  valveId: string;
+  asset: TraceAsset;
 }
 
 export interface Join {
   at: number;
-  other: Pipe;
-  otherAt: number;
+  other: Place;
 }
 
-/** A line on the plane. Its cuts and joins are complete once the squares along it are read. */
-export interface Pipe {
-  id: string;
-  code: string;
+/** A line on the plane. Its cuts, wells and joins are complete once the squares along it are read. */
+export interface Pipe extends Pick<
+  TraceLine,
+  'id' | 'code' | 'zoneId' | 'inlet'
+> {
   path: Xy[];
   /** How far along the pipe each point of the path is. */
   stations: number[];
   length: number;
+  /** The valves that its water runs through. */
   cuts: Cut[];
+  wells: Cut[];
   joins: Join[];
 }
 
@@ -46,14 +53,28 @@ export interface Segment {
   index: number;
 }
 
-export function layPipe({ id, code, points }: TraceLine, plane: Plane): Pipe {
+export function layPipe(
+  { id, code, zoneId, inlet, points }: TraceLine,
+  plane: Plane,
+): Pipe {
   const path = points.map(plane.toXy);
   let length = 0;
   const stations = path.map((xy, index) => {
     length += index && distance(path[index - 1], xy);
     return length;
   });
-  return { id, code, path, stations, length, cuts: [], joins: [] };
+  return {
+    id,
+    code,
+    zoneId,
+    inlet,
+    path,
+    stations,
+    length,
+    cuts: [],
+    wells: [],
+    joins: [],
+  };
 }
 
 export function covers({ from, to }: Span, at: number): boolean {

@@ -1,4 +1,5 @@
-import { divide, firstCuts, isGate, pieceAt } from './pieces';
+import { holdsOpenEnd } from './inlets';
+import { Division, firstCuts, isGate } from './pieces';
 import type { Piece } from './pieces';
 import type { Pass, Pipe, Place } from './pipe';
 import type { Survey } from './survey';
@@ -13,22 +14,14 @@ export interface Section {
   valveIds: Set<string>;
 }
 
-/** Undefined if the section passes the limits. Valves in `passed` stop nothing. */
+/** Undefined if the section passes the limits. Only the valves that `stops` picks can bound it. */
 export async function findSection(
   survey: Survey<TraceAsset>,
   burst: Place,
-  passed: ReadonlySet<string>,
+  stops: (valve: TraceAsset) => boolean,
 ): Promise<Section | undefined> {
-  const divided = new Map<Pipe, Piece[]>();
-  const pieceOn = (pipe: Pipe, at: number): Piece => {
-    const pieces = divided.get(pipe) ?? divide(pipe, passed);
-    divided.set(pipe, pieces);
-    return pieceAt(pieces, at);
-  };
-  const neighbours = (piece: Piece): Piece[] => [
-    ...[piece.previous, piece.next].filter(next => next !== undefined),
-    ...piece.joins.map(({ other, otherAt }) => pieceOn(other, otherAt)),
-  ];
+  const division = new Division(stops);
+  const neighbours = (piece: Piece): Piece[] => division.neighbours(piece);
 
   // A wave at a time, so that each wave's squares are asked for together.
   async function flood(
@@ -37,8 +30,7 @@ export async function findSection(
   ): Promise<Set<Piece> | undefined> {
     const reached = new Set(starts);
     for (let wave = [...reached]; wave.length > 0;) {
-      const joined = wave.flatMap(({ joins }) => joins.map(join => join.other));
-      if (!(await survey.extendAlong(joined))) {
+      if (!(await survey.extendAround(wave)) || survey.isPastLimits()) {
         return undefined;
       }
       wave = [...new Set(wave.flatMap(neighbours))].filter(
@@ -49,17 +41,19 @@ export async function findSection(
     return reached;
   }
 
-  const wet = await flood([pieceOn(burst.pipe, burst.at)], p => !isGate(p));
+  const wet = await flood([division.pieceAt(burst)], p => !isGate(p));
   const met =
     wet && (await flood([...wet].flatMap(neighbours).filter(isGate), isGate));
   if (!wet || !met) {
     return undefined;
   }
 
-  // A gate bounds the section if a pipe outside it leads there, if only through other gates.
+  // A gate bounds the section if an inlet or a pipe outside it leads there, if only through other gates.
   const gates = new Set(
-    [...met].filter(gate =>
-      neighbours(gate).some(piece => !isGate(piece) && !wet.has(piece)),
+    [...met].filter(
+      gate =>
+        holdsOpenEnd(gate) ||
+        neighbours(gate).some(piece => !isGate(piece) && !wet.has(piece)),
     ),
   );
   for (const gate of gates) {
@@ -75,18 +69,17 @@ export async function findSection(
           .filter(next => gates.has(next))
           .flatMap(gate => firstCuts(gate, piece)),
       )
-      .map(cut => cut.valveId),
+      .map(({ asset }) => asset.id),
   );
   const inside = new Map<Pipe, Piece[]>();
-  for (const [pipe, pieces] of divided) {
-    const own = pieces.filter(
-      piece => wet.has(piece) || (met.has(piece) && !gates.has(piece)),
-    );
-    if (own.length > 0) {
-      inside.set(pipe, own);
-    }
+  for (const piece of [...wet, ...met].filter(own => !gates.has(own))) {
+    inside.set(piece.pipe, [...(inside.get(piece.pipe) ?? []), piece]);
   }
   return { inside, gates: [...gates], valveIds };
+}
+
+export function piecesOf({ inside }: Section): Piece[] {
+  return [...inside.values()].flat();
 }
 
 /** Whether any of a pass lies in the section. */

@@ -1,7 +1,9 @@
 import type { Bbox } from '../geometry';
 import type { Point } from '../records';
-import { covers, layPipe, passesThrough } from './pipe';
-import type { Pipe, Place, Segment } from './pipe';
+import { isInLine } from '../valves';
+import { joinEnd, joinSharedVertices } from './junctions';
+import { layPipe, passesThrough } from './pipe';
+import type { Join, Pass, Pipe, Segment, Vertex } from './pipe';
 import { between, distance, isWithinReach, planeAround } from './plane';
 import type { Plane, Xy } from './plane';
 import { traceLimits } from './types';
@@ -13,14 +15,10 @@ const { joinMetres, squareMetres } = traceLimits;
 const MARGIN_METRES = 10;
 const REACH_METRES = squareMetres / 2 + MARGIN_METRES;
 
-export interface PipeEnd extends Place {
-  xy: Xy;
-}
-
 /** An end or an asset belongs to one square. Segments reach a margin beyond it. */
 export interface Square<A> {
   segments: Segment[];
-  ends: PipeEnd[];
+  ends: Vertex[];
   assets: { asset: A; xy: Xy }[];
 }
 
@@ -61,8 +59,8 @@ function widened(one: number, other: number): number[] {
 export class Survey<A extends TraceAsset> {
   readonly plane: Plane;
   readonly squares = new Map<string, Square<A>>();
-  /** Every valve that cuts a pipe. */
-  readonly valves = new Map<string, A>();
+  /** Every asset read, with where it stands on pipes. */
+  readonly assets = new Map<string, { asset: A; on: Pass[] }>();
   private readonly pipes = new Map<string, Pipe>();
   private readonly surveyed = new Set<Pipe>();
 
@@ -73,11 +71,26 @@ export class Survey<A extends TraceAsset> {
     this.plane = planeAround(origin);
   }
 
-  start(): Promise<Square<A>> {
-    return this.read([0, 0]);
+  async squareAt(place: Xy): Promise<Square<A>> {
+    return this.squares.get(keyOf(place)) ?? this.read(place);
   }
 
-  /** Completes the cuts and joins of these pipes. False if that would pass the limits. */
+  /** Whether more has been read than one section may need. */
+  isPastLimits(): boolean {
+    return (
+      this.squares.size > traceLimits.squares ||
+      this.surveyed.size > traceLimits.lines
+    );
+  }
+
+  /** Completes every pipe that joins one of these pieces. */
+  extendAround(pieces: readonly { joins: Join[] }[]): Promise<boolean> {
+    return this.extendAlong(
+      pieces.flatMap(({ joins }) => joins.map(({ other }) => other.pipe)),
+    );
+  }
+
+  /** Completes the cuts, wells and joins of these pipes. False if they cross too many squares. */
   async extendAlong(pipes: Iterable<Pipe>): Promise<boolean> {
     const wanted = new Map<string, Xy>();
     for (const pipe of pipes) {
@@ -90,10 +103,7 @@ export class Survey<A extends TraceAsset> {
         if (!this.squares.has(key)) {
           wanted.set(key, place);
         }
-        if (
-          this.squares.size + wanted.size > traceLimits.squares ||
-          this.surveyed.size > traceLimits.lines
-        ) {
+        if (wanted.size > traceLimits.squares) {
           return false;
         }
       }
@@ -124,39 +134,35 @@ export class Survey<A extends TraceAsset> {
         .map(asset => ({ asset, xy: this.plane.toXy(asset) }))
         .filter(isOwn),
     };
-    this.connect(square);
+    square.ends.forEach(end => joinEnd(end, square.segments));
+    joinSharedVertices(square.segments, isOwn);
+    this.placeAssets(square);
     this.squares.set(key, square);
     return square;
   }
 
-  private pipeOf(line: TraceLine): Pipe {
+  pipeOf(line: TraceLine): Pipe {
     const pipe = this.pipes.get(line.id) ?? layPipe(line, this.plane);
     this.pipes.set(line.id, pipe);
     return pipe;
   }
 
-  private connect({ segments, ends, assets }: Square<A>): void {
-    for (const { pipe, at, xy } of ends) {
-      for (const pass of passesThrough(segments, xy, joinMetres)) {
-        // A pipe may also join itself, as a ring does.
-        if (pass.pipe !== pipe || !covers(pass, at)) {
-          pipe.joins.push({ at, other: pass.pipe, otherAt: pass.at });
-          pass.pipe.joins.push({ at: pass.at, other: pipe, otherAt: at });
-        }
-      }
-    }
+  private placeAssets({ segments, assets }: Square<A>): void {
     for (const { asset, xy } of assets) {
-      if (asset.type === 'valve') {
-        for (const pass of passesThrough(segments, xy, joinMetres)) {
-          pass.pipe.cuts.push({ ...pass, valveId: asset.id });
-          this.valves.set(asset.id, asset);
+      const on = passesThrough(segments, xy, joinMetres);
+      this.assets.set(asset.id, { asset, on });
+      for (const pass of on) {
+        if (asset.type === 'well') {
+          pass.pipe.wells.push({ ...pass, asset });
+        } else if (isInLine(asset)) {
+          pass.pipe.cuts.push({ ...pass, asset });
         }
       }
     }
   }
 }
 
-function endsOf(pipe: Pipe): PipeEnd[] {
+function endsOf(pipe: Pipe): Vertex[] {
   return [
     { pipe, at: 0, xy: pipe.path[0] },
     { pipe, at: pipe.length, xy: pipe.path[pipe.path.length - 1] },

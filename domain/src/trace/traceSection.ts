@@ -1,44 +1,23 @@
 import { metresBetween } from '../geometry';
 import type { Point } from '../records';
+import { cannotStopWater, isShutoff } from '../valves';
 import { findDoubts } from './doubts';
-import { firstCuts } from './pieces';
+import { entryIn } from './inlets';
+import { isolate } from './isolate';
+import { wellsIn } from './pieces';
 import type { Piece } from './pieces';
-import { covers, passesThrough, pathAlong, xyAt } from './pipe';
-import type { Span } from './pipe';
-import { findSection, isInside } from './section';
-import type { Section } from './section';
-import { Survey } from './survey';
-import { traceLimits } from './types';
-import type { NetworkSource, Trace, TraceAsset, TraceRequest } from './types';
-
-/** Runs of adjoining pieces, each drawn on up to the valves at its ends. */
-function spansOf(pieces: readonly Piece[]): Span[] {
-  const edge = (piece: Piece, gate: Piece | undefined): number | undefined =>
-    gate && firstCuts(gate, piece)[0]?.at;
-  const firsts = pieces.filter((piece, i) => pieces[i - 1]?.next !== piece);
-  const lasts = pieces.filter((piece, i) => pieces[i + 1]?.previous !== piece);
-  return firsts.map((first, run) => ({
-    from: edge(first, first.previous) ?? first.from,
-    to: edge(lasts[run], lasts[run].next) ?? lasts[run].to,
-  }));
-}
-
-function wellsOn<A extends TraceAsset>(
-  survey: Survey<A>,
-  section: Section,
-): A[] {
-  return [...survey.squares.values()].flatMap(({ segments, assets }) =>
-    assets
-      .filter(
-        ({ asset, xy }) =>
-          asset.type === 'well' &&
-          passesThrough(segments, xy, traceLimits.joinMetres).some(pass =>
-            isInside(section, pass),
-          ),
-      )
-      .map(({ asset }) => asset),
-  );
-}
+import { xyAt } from './pipe';
+import type { Cut } from './pipe';
+import type { Plane } from './plane';
+import { isInside, piecesOf } from './section';
+import { stretchesOf } from './stretches';
+import type {
+  Inlet,
+  NetworkSource,
+  Trace,
+  TraceAsset,
+  TraceRequest,
+} from './types';
 
 function nearestFirst<Thing extends { code: string }>(
   origin: Point,
@@ -53,50 +32,54 @@ function nearestFirst<Thing extends { code: string }>(
     .map(({ thing }) => thing);
 }
 
-/** Finds the valves that shut off a burst. Every valve counts, whatever its status. */
+function inletsIn(pieces: readonly Piece[], { toPoint }: Plane): Inlet[] {
+  const inlets = new Map<string, Inlet>();
+  for (const piece of pieces) {
+    const entry = entryIn(piece);
+    if (entry !== undefined) {
+      const { code } = piece.pipe;
+      inlets.set(code, { code, at: toPoint(xyAt(piece.pipe, entry)) });
+    }
+  }
+  return [...inlets.values()];
+}
+
+/** Finds the valves that shut off a burst: shut-off valves that can stop water, open or closed. */
 export async function traceSection<A extends TraceAsset>(
   source: NetworkSource<A>,
   request: TraceRequest,
 ): Promise<Trace<A>> {
-  const survey = new Survey(source, request.at);
-  const { segments } = await survey.start();
-  const near = passesThrough(segments, [0, 0], traceLimits.searchMetres).sort(
-    (a, b) => a.metres - b.metres || (a.pipe.code < b.pipe.code ? -1 : 1),
-  );
-  const burst = near.find(({ pipe }) => pipe.id === request.lineId) ?? near[0];
-  if (!burst) {
-    return { outcome: 'noLine' };
+  const isolated = await isolate(source, request);
+  if (isolated.outcome !== 'traced') {
+    return isolated;
   }
-  if (!(await survey.extendAlong([burst.pipe]))) {
-    return { outcome: 'tooLarge' };
-  }
-  const atBreak = burst.pipe.cuts
-    .filter(cut => covers(cut, burst.at))
-    .map(cut => cut.valveId);
-  const passed = new Set([...atBreak, ...(request.stuck ?? [])]);
-  const section = await findSection(survey, burst, passed);
-  if (!section) {
-    return { outcome: 'tooLarge' };
-  }
-
-  const { toPoint } = survey.plane;
-  const at = toPoint(xyAt(burst.pipe, burst.at));
-  const ordered = (assets: A[]): A[] => nearestFirst(at, assets, own => own);
-  const valvesOf = (ids: Iterable<string>): A[] =>
-    ordered([...ids].flatMap(id => survey.valves.get(id) ?? []));
+  const { survey, burst, atBreak, section } = isolated;
+  const pieces = piecesOf(section);
+  const at = survey.plane.toPoint(xyAt(burst.pipe, burst.at));
+  const assetsOf = (ids: Iterable<string>): A[] =>
+    nearestFirst(
+      at,
+      [...new Set(ids)].flatMap(id => survey.assets.get(id)?.asset ?? []),
+      asset => asset,
+    );
+  const assetsAt = (cuts: Cut[]): A[] =>
+    assetsOf(cuts.map(({ asset }) => asset.id));
+  const isPassed = (cut: Cut): boolean =>
+    isShutoff(cut.asset) &&
+    cannotStopWater(cut.asset) &&
+    isInside(section, cut);
   return {
     outcome: 'traced',
     at,
     lineCode: burst.pipe.code,
-    valves: valvesOf(section.valveIds),
-    wells: ordered(wellsOn(survey, section)),
-    valvesAtBreak: valvesOf(atBreak),
-    doubts: nearestFirst(at, findDoubts(survey, section), doubt => doubt.at),
-    stretches: [...section.inside].flatMap(([pipe, pieces]) =>
-      spansOf(pieces).map(span => ({
-        code: pipe.code,
-        points: pathAlong(pipe, span).map(toPoint),
-      })),
+    valves: assetsOf(section.valveIds),
+    wells: assetsAt(pieces.flatMap(wellsIn)),
+    inlets: nearestFirst(at, inletsIn(pieces, survey.plane), own => own.at),
+    valvesAtBreak: assetsAt(atBreak),
+    passedValves: assetsAt(
+      [...section.inside.keys()].flatMap(({ cuts }) => cuts.filter(isPassed)),
     ),
+    doubts: nearestFirst(at, findDoubts(survey, section), doubt => doubt.at),
+    stretches: stretchesOf(pieces, survey.plane),
   };
 }

@@ -56,6 +56,7 @@ test('prints the codes as JSON, and its warnings apart', async () => {
     valves: ['V-N', 'V-S'],
     wells: ['W-ON'],
     lines: ['SPUR', 'TRUNK'],
+    dry: [],
   });
   expect(stderr.trim().split('\n')).toEqual([
     'warning: Well W-MAYBE is in the section, and may be running.',

@@ -24,7 +24,10 @@ export function registerTraceCommand(program: Command): void {
     .command('trace')
     .description('list the valves that isolate a burst, going by the map')
     .requiredOption('--at <lat,lng>', 'where the burst is', parsePoint)
-    .option('--json', 'print the codes of the valves, running wells and lines')
+    .option(
+      '--json',
+      'print the codes of the valves, running wells, lines and dry lines',
+    )
     .action(async ({ at, json }: { at: Point; json?: boolean }) => {
       const { runTrace } = await import('./runTrace');
       await runTrace(at, json ? 'json' : 'text');

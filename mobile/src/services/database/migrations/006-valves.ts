@@ -27,4 +27,6 @@ export const valvesSchema: readonly string[] = [
       createdBy TEXT NOT NULL, createdAt TEXT NOT NULL`,
   ),
   'CREATE INDEX checksByAsset ON checks (assetId, createdAt)',
+  "CREATE INDEX wells ON assets (type) WHERE type = 'well'",
+  'CREATE INDEX inlets ON waterLines (inlet) WHERE inlet = 1',
 ];
