@@ -11,6 +11,7 @@ import { sql } from 'kysely';
 import { extentColumns, lineExtent } from '../store/lineExtent';
 import type { Tables } from '../store/tables';
 import type { Writer } from '../store/types';
+import { expectPhotos } from './expectPhotos';
 
 type Row = RecordOf<Collection> & Record<string, unknown>;
 type Originals = Record<Collection, Map<string, Row>>;
@@ -87,6 +88,7 @@ async function saveCollection(
     ...(stamps ? ['stamps', 'seq'] : []),
   ]);
   await keepRecent(writer, collection, changed);
+  await expectPhotos(writer, changed);
 }
 
 /** Stores every row of the ledger that is not among the originals. */

@@ -101,6 +101,8 @@ export interface Tables extends SyncedTables {
   counter: CounterRow;
   /** One row for each transaction that raised the counter, to `head`. */
   commits: { head: number; mark: string };
+  /** A row is made when an item names the photo, and gets its JPEG later. */
+  photos: { id: string; authorId: string; jpeg: Buffer | null };
   judgedItems: JudgedItemRow;
   accountEvents: AccountEventRow;
   signIns: SignInRow;

@@ -10,7 +10,7 @@ const KEPT_COLUMNS =
   'seq, id, userId, kind, payload, madeAt, subjectId, subjectCode, reportTitle';
 
 /** The device's time and the server's. Neither is trusted alone to say that an item is old. */
-function bothClocks({ clock, serverClock }: Services): number[] {
+export function bothClocks({ clock, serverClock }: Services): number[] {
   return [clock.now(), serverClock.now()];
 }
 

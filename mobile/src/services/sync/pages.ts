@@ -44,6 +44,7 @@ export async function storePage(
   if (page.reset) {
     await tx.execute([
       ...collections.map(name => ({ sql: `DELETE FROM ${name}` })),
+      { sql: 'DELETE FROM alertMarks' },
       ...requeueKeptItems(services),
       storedRefill.write(null),
     ]);

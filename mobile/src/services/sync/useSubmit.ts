@@ -3,17 +3,20 @@ import { useRef, useState } from 'react';
 import type { Draft, Submission } from './enqueue';
 import { submitItem } from './thunks';
 import { useAppDispatch } from '../state/hooks';
+import type { AppThunk } from '../state/types';
 
-export interface Submitter {
+export interface Submitter<D = Draft> {
   /** Gives nothing, and queues nothing, while an earlier call is being saved. */
-  submit(draft: Draft): Promise<Submission | undefined>;
+  submit(draft: D): Promise<Submission | undefined>;
   isSaving: boolean;
   /** Why the last call saved nothing. */
   problem: Block | 'storage' | undefined;
   forgetProblem(): void;
 }
 
-export function useSubmit(queue = submitItem): Submitter {
+export function useSubmit<D extends Draft = Draft>(
+  queue: (draft: D) => AppThunk<Promise<Submission>> = submitItem,
+): Submitter<D> {
   const dispatch = useAppDispatch();
   const [isSaving, setSaving] = useState(false);
   const [problem, setProblem] = useState<Submitter['problem']>();
