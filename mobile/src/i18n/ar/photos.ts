@@ -4,7 +4,7 @@ export const photos = {
   camera: 'التقاط صورة',
   library: 'اختيار صورة',
   numbered: 'الصورة {{number}} من {{total}}',
-  remove: 'إزالة الصورة',
+  remove: 'إزالة الصورة {{number}}',
   previous: 'الصورة السابقة',
   next: 'الصورة التالية',
   count_zero: 'لا صور',

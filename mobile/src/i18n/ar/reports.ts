@@ -1,6 +1,7 @@
 export const reports = {
   title: 'البلاغات',
   newReport: 'بلاغ جديد',
+  reportHere: 'الإبلاغ هنا',
   unassigned: 'غير مُسند',
   assignedTo: 'أُسند إلى {{person}}',
   tabs: { open: 'المفتوحة', mine: 'بلاغاتي', done: 'المحلولة/المغلقة' },
@@ -12,6 +13,11 @@ export const reports = {
   },
   form: {
     asset: 'الأصل',
+    place: 'الموقع',
+    onAPipe: 'للإبلاغ عن خط مياه، اضغط عليه في الخريطة واختر «الإبلاغ هنا».',
+    nearby: 'بلاغات مفتوحة ضمن {{nearbyReportMetres}} م',
+    nearbyHint:
+      'إن كان أحدها عن العطل نفسه فأضف إليه تحديثًا بدلًا من بلاغ جديد.',
     search: 'ابحث بالرمز أو الاسم',
     chooseAsset: 'اختر المحبس أو البئر',
     changeAsset: 'تغيير',
@@ -37,6 +43,9 @@ export const reports = {
     assignee: 'المكلَّف',
     timeline: 'التسلسل الزمني',
     filed: 'قُدّم البلاغ',
+    reopened: 'أُعيد فتح البلاغ',
+    reopenedFor: 'أُعيد فتحه وأُسند إلى {{person}}',
+    isolate: 'العزل هنا',
     update: 'تحديث',
     overtaken: 'غيّر شخص آخر الحالة قبلك. حُفظت ملاحظتك.',
     addUpdate: 'إضافة تحديث',

@@ -4,7 +4,7 @@ export const photos = {
   camera: 'Take photo',
   library: 'Choose photo',
   numbered: 'Photo {{number}} of {{total}}',
-  remove: 'Remove photo',
+  remove: 'Remove photo {{number}}',
   previous: 'Previous photo',
   next: 'Next photo',
   count_one: '{{count}} photo',

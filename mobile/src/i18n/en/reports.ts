@@ -1,6 +1,7 @@
 export const reports = {
   title: 'Reports',
   newReport: 'New report',
+  reportHere: 'Report here',
   unassigned: 'Unassigned',
   assignedTo: 'Assigned to {{person}}',
   tabs: { open: 'Open', mine: 'Mine', done: 'Resolved/Closed' },
@@ -12,6 +13,10 @@ export const reports = {
   },
   form: {
     asset: 'Asset',
+    place: 'Place',
+    onAPipe: 'For a pipe, tap it on the map and choose “Report here”.',
+    nearby: 'Open reports within {{nearbyReportMetres}} m',
+    nearbyHint: 'If one is the same fault, add an update to it instead.',
     search: 'Search by code or name',
     chooseAsset: 'Choose the valve or well',
     changeAsset: 'Change',
@@ -37,6 +42,9 @@ export const reports = {
     assignee: 'Assignee',
     timeline: 'Timeline',
     filed: 'Filed',
+    reopened: 'Reopened',
+    reopenedFor: 'Reopened and assigned to {{person}}',
+    isolate: 'Isolate here',
     update: 'Update',
     overtaken: 'Someone else changed the status first. Your note is kept.',
     addUpdate: 'Add update',

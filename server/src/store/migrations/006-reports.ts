@@ -40,5 +40,6 @@ export function reportsSchema(dialect: Dialect): string[] {
       "authorId" ${text} not null,
       jpeg ${dialect === 'sqlite' ? 'blob' : 'bytea'}
     )`,
+    'create index awaited_photos on photos ("authorId") where jpeg is null',
   ];
 }
