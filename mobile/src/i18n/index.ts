@@ -5,6 +5,7 @@ import { platformLocale } from './platformLocale';
 
 export type { TFunction } from 'i18next';
 export * from './languages';
+export { directionOfText, inReadingOrder, withoutMarks } from './textDirection';
 export * from './translator';
 export { platformLocale, useTranslation };
 

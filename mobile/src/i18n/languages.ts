@@ -26,6 +26,8 @@ export interface PlatformLocale {
   layoutDirection(language: Language): Direction;
   /** Props that set the direction of a view, text or input. */
   directionProps(direction: Direction): object;
+  /** The text with whatever marks hold it to a direction, where props cannot. */
+  directedText(text: string, direction: Direction): string;
   /** The style that holds the whole app to a direction. */
   rootStyle(direction: Direction): { direction?: Direction };
   /** The `textAlign` that puts text at the start of the layout. */

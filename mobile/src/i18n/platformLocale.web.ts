@@ -9,6 +9,7 @@ export const platformLocale: PlatformLocale = {
   },
   layoutDirection: directionOf,
   directionProps: direction => ({ dir: direction }),
+  directedText: text => text,
   rootStyle: () => ({}),
   textStart: direction => (direction === 'rtl' ? 'right' : 'left'),
 };

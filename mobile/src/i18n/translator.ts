@@ -4,6 +4,9 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { ar } from './ar';
 import { en } from './en';
+import { directionOf, languageOf } from './languages';
+import type { Direction } from './languages';
+import { embedded, isolated } from './textDirection';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -11,24 +14,26 @@ declare module 'i18next' {
   }
 }
 
-const ARABIC_LETTER = /[\u0600-\u06ff]/;
-const LATIN_OR_CODE = /[a-z]|\d-\d/i;
-
 export const translator = createInstance();
 
-/** Keeps a name or code in the other script from reordering the sentence around it. */
+/** The direction of the app's own sentences, which on a phone can differ from its layout's. */
+export function sentenceDirection(): Direction {
+  return directionOf(languageOf(translator.language));
+}
+
+/** Keeps a name, code or number from reordering the sentence around it. */
 function isolate(text: string): string {
-  const [foreign, ownDirection] =
-    translator.language === 'ar'
-      ? [LATIN_OR_CODE, '\u200f']
-      : [ARABIC_LETTER, '\u200e'];
-  // The mark keeps a line that begins with the name from taking the name's direction.
-  return foreign.test(text) ? `${ownDirection}\u2068${text}\u2069` : text;
+  return embedded(text, sentenceDirection());
 }
 
 /** Keeps a code, coordinate or address left-to-right inside Arabic text. */
 export function leftToRight(text: string): string {
-  return translator.language === 'ar' ? `\u2066${text}\u2069` : text;
+  return sentenceDirection() === 'rtl' ? isolated(text, 'ltr') : text;
+}
+
+/** Names or codes with commas between, in the order given in either language. */
+export function joinList(items: readonly string[]): string {
+  return items.map(isolate).join(sentenceDirection() === 'rtl' ? '، ' : ', ');
 }
 
 /** One line of facts, such as "V-12 · North · 2 hours ago". Empty ones are left out. */

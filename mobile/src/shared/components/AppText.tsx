@@ -1,7 +1,14 @@
+import { Children } from 'react';
 import type { ReactElement } from 'react';
 import { Text } from 'react-native';
 import type { TextProps } from 'react-native';
-import { platformLocale, useDirection } from '../../i18n';
+import {
+  directionOfText,
+  inReadingOrder,
+  platformLocale,
+  sentenceDirection,
+  useDirection,
+} from '../../i18n';
 import { typeScale, useTheme } from '../../theme';
 import type { TextVariant, Tone } from '../../theme';
 
@@ -13,12 +20,14 @@ interface AppTextProps extends TextProps {
   ltr?: boolean;
 }
 
+/** Stands at the start of the layout, and runs in the direction of its own words. */
 export function AppText({
   variant = 'body',
   tone,
   centered,
   ltr,
   style,
+  children,
   ...text
 }: AppTextProps): ReactElement {
   const { colors, tones } = useTheme();
@@ -26,11 +35,19 @@ export function AppText({
   const color =
     tone === 'muted' ? colors.muted : tone ? tones[tone].ink : colors.text;
   const textAlign = centered ? 'center' : platformLocale.textStart(direction);
+  const parts = Children.toArray(children);
+  const plain = parts.filter(part => typeof part !== 'object');
+  const words = plain.join('');
+  const own = ltr ? 'ltr' : directionOfText(words, sentenceDirection());
   return (
     <Text
-      {...(ltr && platformLocale.directionProps('ltr'))}
+      {...platformLocale.directionProps(words ? own : direction)}
       {...text}
       style={[typeScale[variant], { color, textAlign }, style]}
-    />
+    >
+      {plain.length === parts.length
+        ? platformLocale.directedText(inReadingOrder(words, own), own)
+        : children}
+    </Text>
   );
 }

@@ -2,7 +2,12 @@ import { useState } from 'react';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { TextInput, View } from 'react-native';
 import type { StyleProp, TextInputProps, ViewStyle } from 'react-native';
-import { platformLocale, useDirection } from '../../i18n';
+import {
+  directionOfText,
+  platformLocale,
+  useDirection,
+  withoutMarks,
+} from '../../i18n';
 import {
   corners,
   fonts,
@@ -28,6 +33,8 @@ export function InputBox({
   invalid,
   ltr,
   style,
+  value = '',
+  onChangeText,
   onFocus,
   onBlur,
   ...input
@@ -37,6 +44,9 @@ export function InputBox({
   const direction = useDirection();
   const [isFocused, setFocused] = useState(false);
   const edge = tones[invalid ? 'danger' : 'brand'].base;
+  const typed = value ? directionOfText(value, direction) : direction;
+  // A mark in a password would be drawn as one more dot.
+  const shown = ltr ? value : platformLocale.directedText(value, typed);
   return (
     <View
       style={[
@@ -52,8 +62,12 @@ export function InputBox({
         aria-invalid={invalid}
         // It grows instead. iOS leaves an input that scrolls by itself under the keyboard.
         scrollEnabled={false}
-        {...(ltr && platformLocale.directionProps('ltr'))}
+        {...platformLocale.directionProps(ltr ? 'ltr' : typed)}
         {...input}
+        value={shown}
+        onChangeText={text =>
+          onChangeText?.(shown === value ? text : withoutMarks(text))
+        }
         onFocus={event => {
           setFocused(true);
           onFocus?.(event);
