@@ -1,0 +1,2 @@
+export type { DraftRoute } from './draftStore';
+export { useDraftStore } from './useDraftStore';
