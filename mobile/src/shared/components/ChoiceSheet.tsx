@@ -1,4 +1,4 @@
-import { foldForSearch } from '@waterops/domain';
+import { searchMatcher } from '@waterops/domain';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -35,10 +35,8 @@ export function ChoiceSheet<Value extends string>({
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
   const [search, setSearch] = useState('');
-  const wanted = foldForSearch(search);
-  const matches = choices.filter(choice =>
-    foldForSearch(choice.label).includes(wanted),
-  );
+  const isWanted = searchMatcher(search);
+  const matches = choices.filter(choice => isWanted(choice.label));
   const close = (): void => {
     setSearch('');
     onClose();

@@ -1,13 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { z } from 'zod';
 import { useTranslation } from '../../i18n';
 import type { Tone } from '../../theme';
-import { problemText, useKeyboardIsUp, useLeaveGuard } from '../utils';
+import {
+  problemText,
+  useKeyboardIsUp,
+  useLeaveGuard,
+  useSheetDraft,
+} from '../utils';
 import { AppText } from './AppText';
 import { PushButton } from './PushButton';
 import { Notice } from './Notice';
@@ -18,7 +22,11 @@ interface NoteSheetProps {
   visible: boolean;
   title: string;
   subtitle?: string;
-  note: { label: string; input: z.ZodString };
+  note: { label: string; input: z.ZodString; initial?: string };
+  /** Under the note, such as photos. While unsaved, it is guarded as typed text is. */
+  attached?: { view: ReactNode; isUnsaved: boolean };
+  /** Names what the note is about. With it, a half-written note outlives the session and the app. */
+  draftKey?: string;
   confirm: { label: string; tone?: Tone; busy: boolean };
   /** Why the last try saved nothing, in words. */
   failure?: string;
@@ -31,6 +39,8 @@ interface NoteSheetProps {
 /** Confirms one action with a note, and asks before it drops typed text. */
 export function NoteSheet({
   note,
+  attached,
+  draftKey,
   confirm,
   failure,
   onConfirm,
@@ -39,39 +49,40 @@ export function NoteSheet({
   ...sheet
 }: NoteSheetProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const keyboardIsUp = useKeyboardIsUp();
   const [isAsking, setAsking] = useState(false);
-  const { control, handleSubmit, reset, formState } = useForm({
+  const { initial = '' } = note;
+  const { control, handleSubmit, reset, setValue, formState } = useForm({
     resolver: zodResolver(z.object({ text: note.input })),
     defaultValues: { text: '' },
   });
-  const hasText = useWatch({ control, name: 'text' }).trim() !== '';
+  const typed = useWatch({ control, name: 'text' });
+  const hasText = typed.trim() !== '' && typed !== initial;
+  const isUnsaved = hasText || Boolean(attached?.isUnsaved);
   // So long a note pushes the error beneath it out of sight.
   const isTooLong = formState.errors.text?.message === 'tooLong';
   const max = note.input.maxLength ?? undefined;
-  const guard = useLeaveGuard(sheet.visible && hasText);
+  const guard = useLeaveGuard(sheet.visible && isUnsaved);
   useEffect(() => {
     if (sheet.visible) {
-      reset();
+      reset({ text: initial });
       setAsking(false);
     }
-  }, [sheet.visible, reset]);
+  }, [sheet.visible, initial, reset]);
+  useSheetDraft(
+    sheet.visible ? draftKey : undefined,
+    hasText ? typed : null,
+    kept => setValue('text', kept),
+  );
 
   const askOrClose = (): void => {
     Keyboard.dismiss();
-    if (hasText) {
+    if (isUnsaved) {
       setAsking(true);
     } else {
       onClose();
     }
   };
-  // Between tabs and selections a browser's Back removes no screen, so the guard does not hear of it.
-  const followNavigation = useEffectEvent(() => sheet.visible && askOrClose());
-  useEffect(
-    () => navigation.addListener('state', () => followNavigation()),
-    [navigation],
-  );
   const stay = (): void => {
     setAsking(false);
     guard.stay();

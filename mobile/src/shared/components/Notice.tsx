@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { corners, space, useTheme } from '../../theme';
 import type { Tone } from '../../theme';
+import { useShiftGuard } from '../utils';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
@@ -41,6 +42,7 @@ export function Notice({
   testID,
 }: NoticeProps): ReactElement {
   const { tint, ink } = useTheme().tones[tone];
+  useShiftGuard();
   const isUrgent = tone === 'danger' || tone === 'warning';
   return (
     <View

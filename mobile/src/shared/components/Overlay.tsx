@@ -3,6 +3,8 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, themedStyles } from '../../theme';
+import { useBackToClose, useShiftGuard, useTapGuard } from '../utils';
+import { tapSurface } from '../utils/tapSurface';
 
 interface OverlayProps {
   visible: boolean;
@@ -13,6 +15,24 @@ interface OverlayProps {
 }
 
 const FADE_MS = 180;
+
+/** The stock backdrop is an unnamed control, and would take the keyboard's focus. */
+function Scrim({ onPress }: { onPress(): void }): ReactElement {
+  const styles = useStyles();
+  const guard = useTapGuard();
+  return (
+    <View
+      style={styles.scrim}
+      {...tapSurface.pressProps(event => guard.admits(event) && onPress())}
+    />
+  );
+}
+
+/** Mounts with the modal's content, which comes later than the modal. */
+function Arrival({ children }: { children: ReactNode }): ReactNode {
+  useShiftGuard();
+  return children;
+}
 
 /** What dialogs and sheets share: the scrim, the ways out, and room for the keyboard. */
 export function Overlay({
@@ -25,6 +45,7 @@ export function Overlay({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isAtBottom = placement === 'bottom';
+  useBackToClose(visible, onClose);
   return (
     <Modal
       isVisible={visible}
@@ -37,14 +58,7 @@ export function Overlay({
       backdropTransitionInTiming={FADE_MS}
       backdropTransitionOutTiming={FADE_MS}
       backdropOpacity={1}
-      // The stock backdrop is an unnamed control, and would take the keyboard's focus.
-      customBackdrop={
-        <View
-          style={styles.scrim}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
-        />
-      }
+      customBackdrop={<Scrim onPress={onClose} />}
       statusBarTranslucent
       style={styles.modal}
     >
@@ -57,7 +71,7 @@ export function Overlay({
           { paddingTop: insets.top + space.lg },
         ]}
       >
-        {children}
+        <Arrival>{children}</Arrival>
       </KeyboardAvoidingView>
     </Modal>
   );

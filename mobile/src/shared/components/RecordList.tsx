@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { FlatListProps } from 'react-native';
 import { space } from '../../theme';
+import { useShiftGuard } from '../utils';
 import { ListSkeleton } from './ListSkeleton';
 import { column } from './Page';
 
@@ -22,6 +23,7 @@ export function RecordList<Row extends { id: string }>({
   empty,
   ...list
 }: RecordListProps<Row>): ReactElement {
+  useShiftGuard(list.data);
   return (
     <FlatList
       tabIndex={0}

@@ -18,6 +18,7 @@ export * from './ListRow';
 export * from './ListSkeleton';
 export * from './NoteSheet';
 export * from './Notice';
+export * from './Overlay';
 export * from './Page';
 export * from './ProgressBar';
 export * from './RecordFallback';

@@ -1,4 +1,7 @@
 export * from './problemText';
+export * from './strayTaps';
+export * from './useBackToClose';
+export * from './useDraft';
 export * from './useFormat';
 export * from './useKeyboardIsUp';
 export * from './useLeaveGuard';
