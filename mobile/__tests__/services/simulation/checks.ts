@@ -12,62 +12,91 @@ const assertSame = (actual, expected, what) =>
 
 export const outboxOf = device => device.disk.query('SELECT * FROM outbox');
 
+const isFieldWork = verdict =>
+  ['accepted', 'superseded', 'under_maintenance'].includes(verdict);
+
 /** Holds at any moment, and after healing nothing may be left unsent. */
-export async function checkNothingIsLost({ devices, actions, model }) {
-  const rows = (await Promise.all(devices.map(outboxOf))).flat();
-  for (const { id, userId, discarded } of actions) {
-    const queued = rows.find(row => row.id === id && row.userId === userId);
-    const verdict = model.judged.get(id)?.verdict;
+export async function checkNothingIsLost({ devices, actions }) {
+  const onDevices = async table =>
+    (
+      await Promise.all(
+        devices.map(({ disk }) => disk.query(`SELECT * FROM ${table}`)),
+      )
+    ).flat();
+  const [rows, kept] = [
+    await onDevices('outbox'),
+    await onDevices('keptItems'),
+  ];
+  for (const { id, userId, discarded, verdicts } of actions) {
+    const isOwn = row => row.id === id && row.userId === userId;
+    const queued = rows.find(isOwn);
     assert.ok(
-      queued || verdict === 'accepted' || (verdict && discarded),
-      `${id} is neither accepted nor in its owner's queue`,
+      queued || discarded || (verdicts.some(isFieldWork) && kept.some(isOwn)),
+      `${id} is neither taken by the server nor in its owner's queue`,
     );
     assert.ok(
-      queued?.state !== 'rejected' || (verdict && verdict !== 'accepted'),
+      queued?.state !== 'rejected' ||
+        verdicts.some(one => one && one !== 'accepted'),
       `${id} is shown as rejected, and was not`,
     );
   }
 }
 
-export async function checkEachIsRecordedOnce({ server, actions }) {
+/** A restore may lose the record of a refusal, which changed nothing. */
+export async function checkEachIsRecordedOnce({ server, actions, model }) {
   const recorded = (await server.rows('judgedItems'))
     .filter(row => row.userId !== SYSTEM_USER_ID)
     .map(({ id, userId }) => `${id} by ${userId}`);
-  const done = actions.map(({ id, userId }) => `${id} by ${userId}`);
+  const wasRefused = ({ verdicts }) =>
+    verdicts.some(one => one && !isFieldWork(one));
+  const done = actions
+    .filter(action => model.judged.has(action.id) || !wasRefused(action))
+    .map(({ id, userId }) => `${id} by ${userId}`);
   assertSame(recorded.sort(), done.sort(), "the server's record");
 }
 
+/** Only an item that waited for a newer server, or for its subject, may be passed. */
 export function checkEachCrewKeptItsOrder({ actions, model }) {
   const arrivals = [...model.judged.keys()];
   const lastArrival = new Map();
-  for (const { id, device, userId, subjectId } of actions) {
+  for (const { id, device, userId, subjectId, waited } of actions) {
     const queue = `${device.number} ${userId} ${subjectId}`;
     const arrival = arrivals.indexOf(id);
-    assert.ok(arrival > (lastArrival.get(queue) ?? -1), `${id} jumped ahead`);
-    lastArrival.set(queue, arrival);
+    if (arrival >= 0 && !waited) {
+      assert.ok(arrival > (lastArrival.get(queue) ?? -1), `${id} jumped ahead`);
+      lastArrival.set(queue, arrival);
+    }
   }
 }
 
-function lastTenOfEachAsset(commands) {
-  const synced = commands.filter(({ rejectDetail }) =>
-    [null, 'under_maintenance'].includes(rejectDetail),
-  );
-  const rank = ({ issuedAt, id }) => issuedAt + id;
-  return synced.filter(
-    command =>
-      synced.filter(
-        other =>
-          other.assetId === command.assetId && rank(other) > rank(command),
-      ).length < 10,
+function latestOfEachAsset(rows, count, timeField) {
+  const rank = row => row[timeField] + row.id;
+  const isAfter = (other, row) =>
+    other.assetId === row.assetId && rank(other) > rank(row);
+  return rows.filter(
+    row => rows.filter(other => isAfter(other, row)).length < count,
   );
 }
+
+const keptOnDevices = {
+  commands: all =>
+    latestOfEachAsset(
+      all.filter(one =>
+        isFieldWork(one.rejectDetail ?? one.rejectReason ?? one.state),
+      ),
+      10,
+      'issuedAt',
+    ),
+  checks: all => latestOfEachAsset(all, 3, 'createdAt'),
+};
 
 export async function checkDevicesEqualServer({ server, devices }) {
   for (const name of collections) {
     const all = await server.records(name);
-    const expected = (name === 'commands' ? lastTenOfEachAsset(all) : all).map(
-      record => ({ ...record, unsent: null }),
-    );
+    const expected = (keptOnDevices[name]?.(all) ?? all).map(record => ({
+      ...record,
+      unsent: null,
+    }));
     for (const device of devices) {
       const what = `${name} on device ${device.number}`;
       assertSame(await device.shown(name), expected, what);

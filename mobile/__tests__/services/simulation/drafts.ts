@@ -34,9 +34,18 @@ export async function nextDraft(dice, device, role) {
   const report = () => ({
     kind: 'report',
     payload: {
-      assetId: asset.id,
+      ...(dice.chance(0.8)
+        ? { assetId: asset.id }
+        : { lineId: dice.pick(lines).id, ...lineFields.points[0] }),
       title: `Leak ${label}`,
       priority: dice.pick(['low', 'medium', 'high', 'urgent']),
+    },
+  });
+  const check = () => ({
+    kind: 'check',
+    payload: {
+      assetId: asset.id,
+      condition: dice.pick(['ok', 'stiff', 'seized']),
     },
   });
   const update = () => {
@@ -58,6 +67,7 @@ export async function nextDraft(dice, device, role) {
   const change = () =>
     dice.weighted([
       [4, edit('asset', asset.id, { name: label })],
+      [2, edit('asset', asset.id, { name: label, turns: dice.between(1, 3) })],
       [2, edit('asset', asset.id, { status: 'unknown' })],
       [1, edit('asset', asset.id, { zoneId: dice.pick(['north', 'south']) })],
       [1, edit('asset', asset.id, { retired: true })],
@@ -81,6 +91,7 @@ export async function nextDraft(dice, device, role) {
   return dice.weighted([
     [10, command],
     [2, report],
+    [2, check],
     [reports.length > 0 ? 4 : 0, update],
     [5 * manages, change],
     [2 * manages, create],

@@ -1,7 +1,6 @@
-import { retryItems } from '../../../src/services/sync';
 import { OPEN_VALVE, staff } from '../support/town';
 import { DAY, HOUR, MINUTE } from '../support/virtualTime';
-import { outboxOf } from './checks';
+import * as upheavals from './upheavals';
 
 /** What becomes of one request on a network that is up but unreliable. */
 export function unreliableFate(dice) {
@@ -86,24 +85,20 @@ function jamAsset({ server }) {
   return `sees the server refusing to store commands on ${server.jammedAssetId}`;
 }
 
-/** Ten attempts in quick succession, where the back-off would take an hour. */
+/** Skips the hour that nine attempts would take, and fails the tenth. */
 async function exhaustAttempts({ time }, device, user) {
-  const rows = await outboxOf(device);
-  const row = rows.find(
-    one => one.userId === user.id && one.state === 'pending',
-  );
+  await device.disk.execute([
+    {
+      sql: "UPDATE outbox SET attempts = 9, nextAttemptAt = NULL WHERE userId = ? AND state = 'pending'",
+      params: [user.id],
+    },
+  ]);
   const { fateOf } = device.link;
   device.link.spoil('/outbox', { status: 500, data: 'Fault' });
-  for (
-    let left = row ? 10 - row.attempts : 0;
-    left > 0 && device.app.alive;
-    left--
-  ) {
-    await device.run(retryItems(row.id));
-    await time.pass(320);
-  }
+  device.returnToApp();
+  await time.pass(400);
   device.link.fateOf = fateOf;
-  return `keeps retrying ${row?.id} against a failing server`;
+  return 'spends its last attempts on a failing server';
 }
 
 function takeBreak(run) {
@@ -126,5 +121,11 @@ export function nextFault(run) {
     [whenServerIsUp, endSignIns],
     [whenServerIsUp, crashServer],
     [whenServerIsUp, fillServerDisk],
+    [whenServerIsUp, upheavals.backUp],
+    [2, upheavals.restore],
+    [run.serverIsOld ? 3 : 0, upheavals.upgradeServer],
+    [1, upheavals.upgradeApp],
+    [run.clocksAreRight ? 0 : 2, upheavals.moveServerClock],
+    [1, upheavals.runInBackground],
   ]);
 }

@@ -56,7 +56,7 @@ test('catches a cursor that steps over a change', async () => {
     link.serve = async request => {
       const reply = await serve(request);
       if (reply.data?.hasMore) {
-        reply.data.cursor = reply.data.cursor.replace(/\d+$/, seq => +seq + 1);
+        reply.data.assets.rows.pop();
       }
       return reply;
     };
@@ -70,4 +70,17 @@ test('catches a conflict rule that lets the last to arrive win', async () => {
   const failure = await firstFailure();
   findSuperseding.mockImplementation(real);
   expect(failure).toMatch(/^Seed \d+: [^]*verdict on/);
+});
+
+test('catches a device that is not told of a silent restore', async () => {
+  const failure = await firstFailure(link => {
+    const { serve } = link;
+    link.serve = async request => {
+      const reply = await serve(request);
+      return reply.data?.reset
+        ? { ...reply, data: { ...reply.data, reset: false } }
+        : reply;
+    };
+  });
+  expect(failure).toMatch(/^Seed \d+: [^]*backup put back/);
 });

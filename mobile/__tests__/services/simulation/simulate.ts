@@ -1,4 +1,5 @@
 import assert from 'node:assert';
+import { ageServer } from '../support/releases';
 import { assets, LINE, lineFields, staff } from '../support/town';
 import { SECOND } from '../support/virtualTime';
 import { openWorld } from '../support/world';
@@ -8,8 +9,13 @@ import { moveClock, unreliableFate } from './faults';
 import { heal } from './heal';
 import { Model } from './model';
 import { takeStep } from './steps';
+import { backUp } from './upheavals';
 
 const STEPS = 50;
+
+const isNewerThanFirstRelease = ({ kind, payload }) =>
+  !['command', 'report', 'reportUpdate', 'assetEdit'].includes(kind) ||
+  Boolean(payload.lineId ?? payload.changes?.turns);
 
 /** Tells the model of each verdict as the server gives it, whether or not the reply gets through. */
 function watchVerdicts(run, device) {
@@ -17,17 +23,30 @@ function watchVerdicts(run, device) {
   device.link.serve = async request => {
     const reply = await serve(request);
     const { deviceId, items = [] } = request.body ?? {};
-    reply.data?.results?.forEach((result, index) => {
+    const results = (request.path === '/outbox' && reply.data.results) || [];
+    const [counter] =
+      results.length > 0 ? await run.server.rows('counter') : [];
+    results.forEach((result, index) => {
       const item = items[index];
-      const { userId } = run.attempts.get(item.id);
+      const action = run.attempts.get(item.id);
+      const { userId } = action;
+      action.waited ||= deviceId.includes('/');
       const sender = {
         user: run.users[userId],
         origin: `${deviceId} ${userId}`,
-        receivedAt: run.time.now(),
+        receivedAt: run.server.now(),
+        restoredAt: counter.restoredAt,
+        wentBackAt: Date.parse(counter.clockBehindSince),
+        clocksAreRight: run.clocksAreRight,
       };
       try {
-        if (result.status !== 'error') {
+        assert.ok(
+          !run.serverIsOld || !isNewerThanFirstRelease(item),
+          `${item.id} went to an old server`,
+        );
+        if (result.status !== 'error' || result.waitsFor) {
           run.model.receive(item, result, sender);
+          action.verdicts.push(run.model.judged.get(item.id)?.verdict);
         }
       } catch (error) {
         run.wrongVerdict ??= error;
@@ -63,6 +82,7 @@ async function populate(run, sabotage) {
     link.pageRows = dice.pick([5, undefined, undefined]);
     sabotage?.(link);
     watchVerdicts(run, device);
+    ageServer(link, () => run.serverIsOld);
     device.userId = dice.pick(Object.keys(staff));
     if (!run.clocksAreRight) {
       moveClock(run, device);
@@ -122,12 +142,16 @@ export async function simulate(seed, sabotage = undefined) {
     /** By id, all that users tried. `actions` are those that were stored. */
     attempts: new Map(),
     actions: [],
+    serverIsOld: dice.chance(0.2),
+    /** The model and the accounts as they were when the server's backup was taken. */
+    backup: null,
     serverCrash: null,
     serverWritesToFail: 0,
     note: text => steps.push(`${world.time.now() - startedAt} ms: ${text}`),
   };
   try {
     await populate(run, sabotage);
+    backUp(run);
     await workThroughFaults(run);
     await heal(run);
     assert.ifError(run.wrongVerdict);

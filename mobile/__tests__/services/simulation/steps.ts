@@ -16,7 +16,7 @@ async function act(run, device, user) {
     return 'has nothing on screen yet';
   }
   const id = device.nextId();
-  const action = { id, device, userId: user.id, draft };
+  const action = { id, device, userId: user.id, draft, verdicts: [] };
   run.attempts.set(id, action);
   const result = await device.run(submitItem(draft));
   const row = (await outboxOf(device)).find(one => one.id === id);
