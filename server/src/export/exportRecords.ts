@@ -12,7 +12,7 @@ type Encoder = (
   subject: ExportSubject,
 ) => AsyncGenerator<string>;
 
-const csvOptions: Options = {
+export const csvOptions: Options = {
   record_delimiter: 'windows',
   quoted_match: /[\r\n\t;]/,
   cast: { boolean: String, string: guardFormulas },
