@@ -179,7 +179,7 @@ test('a report is assigned, reopened and closed by a manager while an inspector 
   await expect(steps(manager)).toHaveCount(0);
   await expect(inspector.getByRole('listitem')).toHaveText([
     /^Closed.*Network Manager/,
-    /^In progress/,
+    /^Reopened/,
     /^Resolved/,
     /^Update.*Day Inspector.*Parts ordered/,
     /^Assigned to Day Inspector/,

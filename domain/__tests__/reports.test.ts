@@ -1,5 +1,11 @@
 import { transitionsOffered } from '../src';
-import { inspector, manager, smallNetwork, supervisor } from './network';
+import {
+  inspector,
+  manager,
+  minute,
+  smallNetwork,
+  supervisor,
+} from './network';
 
 const resolve = { statusChange: 'resolved' };
 const start = { statusChange: 'in_progress' };
@@ -16,6 +22,25 @@ test('the lock holds until the last open report of any priority ends, and return
   expect(network.valve().underMaintenance).toBe(false);
   network.update(manager, urgent, start);
   expect(network.valve().underMaintenance).toBe(true);
+});
+
+test('a report keeps when work on it ended, until an update reopens it', () => {
+  const { ledger, report, update } = smallNetwork();
+  const id = report('low');
+  const steps = [start, resolve, { text: 'Dry' }, start, resolve, close];
+  const after = steps.map((fields, step) => [
+    ledger.reportUpdates.get(update(manager, id, fields, 10 + step).id)
+      .reopened,
+    ledger.reports.get(id).resolvedAt,
+  ]);
+  expect(after).toEqual([
+    [false, null],
+    [false, minute(11)],
+    [false, minute(11)],
+    [true, null],
+    [false, minute(14)],
+    [false, minute(14)],
+  ]);
 });
 
 test.each([

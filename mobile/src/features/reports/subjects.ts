@@ -1,5 +1,5 @@
 import { subjectKeyOf } from '@waterops/domain';
-import type { Asset, Report, WaterLine } from '@waterops/domain';
+import type { Asset, Point, Report, WaterLine } from '@waterops/domain';
 import { LIST, queryList, readShown } from '../../services/database';
 import type { LocalDatabase, Shown } from '../../services/database';
 
@@ -10,6 +10,19 @@ type Naming = Partial<Pick<Report, 'assetId' | 'lineId'>>;
 
 export function isAsset(subject: Subject): subject is Shown<Asset> {
   return 'type' in subject;
+}
+
+export type Spot = Point & { lineId: string };
+
+/** A report's place on a line, if it is about one. */
+export function spotOf({
+  lineId,
+  lat,
+  lng,
+}: Partial<Pick<Report, keyof Spot>>): Spot | undefined {
+  return lineId && typeof lat === 'number' && typeof lng === 'number'
+    ? { lineId, lat, lng }
+    : undefined;
 }
 
 export async function readSubject(

@@ -1,7 +1,7 @@
 export const reports = {
   title: 'البلاغات',
   newReport: 'بلاغ جديد',
-  reportHere: 'الإبلاغ هنا',
+  reportHere: 'أبلغ هنا',
   unassigned: 'غير مُسند',
   assignedTo: 'أُسند إلى {{person}}',
   tabs: { open: 'المفتوحة', mine: 'بلاغاتي', done: 'المحلولة/المغلقة' },
@@ -14,7 +14,7 @@ export const reports = {
   form: {
     asset: 'الأصل',
     place: 'الموقع',
-    onAPipe: 'للإبلاغ عن خط مياه، اضغط عليه في الخريطة واختر «الإبلاغ هنا».',
+    onAPipe: 'للإبلاغ عن خط مياه، اضغط عليه في الخريطة واختر «أبلغ هنا».',
     nearby: 'بلاغات مفتوحة ضمن {{nearbyReportMetres}} م',
     nearbyHint:
       'إن كان أحدها عن العطل نفسه فأضف إليه تحديثًا بدلًا من بلاغ جديد.',
@@ -45,7 +45,7 @@ export const reports = {
     filed: 'قُدّم البلاغ',
     reopened: 'أُعيد فتح البلاغ',
     reopenedFor: 'أُعيد فتحه وأُسند إلى {{person}}',
-    isolate: 'العزل هنا',
+    isolate: 'اعزل هنا',
     update: 'تحديث',
     overtaken: 'غيّر شخص آخر الحالة قبلك. حُفظت ملاحظتك.',
     addUpdate: 'إضافة تحديث',

@@ -16,6 +16,8 @@ import { AssetRow } from './AssetRow';
 interface AssetPickerProps {
   asset: Shown<Asset> | null | undefined;
   error: string | undefined;
+  /** Shown until an asset is chosen. */
+  hint?: string;
   withRetired?: boolean;
   /** An empty id clears the choice. */
   onChange(assetId: string): void;
@@ -29,6 +31,7 @@ const MOST_SHOWN = 5;
 export function AssetPicker({
   asset,
   error,
+  hint,
   withRetired = false,
   onChange,
   searchRef,
@@ -40,12 +43,13 @@ export function AssetPicker({
     withRetired,
   });
   const hasNoMatch = search.trim() !== '' && !isFetching && !matches.length;
+  const searchHint = hasNoMatch ? t('common.noMatch') : hint;
 
   return (
     <Field
       label={t('reports.form.asset')}
       error={error}
-      hint={!asset && hasNoMatch ? t('common.noMatch') : undefined}
+      hint={asset ? undefined : searchHint}
     >
       {asset ? (
         <AssetRow

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from '../../../i18n';
 import {
@@ -14,21 +13,22 @@ import { useNames } from '../hooks/useNames';
 import { useReportDetail } from '../hooks/useReportDetail';
 import type { ReportRecords } from '../hooks/useReportDetail';
 import { stepTo } from '../steps';
-import { isAsset } from '../subjects';
-import { AssetRow } from './AssetRow';
+import { PhotoStrip } from './PhotoStrip';
 import { ReportBadges } from './ReportBadges';
+import { SubjectLinks } from './SubjectLinks';
 import { Timeline } from './Timeline';
 import { UpdateSheets } from './UpdateSheets';
 
 interface ReportPageProps {
   records: ReportRecords;
+  /** The id of a rejected update to correct. */
+  resend: string | undefined;
 }
 
-export function ReportPage({ records }: ReportPageProps): ReactElement {
+export function ReportPage({ records, resend }: ReportPageProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const names = useNames();
-  const detail = useReportDetail(records);
+  const detail = useReportDetail(records, resend);
   const { report, subject, updates } = records;
   // The sheet of people closes on a choice, so the page has to say that it was not saved.
   const assigningFailure =
@@ -61,6 +61,7 @@ export function ReportPage({ records }: ReportPageProps): ReactElement {
         {report.description ? (
           <AppText selectable>{report.description}</AppText>
         ) : null}
+        <PhotoStrip ids={report.photoIds} />
         <FactRow
           icon="person-outline"
           label={t('reports.detail.assignee')}
@@ -84,14 +85,7 @@ export function ReportPage({ records }: ReportPageProps): ReactElement {
           ))}
         </ButtonRow>
       )}
-      {isAsset(subject) && (
-        <AssetRow
-          asset={subject}
-          onPress={() =>
-            navigation.navigate('AssetDetail', { assetId: subject.id })
-          }
-        />
-      )}
+      <SubjectLinks report={report} subject={subject} />
       <Timeline report={report} updates={updates} />
       <UpdateSheets records={records} detail={detail} />
     </Page>

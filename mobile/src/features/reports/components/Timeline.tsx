@@ -20,6 +20,7 @@ import {
 } from '../../../theme';
 import type { Tone } from '../../../theme';
 import { useNames } from '../hooks/useNames';
+import { PhotoStrip } from './PhotoStrip';
 
 interface TimelineProps {
   report: Report;
@@ -33,6 +34,7 @@ interface MomentProps {
   authorId: string;
   createdAt: string;
   text?: string;
+  photoIds?: readonly string[];
   unsent?: Unsent;
   isEarliest?: boolean;
 }
@@ -40,9 +42,18 @@ interface MomentProps {
 export function Timeline({ report, updates }: TimelineProps): ReactElement {
   const { t } = useTranslation();
   const names = useNames();
-  const titleOf = ({ statusChange, assigneeId }: ReportUpdate): string => {
+  const titleOf = ({
+    statusChange,
+    assigneeId,
+    reopened,
+  }: ReportUpdate): string => {
     if (assigneeId) {
-      return t('reports.assignedTo', { person: names.person(assigneeId) });
+      return t(reopened ? 'reports.detail.reopenedFor' : 'reports.assignedTo', {
+        person: names.person(assigneeId),
+      });
+    }
+    if (reopened) {
+      return t('reports.detail.reopened');
     }
     return statusChange
       ? t(`common.reportStatus.${statusChange}`)
@@ -83,6 +94,7 @@ function Moment({
   authorId,
   createdAt,
   text,
+  photoIds = [],
   unsent = null,
   isEarliest,
 }: MomentProps): ReactElement {
@@ -107,6 +119,7 @@ function Moment({
           {joinFacts(format.dateTime(createdAt), names.person(authorId))}
         </AppText>
         {text ? <AppText selectable>{text}</AppText> : null}
+        <PhotoStrip ids={photoIds} />
       </View>
     </View>
   );

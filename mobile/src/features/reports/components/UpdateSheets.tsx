@@ -2,8 +2,10 @@ import { updateTextInput } from '@waterops/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from '../../../i18n';
 import { AppText, ChoiceSheet, NoteSheet } from '../../../shared/components';
+import { useSheetDraft } from '../../../shared/utils';
 import type { ReportDetail, ReportRecords } from '../hooks/useReportDetail';
 import { effectsOf } from '../steps';
+import { PhotoField } from './PhotoField';
 
 interface UpdateSheetsProps {
   records: ReportRecords;
@@ -18,7 +20,15 @@ export function UpdateSheets({
 }: UpdateSheetsProps): ReactElement {
   const { t } = useTranslation();
   const { report } = records;
-  const { sheet, change } = detail.entry;
+  const { photos } = detail;
+  const { sheet, change, text } = detail.entry;
+  const hasPhotos = photos.ids.length > 0;
+  const draftKey = `update/${report.id}`;
+  useSheetDraft(
+    sheet === 'note' ? `${draftKey}/photos` : undefined,
+    hasPhotos ? photos.ids : null,
+    photos.reset,
+  );
   const title = t(
     change ? `reports.steps.${change.step}` : 'reports.detail.addUpdate',
   );
@@ -28,11 +38,16 @@ export function UpdateSheets({
         visible={sheet === 'note'}
         title={title}
         subtitle={report.title}
-        note={
-          change
-            ? { label: t('reports.detail.note'), input: updateTextInput }
-            : { label: t('reports.detail.update'), input: requiredText }
-        }
+        note={{
+          label: t(change ? 'reports.detail.note' : 'reports.detail.update'),
+          input: change || hasPhotos ? updateTextInput : requiredText,
+          initial: text,
+        }}
+        attached={{
+          view: <PhotoField photos={photos} />,
+          isUnsaved: hasPhotos,
+        }}
+        draftKey={draftKey}
         confirm={{
           label: t(change ? 'common.confirm' : 'common.save'),
           busy: detail.isSaving,

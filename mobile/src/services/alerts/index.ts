@@ -1,0 +1,4 @@
+export { useAlertsQuery } from './queries';
+export type { ListedAlert } from './queries';
+export type { AlertKind } from './types';
+export { useNewAlerts } from './useNewAlerts';

@@ -1,0 +1,26 @@
+export type AlertKind = 'assigned' | 'news' | 'urgent' | 'hold';
+
+/** Something that someone else did, and that the user should hear of. */
+export interface Alert {
+  /** Of the record that caused it, so that nothing is raised twice. */
+  id: string;
+  kind: AlertKind;
+  /** The report, or for a hold the job. */
+  aboutId: string;
+  /** The held valve or well. */
+  assetId: string | null;
+  actorId: string;
+  at: string;
+}
+
+/**
+ * The last row of each table that has been looked at. Rows count as new by their
+ * arrival, not their time: a report written offline yesterday is news today.
+ */
+export interface Marks {
+  reports: number;
+  reportUpdates: number;
+}
+
+/** `muted`: it stood already at the first sync, and is kept only so as not to be raised later. */
+export type AlertState = 'new' | 'seen' | 'muted';
