@@ -1,1 +1,18 @@
-export const alerts = {};
+export const alerts = {
+  title: 'Alerts',
+  bell_one: '{{count}} unread alert',
+  bell_other: '{{count}} unread alerts',
+  unread: 'Unread',
+  markAll: 'Mark all read',
+  view: 'View job',
+  kind: {
+    assigned: 'Assigned to you: {{label}}',
+    news: 'Update: {{label}}',
+    urgent: 'Urgent: {{label}}',
+    hold: 'Your isolation is broken at {{label}}',
+  },
+  empty: {
+    title: 'No alerts',
+    hint: 'News of your reports and isolations appears here.',
+  },
+};

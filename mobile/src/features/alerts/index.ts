@@ -1,0 +1,3 @@
+export { AlertBell } from './components/AlertBell';
+export { AlertNotice } from './components/AlertNotice';
+export { AlertsScreen } from './screens/AlertsScreen';
