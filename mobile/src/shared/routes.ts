@@ -50,6 +50,7 @@ export type StackRoutes = {
   Job: { jobId: string };
   SwitchList: { listId: string };
   SwitchListForm: ({ listId?: string } & Resend) | undefined;
+  ValveChecks: undefined;
   Alerts: undefined;
   SyncQueue: undefined;
   OfflineMaps: undefined;

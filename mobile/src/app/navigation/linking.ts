@@ -22,6 +22,7 @@ export const linking: LinkingOptions<StackRoutes> = {
       AssetForm: { path: 'edit', parse },
       ReportDetail: 'reports/:reportId',
       ReportForm: { path: 'new-report', parse },
+      ValveChecks: 'checks',
       Alerts: 'alerts',
       Isolation: 'isolations/:isolationId',
       SyncQueue: 'queue',

@@ -9,6 +9,7 @@ import {
   take,
   takeLatest,
 } from 'typed-redux-saga';
+import { uploadPhotos } from '../photos/uploadSaga';
 import {
   keepOfflineLimit,
   restoreSession,
@@ -101,6 +102,7 @@ function* work(services: Services): Saga {
     yield* all([
       call(drainOutbox, services, user, calls.signal),
       call(pullChanges, services, user, calls.signal),
+      call(uploadPhotos, services, user),
       call(stayLive, services, user),
     ]);
   } finally {

@@ -36,7 +36,7 @@ import { itemsBeyond, storedVocabulary } from './vocabulary';
 
 const hurries = [foregrounded, syncNow, itemsRetried];
 
-const hasPulled = (action: unknown): boolean =>
+export const hasPulled = (action: unknown): boolean =>
   pullEnded.match(action) && action.payload === 'succeeded';
 
 interface Drain extends Sender {

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../../i18n';
 import type { TFunction } from '../../../i18n';
+import { useUnsentPhotosQuery } from '../../../services/photos';
 import { useAppSelector } from '../../../services/state';
 import { selectConnection } from '../../../services/sync';
 import type { Connection } from '../../../services/sync';
@@ -31,7 +32,11 @@ interface Look {
   tone?: Tone;
 }
 
-function lookOf(t: TFunction, connection: Connection): Look {
+function lookOf(
+  t: TFunction,
+  connection: Connection,
+  unsentPhotos: number,
+): Look {
   const { online, syncing, firstSyncProgress, queued, errors } = connection;
   if (connection.isFailing) {
     return {
@@ -59,6 +64,12 @@ function lookOf(t: TFunction, connection: Connection): Look {
   if (syncing) {
     return { word: t('queue.banner.syncing'), icon: 'sync', tone: 'brand' };
   }
+  if (unsentPhotos > 0) {
+    return {
+      word: t('photos.unsent', { count: unsentPhotos }),
+      icon: 'cloud-upload-outline',
+    };
+  }
   return queued + errors > 0 || !connection.isCurrent
     ? { word: t('queue.banner.online'), icon: 'cloud-outline' }
     : { word: t('queue.banner.synced'), icon: 'cloud-done-outline' };
@@ -73,7 +84,8 @@ export function ConnectionBanner({
   const { colors, tones } = useTheme();
   const insets = useSafeAreaInsets();
   const connection = useAppSelector(selectConnection);
-  const { word, icon, tone } = lookOf(t, connection);
+  const { data: photos = [] } = useUnsentPhotosQuery();
+  const { word, icon, tone } = lookOf(t, connection, photos.length);
   const { queued, errors, firstSyncProgress, lastSyncAt } = connection;
   const format = useFormat();
   const ageWords =

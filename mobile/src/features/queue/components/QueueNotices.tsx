@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../../i18n';
+import { useUnsentPhotosQuery } from '../../../services/photos';
 import type { Connection } from '../../../services/sync';
 import { Notice, PushButton } from '../../../shared/components';
 import { space } from '../../../theme';
@@ -18,12 +19,19 @@ export function QueueNotices({
   onRetryAll,
 }: QueueNoticesProps): ReactElement {
   const { t } = useTranslation();
+  const { data: photos = [] } = useUnsentPhotosQuery();
   return (
     <View style={styles.notices}>
       {isFailing && (
         <Notice
           tone="danger"
           message={t(mismatch ? `auth.problem.${mismatch}` : 'queue.failing')}
+        />
+      )}
+      {photos.length > 0 && (
+        <Notice
+          icon="image"
+          message={t('photos.unsent', { count: photos.length })}
         />
       )}
       {othersCount > 0 && (
