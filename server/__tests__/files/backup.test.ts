@@ -1,19 +1,20 @@
 import {
+  cpSync,
   existsSync,
   readdirSync,
   readFileSync,
   statSync,
   writeFileSync,
 } from 'node:fs';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
+import Database from 'better-sqlite3';
 import { addZone, listZones } from '../../src/accounts/zones';
 import { backUp } from '../../src/backup/backUp';
-import { restore } from '../../src/backup/restore';
+import { restoreSqlite } from '../../src/backup/restoreSqlite';
 import { markAsDemo } from '../../src/store/counter';
 import { openStore } from '../../src/store/openStore';
 import { runSql, scratchDatabase, scratchFolder } from '../support/database';
 import { spawnServer, waterops } from '../support/processes';
-import { pick } from './support/city';
 
 jest.setTimeout(30_000);
 
@@ -26,7 +27,10 @@ const add = (file, id) =>
   using(file, store =>
     store.write(writer => addZone(writer, { id, name: id })),
   );
-const zonesIn = async file => pick(await using(file, listZones), 'id').flat();
+const zonesIn = async file =>
+  (await using(file, listZones)).map(({ id }) => id);
+
+const restore = async (...files) => (await restoreSqlite(...files)).keptFile;
 
 let database, live, backup;
 beforeEach(async () => {
@@ -116,4 +120,55 @@ test.each([
   await expect(restore(live, backup)).rejects.toThrow(message);
   expect(readdirSync(database.folder)).toEqual(['waterops.sqlite']);
   expect(await zonesIn(live)).toEqual(['before', 'later']);
+});
+
+test('a backup fails, and writes nothing, whichever page of the database is damaged', async () => {
+  // Leaves no free page, whose damage would be harmless.
+  new Database(live).exec('vacuum').close();
+  const sound = readFileSync(live);
+  for (let page = 0; page < sound.length; page += 4_096) {
+    writeFileSync(live, Buffer.from(sound).fill(7, page, page + 4_096));
+    await expect(backUp(live, `${backup}.2`)).rejects.toThrow('is damaged');
+  }
+  // A page that is well formed, but disagrees with its index.
+  writeFileSync(
+    live,
+    sound.toString('latin1').replace('laterlater', 'laxerlater'),
+    'latin1',
+  );
+  await expect(backUp(live, `${backup}.2`)).rejects.toThrow('is damaged');
+  expect(readdirSync(dirname(backup))).toEqual(['monday.sqlite']);
+});
+
+test('a restore that is killed at any step leaves the old database or the new, whole', async () => {
+  const server = await spawnServer(database);
+  await add(live, 'only in the log');
+  await server.stop('SIGKILL');
+  const outcomes = new Set();
+  for (let step = 1, isDone = false; !isDone; step++) {
+    const copy = await scratchDatabase();
+    cpSync(database.folder, copy.folder, { recursive: true });
+    const env = {
+      ...copy.env,
+      NODE_OPTIONS: `--require "${require.resolve('../support/dieAtStep')}"`,
+      DIE_AT_STEP: String(step),
+    };
+    const { stdout, stderr } = await waterops({ ...copy, env }, [
+      'restore',
+      backup,
+    ]);
+    expect(stderr).toBe('');
+    isDone = stdout.includes('Restored');
+    outcomes.add(
+      `${isDone ? 'done' : 'killed'}: ${await zonesIn(copy.location.file)}`,
+    );
+
+    await restore(copy.location.file, backup);
+    expect(readdirSync(copy.folder).join()).not.toContain('partial');
+  }
+  expect([...outcomes]).toEqual([
+    'killed: before,later,only in the log',
+    'killed: before',
+    'done: before',
+  ]);
 });

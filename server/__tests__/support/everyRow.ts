@@ -21,13 +21,22 @@ async function connect({ file, url }) {
   };
 }
 
+/** Jest compares buffers a byte at a time, which is slow. */
+const comparable = row =>
+  Object.fromEntries(
+    Object.entries(row).map(([column, cell]) => [
+      column,
+      Buffer.isBuffer(cell) ? cell.toString('hex') : cell,
+    ]),
+  );
+
 /** Every table's rows, read as an outside program would, in an order that both databases share. */
 export async function everyRow(location) {
   const { tables, rows, close } = await connect(location);
   const found = {};
   for (const { name } of await rows(tables)) {
     const all = await rows(`select * from "${name}" order by 1`);
-    found[name] = Array.from(all, row => ({ ...row }));
+    found[name] = Array.from(all, comparable);
   }
   await close();
   return found;

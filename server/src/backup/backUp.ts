@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { dirname, resolve } from 'node:path';
-import Database from 'better-sqlite3';
-import { copyDatabase } from './copyDatabase';
+import { copySoundDatabase } from './copySoundDatabase';
+import { writeWhole } from './writeWhole';
 
 /** Opens the file as it is, so that a newer WaterOps can back it up before upgrading it. */
 export async function backUp(liveFile: string, target: string): Promise<void> {
@@ -17,10 +17,11 @@ export async function backUp(liveFile: string, target: string): Promise<void> {
   if (!existsSync(dirname(path))) {
     throw new Error(`The folder ${dirname(path)} does not exist.`);
   }
-  const live = new Database(liveFile);
-  try {
-    await copyDatabase(live, path);
-  } finally {
-    live.close();
-  }
+  await writeWhole(path, draft =>
+    copySoundDatabase(liveFile, draft, {
+      readonly: false,
+      explain: cause =>
+        `${liveFile} is damaged (${cause}), so no backup was written. Keep your earlier backups. Stop the server, and restore the latest with "waterops restore FILE".`,
+    }),
+  );
 }

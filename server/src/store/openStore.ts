@@ -8,7 +8,8 @@ interface StoreOptions {
   pollMs?: number;
 }
 
-async function openBackend(location: StoreLocation): Promise<Backend> {
+/** Opens a database as it is, with no upgrade. */
+export async function openBackend(location: StoreLocation): Promise<Backend> {
   return 'url' in location
     ? (await import('./postgres')).openPostgres(location.url)
     : (await import('./sqlite')).openSqlite(location.file);
