@@ -15,7 +15,7 @@ const catalogue = {
   ],
   too_large: [
     413,
-    `The request is too large. A batch holds up to ${limits.batchItems} items and ${limits.batchBytes / 2 ** 20} MB, and any other body 16 kB.`,
+    `The request is too large. A batch holds up to ${limits.batchItems} items and ${limits.batchBytes / 2 ** 20} MB, a photo 1 MB, and any other body 16 kB.`,
   ],
   unsupported_type: [415, 'Send the body as application/json.'],
   upgrade_app: [426, 'This app is too old for the server. Upgrade the app.'],

@@ -15,6 +15,7 @@ import type { Clock } from '../clock';
 import { historyRoutes } from '../history/routes';
 import { liveRoutes, socketOptions } from '../live/routes';
 import { outboxRoutes } from '../outbox/routes';
+import { photoRoutes } from '../photos/routes';
 import { ApiProblem } from '../problems';
 import type { Store } from '../store/types';
 import { syncRoutes } from '../sync/routes';
@@ -46,6 +47,7 @@ const apiRoutes = [
   syncRoutes,
   outboxRoutes,
   historyRoutes,
+  photoRoutes,
   liveRoutes,
 ];
 
