@@ -6,9 +6,12 @@ import {
   assetSchema,
   checkSchema,
   commandSchema,
+  jobEventSchema,
+  jobSchema,
   reportSchema,
   reportUpdateSchema,
   staffMemberSchema,
+  switchListSchema,
   waterLineSchema,
   zoneSchema,
 } from './records';
@@ -95,7 +98,7 @@ const table = {
   }),
   commands: collection(commandSchema, {
     nature: 'log',
-    codecs: {},
+    codecs: { jobIds: jsonUnless('[]') },
     subject: ['assetId'],
     longText: ['note'],
     event: { type: 'command.result', key: 'command' },
@@ -117,6 +120,26 @@ const table = {
     subject: ['assetId'],
     longText: ['note'],
     recent: { count: limits.recentChecks, by: 'createdAt' },
+  }),
+  jobs: collection(jobSchema, {
+    nature: 'versioned',
+    codecs: { reversed: flag, steps: json, crew: json },
+    subject: ['id'],
+    longText: ['steps'],
+    event: { type: 'job.changed', key: 'job' },
+  }),
+  jobEvents: collection(jobEventSchema, {
+    nature: 'log',
+    codecs: { outside: flag },
+    subject: ['jobId'],
+    longText: ['note'],
+    event: { type: 'job.event', key: 'event' },
+  }),
+  switchLists: collection(switchListSchema, {
+    nature: 'versioned',
+    codecs: { steps: json, retired: flag },
+    subject: ['id'],
+    longText: ['steps'],
   }),
 };
 

@@ -7,8 +7,14 @@ import {
   timeInput,
   versionInput,
 } from '../inputs';
+import {
+  commandJobNeeds,
+  commandJobRows,
+  countedCommandRule,
+  jobsServed,
+} from '../jobs/commands';
+import { jobLimits } from '../jobs/limits';
 import { commandActions } from '../records';
-import { commandRule } from '../rules/commands';
 import type { KindEntry } from './entry';
 
 const payloadSchema = z.object({
@@ -18,6 +24,7 @@ const payloadSchema = z.object({
   issuedAt: timeInput,
   baseVersion: versionInput,
   issuedBy: authorInput,
+  jobIds: optional(z.array(idInput).max(jobLimits.jobsOfCommand)),
 });
 
 export type CommandPayload = z.infer<typeof payloadSchema>;
@@ -26,11 +33,16 @@ export const command: KindEntry<CommandPayload> = {
   payload: payloadSchema,
   author: payload => payload.issuedBy,
   subject: ({ payload }) => payload.assetId,
-  needs: ({ payload }) => [['assets', payload.assetId]],
-  touches: ({ id, payload }) => [
+  needs: ({ payload }, ledger) => [
     ['assets', payload.assetId],
-    ['commands', id],
+    ...commandJobNeeds(payload, ledger),
+  ],
+  touches: (item, ledger) => [
+    ['assets', item.payload.assetId],
+    ['commands', item.id],
+    ...commandJobRows(item, ledger),
   ],
   basedOn: payload => ['assets', payload.assetId],
-  rule: commandRule,
+  context: jobsServed,
+  rule: countedCommandRule,
 };

@@ -42,5 +42,7 @@ export interface KindEntry<Payload> {
   touches(item: Sent<Payload>, ledger: Ledger): RowKey[];
   /** The row whose version a device gives as the payload's `baseVersion`. */
   basedOn?(payload: Payload): RowKey<VersionedCollection>;
+  /** Fields that a device adds from what it shows, if the server knows them. */
+  context?(payload: Payload, ledger: Ledger): Partial<Payload> | undefined;
   rule: Rule<Payload>;
 }

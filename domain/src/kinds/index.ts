@@ -5,11 +5,23 @@ import { assetEdit } from './assetEdit';
 import { check } from './check';
 import { command } from './command';
 import type { KindEntry } from './entry';
+import { job } from './job';
+import { jobUpdate } from './jobUpdate';
 import { report } from './report';
 import { reportUpdate } from './reportUpdate';
+import { switchList } from './switchList';
 
 /** The kinds of outbox item, under the names that they travel by. */
-const table = { command, report, reportUpdate, assetEdit, check };
+const table = {
+  command,
+  report,
+  reportUpdate,
+  assetEdit,
+  check,
+  job,
+  jobUpdate,
+  switchList,
+};
 
 export type ItemKind = keyof typeof table;
 export type PayloadOf<K extends ItemKind> = z.infer<

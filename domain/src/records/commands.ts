@@ -43,6 +43,12 @@ export const commandSchema = z.object({
     .nullable()
     .default(null)
     .describe('The colleague who superseded it by doing the same.'),
+  jobIds: z
+    .array(z.string())
+    .default([])
+    .describe(
+      "The jobs that called for it, as far as its author's device knew.",
+    ),
 });
 
 export type CommandAction = (typeof commandActions)[number];

@@ -3,6 +3,7 @@
 // `catch` if some word can stand in for an unknown one; otherwise the record is left out.
 export * from './checks';
 export * from './commands';
+export * from './jobs';
 export * from './network';
 export * from './reports';
 export * from './staff';

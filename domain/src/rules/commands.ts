@@ -98,6 +98,7 @@ function queuedCommand({ item, actor, at }: CommandAct): Command {
     rejectDetail: null,
     baseVersion,
     duplicateOf: null,
+    jobIds: item.payload.jobIds ?? [],
   };
 }
 

@@ -25,12 +25,14 @@ export interface Lookup<C extends Collection = Collection> {
   field: string;
   /** Narrows them to those whose `field` holds one of these words. */
   only?: { field: string; values: readonly string[] };
+  /** A field that holds a time. Rows from before the time that a need gives may go unread. */
+  since?: string;
 }
 
 type Key = string | null | undefined;
 /** A row by its id. With no id, it names nothing. */
 export type RowKey<C extends Collection = Collection> = readonly [C, Key];
-export type Need = RowKey | readonly [Lookup, Key];
+export type Need = RowKey | readonly [way: Lookup, key: Key, since?: string];
 
 type Rows = { [C in Collection]: Map<string, RecordOf<C>> };
 type AnyRow = Record<string, unknown> & { id: string };

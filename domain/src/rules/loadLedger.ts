@@ -10,24 +10,24 @@ export type RowSource = (
   lookup: Lookup,
   keys: readonly string[],
   ledger: Ledger,
+  since: string,
 ) => Promise<RecordOf<Collection>[]>;
 
 const byId = byCollection<Lookup>(collection => ({ collection, field: 'id' }));
 
+/** For each key, the earliest time from which its rows are wanted. */
+type Requests = Map<Lookup, Map<string, string>>;
+
 /** The keys that have not been asked for yet, which it adds to those that have. */
-function newKeys(
-  needs: readonly Need[][],
-  asked: Map<Lookup, Set<string>>,
-): Map<Lookup, string[]> {
-  const wanted = new Map<Lookup, string[]>();
+function newKeys(needs: readonly Need[][], asked: Requests): Requests {
+  const wanted: Requests = new Map();
   for (const itemNeeds of needs) {
-    for (const [way, key] of itemNeeds) {
+    for (const [way, key, since = ''] of itemNeeds) {
       const lookup = typeof way === 'string' ? byId[way] : way;
-      if (key && !asked.get(lookup)?.has(key)) {
-        const keys = wanted.get(lookup) ?? [];
-        keys.push(key);
-        wanted.set(lookup, keys);
-        asked.set(lookup, (asked.get(lookup) ?? new Set()).add(key));
+      const before = key ? asked.get(lookup)?.get(key) : undefined;
+      if (key && (before === undefined || since < before)) {
+        wanted.set(lookup, (wanted.get(lookup) ?? new Map()).set(key, since));
+        asked.set(lookup, (asked.get(lookup) ?? new Map()).set(key, since));
       }
     }
   }
@@ -44,7 +44,7 @@ export async function loadLedger(
   judgedBefore: readonly Item[] = [],
 ): Promise<Ledger> {
   const ledger = emptyLedger();
-  const asked = new Map<Lookup, Set<string>>();
+  const asked: Requests = new Map();
   while (true) {
     const wanted = newKeys(
       [
@@ -56,8 +56,14 @@ export async function loadLedger(
     if (wanted.size === 0) {
       return ledger;
     }
-    for (const [lookup, keys] of wanted) {
-      for (const row of await source(lookup, keys, ledger)) {
+    for (const [lookup, times] of wanted) {
+      const since = [...times.values()].reduce((a, b) => (a < b ? a : b));
+      for (const row of await source(
+        lookup,
+        [...times.keys()],
+        ledger,
+        since,
+      )) {
         enterRow(ledger, lookup.collection, row);
       }
     }

@@ -2,6 +2,7 @@ import {
   commandStates,
   coversAllZones,
   fieldsOf,
+  fromStored,
   idInput,
   nameInput,
   timeInput,
@@ -13,7 +14,7 @@ import type { Reader } from '../store/types';
 
 const CURSOR = /^([\dT:.-]{23}Z)_([\da-f-]{36})$/;
 
-const timeOrDay = (timeOfDay: string): z.ZodType<string, string> =>
+export const timeOrDay = (timeOfDay: string): z.ZodType<string, string> =>
   z.union([timeInput, z.iso.date().overwrite(day => `${day}T${timeOfDay}Z`)]);
 
 /** Programs that build a query from a form send an empty value for none. */
@@ -78,7 +79,9 @@ export async function readHistory(
   }
 
   const found = await query.execute();
-  const commands = found.slice(0, filter.limit);
+  const commands = found
+    .slice(0, filter.limit)
+    .map(row => fromStored('commands', row));
   const last = commands.at(-1);
   return {
     commands,

@@ -35,6 +35,13 @@ type ViewMaker<K extends ItemKind> = (
   labels: { code: string; title: string | null },
 ) => ItemView;
 
+function photoCount(
+  t: TFunction,
+  { photoIds }: { photoIds?: string[] | null },
+): string | null | undefined {
+  return photoIds && t('photos.count', { count: photoIds.length });
+}
+
 const views: { [K in ItemKind]: ViewMaker<K> } = {
   command: (t, { payload: { action, note, assetId } }, { code }) => ({
     icon: assetIcons[
@@ -57,13 +64,13 @@ const views: { [K in ItemKind]: ViewMaker<K> } = {
   report: (t, { id, payload }, { code }) => ({
     icon: 'clipboard-outline',
     action: t('queue.item.report', { code }),
-    content: () => [payload.title, payload.description],
+    content: () => [payload.title, payload.description, photoCount(t, payload)],
     form: { name: 'ReportForm', params: { resend: id } },
   }),
   reportUpdate: (t, { id, payload }, { code, title }) => ({
     icon: 'chatbox-outline',
     action: t(`queue.item.update.${payload.statusChange ?? 'text'}`, { code }),
-    content: () => [title, payload.text],
+    content: () => [title, payload.text, photoCount(t, payload)],
     form: {
       name: 'ReportDetail',
       params: { reportId: payload.reportId, resend: id },
@@ -76,6 +83,27 @@ const views: { [K in ItemKind]: ViewMaker<K> } = {
       describeChanges(t, format, payload, zoneName),
     ],
     form: { name: 'AssetForm', params: { resend: id } },
+  }),
+  job: (t, { payload }, { title }) => ({
+    icon: 'list-outline',
+    action: t(`jobs.queue.${payload.type}`, { title: title ?? '' }),
+    content: () => [payload.note],
+  }),
+  jobUpdate: (t, { payload }, { title }) => ({
+    icon: 'list-outline',
+    action: t('jobs.queue.update', { title: title ?? '' }),
+    content: () => [
+      payload.stage && t(`jobs.state.${payload.stage}`),
+      payload.note,
+    ],
+  }),
+  switchList: (t, { id, payload: { listId, name, retired } }) => ({
+    icon: 'swap-vertical-outline',
+    action: t(`jobs.queue.${retired ? 'deleteList' : 'saveList'}`, {
+      title: name,
+    }),
+    content: () => [],
+    form: { name: 'SwitchListForm', params: { listId, resend: id } },
   }),
 };
 

@@ -1,10 +1,12 @@
 import {
   findBlock,
   findRow,
+  firstVocabulary,
   itemSchema,
   kindEntry,
   statedTime,
   subjectOf,
+  understands,
 } from '@waterops/domain';
 import type {
   Actor,
@@ -20,6 +22,7 @@ import { shownLedger } from './ledger';
 import { discardRejected, publishQueue, UNSETTLED } from './outbox';
 import type { OutboxRow } from './outbox';
 import { layOver, localAct } from './twins';
+import { storedVocabulary } from './vocabulary';
 import { itemQueued } from '../state/syncSlice';
 
 type Unstamped<Payload> = Payload extends unknown
@@ -68,6 +71,22 @@ function labelOf(
     .find(Boolean);
 }
 
+/** An item must not wait for a newer server over fields that it can do without. */
+async function addContext(
+  tx: Transaction,
+  item: Item,
+  ledger: Ledger,
+): Promise<void> {
+  const context = kindEntry(item.kind).context?.(item.payload, ledger);
+  if (context) {
+    const server = (await storedVocabulary.read(tx)) ?? firstVocabulary;
+    const payload = { ...item.payload, ...context } as Item['payload'];
+    if (understands(server, { kind: item.kind, payload })) {
+      item.payload = payload;
+    }
+  }
+}
+
 export async function enqueue(
   tx: Transaction,
   { serverClock, newId }: Services,
@@ -100,6 +119,7 @@ export async function enqueue(
     return { ok: false, problem: block };
   }
 
+  await addContext(tx, item, ledger);
   const subjectId = subjectOf(item, ledger);
   await layOver(tx, actor, [{ item, state: 'pending', subjectId }], ledger);
   if (draft.replaces) {

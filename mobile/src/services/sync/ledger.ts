@@ -5,13 +5,15 @@ import { forList, LIST } from '../database/statements';
 import type { SqlRunner } from '../database/types';
 
 function rowSource(sql: SqlRunner, read: typeof readStored): RowSource {
-  return async ({ collection, field, only }, keys) => {
+  return async ({ collection, field, only, since }, keys, _ledger, time) => {
     // The plus keeps SQLite from preferring an index on the words to the one on the keys.
     const among = only
       ? `+${only.field} IN ('${only.values.join("','")}') AND`
       : '';
+    const recent = since ? `${since} >= ? AND` : '';
+    const clause = `WHERE ${among} ${recent} ${field} IN ${LIST}`;
     const parts = [];
-    for (const part of forList(`WHERE ${among} ${field} IN ${LIST}`, keys)) {
+    for (const part of forList(clause, keys, since ? [time] : [])) {
       parts.push(await read(sql, collection, part.sql, part.params));
     }
     return parts.flat();

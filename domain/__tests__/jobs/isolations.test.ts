@@ -1,0 +1,201 @@
+import { brokenHolds, jobsHolding, reverseOf } from '../../src';
+import { inspector, manager, minute, supervisor, uuid } from '../network';
+import { A, B, C, SOUTH, Town, WELL } from './town';
+
+const colleague = { ...inspector, id: 'colleague' };
+const southerner = { ...inspector, id: 'southerner', zoneIds: ['south'] };
+
+let town;
+beforeEach(() => (town = new Town()));
+
+test('a finished job keeps who did what, and how long the water was off', () => {
+  const { id } = town.isolate([A, B]);
+  town.turn('close', A);
+  expect(town.view(id).job.waterOffAt).toBeNull();
+  const off = town.turn('close', B);
+  town.move(id, 'reopening', colleague);
+  town.turn('open', A, colleague);
+  const back = town.turn('open', B, colleague);
+  const end = town.move(id, 'finished', colleague);
+  town.turn('close', A);
+
+  const { job, events } = town.view(id);
+  expect(job).toMatchObject({
+    state: 'finished',
+    crew: ['colleague', 'inspector'],
+    waterOffAt: off.time,
+    waterBackAt: back.time,
+    endedAt: end.time,
+  });
+  expect(events.map(event => event.what).join(' ')).toBe(
+    'listed listed closing close close reopening open open finished',
+  );
+});
+
+test('a valve that two bursts share is held by the second, which reopens it', () => {
+  const offline = town.copy();
+  const first = town.isolate([A, B]).id;
+  town.turn('close', A);
+  town.turn('close', B);
+  const second = offline.isolate([B, C]).id;
+  offline.mark(second, 'stays', B);
+  town.hear(offline).move(first, 'reopening');
+
+  expect(town.states(first)).toEqual({ A: 'due', B: 'passed' });
+  expect(jobsHolding(town.openJobs(), A)).toEqual([]);
+  expect(jobsHolding(town.openJobs(), B)).toMatchObject([{ id: second }]);
+  town.move(second, 'reopening');
+  expect(town.states(second)).toEqual({ B: 'due', C: 'idle' });
+});
+
+test('when two crews each pass a valve to the other, one job comes back with it', () => {
+  const first = town.isolate([A]).id;
+  town.turn('close', A);
+  const second = town.isolate([A]).id;
+  const offline = town.copy();
+  town.move(first, 'finished');
+  offline.move(second, 'finished');
+  expect(town.hear(offline).openViews()).toMatchObject([
+    { job: { id: first }, steps: [{ isOwed: true }] },
+  ]);
+});
+
+test('of valves that are closed already, only those closed for the job are reopened', () => {
+  [A, B, C].forEach(valve => town.turn('close', valve));
+  const { id } = town.isolate([A, B, C]);
+  expect(town.states(id)).toEqual({ A: 'ask', B: 'ask', C: 'ask' });
+  town.mark(id, 'claimed', A);
+  town.mark(id, 'stays', B);
+  town.move(id, 'reopening');
+  expect(town.states(id)).toEqual({ A: 'due', B: 'stays', C: 'ask' });
+});
+
+test('a valve that was to stay closed is due again once a colleague opens it', () => {
+  town.turn('close', A);
+  const { id } = town.isolate([A]);
+  town.mark(id, 'stays', A);
+  expect(town.turn('open', A, colleague).outcome).toBe('accepted');
+  expect(town.states(id)).toEqual({ A: 'due' });
+  expect(town.view(id).job.crew).toEqual(['inspector']);
+  expect(brokenHolds(town.view(id))).toMatchObject([
+    { asset: { id: A }, turn: { createdBy: 'colleague' } },
+  ]);
+  town.turn('close', A);
+  expect(brokenHolds(town.view(id))).toEqual([]);
+});
+
+test('a refused or superseded Close is reopened, and a refused Open must be confirmed', () => {
+  const { id } = town.isolate([A, SOUTH]);
+  const offline = town.copy();
+  const late = offline.turn('close', A);
+  const edit = { target: 'asset', targetId: A, changes: { status: 'unknown' } };
+  town.act('assetEdit', edit, manager);
+  expect(town.judge(offline.sent.get(late.id))).toBe('superseded');
+  expect(town.turn('close', SOUTH).outcome).toBe('zone');
+  town.move(id, 'reopening');
+  expect(town.states(id)).toEqual({ A: 'due', SOUTH: 'due' });
+
+  town.turn('open', SOUTH);
+  expect(town.states(id).SOUTH).toBe('due');
+  town.turn('open', SOUTH, southerner);
+  expect(town.states(id).SOUTH).toBe('done');
+});
+
+test('reopening counts exactly what must be put back', () => {
+  const { id } = town.isolate([A, B, WELL]);
+  town.turn('close', A);
+  town.turn('stop', WELL, supervisor);
+  expect(town.view(id)).toMatchObject({ done: 2, total: 3 });
+  town.move(id, 'reopening');
+  expect(town.states(id)).toEqual({ A: 'due', B: 'idle', WELL: 'due' });
+  expect(town.view(id)).toMatchObject({ done: 0, total: 2 });
+});
+
+test('what two devices add offline is merged, with commands from one that knew of no job', () => {
+  const unaware = town.copy();
+  const { id } = town.isolate([A]);
+  const offline = town.copy();
+  town.relist(id, [A, B]);
+  offline.relist(id, [A, C]);
+  unaware.turn('close', C);
+  expect(unaware.hear(town, offline).states(id)).toEqual({
+    A: 'due',
+    B: 'due',
+    C: 'done',
+  });
+});
+
+test('a cancelled job comes back when its crew, unaware, has shut a valve', () => {
+  const { id } = town.isolate([A]);
+  const offline = town.copy();
+  expect(town.move(id, 'cancelled', colleague).outcome).toBe('role');
+  town.move(id, 'cancelled', supervisor);
+  expect(town.openJobs()).toEqual([]);
+  offline.turn('close', A);
+  expect(jobsHolding(town.hear(offline).openJobs(), A)).toMatchObject([{ id }]);
+});
+
+test('a plan holds and counts nothing until it starts', () => {
+  const when = { plannedFor: minute(900) };
+  expect(town.isolate([], when).outcome).toBe('role');
+  const { id } = town.isolate([], when, supervisor);
+  town.turn('close', A);
+  expect(town.view(id).job).toMatchObject({ state: 'planned', steps: [] });
+  town.relist(id, [A, B], { stage: 'closing' });
+  expect(town.states(id)).toEqual({ A: 'ask', B: 'due' });
+});
+
+test('a job is open to the zones of its line and of its assets', () => {
+  expect(town.isolate([A], {}, southerner).outcome).toBe('zone');
+  expect(town.isolate([A, SOUTH], {}, southerner).outcome).toBe('accepted');
+  expect(town.move(town.isolate([B]).id, 'reopening', southerner).outcome).toBe(
+    'zone',
+  );
+});
+
+describe('switching lists', () => {
+  const steps = [
+    { assetId: B, status: 'closed' },
+    { assetId: A, status: 'open' },
+    { assetId: WELL, status: 'stopped' },
+  ];
+  const list = { listId: uuid(50), name: 'Rota', steps };
+  const save = (fields, on = town) =>
+    on.act('switchList', { ...list, ...fields }, supervisor);
+
+  test('a run keeps its order, holds nothing, and leaves what is undone with a note', () => {
+    const { id } = town.act('job', { type: 'list', ...list });
+    town.turn('close', B);
+    expect(Object.entries(town.states(id)).join(' ')).toBe(
+      'B,done A,done WELL,due',
+    );
+    expect(jobsHolding(town.openJobs(), B)).toEqual([]);
+    expect(town.move(id, 'closing').outcome).toBe('invalid');
+    town.move(id, 'finished');
+    expect(town.states(id)).toEqual({ B: 'done', A: 'idle', WELL: 'left' });
+    expect(reverseOf(steps).map(step => step.status)).toEqual([
+      'running',
+      'closed',
+      'open',
+    ]);
+  });
+
+  test('the later save wins whole, and a list must suit its assets and zones', () => {
+    save({});
+    const offline = town.copy();
+    const early = save({ name: 'Early' }, offline);
+    save({});
+    expect(town.judge(offline.sent.get(early.id))).toBe('superseded');
+    expect(save({ steps: [{ assetId: A, status: 'running' }] }).outcome).toBe(
+      'wrong_action',
+    );
+    expect(save({ steps: [{ assetId: SOUTH, status: 'open' }] }).outcome).toBe(
+      'zone',
+    );
+    expect(() => save({ steps: [steps[0], steps[0]] })).toThrow();
+    expect(town.ledger.switchLists.get(list.listId)).toMatchObject({
+      name: 'Rota',
+      steps,
+    });
+  });
+});

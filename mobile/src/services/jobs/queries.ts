@@ -1,0 +1,62 @@
+import {
+  END_OF_TIME,
+  isShut,
+  jobsHolding,
+  statusAfter,
+} from '@waterops/domain';
+import type { CommandAction, Job } from '@waterops/domain';
+import { readShown } from '../database';
+import { assetsById } from '../database/map';
+import { localApi, localQuery } from '../state';
+import { jobTags, readJob, readOpenJobs, readOpenViews } from './records';
+
+export const {
+  useEndedJobsQuery,
+  useJobQuery,
+  useJobsOfAssetQuery,
+  useJobsOfReportQuery,
+  useListedAssetsQuery,
+  useOpenJobsQuery,
+  useOpenViewsQuery,
+  useSwitchListsQuery,
+} = localApi.injectEndpoints({
+  endpoints: build => ({
+    job: localQuery(build, jobTags, readJob),
+    openJobs: localQuery(build, ['jobs'], (db, _: void) => readOpenJobs(db)),
+    openViews: localQuery(build, jobTags, (db, _: void) => readOpenViews(db)),
+    jobsOfAsset: localQuery(build, jobTags, (db, assetId: string) =>
+      readOpenViews(db, job => job.steps.some(one => one.assetId === assetId)),
+    ),
+    jobsOfReport: localQuery(build, ['jobs'], (db, reportId: string) =>
+      readShown(db, 'jobs', 'WHERE reportId = ? ORDER BY createdAt', [
+        reportId,
+      ]),
+    ),
+    endedJobs: localQuery(build, ['jobs'], (db, count: number) =>
+      readShown(
+        db,
+        'jobs',
+        'WHERE countsUntil < ? ORDER BY countsUntil DESC LIMIT ?',
+        [END_OF_TIME, count],
+      ),
+    ),
+    switchLists: localQuery(build, ['switchLists'], (db, _: void) =>
+      readShown(db, 'switchLists', 'WHERE NOT retired ORDER BY name'),
+    ),
+    listedAssets: localQuery(build, ['assets'], (db, ids: string[]) =>
+      assetsById(db, ids),
+    ),
+  }),
+});
+
+/** The jobs that this action would go against. Undefined until that is known. */
+export function useHolds(
+  assetId: string,
+  action: CommandAction | undefined,
+): Job[] | undefined {
+  const { data, isError } = useOpenJobsQuery();
+  if (!action || isShut(statusAfter[action])) {
+    return [];
+  }
+  return data && !isError ? jobsHolding(data, assetId) : undefined;
+}
