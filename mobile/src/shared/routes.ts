@@ -52,6 +52,7 @@ export type StackRoutes = {
   SwitchListForm: ({ listId?: string } & Resend) | undefined;
   ValveChecks: undefined;
   Alerts: undefined;
+  Password: undefined;
   SyncQueue: undefined;
   OfflineMaps: undefined;
 };

@@ -4,6 +4,7 @@ import { can } from '@waterops/domain';
 import type { User } from '@waterops/domain';
 import { useEffect, useMemo, useRef } from 'react';
 import type { ReactElement } from 'react';
+import { AlertsScreen } from '../../features/alerts';
 import { AssetDetailScreen } from '../../features/assets';
 import { SignInScreen } from '../../features/auth';
 import { AssetFormScreen } from '../../features/editor';
@@ -55,6 +56,7 @@ function SignedInScreens({ user }: { user: User }): ReactElement {
         <Stack.Screen name="ReportDetail" component={ReportDetailScreen} />
         <Stack.Screen name="ReportForm" component={ReportFormScreen} />
         <Stack.Screen name="Isolation" component={IsolationScreen} />
+        <Stack.Screen name="Alerts" component={AlertsScreen} />
         <Stack.Screen name="SyncQueue" component={SyncQueueScreen} />
         <Stack.Screen name="OfflineMaps" component={OfflineMapsScreen} />
         {can(user, 'editNetwork') && (

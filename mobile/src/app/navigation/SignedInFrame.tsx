@@ -9,6 +9,7 @@ import type {
 } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { AlertBell, AlertNotice } from '../../features/alerts';
 import { LastDayNotice } from '../../features/auth';
 import {
   ConnectionBanner,
@@ -34,6 +35,7 @@ export function SignedInFrame({
   const keyboardIsUp = useKeyboardIsUp();
   const isOnQueue = state.routes[state.index].name === 'SyncQueue';
   const openQueue = (): void => navigation.navigate('SyncQueue');
+  const bell = <AlertBell onPress={() => navigation.navigate('Alerts')} />;
   return (
     <View style={styles.fill}>
       <View role="banner" style={styles.header}>
@@ -45,12 +47,14 @@ export function SignedInFrame({
             }
           >
             <ConnectionBanner shape="pill" onPress={openQueue} />
+            {bell}
           </TopBar>
         ) : (
-          <ConnectionBanner shape="strip" onPress={openQueue} />
+          <ConnectionBanner shape="strip" onPress={openQueue} trailing={bell} />
         )}
         {!keyboardIsUp && (
           <ScrollView>
+            <AlertNotice />
             <StorageNotice />
             <LastDayNotice />
             {!isOnQueue && <RejectionNotice onReview={openQueue} />}

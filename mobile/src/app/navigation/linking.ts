@@ -25,6 +25,7 @@ export const linking: LinkingOptions<StackRoutes> = {
       ValveChecks: 'checks',
       Alerts: 'alerts',
       Isolation: 'isolations/:isolationId',
+      Password: 'password',
       SyncQueue: 'queue',
       OfflineMaps: 'offline-maps',
     },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../../i18n';
@@ -23,6 +23,8 @@ interface ConnectionBannerProps {
   /** Across the top of a phone, or inside the top bar. */
   shape: 'strip' | 'pill';
   onPress(): void;
+  /** A control at the banner's end. */
+  trailing?: ReactNode;
 }
 
 interface Look {
@@ -78,6 +80,7 @@ function lookOf(
 export function ConnectionBanner({
   shape,
   onPress,
+  trailing,
 }: ConnectionBannerProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -99,6 +102,7 @@ export function ConnectionBanner({
   return (
     <View
       style={[
+        styles.row,
         styles[shape],
         shape === 'strip' && { paddingTop: insets.top },
         { backgroundColor: tone ? tones[tone].tint : colors.surface },
@@ -138,6 +142,7 @@ export function ConnectionBanner({
         </View>
         <Icon name="chevron-forward" size={16} color={ink} />
       </Touchable>
+      {trailing}
       {firstSyncProgress !== null && (
         <View
           style={[styles.progress, { width: `${firstSyncProgress * 100}%` }]}
@@ -148,6 +153,7 @@ export function ConnectionBanner({
 }
 
 const useStyles = themedStyles(({ colors, tones }) => ({
+  row: { flexDirection: 'row', alignItems: 'center' },
   strip: { borderBottomWidth: 1, borderColor: colors.rule },
   pill: {
     maxWidth: '100%',
@@ -157,6 +163,8 @@ const useStyles = themedStyles(({ colors, tones }) => ({
     borderRadius: corners.control,
   },
   button: {
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
