@@ -7,6 +7,7 @@ import type {
   Stored,
   VersionedCollection,
 } from '@waterops/domain';
+import type { ImportedRow } from './importedRow';
 import type { LineExtent } from './lineExtent';
 
 /** Columns that only the server has. */
@@ -103,6 +104,7 @@ export interface Tables extends SyncedTables {
   commits: { head: number; mark: string };
   /** A row is made when an item names the photo, and gets its JPEG later. */
   photos: { id: string; authorId: string; jpeg: Buffer | null };
+  importedRows: ImportedRow;
   judgedItems: JudgedItemRow;
   accountEvents: AccountEventRow;
   signIns: SignInRow;
