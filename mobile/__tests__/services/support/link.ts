@@ -25,7 +25,7 @@ export class Link {
   latency = () => 20;
   fateOf = _request => 'delivered';
   /** The last hop, which a test may wrap to watch or to tamper. */
-  serve = async ({ method, path, query, headers, body }) => {
+  serve = async ({ method, path, query, headers, body, wantsBytes }) => {
     const reply = await this.server.app.inject({
       method,
       url: path,
@@ -33,9 +33,10 @@ export class Link {
       headers,
       payload: body,
     });
+    const parsed = () => (reply.body ? reply.json() : undefined);
     return {
       status: reply.statusCode,
-      data: reply.body ? reply.json() : undefined,
+      data: wantsBytes ? reply.rawPayload : parsed(),
     };
   };
 
@@ -85,7 +86,11 @@ export class Link {
             .map(([name, value]) => [name, String(value)]),
         ),
         headers: { ...config.headers.toJSON() },
-        body: config.data && JSON.parse(config.data),
+        body:
+          typeof config.data === 'string'
+            ? JSON.parse(config.data)
+            : config.data && Buffer.from(config.data),
+        wantsBytes: config.responseType === 'arraybuffer',
       };
       this.requests.push(request);
 

@@ -4,6 +4,7 @@ import type { Report } from '@waterops/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from '../../../i18n';
 import { PushButton } from '../../../shared/components';
+import { ReportJobs } from '../../job-links';
 import { isAsset, spotOf } from '../subjects';
 import type { Subject } from '../subjects';
 import { AssetRow } from './AssetRow';
@@ -46,6 +47,7 @@ export function SubjectLinks({
             )
           }
         />
+        <ReportJobs reportId={report.id} />
         {isOpenStatus(report.status) && !subject.retired && (
           <PushButton
             variant="tinted"
