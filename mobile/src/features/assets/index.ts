@@ -1,5 +1,9 @@
 export { AssetDetailPanel } from './components/AssetDetailPanel';
+export { CommandBadge } from './components/CommandBadge';
 export { CommandRemarks } from './components/CommandRemarks';
 export { CommandSheet } from './components/CommandSheet';
+export { OtherColumns } from './components/OtherColumns';
+export { WhoCan } from './components/WhoCan';
 export { useOperation } from './hooks/useOperation';
+export { useValveFacts } from './hooks/useValveFacts';
 export { AssetDetailScreen } from './screens/AssetDetailScreen';

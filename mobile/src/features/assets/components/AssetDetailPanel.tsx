@@ -3,6 +3,8 @@ import { View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useTranslation } from '../../../i18n';
 import { IconButton, Page, RecordFallback } from '../../../shared/components';
+import { CheckSheet, useChecking } from '../../checks';
+import type { Checking } from '../../checks';
 import { useOperation } from '../hooks/useOperation';
 import type { Operation } from '../hooks/useOperation';
 import { useAssetDetailQuery } from '../queries';
@@ -20,28 +22,31 @@ interface AssetDetailPanelProps {
 interface ContentProps extends Pick<AssetDetailPanelProps, 'onClose'> {
   assetId: string;
   operation: Operation;
+  checking: Checking;
 }
 
-/** The sheet outlives the asset's page, so that Back or a turned tablet drops no typed note. */
+/** The sheets outlive the asset's page, so that Back or a turned tablet drops no typed note. */
 export function AssetDetailPanel({
   assetId,
   style,
   onClose,
 }: AssetDetailPanelProps): ReactElement {
   const operation = useOperation();
+  const checking = useChecking();
   return (
     <>
       {assetId ? (
         <View key={assetId} style={style}>
-          <Content assetId={assetId} operation={operation} onClose={onClose} />
+          <Content assetId={assetId} operation={operation} checking={checking} onClose={onClose} />
         </View>
       ) : null}
       <CommandSheet operation={operation} />
+<CheckSheet checking={checking} />
     </>
   );
 }
 
-function Content({ assetId, operation, onClose }: ContentProps): ReactElement {
+function Content({ assetId, onClose, ...sheets }: ContentProps): ReactElement {
   const { t } = useTranslation();
   const query = useAssetDetailQuery(assetId);
   const closeButton = onClose && (
@@ -50,8 +55,8 @@ function Content({ assetId, operation, onClose }: ContentProps): ReactElement {
   return query.currentData ? (
     <AssetPage
       records={query.currentData}
-      operation={operation}
       closeButton={closeButton}
+{...sheets}
     />
   ) : (
     <Page title={t('assets.title')} actions={closeButton}>

@@ -1,3 +1,4 @@
+import { isShutoff } from '@waterops/domain';
 import type { Asset } from '@waterops/domain';
 import type { ReactElement } from 'react';
 import { joinFacts, useTranslation } from '../../../i18n';
@@ -26,6 +27,13 @@ export function AssetFacts({ asset }: AssetFactsProps): ReactElement {
           label={t(`common.type.${asset.type}`)}
           value={asset.name}
         />
+        {asset.kindLabel && !isShutoff(asset) ? (
+          <FactRow
+            icon="pricetag-outline"
+            label={t('assets.details.kindLabel')}
+            value={asset.kindLabel}
+          />
+        ) : null}
         <FactRow
           icon="map-outline"
           label={t('assets.details.zone')}

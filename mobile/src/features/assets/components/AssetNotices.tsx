@@ -1,15 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Command, Report } from '@waterops/domain';
+import { commandRefusal } from '@waterops/domain';
+import type { Asset, Command, Report } from '@waterops/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from '../../../i18n';
+import { useUser } from '../../../services/state';
 import { AppText, Notice, PushButton } from '../../../shared/components';
 import { useFormat } from '../../../shared/utils';
 import { useNames } from '../../reports';
+import { WhoCan } from './WhoCan';
 
 interface VerifyNoticeProps {
+  asset: Asset;
   refused: Command;
-  /** Absent for a role that never operates this type of asset. */
-  onConfirm?(): void;
+  onConfirm(): void;
+}
+
+interface NotSentNoticeProps {
+  /** The user's unsent command, where a colleague's later change shows in its place. */
+  overtaken: Command | undefined;
 }
 
 interface LockNoticeProps {
@@ -18,12 +26,14 @@ interface LockNoticeProps {
 }
 
 export function VerifyNotice({
+  asset,
   refused,
   onConfirm,
 }: VerifyNoticeProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const names = useNames();
+  const user = useUser();
   return (
     <Notice
       tone="warning"
@@ -34,7 +44,9 @@ export function VerifyNotice({
         time: format.dateTime(refused.issuedAt),
       })}
     >
-      {onConfirm && (
+      {commandRefusal(user, asset, refused.action) ? (
+        <WhoCan asset={asset} action={refused.action} heading={t('assets.verify.whoCan')} />
+      ) : (
         <PushButton
           tone="warning"
           label={t('assets.verify.confirm')}
@@ -70,18 +82,22 @@ export function LockNotice({
   );
 }
 
-export function NotSentNotice(): ReactElement {
+export function NotSentNotice({ overtaken }: NotSentNoticeProps): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const navigation = useNavigation();
+  const tone = overtaken ? 'warning' : 'danger';
   return (
     <Notice
-      tone="danger"
+      testID="asset-unsent"
+      tone={tone}
       title={t('assets.notSent.title')}
-      message={t('assets.notSent.message')}
+      message={overtaken ? t('assets.notSent.overtaken', {
+ action: t(`common.action.${overtaken.action}`), time: format.dateTime(overtaken.issuedAt) }) : t('assets.notSent.message')}
     >
       <PushButton
         variant="outline"
-        tone="danger"
+        tone={tone}
         label={t('assets.notSent.openQueue')}
         onPress={() => navigation.navigate('SyncQueue')}
       />

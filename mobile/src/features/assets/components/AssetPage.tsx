@@ -3,25 +3,30 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from '../../../i18n';
 import {
   AppText,
-  ButtonRow,
   Notice,
   Page,
   PushButton,
   Section,
 } from '../../../shared/components';
+import { ConditionNotice, RecentChecks } from '../../checks';
+import type { Checking } from '../../checks';
 import { ReportRow } from '../../reports';
 import { useAssetDetail } from '../hooks/useAssetDetail';
 import type { AssetRecords } from '../hooks/useAssetDetail';
 import type { Operation } from '../hooks/useOperation';
+import { useValveFacts } from '../hooks/useValveFacts';
+import { AssetActions } from './AssetActions';
 import { AssetFacts } from './AssetFacts';
 import { LockNotice, NotSentNotice, VerifyNotice } from './AssetNotices';
 import { CommandBar } from './CommandBar';
+import { OtherColumns } from './OtherColumns';
 import { RecentCommands } from './RecentCommands';
 import { StatusCard } from './StatusCard';
 
 interface AssetPageProps {
   records: AssetRecords;
   operation: Operation;
+  checking: Checking;
   /** Only a panel has one, and a panel has the map beside it already. */
   closeButton: ReactNode;
 }
@@ -29,12 +34,14 @@ interface AssetPageProps {
 export function AssetPage({
   records,
   operation,
+  checking,
   closeButton,
 }: AssetPageProps): ReactElement {
   const { t } = useTranslation();
   const detail = useAssetDetail(records);
-  const { asset, openReports, commands } = records;
-  const { user, actions, toVerify } = detail;
+  const facts = useValveFacts();
+  const { asset, openReports, commands, checks } = records;
+  const { user, actions, toVerify, overtaken } = detail;
   const canOperate = actions.length > 0;
 
   return (
@@ -72,18 +79,21 @@ export function AssetPage({
           message={t('assets.retired')}
         />
       )}
+      <AppText testID="asset-summary" variant="subheading">
+        {facts.whole(asset)}
+      </AppText>
       <StatusCard asset={asset} />
-      {asset.unsent === 'failed' && <NotSentNotice />}
+      {(overtaken || asset.unsent === 'failed') && (
+        <NotSentNotice overtaken={overtaken} />
+      )}
       {toVerify && (
         <VerifyNotice
+          asset={asset}
           refused={toVerify}
-          onConfirm={
-            canOperate
-              ? () => operation.verify(asset, toVerify.action)
-              : undefined
-          }
+          onConfirm={() => operation.verify(asset, toVerify.action)}
         />
       )}
+      <ConditionNotice asset={asset} />
       {asset.underMaintenance && (
         <LockNotice
           locksUserOut={canOperate && !can(user, 'operateUnderMaintenance')}
@@ -91,24 +101,12 @@ export function AssetPage({
         />
       )}
       {!asset.retired && (
-        <ButtonRow>
-          <PushButton
-            grow
-            variant="outline"
-            icon="add"
-            label={t('reports.newReport')}
-            onPress={detail.newReport}
-          />
-          {!closeButton && (
-            <PushButton
-              grow
-              variant="outline"
-              icon="map-outline"
-              label={t('assets.showOnMap')}
-              onPress={detail.showOnMap}
-            />
-          )}
-        </ButtonRow>
+        <AssetActions
+          asset={asset}
+          onNewReport={detail.newReport}
+          onCheck={() => checking.begin(asset)}
+          onShowOnMap={closeButton ? undefined : detail.showOnMap}
+        />
       )}
       <AssetFacts asset={asset} />
       <Section title={t('assets.openReports')}>
@@ -122,7 +120,9 @@ export function AssetPage({
           <AppText tone="muted">{t('assets.moreReports')}</AppText>
         )}
       </Section>
+      {(asset.type === 'valve' || checks.length > 0) && <RecentChecks checks={checks} />}
       <RecentCommands commands={commands} />
+      <OtherColumns attributes={asset.attributes} />
     </Page>
   );
 }

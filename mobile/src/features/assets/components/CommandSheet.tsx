@@ -1,67 +1,97 @@
-import { actionsOffered, noteInput, statusAfter } from '@waterops/domain';
+import { actionsOffered, limits, statusAfter, textInput } from '@waterops/domain';
 import type { ReactElement } from 'react';
 import { joinFacts, useTranslation } from '../../../i18n';
-import { useUser } from '../../../services/state';
+import { useAssetQuery, useUser } from '../../../services/state';
 import {
   AppText,
   ChoiceField,
   NoteSheet,
+  Notice,
   statusIcons,
 } from '../../../shared/components';
 import { statusTones } from '../../../theme';
-import type { Operation } from '../hooks/useOperation';
+import type { CommandRequest, Operation } from '../hooks/useOperation';
+import { useValveFacts } from '../hooks/useValveFacts';
 
 interface CommandSheetProps {
   operation: Operation;
 }
 
+interface RequestProps extends CommandSheetProps {
+  request: CommandRequest & { isOpen: boolean };
+}
+
 export function CommandSheet({
   operation,
 }: CommandSheetProps): ReactElement | null {
+  const { request } = operation;
+  return request ? <RequestSheet operation={operation} request={request} /> : null;
+}
+
+function RequestSheet({ operation, request }: RequestProps): ReactElement {
   const { t } = useTranslation();
-  const user = useUser();
-  const { request, problem } = operation;
-  if (!request) {
-    return null;
-  }
   const { asset, action, verifying } = request;
+  const { problem } = operation;
+  const turning = useValveFacts().turning(asset);
+  // A colleague may change the status again while the sheet is open.
+  const { status } = useAssetQuery(asset.id).currentData ?? asset;
+  const target = action && statusAfter[action];
+  const already = request.wasBlocked && action && status === target && {
+    title: t(`common.block.already_${statusAfter[action]}`),
+    remark: t(`assets.already.${action}`),
+  };
+  const opening = already ? `${already.remark}\n` : '';
+  const question =
+    action && !verifying
+      ? t(`assets.confirm.${action}`, { code: asset.code })
+      : t('assets.verify.confirm');
+
   return (
     <NoteSheet
       visible={request.isOpen}
-      title={
-        verifying
-          ? t('assets.verify.confirm')
-          : t(`assets.confirm.${action}`, { code: asset.code })
-      }
-      subtitle={joinFacts(verifying && asset.code, asset.name)}
-      note={{ label: t('assets.confirm.note'), input: noteInput }}
+      title={already ? already.title : question}
+      subtitle={joinFacts((verifying || already) && asset.code, asset.name)}
+      note={{
+        label: t('assets.confirm.note'),
+        input: textInput(0, limits.noteMax - opening.length),
+      }}
       confirm={{
-        label: t('common.confirm'),
-        tone: action && statusTones[statusAfter[action]],
+        label: already ? already.remark : t('common.confirm'),
+        tone: target && statusTones[target],
         busy: operation.isSaving,
       }}
-      failure={problem && t(`common.block.${problem}`)}
-      onConfirm={operation.confirm}
+      failure={
+        problem && !problem.startsWith('already_')
+          ? t(`common.block.${problem}`)
+          : undefined
+      }
+      onConfirm={note => operation.confirm(opening + note, Boolean(already))}
       onClose={operation.cancel}
     >
-      <AppText tone="muted">{t('assets.confirm.recordOnly')}</AppText>
-      {verifying && (
-        <ChoiceField
-          label={t('assets.verify.found')}
-          choices={actionsOffered(user, asset.type).map(value => ({
-            value,
-            label: t(`common.status.${statusAfter[value]}`),
-            icon: statusIcons[statusAfter[value]],
-          }))}
-          value={action}
-          error={
-            request.isUnanswered && !action
-              ? t('assets.verify.choose')
-              : undefined
-          }
-          onChange={operation.answer}
-        />
-      )}
+      {turning ? <Notice icon="valve" title={turning} /> : null}
+      <AppText tone="muted">
+        {t(already ? 'assets.already.hint' : 'assets.confirm.recordOnly')}
+      </AppText>
+      {verifying && <StatusFound operation={operation} request={request} />}
     </NoteSheet>
+  );
+}
+
+function StatusFound({ operation, request }: RequestProps): ReactElement {
+  const { t } = useTranslation();
+  const user = useUser();
+  const { asset, action, isUnanswered } = request;
+  return (
+    <ChoiceField
+      label={t('assets.verify.found')}
+      choices={actionsOffered(user, asset.type).map(value => ({
+        value,
+        label: t(`common.status.${statusAfter[value]}`),
+        icon: statusIcons[statusAfter[value]],
+      }))}
+      value={action}
+      error={isUnanswered && !action ? t('assets.verify.choose') : undefined}
+      onChange={operation.answer}
+    />
   );
 }

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { joinFacts, useTranslation } from '../../../i18n';
 import {
   AppText,
-  CommandStateBadge,
   ListRow,
   Section,
   statusIcons,
@@ -12,6 +11,7 @@ import {
 import { useFormat } from '../../../shared/utils';
 import { statusTones } from '../../../theme';
 import { useNames } from '../../reports';
+import { CommandBadge } from './CommandBadge';
 import { CommandRemarks } from './CommandRemarks';
 
 interface RecentCommandsProps {
@@ -38,7 +38,7 @@ function CommandRow({ command }: { command: Command }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const names = useNames();
-  const { action, state, note, rejectReason } = command;
+  const { action, note, rejectReason } = command;
   const status = statusAfter[action];
   return (
     <ListRow
@@ -50,7 +50,7 @@ function CommandRow({ command }: { command: Command }): ReactElement {
         format.dateTime(command.issuedAt),
         names.person(command.issuedBy),
       )}
-      badge={<CommandStateBadge state={state} />}
+      badge={<CommandBadge command={command} />}
     >
       {(rejectReason || note) && <CommandRemarks command={command} />}
     </ListRow>

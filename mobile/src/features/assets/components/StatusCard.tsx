@@ -1,3 +1,4 @@
+import { isOffNormal } from '@waterops/domain';
 import type { Asset } from '@waterops/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -5,6 +6,7 @@ import { joinFacts, useTranslation } from '../../../i18n';
 import type { Shown } from '../../../services/database';
 import {
   AppText,
+  Badge,
   Icon,
   Panel,
   statusIcons,
@@ -44,6 +46,11 @@ export function StatusCard({ asset }: StatusCardProps): ReactElement {
           <View>
             <UnsentBadge unsent={asset.unsent} />
           </View>
+          {isOffNormal(asset) && !asset.retired && (
+            <View>
+              <Badge tone="warning" icon="swap-horizontal" label={t('common.offNormal')} />
+            </View>
+          )}
         </WrapRow>
         <AppText variant="label" style={{ color: onBase }}>
           {statusAt && statusBy

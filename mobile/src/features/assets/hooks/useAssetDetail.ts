@@ -9,6 +9,7 @@ import {
 import type {
   Actor,
   Asset,
+  Check,
   Command,
   CommandAction,
   Report,
@@ -23,6 +24,9 @@ export interface AssetRecords {
   openReports: Shown<Report>[];
   hasMoreReports: boolean;
   commands: Command[];
+  /** The user's latest command that the server has not answered, however old. */
+  lastUnsent: Command | undefined;
+  checks: Shown<Check>[];
 }
 
 interface AssetDetail {
@@ -30,13 +34,15 @@ interface AssetDetail {
   actions: readonly CommandAction[];
   /** A refused command that may have been carried out all the same. */
   toVerify: Command | undefined;
+  /** The user's unsent command, if the status shown is a colleague's later change. */
+  overtaken: Command | undefined;
   canEdit: boolean;
   newReport(): void;
   edit(): void;
   showOnMap(): void;
 }
 
-export function useAssetDetail({ asset, commands }: AssetRecords): AssetDetail {
+export function useAssetDetail({ asset, commands, lastUnsent }: AssetRecords): AssetDetail {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const toast = useToast();
@@ -47,6 +53,7 @@ export function useAssetDetail({ asset, commands }: AssetRecords): AssetDetail {
     user,
     actions: actionsOffered(user, asset.type),
     toVerify: asset.retired ? undefined : commandToVerify(asset, commands),
+    overtaken: asset.statusBy === user.id ? undefined : lastUnsent,
     canEdit: can(user, 'editNetwork') && !asset.retired,
     newReport: () => {
       const refusal = reportRefusal(user, asset);

@@ -1,80 +1,67 @@
-import { commandBlock, commandRefusal } from '@waterops/domain';
-import type { Asset, Block, CommandAction } from '@waterops/domain';
-import { useState } from 'react';
-import { useTranslation } from '../../../i18n';
+import { commandRefusal, statusAfter } from '@waterops/domain';
+import type { Asset, CommandAction } from '@waterops/domain';
 import { useUser } from '../../../services/state';
-import { useSubmit } from '../../../services/sync';
-import type { Submitter } from '../../../services/sync';
-import { useToast } from '../../../shared/components';
+import { useSheetRequest } from '../../checks';
+import type { SheetState } from '../../checks';
 
-/** A verification starts with no answer, so that a hurried tap confirms nothing unseen. */
-type Request = { asset: Asset } & (
-  | { verifying: false; action: CommandAction }
-  | { verifying: true; action?: CommandAction; isUnanswered?: boolean }
-);
+export interface CommandRequest {
+  asset: Asset;
+  /** A verification starts with none, so that a hurried tap confirms nothing unseen. */
+  action?: CommandAction;
+  verifying?: boolean;
+  isUnanswered?: boolean;
+  /** The action may match the status shown, and needs no remark if it does. */
+  confirmsStatus?: boolean;
+  /** The action matched the status shown, so the sheet offers to say that the map was wrong. */
+  wasBlocked?: boolean;
+}
 
-export interface Operation extends Pick<Submitter, 'isSaving' | 'problem'> {
-  /** It outlives the sheet's closing, so that the words stay while the sheet slides away. */
-  request: (Request & { isOpen: boolean }) | undefined;
-  /** Opens the `CommandSheet`, or says why the action is blocked. */
-  begin(asset: Asset, action: CommandAction): void;
+export interface Operation extends SheetState<CommandRequest> {
+  /** Opens the `CommandSheet`, or says why the action is refused. */
+  begin(
+    asset: Asset,
+    action: CommandAction,
+    options?: Pick<CommandRequest, 'confirmsStatus'>,
+  ): void;
   /** The same for checking on site whether a refused action was carried out. */
   verify(asset: Asset, refused: CommandAction): void;
   /** What a verification found, which may be the status already shown. */
   answer(action: CommandAction): void;
-  confirm(note: string): void;
-  cancel(): void;
+  confirm(note: string, correctsMap: boolean): void;
 }
 
 /** Operates any asset, through one `CommandSheet`. */
 export function useOperation(): Operation {
-  const { t } = useTranslation();
-  const toast = useToast();
   const user = useUser();
-  const { submit, isSaving, problem, forgetProblem } = useSubmit();
-  const [request, setRequest] = useState<Operation['request']>();
-
-  const ask = (next: Request, block: Block | undefined): void => {
-    if (block) {
-      toast(t(`common.block.${block}`), 'warning');
-    } else {
-      forgetProblem();
-      setRequest({ ...next, isOpen: true });
-    }
-  };
-  // A slow save must not close a sheet that was opened after its own.
-  const close = (): void =>
-    setRequest(latest =>
-      latest && latest === request ? { ...latest, isOpen: false } : latest,
-    );
-
+  const { ask, amend, save, sheet } = useSheetRequest<CommandRequest>();
+  const { request } = sheet;
   return {
-    request,
-    isSaving,
-    problem,
-    begin: (asset, action) =>
+    ...sheet,
+    begin: (asset, action, { confirmsStatus } = {}) => {
+      const wasBlocked = !confirmsStatus && asset.status === statusAfter[action];
       ask(
-        { asset, action, verifying: false },
-        commandBlock(user, asset, action),
-      ),
+        { asset, action, confirmsStatus, wasBlocked },
+        commandRefusal(user, asset, action),
+      );
+    },
     verify: (asset, refused) =>
-      ask({ asset, verifying: true }, commandRefusal(user, asset, refused)),
-    answer: action => setRequest(request && { ...request, action }),
-    confirm: async note => {
-      if (request?.action) {
-        const { asset, action, verifying } = request;
-        const submission = await submit({
-          kind: 'command',
-          payload: { assetId: asset.id, action, note },
-          confirmsStatus: verifying,
-        });
-        if (submission?.ok) {
-          close();
-        }
-      } else if (request?.verifying) {
-        setRequest({ ...request, isUnanswered: true });
+      ask(
+        { asset, verifying: true, confirmsStatus: true },
+        commandRefusal(user, asset, refused),
+      ),
+    answer: action => amend({ action }),
+    confirm: async (note, correctsMap) => {
+      if (!request?.action) {
+        return amend({ isUnanswered: true });
+      }
+      const submission = await save({
+        kind: 'command',
+        payload: { assetId: request.asset.id, action: request.action, note },
+        confirmsStatus: request.confirmsStatus || correctsMap,
+      });
+      if (submission?.ok === false && submission.problem.startsWith('already_')) {
+        amend({ wasBlocked: true });
       }
     },
-    cancel: close,
   };
 }

@@ -5,12 +5,11 @@ import { joinFacts, useTranslation } from '../../../i18n';
 import {
   AppText,
   assetIcons,
-  CommandStateBadge,
   ListRow,
 } from '../../../shared/components';
 import { useFormat } from '../../../shared/utils';
 import { statusTones } from '../../../theme';
-import { CommandRemarks } from '../../assets';
+import { CommandBadge, CommandRemarks } from '../../assets';
 import { useNames } from '../../reports';
 import type { HistoryEntry } from '../historyPages';
 
@@ -39,7 +38,7 @@ export function HistoryRow({ entry, onPress }: HistoryRowProps): ReactElement {
         names.person(entry.issuedBy),
         asset && names.zone(asset.zoneId),
       )}
-      badge={<CommandStateBadge state={entry.state} />}
+      badge={<CommandBadge command={entry} />}
       onPress={onPress}
     >
       <CommandRemarks command={entry} />
