@@ -34,6 +34,15 @@ export function arePiped(
   return passAt(goal).some(pass => reached.has(pass));
 }
 
+/** A valve on these passes is taken to cut every line there, but is really on only one. */
+export function isOnUnjoinedLines(
+  segments: readonly Segment[],
+  xy: Xy,
+  [first, ...others]: Pass[],
+): boolean {
+  return others.some(pass => !arePiped(segments, xy, first, pass, joinMetres));
+}
+
 function isAtGate({ gates }: Section, { pipe, at }: Place): boolean {
   return gates.some(gate => gate.pipe === pipe && covers(gate, at));
 }
@@ -60,10 +69,9 @@ function assetDoubt(
   const spot = { at: { lat: asset.lat, lng: asset.lng }, code: asset.code };
   const on = passesThrough(segments, xy, joinMetres);
   if (section.valveIds.has(asset.id)) {
-    // The valve is taken to cut every line there, but is really on only one.
-    return on.every(pass => arePiped(segments, xy, on[0], pass, joinMetres))
-      ? undefined
-      : { ...spot, kind: 'sharedValve' };
+    return isOnUnjoinedLines(segments, xy, on)
+      ? { ...spot, kind: 'sharedValve' }
+      : undefined;
   }
   if (on.some(pass => isInside(section, pass))) {
     return undefined;

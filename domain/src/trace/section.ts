@@ -14,6 +14,18 @@ export interface Section {
   valveIds: Set<string>;
 }
 
+/** Whether an inlet, or a pipe outside the section, leads straight to a gate. */
+export function keepsWaterOut(
+  division: Division,
+  gate: Piece,
+  wet: ReadonlySet<Piece>,
+): boolean {
+  return (
+    holdsOpenEnd(gate) ||
+    division.neighbours(gate).some(piece => !isGate(piece) && !wet.has(piece))
+  );
+}
+
 /** Undefined if the section passes the limits. Only the valves that `stops` picks can bound it. */
 export async function findSection(
   survey: Survey<TraceAsset>,
@@ -48,13 +60,9 @@ export async function findSection(
     return undefined;
   }
 
-  // A gate bounds the section if an inlet or a pipe outside it leads there, if only through other gates.
+  // Water may also come to a gate through other gates.
   const gates = new Set(
-    [...met].filter(
-      gate =>
-        holdsOpenEnd(gate) ||
-        neighbours(gate).some(piece => !isGate(piece) && !wet.has(piece)),
-    ),
+    [...met].filter(gate => keepsWaterOut(division, gate, wet)),
   );
   for (const gate of gates) {
     neighbours(gate)

@@ -12,7 +12,7 @@ import type { NetworkSource, TraceAsset, TraceLine } from './types';
 const { joinMetres, squareMetres } = traceLimits;
 
 /** Everything this close to a surveyed pipe is known, which is as far as a doubt looks. */
-const MARGIN_METRES = 10;
+export const MARGIN_METRES = 10;
 const REACH_METRES = squareMetres / 2 + MARGIN_METRES;
 
 /** An end or an asset belongs to one square. Segments reach a margin beyond it. */

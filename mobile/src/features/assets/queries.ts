@@ -12,13 +12,29 @@ export const { useAssetDetailQuery } = localApi.injectEndpoints({
       build,
       ['assets', 'reports', 'commands', 'checks'],
       async (db, id: string) => {
-        const [asset, openReports, commands, [lastUnsent], checks] = await Promise.all([
-          readAsset(db, id),
-          readOpenReports(db, id, MOST_REPORTS + 1),
-          readShown(db, 'commands', `WHERE assetId = ? ${NEWEST_FIRST} LIMIT ${limits.recentCommands}`, [id]),
-          readShown(db, 'commands', `WHERE assetId = ? AND unsent IS NOT NULL ${NEWEST_FIRST} LIMIT 1`, [id]),
-          readShown(db, 'checks', `WHERE assetId = ? ORDER BY createdAt DESC, id DESC LIMIT ${limits.recentChecks}`, [id]),
-        ]);
+        const [asset, openReports, commands, [lastUnsent], checks] =
+          await Promise.all([
+            readAsset(db, id),
+            readOpenReports(db, id, MOST_REPORTS + 1),
+            readShown(
+              db,
+              'commands',
+              `WHERE assetId = ? ${NEWEST_FIRST} LIMIT ${limits.recentCommands}`,
+              [id],
+            ),
+            readShown(
+              db,
+              'commands',
+              `WHERE assetId = ? AND unsent IS NOT NULL ${NEWEST_FIRST} LIMIT 1`,
+              [id],
+            ),
+            readShown(
+              db,
+              'checks',
+              `WHERE assetId = ? ORDER BY createdAt DESC, id DESC LIMIT ${limits.recentChecks}`,
+              [id],
+            ),
+          ]);
         return (
           asset && {
             asset,

@@ -10,7 +10,11 @@ export const { useValvesByAgeQuery } = localApi.injectEndpoints({
     valvesByAge: localQuery(
       build,
       ['assets'],
-      async (db, { zoneId, most }: { zoneId: string; most: number }, { now }) => {
+      async (
+        db,
+        { zoneId, most }: { zoneId: string; most: number },
+        { now },
+      ) => {
         const [valves, [counts]] = await Promise.all([
           // The length puts V-9 before V-10.
           readShown(

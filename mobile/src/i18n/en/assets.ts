@@ -11,7 +11,8 @@ export const assets = {
   notSent: {
     title: 'Your change has not reached the server',
     message: 'Other crews cannot see it yet.',
-    overtaken: 'You recorded “{{action}}” on {{time}}. The status above is a colleague’s later change.',
+    overtaken:
+      'You recorded “{{action}}” on {{time}}. The status above is a colleague’s later change.',
     openQueue: 'Open Sync Queue',
   },
   lock: {
@@ -45,7 +46,11 @@ export const assets = {
     stop: 'I found it running and stopped it',
   },
   duplicate: { badge: 'Duplicate', remark: '{{person}} recorded the same.' },
-  whoCan: { title: 'Who can:', noOne: 'No active account is allowed to. Contact system administration.', more: 'and {{number}} more' },
+  whoCan: {
+    title: 'Who can:',
+    noOne: 'No active account is allowed to. Contact system administration.',
+    more: 'and {{number}} more',
+  },
   openReports: 'Open reports',
   noOpenReports: 'No open reports',
   moreReports: 'The others are under Reports.',

@@ -37,11 +37,16 @@ export function AssetDetailPanel({
     <>
       {assetId ? (
         <View key={assetId} style={style}>
-          <Content assetId={assetId} operation={operation} checking={checking} onClose={onClose} />
+          <Content
+            assetId={assetId}
+            operation={operation}
+            checking={checking}
+            onClose={onClose}
+          />
         </View>
       ) : null}
       <CommandSheet operation={operation} />
-<CheckSheet checking={checking} />
+      <CheckSheet checking={checking} />
     </>
   );
 }
@@ -56,7 +61,7 @@ function Content({ assetId, onClose, ...sheets }: ContentProps): ReactElement {
     <AssetPage
       records={query.currentData}
       closeButton={closeButton}
-{...sheets}
+      {...sheets}
     />
   ) : (
     <Page title={t('assets.title')} actions={closeButton}>

@@ -45,7 +45,11 @@ export function VerifyNotice({
       })}
     >
       {commandRefusal(user, asset, refused.action) ? (
-        <WhoCan asset={asset} action={refused.action} heading={t('assets.verify.whoCan')} />
+        <WhoCan
+          asset={asset}
+          action={refused.action}
+          heading={t('assets.verify.whoCan')}
+        />
       ) : (
         <PushButton
           tone="warning"
@@ -92,8 +96,14 @@ export function NotSentNotice({ overtaken }: NotSentNoticeProps): ReactElement {
       testID="asset-unsent"
       tone={tone}
       title={t('assets.notSent.title')}
-      message={overtaken ? t('assets.notSent.overtaken', {
- action: t(`common.action.${overtaken.action}`), time: format.dateTime(overtaken.issuedAt) }) : t('assets.notSent.message')}
+      message={
+        overtaken
+          ? t('assets.notSent.overtaken', {
+              action: t(`common.action.${overtaken.action}`),
+              time: format.dateTime(overtaken.issuedAt),
+            })
+          : t('assets.notSent.message')
+      }
     >
       <PushButton
         variant="outline"

@@ -120,7 +120,9 @@ export function AssetPage({
           <AppText tone="muted">{t('assets.moreReports')}</AppText>
         )}
       </Section>
-      {(asset.type === 'valve' || checks.length > 0) && <RecentChecks checks={checks} />}
+      {(asset.type === 'valve' || checks.length > 0) && (
+        <RecentChecks checks={checks} />
+      )}
       <RecentCommands commands={commands} />
       <OtherColumns attributes={asset.attributes} />
     </Page>

@@ -1,4 +1,9 @@
-import { actionsOffered, limits, statusAfter, textInput } from '@waterops/domain';
+import {
+  actionsOffered,
+  limits,
+  statusAfter,
+  textInput,
+} from '@waterops/domain';
 import type { ReactElement } from 'react';
 import { joinFacts, useTranslation } from '../../../i18n';
 import { useAssetQuery, useUser } from '../../../services/state';
@@ -25,7 +30,9 @@ export function CommandSheet({
   operation,
 }: CommandSheetProps): ReactElement | null {
   const { request } = operation;
-  return request ? <RequestSheet operation={operation} request={request} /> : null;
+  return request ? (
+    <RequestSheet operation={operation} request={request} />
+  ) : null;
 }
 
 function RequestSheet({ operation, request }: RequestProps): ReactElement {
@@ -36,10 +43,12 @@ function RequestSheet({ operation, request }: RequestProps): ReactElement {
   // A colleague may change the status again while the sheet is open.
   const { status } = useAssetQuery(asset.id).currentData ?? asset;
   const target = action && statusAfter[action];
-  const already = request.wasBlocked && action && status === target && {
-    title: t(`common.block.already_${statusAfter[action]}`),
-    remark: t(`assets.already.${action}`),
-  };
+  const already = request.wasBlocked &&
+    action &&
+    status === target && {
+      title: t(`common.block.already_${statusAfter[action]}`),
+      remark: t(`assets.already.${action}`),
+    };
   const opening = already ? `${already.remark}\n` : '';
   const question =
     action && !verifying
@@ -51,6 +60,7 @@ function RequestSheet({ operation, request }: RequestProps): ReactElement {
       visible={request.isOpen}
       title={already ? already.title : question}
       subtitle={joinFacts((verifying || already) && asset.code, asset.name)}
+      draftKey={`command:${asset.id}`}
       note={{
         label: t('assets.confirm.note'),
         input: textInput(0, limits.noteMax - opening.length),

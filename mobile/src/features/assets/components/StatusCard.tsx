@@ -48,7 +48,11 @@ export function StatusCard({ asset }: StatusCardProps): ReactElement {
           </View>
           {isOffNormal(asset) && !asset.retired && (
             <View>
-              <Badge tone="warning" icon="swap-horizontal" label={t('common.offNormal')} />
+              <Badge
+                tone="warning"
+                icon="swap-horizontal"
+                label={t('common.offNormal')}
+              />
             </View>
           )}
         </WrapRow>

@@ -42,7 +42,11 @@ interface AssetDetail {
   showOnMap(): void;
 }
 
-export function useAssetDetail({ asset, commands, lastUnsent }: AssetRecords): AssetDetail {
+export function useAssetDetail({
+  asset,
+  commands,
+  lastUnsent,
+}: AssetRecords): AssetDetail {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const toast = useToast();

@@ -38,7 +38,8 @@ export function useOperation(): Operation {
   return {
     ...sheet,
     begin: (asset, action, { confirmsStatus } = {}) => {
-      const wasBlocked = !confirmsStatus && asset.status === statusAfter[action];
+      const wasBlocked =
+        !confirmsStatus && asset.status === statusAfter[action];
       ask(
         { asset, action, confirmsStatus, wasBlocked },
         commandRefusal(user, asset, action),
@@ -59,7 +60,10 @@ export function useOperation(): Operation {
         payload: { assetId: request.asset.id, action: request.action, note },
         confirmsStatus: request.confirmsStatus || correctsMap,
       });
-      if (submission?.ok === false && submission.problem.startsWith('already_')) {
+      if (
+        submission?.ok === false &&
+        submission.problem.startsWith('already_')
+      ) {
         amend({ wasBlocked: true });
       }
     },

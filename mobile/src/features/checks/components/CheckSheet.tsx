@@ -50,6 +50,7 @@ export function CheckSheet({ checking }: CheckSheetProps): ReactElement | null {
       visible={request.isOpen}
       title={t('checks.sheet.title', { code: asset.code })}
       subtitle={asset.name}
+      draftKey={`check:${asset.id}`}
       note={{ label: t('assets.confirm.note'), input: noteInput }}
       confirm={{ label: t('common.save'), busy: checking.isSaving }}
       failure={problem && t(`common.block.${problem}`)}

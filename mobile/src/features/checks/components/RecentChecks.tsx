@@ -40,7 +40,9 @@ export function RecentChecks({ checks }: RecentChecksProps): ReactElement {
           {note && <AppText>{note}</AppText>}
         </ListRow>
       ))}
-      {checks.length === 0 && <AppText tone="muted">{t('checks.none')}</AppText>}
+      {checks.length === 0 && (
+        <AppText tone="muted">{t('checks.none')}</AppText>
+      )}
     </Section>
   );
 }

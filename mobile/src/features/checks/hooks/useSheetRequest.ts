@@ -5,7 +5,10 @@ import { useSubmit } from '../../../services/sync';
 import type { Submitter } from '../../../services/sync';
 import { useToast } from '../../../shared/components';
 
-export interface SheetState<Request> extends Pick<Submitter, 'isSaving' | 'problem'> {
+export interface SheetState<Request> extends Pick<
+  Submitter,
+  'isSaving' | 'problem'
+> {
   /** It outlives the sheet's closing, so that the words stay while the sheet slides away. */
   request: (Request & { isOpen: boolean }) | undefined;
   cancel(): void;

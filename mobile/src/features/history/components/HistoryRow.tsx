@@ -2,11 +2,7 @@ import { statusAfter } from '@waterops/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { joinFacts, useTranslation } from '../../../i18n';
-import {
-  AppText,
-  assetIcons,
-  ListRow,
-} from '../../../shared/components';
+import { AppText, assetIcons, ListRow } from '../../../shared/components';
 import { useFormat } from '../../../shared/utils';
 import { statusTones } from '../../../theme';
 import { CommandBadge, CommandRemarks } from '../../assets';

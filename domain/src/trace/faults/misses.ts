@@ -1,0 +1,71 @@
+import { isShutoff } from '../../valves';
+import { arePiped, isOnUnjoinedLines } from '../doubts';
+import { passesThrough } from '../pipe';
+import type { Pass, Pipe } from '../pipe';
+import { distance } from '../plane';
+import type { Xy } from '../plane';
+import { MARGIN_METRES } from '../survey';
+import type { Square } from '../survey';
+import { traceLimits } from '../types';
+import type { TraceAsset } from '../types';
+import type { PlaneFault } from './types';
+
+const { joinMetres, doubtMetres } = traceLimits;
+
+function nearestFirst(passes: Pass[]): Pass[] {
+  return passes.sort((a, b) => a.metres - b.metres);
+}
+
+/** Ends that stop just short of a line, or run just past it. */
+export function nearMisses(squares: Square<TraceAsset>[]): PlaneFault[] {
+  const faults: PlaneFault[] = [];
+  const listed = new Map<Pipe, Xy[]>();
+  for (const { segments, ends } of squares) {
+    for (const end of ends) {
+      const { pipe, xy } = end;
+      // Ends that face each other across one gap are one fault.
+      const isListed = (at: Pipe): boolean =>
+        (listed.get(at) ?? []).some(gap => distance(gap, xy) <= doubtMetres);
+      const missed = nearestFirst(
+        passesThrough(segments, xy, doubtMetres),
+      ).find(pass => !arePiped(segments, xy, end, pass));
+      if (missed && !isListed(pipe) && !isListed(missed.pipe)) {
+        [pipe, missed.pipe].forEach(at =>
+          listed.set(at, [...(listed.get(at) ?? []), xy]),
+        );
+        faults.push({
+          kind: 'near_miss',
+          xy,
+          code: pipe.code,
+          otherCode: missed.pipe.code,
+          metres: missed.metres,
+        });
+      }
+    }
+  }
+  return faults;
+}
+
+/** Valves and wells on no line, and shut-off valves on several that do not join there. */
+export function misplacedAssets({
+  segments,
+  assets,
+}: Square<TraceAsset>): PlaneFault[] {
+  return assets.flatMap(({ asset, xy }): PlaneFault | [] => {
+    const { code, type } = asset;
+    const on = passesThrough(segments, xy, joinMetres);
+    if (on.length > 0) {
+      return isShutoff(asset) && isOnUnjoinedLines(segments, xy, on)
+        ? { kind: 'valve_on_crossing', xy, code }
+        : [];
+    }
+    const near = nearestFirst(passesThrough(segments, xy, MARGIN_METRES));
+    return {
+      kind: `${type}_off_line`,
+      xy,
+      code,
+      otherCode: near[0]?.pipe.code,
+      metres: near[0]?.metres,
+    };
+  });
+}
