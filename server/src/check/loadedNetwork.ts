@@ -23,7 +23,8 @@ function finderOf<T>(
       .map(found => records[found]);
 }
 
-const inService = (query: CollectionQuery): CollectionQuery => query.where('retired', '=', 0).orderBy('code');
+const inService = (query: CollectionQuery): CollectionQuery =>
+  query.where('retired', '=', 0).orderBy('code');
 
 /** The whole network in memory, for work that visits all of it. */
 export async function loadedNetwork(
