@@ -36,6 +36,7 @@ export const assets = {
     stop: 'Stop {{code}}?',
     recordOnly:
       'This records what you did on site. It does not move any equipment.',
+    reason: 'Note: who agreed, or why',
     note: 'Note (optional)',
   },
   already: {

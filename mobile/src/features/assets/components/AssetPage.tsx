@@ -10,6 +10,7 @@ import {
 } from '../../../shared/components';
 import { ConditionNotice, RecentChecks } from '../../checks';
 import type { Checking } from '../../checks';
+import { AssetJobs } from '../../job-links';
 import { ReportRow } from '../../reports';
 import { useAssetDetail } from '../hooks/useAssetDetail';
 import type { AssetRecords } from '../hooks/useAssetDetail';
@@ -93,6 +94,7 @@ export function AssetPage({
           onConfirm={() => operation.verify(asset, toVerify.action)}
         />
       )}
+      <AssetJobs assetId={asset.id} />
       <ConditionNotice asset={asset} />
       {asset.underMaintenance && (
         <LockNotice

@@ -6,6 +6,7 @@ import {
 } from '@waterops/domain';
 import type { ReactElement } from 'react';
 import { joinFacts, useTranslation } from '../../../i18n';
+import { useHolds } from '../../../services/jobs';
 import { useAssetQuery, useUser } from '../../../services/state';
 import {
   AppText,
@@ -15,6 +16,7 @@ import {
   statusIcons,
 } from '../../../shared/components';
 import { statusTones } from '../../../theme';
+import { HoldWarning } from '../../job-links';
 import type { CommandRequest, Operation } from '../hooks/useOperation';
 import { useValveFacts } from '../hooks/useValveFacts';
 
@@ -50,6 +52,9 @@ function RequestSheet({ operation, request }: RequestProps): ReactElement {
       remark: t(`assets.already.${action}`),
     };
   const opening = already ? `${already.remark}\n` : '';
+  const holds = useHolds(asset.id, action);
+  const isHeld = Boolean(holds?.length);
+  const answer = already ? already.remark : t('common.confirm');
   const question =
     action && !verifying
       ? t(`assets.confirm.${action}`, { code: asset.code })
@@ -62,13 +67,13 @@ function RequestSheet({ operation, request }: RequestProps): ReactElement {
       subtitle={joinFacts((verifying || already) && asset.code, asset.name)}
       draftKey={`command:${asset.id}`}
       note={{
-        label: t('assets.confirm.note'),
-        input: textInput(0, limits.noteMax - opening.length),
+        label: t(isHeld ? 'assets.confirm.reason' : 'assets.confirm.note'),
+        input: textInput(isHeld ? 1 : 0, limits.noteMax - opening.length),
       }}
       confirm={{
-        label: already ? already.remark : t('common.confirm'),
-        tone: target && statusTones[target],
-        busy: operation.isSaving,
+        label: isHeld ? t(`jobs.hold.anyway.${asset.type}`) : answer,
+        tone: isHeld ? 'danger' : target && statusTones[target],
+        busy: operation.isSaving || !holds,
       }}
       failure={
         problem && !problem.startsWith('already_')
@@ -78,10 +83,14 @@ function RequestSheet({ operation, request }: RequestProps): ReactElement {
       onConfirm={note => operation.confirm(opening + note, Boolean(already))}
       onClose={operation.cancel}
     >
+      {holds && <HoldWarning jobs={holds} />}
       {turning ? <Notice icon="valve" title={turning} /> : null}
       <AppText tone="muted">
         {t(already ? 'assets.already.hint' : 'assets.confirm.recordOnly')}
       </AppText>
+      {already && isHeld && (
+        <AppText variant="strong">{already.remark}</AppText>
+      )}
       {verifying && <StatusFound operation={operation} request={request} />}
     </NoteSheet>
   );
