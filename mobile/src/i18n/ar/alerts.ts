@@ -13,7 +13,8 @@ export const alerts = {
     assigned: 'أُسند إليك: {{label}}',
     news: 'تحديث: {{label}}',
     urgent: 'عاجل: {{label}}',
-    hold: 'انكسر العزل الذي تعمل عليه عند {{label}}',
+    hold: 'فُتح {{label}} أثناء العزل الذي تعمل عليه',
+    heldWell: 'تم تشغيل {{label}} أثناء العزل الذي تعمل عليه',
   },
   empty: {
     title: 'لا توجد تنبيهات',

@@ -9,7 +9,8 @@ export const alerts = {
     assigned: 'Assigned to you: {{label}}',
     news: 'Update: {{label}}',
     urgent: 'Urgent: {{label}}',
-    hold: 'Your isolation is broken at {{label}}',
+    hold: '{{label}} was opened during your isolation',
+    heldWell: '{{label}} was started during your isolation',
   },
   empty: {
     title: 'No alerts',

@@ -1,4 +1,4 @@
-import type { ReportStatus } from '@waterops/domain';
+import type { AssetType, ReportStatus } from '@waterops/domain';
 import { forList, LIST } from '../database/statements';
 import { localApi, localQuery, tablesChanged } from '../state/localApi';
 import type { AppThunk } from '../state/types';
@@ -9,6 +9,7 @@ export interface ListedAlert extends Alert {
   state: AlertState;
   /** The report's title, or the held asset's code. */
   label: string;
+  assetType: AssetType | null;
   /** Of the update that caused it, if one did. */
   text: string | null;
   statusChange: ReportStatus | null;
@@ -26,7 +27,8 @@ export const alertQueries = localApi.injectEndpoints({
       (db, _, { user }) =>
         db.query(
           `SELECT alerts.id, alerts.kind, aboutId, alerts.assetId, actorId, at, state,
-            COALESCE(title, code) AS label, text, statusChange, reopened
+            COALESCE(title, code) AS label, type AS assetType,
+            text, statusChange, reopened
           FROM alerts
           LEFT JOIN reports ON reports.id = aboutId
           LEFT JOIN assets ON assets.id = alerts.assetId

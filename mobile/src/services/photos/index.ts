@@ -1,4 +1,5 @@
 export { pickPhotos } from './pickPhotos';
 export { usePhotoUriQuery, useUnsentPhotosQuery } from './queries';
-export { dropPhoto, keepPhoto, submitWithPhotos } from './thunks';
+export { submitWithPhotos } from './submit';
+export { dropPhoto, keepPhoto } from './thunks';
 export type { PhotoProblem, PhotoSource } from './types';

@@ -68,7 +68,9 @@ async function deliver(
 function* sendAwaited(uploader: Uploader): Saga {
   const { services, user, confirmed } = uploader;
   const held = yield* call(photosOfArrivedItems, services.database, user.id);
-  const doubtful = held.filter(({ id }) => !confirmed.has(id));
+  const doubtful = held.filter(
+    ({ id, state }) => state === 'unsent' || !confirmed.has(id),
+  );
   if (doubtful.length === 0) {
     return;
   }

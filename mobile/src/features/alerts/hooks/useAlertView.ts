@@ -29,14 +29,16 @@ export function useAlertView(): (alert: ListedAlert) => AlertView {
   const format = useFormat();
   const names = useNames();
   const { markSeen } = useNewAlerts();
-  return ({ kind, aboutId, label, actorId, at, statusChange, reopened }) => {
+  return alert => {
+    const { kind, aboutId, label, actorId, at, statusChange, reopened } = alert;
+    const wording = alert.assetType === 'well' ? 'heldWell' : kind;
     const change =
       kind === 'news' &&
       statusChange &&
       t(`common.reportStatus.${statusChange}`);
     return {
       ...looks[kind],
-      title: t(`alerts.kind.${kind}`, { label }),
+      title: t(`alerts.kind.${wording}`, { label }),
       meta: joinFacts(
         reopened ? t('reports.detail.reopened') : change,
         names.person(actorId),
