@@ -60,6 +60,8 @@ export function openNodeDriver(file = ':memory:') {
     async execute(statements) {
       statements.forEach(({ sql, params }) => query(sql, params));
     },
+    /** Its bytes, which can stand for `file` to open a copy. */
+    image: () => database.serialize(),
     async close() {
       database.close();
     },

@@ -17,15 +17,17 @@ const isFieldWork = verdict =>
 
 /** Holds at any moment, and after healing nothing may be left unsent. */
 export async function checkNothingIsLost({ devices, actions }) {
-  const onDevices = async table =>
+  const onDevices = async (columns, table) =>
     (
       await Promise.all(
-        devices.map(({ disk }) => disk.query(`SELECT * FROM ${table}`)),
+        devices.map(({ disk }) =>
+          disk.query(`SELECT ${columns} FROM ${table}`),
+        ),
       )
     ).flat();
   const [rows, kept] = [
-    await onDevices('outbox'),
-    await onDevices('keptItems'),
+    await onDevices('id, userId, state', 'outbox'),
+    await onDevices('id, userId', 'keptItems'),
   ];
   for (const { id, userId, discarded, verdicts } of actions) {
     const isOwn = row => row.id === id && row.userId === userId;

@@ -1,4 +1,5 @@
 import { lineFields } from '../support/town';
+import { jobDraft } from './jobs';
 
 const edit = (target, targetId, changes, options = {}) => ({
   kind: 'assetEdit',
@@ -92,6 +93,7 @@ export async function nextDraft(dice, device, role) {
     [10, command],
     [2, report],
     [2, check],
+    [5, () => jobDraft(dice, device, assets)],
     [reports.length > 0 ? 4 : 0, update],
     [5 * manages, change],
     [2 * manages, create],

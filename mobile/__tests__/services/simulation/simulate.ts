@@ -7,6 +7,7 @@ import * as checks from './checks';
 import { seededDice } from './dice';
 import { moveClock, unreliableFate } from './faults';
 import { heal } from './heal';
+import { checkShutValvesAreOwed } from './jobs';
 import { Model } from './model';
 import { takeStep } from './steps';
 import { backUp } from './upheavals';
@@ -162,6 +163,7 @@ export async function simulate(seed, sabotage = undefined) {
     await checks.checkDevicesEqualServer(run);
     if (run.clocksAreRight) {
       await checks.checkLatestPermittedWins(run);
+      await checkShutValvesAreOwed(run);
     }
     checks.checkNoSurprises(run);
     const verdicts = [...run.model.judged.values()].map(one => one.verdict);

@@ -23,7 +23,6 @@ function signal() {
 
 /** A phone: its disk, keystore and clock outlive the app, which can die at any step. */
 export class TestDevice {
-  disk = openNodeDriver();
   secret = null;
   attached = true;
   clockError = 0;
@@ -37,7 +36,8 @@ export class TestDevice {
   identified = null;
   app = null;
 
-  constructor(time, server, number) {
+  constructor(time, server, number, diskImage) {
+    this.disk = openNodeDriver(diskImage);
     Object.assign(this, { time, number, link: new Link(time, server) });
   }
 

@@ -1,15 +1,27 @@
+import { openDatabase } from '../../../src/services/database';
+import { openNodeDriver } from '../../drivers/nodeDriver';
 import { TestDevice } from './testDevice';
 import { TestServer } from './testServer';
 import { SECOND, startVirtualTime } from './virtualTime';
 
+let emptyDisk;
+
+/** Migrating each device from nothing would take a fifth of a simulation's time. */
+async function migratedImage() {
+  const driver = openNodeDriver();
+  await openDatabase(driver);
+  return driver.image();
+}
+
 /** The real server and any number of real devices, in one process and on one virtual clock. */
 export async function openWorld() {
+  emptyDisk ??= await migratedImage();
   const time = startVirtualTime();
   const server = await TestServer.found(time.now);
   const devices = [];
 
   function addDevice() {
-    devices.push(new TestDevice(time, server, devices.length + 1));
+    devices.push(new TestDevice(time, server, devices.length + 1, emptyDisk));
     return devices.at(-1);
   }
 

@@ -43,7 +43,9 @@ export function describeState(
     return t('queue.why.offline');
   }
   if (entry.heldBack) {
-    return t('queue.why.heldBack', { code: entry.subjectCode });
+    return t('queue.why.heldBack', {
+      code: entry.subjectCode || entry.reportTitle,
+    });
   }
   return state === 'pending' && nextAttemptAt
     ? t('queue.why.backingOff', {

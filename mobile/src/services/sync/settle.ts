@@ -72,6 +72,13 @@ function outcomeOf({ detail, reason, status }: ItemResult): string {
   return detail ?? reason ?? status;
 }
 
+/** A command is history whatever the verdict: the valve was turned, and a job may have to reopen it. */
+function isWorthKeeping({ kind }: BatchRow, result: ItemResult): boolean {
+  return (
+    isFieldWork(result) || (kind === 'command' && result.status === 'rejected')
+  );
+}
+
 /** Items return from a restore in any order, so being superseded then is no news. */
 function concernsUser(
   { earlierOutcome }: BatchRow,
@@ -137,7 +144,7 @@ export async function settleBatch(
   const finished: number[] = [];
   batch.forEach((row, index) => {
     const result = results[index];
-    if (isFieldWork(result)) {
+    if (isWorthKeeping(row, result)) {
       (toKeep[outcomeOf(result)] ??= []).push(row.seq);
     }
     if (result.status === 'error') {
