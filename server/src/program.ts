@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 import { version } from '../../package.json';
 import { registerBackupCommands } from './backup/command';
+import { registerCheckCommand } from './check/command';
 import { registerDemoCommand } from './demo/command';
 import { registerExportCommand } from './export/command';
 import { registerImportCommand } from './import/command';
@@ -18,6 +19,7 @@ const commandGroups: ((program: Command) => void)[] = [
   registerExportCommand,
   registerBackupCommands,
   registerTraceCommand,
+  registerCheckCommand,
 ];
 
 export function buildProgram(): Command {

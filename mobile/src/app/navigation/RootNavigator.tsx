@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { AlertsScreen } from '../../features/alerts';
 import { AssetDetailScreen } from '../../features/assets';
 import { SignInScreen } from '../../features/auth';
+import { ValveChecksScreen } from '../../features/checks';
 import { AssetFormScreen } from '../../features/editor';
 import { IsolationScreen } from '../../features/isolation';
 import { OfflineMapsScreen } from '../../features/offline-maps';
@@ -57,6 +58,7 @@ function SignedInScreens({ user }: { user: User }): ReactElement {
         <Stack.Screen name="ReportForm" component={ReportFormScreen} />
         <Stack.Screen name="Isolation" component={IsolationScreen} />
         <Stack.Screen name="Alerts" component={AlertsScreen} />
+        <Stack.Screen name="ValveChecks" component={ValveChecksScreen} />
         <Stack.Screen name="SyncQueue" component={SyncQueueScreen} />
         <Stack.Screen name="OfflineMaps" component={OfflineMapsScreen} />
         {can(user, 'editNetwork') && (

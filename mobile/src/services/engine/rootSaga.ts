@@ -9,6 +9,7 @@ import {
   take,
   takeLatest,
 } from 'typed-redux-saga';
+import { raiseAlerts } from '../alerts/saga';
 import { uploadPhotos } from '../photos/uploadSaga';
 import {
   keepOfflineLimit,
@@ -87,6 +88,7 @@ function* work(services: Services): Saga {
   if (!user) {
     return;
   }
+  yield* fork(raiseAlerts, services);
   yield* fork(keepOfflineLimit, services, user.id);
   yield* succeeds(() =>
     services.commitAs(user.id, async tx => {
