@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { limits } from './limits';
-import { foldForSearch } from './text';
+import { foldForSearch, toLatinDigits } from './text';
 
 /** The message of each input rule is one of these keys, put into words by the caller. */
 export type InputProblem =
@@ -31,6 +31,22 @@ export function textInput(min: number, max: number): z.ZodString {
     .max(max, problem('tooLong'))
     .refine(text => !UNSTORABLE.test(text), problem('badCharacters'));
 }
+
+/** The same password, whichever keyboard typed it and whatever a paste brought along. */
+export function plainPassword(typed: string): string {
+  return toLatinDigits(typed.normalize('NFKC'))
+    .replace(/[\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g, '')
+    .replace(/[\u2010-\u2015]/g, '-')
+    .trim();
+}
+
+export const passwordLength = { min: 10, max: 256 };
+
+export const passwordInput = z
+  .string()
+  .overwrite(plainPassword)
+  .min(passwordLength.min, problem('tooShort'))
+  .max(passwordLength.max, problem('tooLong'));
 
 export const idInput = z.guid().toLowerCase();
 

@@ -1,3 +1,4 @@
+import { hash } from '@node-rs/argon2';
 import { sessionGrantSchema } from '@waterops/domain';
 import { accountEventsOf } from '../../src/accounts/events';
 import { hashPassword } from '../../src/accounts/passwords';
@@ -61,6 +62,24 @@ describe('signing in', () => {
         body: wrong.body,
       });
     }
+  });
+
+  test.each([
+    ['k7pm-2xq9-abcd-3456', 'k٧pm-٢xq٩-abcd-۳۴۵۶', '200'],
+    ['k7pm-2xq9-abcd-3456', '\u200fk7pm-2xq9-abcd-3456 \n', '200'],
+    ['محبس السوق ٢٠٢٧', 'محبس السوق 2027', '200'],
+    ['k7pm-2xq9-abcd-3456', 'K7PM-2XQ9-ABCD-3456', '401 bad_credentials'],
+  ])('the password %j, typed as %j, gives %s', async (set, typed, expected) => {
+    const newHash = await hashPassword(set);
+    await server.store.write(writer => replacePassword(writer, EMAIL, newHash));
+    expect(outcome(await logIn({ password: typed }))).toBe(expected);
+  });
+
+  test('a password that 0.1.0 stored with its spaces and Arabic digits still works', async () => {
+    const password = ' محبس السوق ٢٠٢٧ ';
+    const oldHash = await hash(password.normalize('NFKC'));
+    await server.store.write(writer => replacePassword(writer, EMAIL, oldHash));
+    expect(outcome(await logIn({ password }))).toBe('200');
   });
 
   test('tells of an inactive account only with the right password', async () => {
@@ -134,26 +153,85 @@ describe('throttling', () => {
     await Promise.all(signIns);
   });
 
-  const failBefore = (count, attempt) =>
+  const failBefore = (count, attempt, now = NOON) =>
     server.store.write(async writer => {
       for (let i = 0; i < count; i++) {
         await recordFailure(
           writer,
           { address: '127.0.0.1', email: EMAIL, ...attempt(i) },
-          NOON,
+          now,
         );
       }
     });
 
   test('caps a whole address more loosely, and never stops a crew that is signed in', async () => {
     await failBefore(99, i => ({ email: `guess-${i % 9}@example.org` }));
-    expect(outcome(await logIn())).toBe('200');
-    await guess();
+    expect(outcome(await guess())).toBe('401 bad_credentials');
     expect(outcome(await logIn())).toBe('429 throttled');
 
     expect(await syncWith(await refreshed(inspector.grant))).toBe('200');
     expect(await inspector.verdicts()).toEqual([]);
   });
+
+  test('spares, for 30 days, those who have signed in from a capped address', async () => {
+    await logIn();
+    server.advance(30 * DAY - MINUTE);
+    await failBefore(
+      100,
+      i => ({ email: `guess-${i}@example.org` }),
+      NOON + 30 * DAY - MINUTE,
+    );
+    expect(outcome(await guess({ email: 'nobody@example.org' }))).toBe(
+      '429 throttled',
+    );
+    expect(outcome(await guess())).toBe('401 bad_credentials');
+    server.advance(MINUTE);
+    expect(outcome(await logIn())).toBe('429 throttled');
+  });
+
+  test('holds a spared account to its own ten failures', async () => {
+    await logIn();
+    await failBefore(100, i => ({ email: `guess-${i}@example.org` }));
+    expect(outcome(await logIn())).toBe('200');
+    await failBefore(10, () => ({}));
+    expect(outcome(await logIn())).toBe('429 throttled');
+  });
+
+  test('is lifted by a new password, for that account alone', async () => {
+    const other = { email: 'other@example.org' };
+    await failBefore(20, i => (i % 2 ? other : {}));
+    expect(outcome(await logIn())).toBe('429 throttled');
+    await server.store.write(writer =>
+      replacePassword(writer, EMAIL, passwordHash),
+    );
+    expect(outcome(await logIn())).toBe('200');
+    expect(outcome(await logIn(other))).toBe('429 throttled');
+  });
+
+  test.each([
+    ['192.0.2.7:PORT', '192.0.2.7'],
+    ['[2001:db8::7]:PORT', '2001:db8::7'],
+    ['::ffff:192.0.2.7:PORT', '192.0.2.7'],
+    ['192.0.2.7:PORT, 127.0.0.1:443', '192.0.2.7'],
+  ])(
+    'counts every port of a forwarded %s as one address',
+    async (form, plain) => {
+      const behindProxy = await startTestServer({
+        database: server.database,
+        trustedProxies: ['127.0.0.1'],
+      });
+      const from = address => ({ 'x-forwarded-for': address });
+      await atOnce(10, i =>
+        guess({}, behindProxy, from(form.replace('PORT', 50_000 + i))),
+      );
+      expect(outcome(await logIn({}, behindProxy, from(plain)))).toBe(
+        '429 throttled',
+      );
+      expect(
+        outcome(await logIn({}, behindProxy, from('192.0.2.8:50000'))),
+      ).toBe('200');
+    },
+  );
 
   test('believes a forwarded address only from a named proxy', async () => {
     const behindProxy = await startTestServer({
@@ -219,6 +297,20 @@ describe('tokens', () => {
     expect(await syncWith(otherPhone)).toBe('200');
   });
 
+  test.each([0, 1])(
+    'a copied token ends the sign-in once both holders have refreshed, holder %i first',
+    async first => {
+      const held = [
+        await refreshed(inspector.grant),
+        await refreshed(inspector.grant),
+      ];
+      const latest = await refreshed(held[first]);
+      expect(outcome(await refresh(held[1 - first]))).toBe('401 refused');
+      expect(outcome(await refresh(latest))).toBe('401 refused');
+      expect(await syncWith(latest)).toBe('401 unauthorized');
+    },
+  );
+
   test('signing out ends the sign-in, and may be repeated', async () => {
     const logOut = async () =>
       outcome(await server.call('/auth/logout', { body: inspector.grant }));
@@ -249,6 +341,16 @@ describe('tokens', () => {
     expect(answers.map(outcome)).toEqual(Array(4).fill('403 not_activated'));
   });
 
+  test('reactivation ends the old sign-ins, and activating an active account none', async () => {
+    await server.change(inspector, { active: true });
+    expect(await syncWith(inspector.grant)).toBe('200');
+    await server.change(inspector, { active: false });
+    await server.change(inspector, { active: true });
+    expect(await syncWith(inspector.grant)).toBe('401 unauthorized');
+    expect(outcome(await refresh(inspector.grant))).toBe('401 refused');
+    expect(await syncWith((await logIn()).body)).toBe('200');
+  });
+
   test('expired ones are cleared away', async () => {
     server.advance(31 * DAY);
     await logIn();
@@ -258,6 +360,45 @@ describe('tokens', () => {
       .orderBy('kind')
       .execute();
     expect(kept.map(({ kind }) => kind)).toEqual(['access', 'map', 'refresh']);
+  });
+});
+
+describe('changing your own password', () => {
+  const NEXT = 'كلمة مرور جديدة';
+  const change = async (body = {}) =>
+    outcome(
+      await inspector.call('/auth/password', {
+        current: PASSWORD,
+        next: NEXT,
+        ...body,
+      }),
+    );
+
+  test('ends every sign-in but the one that did it', async () => {
+    const otherPhone = (await logIn()).body;
+    expect(await change()).toBe('204');
+    expect(await syncWith(await refreshed(inspector.grant))).toBe('200');
+    expect(await syncWith(otherPhone)).toBe('401 unauthorized');
+    expect(outcome(await logIn())).toBe('401 bad_credentials');
+    expect(outcome(await logIn({ password: NEXT }))).toBe('200');
+  });
+
+  test.each(['too short', `${' '.repeat(10)}short`, 'x'.repeat(257)])(
+    'refuses a new one of the wrong length (%#)',
+    async next => {
+      expect(await change({ next })).toBe('400 bad_request');
+      expect(outcome(await logIn())).toBe('200');
+    },
+  );
+
+  test('throttles guesses at the current one, which sign no one out', async () => {
+    for (let i = 0; i < 10; i++) {
+      expect(await change({ current: `guess ${i}` })).toBe(
+        '401 bad_credentials',
+      );
+    }
+    expect(await change()).toBe('429 throttled');
+    expect(await syncWith(inspector.grant)).toBe('200');
   });
 });
 

@@ -1,10 +1,12 @@
 import { randomBytes, randomInt } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
+import { passwordInput, passwordLength, plainPassword } from '@waterops/domain';
 import pLimit from 'p-limit';
 import { ApiProblem } from '../problems';
+import { checked } from './checked';
 
-const SHORTEST = 10;
-const LONGEST = 256;
+export const PASSWORD_RULE = `A password needs at least ${passwordLength.min} characters, and at most ${passwordLength.max}.`;
+
 const MOST_WAITING = 1_000;
 
 /** OWASP's first choice for Argon2id, which is the library's default variant. */
@@ -19,17 +21,9 @@ const unpadded = (bytes: number): string =>
 /** Matches no password, and takes as long to check as a real hash. */
 const DECOY_HASH = `$argon2id$v=19$m=${cost.memoryCost},t=${cost.timeCost},p=${cost.parallelism}$${unpadded(16)}$${unpadded(32)}`;
 
-// Keyboards differ in how they compose the same Arabic or accented letter.
-const normalised = (password: string): string => password.normalize('NFKC');
-
 export async function hashPassword(password: string): Promise<string> {
-  const { length } = [...password];
-  if (length < SHORTEST || length > LONGEST) {
-    throw new Error(
-      `A password needs at least ${SHORTEST} characters, and at most ${LONGEST}.`,
-    );
-  }
-  return inTurn(() => hash(normalised(password), cost));
+  const plain = checked(passwordInput, password, PASSWORD_RULE);
+  return inTurn(() => hash(plain, cost));
 }
 
 export async function passwordMatches(
@@ -39,7 +33,14 @@ export async function passwordMatches(
   if (inTurn.pendingCount >= MOST_WAITING) {
     throw new ApiProblem('busy', { retryAfterSeconds: 5 });
   }
-  return inTurn(() => verify(passwordHash ?? DECOY_HASH, normalised(password)));
+  // Hashes stored by 0.1.0 are of the password with its spaces and digits as typed.
+  const forms = new Set([plainPassword(password), password.normalize('NFKC')]);
+  for (const form of forms) {
+    if (await inTurn(() => verify(passwordHash ?? DECOY_HASH, form))) {
+      return true;
+    }
+  }
+  return false;
 }
 
 /** About 79 bits, in groups, without the characters that are misread on paper. */

@@ -1,13 +1,16 @@
 import { sessionGrantSchema } from '@waterops/domain';
 import { z } from 'zod';
 import type { Routes } from '../http/types';
-import { logIn } from './login';
+import { dropForwardedPorts } from './addresses';
+import { changeOwnPassword, logIn } from './login';
 import { refreshSignIn, signOut } from './signIns';
 
 const config = { access: 'public' } as const;
 const refreshBody = z.object({ refreshToken: z.string() });
 
 export const signInRoutes: Routes = async (app, { store, clock }) => {
+  app.addHook('onRequest', dropForwardedPorts);
+
   app.post(
     '/auth/login',
     {
@@ -18,8 +21,29 @@ export const signInRoutes: Routes = async (app, { store, clock }) => {
         response: { 200: sessionGrantSchema },
       },
     },
-    ({ body: { email, password }, ip }) =>
-      logIn(store, { email, address: ip }, password, clock),
+    ({ body, ip }) => logIn(store, { ...body, address: ip }, clock),
+  );
+
+  app.post(
+    '/auth/password',
+    {
+      schema: {
+        summary: 'Change your own password, and end your other sign-ins',
+        body: z.object({ current: z.string(), next: z.string() }),
+        response: { 204: z.null() },
+      },
+    },
+    async (
+      { body: { current, next }, caller: { user, signInId }, ip },
+      reply,
+    ) => {
+      await changeOwnPassword(
+        store,
+        { email: user.email, address: ip, password: current, next, signInId },
+        clock,
+      );
+      return reply.code(204).send(null);
+    },
   );
 
   app.post(

@@ -4,10 +4,12 @@ import { isoTime, MINUTE_MS } from '../clock';
 import type { Clock } from '../clock';
 import { digest } from '../digest';
 import { ApiProblem } from '../problems';
-import type { AccountEventRow, TokenRow } from '../store/tables';
+import type { TokenRow } from '../store/tables';
 import type { Store, Writer } from '../store/types';
 import { findCaller } from './callers';
+import { endSignIns } from './endSignIns';
 import { recordAccountEvent } from './events';
+import { forgetFailures } from './throttle';
 import { requireUser } from './users';
 
 const ACCESS_MS = 15 * MINUTE_MS;
@@ -69,22 +71,6 @@ export async function startSignIn(
   return grantTokens(writer, user, signIn, now);
 }
 
-/** Ends one of the user's sign-ins, or all of them. Returns how many ended. */
-async function endSignIns(
-  writer: Writer,
-  { user, signInId }: { user: User; signInId?: string },
-  why: AccountEventRow['event'],
-  now: number,
-): Promise<number> {
-  const { numDeletedRows } = await writer.db
-    .deleteFrom('signIns')
-    .where(signInId ? 'id' : 'userId', '=', signInId ?? user.id)
-    .executeTakeFirstOrThrow();
-  writer.nextSeq('signIns');
-  await recordAccountEvent(writer, user.id, why, now);
-  return Number(numDeletedRows);
-}
-
 async function rotate(
   writer: Writer,
   refreshToken: string,
@@ -95,9 +81,14 @@ async function rotate(
     return undefined;
   }
   const { user, signInId, generation, usedGeneration } = caller;
-  // A replacement of this token has been used, so two parties hold the sign-in.
+  // The sign-in has gone on with another token, so two parties hold it.
   if (generation < usedGeneration) {
-    await endSignIns(writer, caller, 'stale_token_presented', now);
+    await endSignIns(
+      writer,
+      { userId: user.id, only: signInId },
+      'stale_token_presented',
+      now,
+    );
     return undefined;
   }
   if (!user.active) {
@@ -107,6 +98,15 @@ async function rotate(
     .updateTable('signIns')
     .set({ usedGeneration: generation, expiresAt: now + REFRESH_MS })
     .where('id', '=', signInId)
+    .execute();
+  // A repeated refresh gave this token twins. They are now as stale as the token that they replaced.
+  await writer.db
+    .updateTable('tokens')
+    .set({ generation: generation - 1 })
+    .where('signInId', '=', signInId)
+    .where('kind', '=', 'refresh')
+    .where('generation', '=', generation)
+    .where('hash', '<>', digest(refreshToken))
     .execute();
   const secret = refreshToken.slice(0, SECRET_LENGTH);
   const next = { id: signInId, secret, generation: generation + 1 };
@@ -135,7 +135,8 @@ export async function signOut(
 ): Promise<void> {
   const caller = await findCaller(store, refreshToken, ['refresh'], now);
   if (caller) {
-    await store.write(writer => endSignIns(writer, caller, 'signed_out', now));
+    const own = { userId: caller.user.id, only: caller.signInId };
+    await store.write(writer => endSignIns(writer, own, 'signed_out', now));
   }
 }
 
@@ -146,15 +147,16 @@ export async function signOutEverywhere(
   now = Date.now(),
 ): Promise<number> {
   const user = await requireUser(writer, email);
-  return endSignIns(writer, { user }, 'signed_out_everywhere', now);
+  return endSignIns(writer, { userId: user.id }, 'signed_out_everywhere', now);
 }
 
-/** Also ends every sign-in that the old password opened. */
+/** Also lifts a lock-out, and ends the sign-ins that the old password opened. */
 export async function replacePassword(
   writer: Writer,
   email: string,
   passwordHash: string,
   now = Date.now(),
+  keptSignInId?: string,
 ): Promise<void> {
   const user = await requireUser(writer, email);
   await writer.db
@@ -162,5 +164,11 @@ export async function replacePassword(
     .set({ passwordHash })
     .where('id', '=', user.id)
     .execute();
-  await endSignIns(writer, { user }, 'password_changed', now);
+  await forgetFailures(writer, user.email);
+  await endSignIns(
+    writer,
+    { userId: user.id, except: keptSignInId },
+    'password_changed',
+    now,
+  );
 }

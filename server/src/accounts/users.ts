@@ -12,6 +12,7 @@ import type { Role, Stored, User } from '@waterops/domain';
 import { z } from 'zod';
 import type { Reader, Writer } from '../store/types';
 import { checked } from './checked';
+import { endSignIns } from './endSignIns';
 import { recordAccountEvent } from './events';
 import { requireZones } from './zones';
 
@@ -25,7 +26,7 @@ export function plainEmail(typed: string): string {
 
 // Pasting also brings along punctuation that no one would type to sign in.
 const ADDRESS_PART = '[^\\s@,;:<>()"\\p{C}]+';
-const emailInput = textInput(3, 254)
+export const emailInput = textInput(3, 254)
   .overwrite(plainEmail)
   .regex(new RegExp(`^${ADDRESS_PART}@${ADDRESS_PART}$`, 'u'));
 
@@ -162,5 +163,9 @@ export async function changeUser(
     active: changes.active ?? before.active,
     zoneIds: changes.zoneIds ?? before.zoneIds,
   });
+  // Until now the old tokens were kept, so that their holder could be told why they are shut out.
+  if (user.active && !before.active) {
+    await endSignIns(writer, { userId: user.id }, 'signed_out_everywhere', now);
+  }
   return saveUser(writer, user, 'changed', now);
 }
