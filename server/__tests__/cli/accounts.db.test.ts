@@ -92,6 +92,21 @@ test('zones that are named in two options all count', async () => {
   ).toContain('zones: north,south.');
 });
 
+test('"all" lists the present zones, and an empty list is remarked on', async () => {
+  const night = 'user set night@example.org';
+  expect(
+    await succeeds(
+      'user add night@example.org --name Night --role supervisor --zones all',
+    ),
+  ).toMatch(/zones: north,south\.\nPassword/);
+  expect(await succeeds(`${night} --role manager --zones ALL`)).toMatch(
+    /zones: all\.\nNote: .* all zones/,
+  );
+  expect(await succeeds(`${night} --role supervisor`)).toMatch(
+    /zones: none\.\nNote: .* no zones/,
+  );
+});
+
 test('a mistake is named, and changes nothing', async () => {
   const before = await succeeds('user list --json');
   const mistakes = {

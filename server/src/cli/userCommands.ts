@@ -1,13 +1,15 @@
 import { text } from 'node:stream/consumers';
-import { coversAllZones, roles } from '@waterops/domain';
+import { roles } from '@waterops/domain';
 import type { Role, User } from '@waterops/domain';
 import { Option } from 'commander';
 import type { Command } from 'commander';
+import { emptyZonesNote, everyZone, zonesInWords } from '../accounts/coverage';
 import { accountEventsOf } from '../accounts/events';
 import { generatePassword, hashPassword } from '../accounts/passwords';
 import { replacePassword, signOutEverywhere } from '../accounts/signIns';
 import { addUser, changeUser, listUsers, requireUser } from '../accounts/users';
-import type { Writer } from '../store/types';
+import { listZones } from '../accounts/zones';
+import type { Reader, Writer } from '../store/types';
 import { parseList } from './parseList';
 import { print, printColumns } from './output';
 import { withStore } from './withStore';
@@ -38,7 +40,7 @@ const roleOption = (): Option =>
 const zonesOption = (): Option =>
   new Option(
     '--zones <ids>',
-    'zone ids with commas between; "" is all zones for a manager and none for others',
+    'zone ids with commas between, or "all" for every present one; "" is all zones for a manager and none for others',
   ).argParser(parseList);
 
 const passwordOption = (): Option =>
@@ -55,8 +57,18 @@ async function newPassword(
   return { hash: await hashPassword(generated), generated };
 }
 
-function zonesInWords(user: User): string {
-  return user.zoneIds.join(',') || (coversAllZones(user) ? 'all' : 'none');
+/** "all" stands for every zone, unless one has that id. */
+async function zoneIdsOf(
+  reader: Reader,
+  given: string[] | undefined,
+  role: Role,
+): Promise<string[] | undefined> {
+  const zones = await listZones(reader);
+  const saysAll = given?.some(
+    word =>
+      word.toLowerCase() === 'all' && !zones.some(({ id }) => id === word),
+  );
+  return saysAll ? everyZone(role, zones) : given;
 }
 
 function printUser(verb: string, user: User, generatedPassword?: string): void {
@@ -64,6 +76,10 @@ function printUser(verb: string, user: User, generatedPassword?: string): void {
   print(
     `${verb} ${user.email}: ${user.role}, ${state}, zones: ${zonesInWords(user)}.`,
   );
+  const note = emptyZonesNote(user);
+  if (note) {
+    print(note);
+  }
   if (generatedPassword) {
     print(`Password: ${generatedPassword}`);
   }
@@ -71,12 +87,12 @@ function printUser(verb: string, user: User, generatedPassword?: string): void {
 
 async function add(email: string, options: AddOptions): Promise<void> {
   const password = await newPassword(options);
-  const user = await write(writer =>
+  const user = await write(async writer =>
     addUser(writer, {
       email,
       fullName: options.name,
       role: options.role,
-      zoneIds: options.zones,
+      zoneIds: await zoneIdsOf(writer, options.zones, options.role),
       active: !options.inactive,
       passwordHash: password.hash,
     }),
@@ -90,7 +106,7 @@ async function set(email: string, options: SetOptions): Promise<void> {
       'Nothing to change. Give --name, --role, --zones, --password-stdin or --generate-password.',
     );
   }
-  const { name: fullName, role, zones: zoneIds } = options;
+  const { name: fullName, role, zones } = options;
   const password =
     options.passwordStdin || options.generatePassword
       ? await newPassword(options)
@@ -99,6 +115,8 @@ async function set(email: string, options: SetOptions): Promise<void> {
     if (password) {
       await replacePassword(writer, email, password.hash);
     }
+    const before = await requireUser(writer, email);
+    const zoneIds = await zoneIdsOf(writer, zones, role ?? before.role);
     return changeUser(writer, email, { fullName, role, zoneIds });
   });
   printUser('Changed', user, password?.generated);
@@ -141,7 +159,7 @@ async function history(email: string): Promise<void> {
   ]);
 }
 
-export function registerUserCommands(program: Command): void {
+export function registerUserCommands(program: Command): Command {
   const user = program.command('user').description('manage staff accounts');
   const onAccount = (name: string, description: string): Command =>
     user
@@ -163,8 +181,8 @@ export function registerUserCommands(program: Command): void {
     .addOption(passwordOption().conflicts('generatePassword'))
     .option('--generate-password', 'make a new password and print it')
     .action(set);
-  onAccount('activate', 'let the user in').action((email: string) =>
-    setActive(email, true),
+  onAccount('activate', 'let the user in, with a new sign-in').action(
+    (email: string) => setActive(email, true),
   );
   onAccount('deactivate', 'shut the user out; their unsent work waits').action(
     (email: string) => setActive(email, false),
@@ -180,4 +198,5 @@ export function registerUserCommands(program: Command): void {
     .description('list the accounts')
     .option('--json', 'print an array of user records')
     .action(list);
+  return user;
 }
