@@ -1,4 +1,7 @@
+import { randomUUID } from 'node:crypto';
+import { itemKinds } from '@waterops/domain';
 import {
+  at,
   command,
   edit,
   inWord,
@@ -13,6 +16,10 @@ const ROLES = ['inspector', 'supervisor', 'manager'];
 const EVERYONE = ROLES;
 const SENIOR = ['supervisor', 'manager'];
 const MANAGER = ['manager'];
+
+const itemOf = (kind, payload) => ({ id: randomUUID(), kind, payload });
+const lineReport = (line, more = {}) =>
+  report({}, { lineId: line.id, lat: 31.95, lng: 35.91, ...more });
 
 /** Stated here on their own, so that a slip in the product's table shows. */
 const deeds = {
@@ -39,6 +46,20 @@ const deeds = {
     item: s => command(s.asset, 'stop'),
   },
   'file a report': { by: EVERYONE, item: s => report(s.asset) },
+  'report on a line': {
+    by: EVERYONE,
+    type: 'line',
+    item: s => lineReport(s.asset),
+  },
+  'record a check': {
+    by: EVERYONE,
+    item: s =>
+      itemOf('check', {
+        assetId: s.asset.id,
+        condition: 'stiff',
+        createdAt: at(0),
+      }),
+  },
   'edit an asset': {
     by: MANAGER,
     item: s => edit(s.asset, { name: 'Renamed' }),
@@ -107,9 +128,13 @@ beforeAll(async () => {
 });
 
 function scene(deed, state) {
-  const creation = newAsset({ type: deed.type ?? 'valve' });
-  const asset = { id: creation.payload.targetId, version: 1 };
-  const open = report(asset, {
+  const isLine = deed.type === 'line';
+  const creation = isLine
+    ? newLine()
+    : newAsset({ type: deed.type ?? 'valve' });
+  const { targetId, changes } = creation.payload;
+  const asset = { ...changes, id: targetId, version: 1 };
+  const open = (isLine ? lineReport : report)(asset, {
     priority: state === 'under maintenance' ? 'urgent' : 'low',
   });
   const retirement =
@@ -119,6 +144,11 @@ function scene(deed, state) {
   Object.assign(item.payload, item.payload.issuedAt && later);
   return { setUp: [creation, open, ...retirement], item };
 }
+
+test('every kind of item has a row', () => {
+  const kinds = Object.values(deeds).map(deed => scene(deed).item.kind);
+  expect([...new Set(kinds)].sort()).toEqual([...itemKinds].sort());
+});
 
 describe.each(ROLES)('%s', role => {
   test.each(Object.keys(postings))(
