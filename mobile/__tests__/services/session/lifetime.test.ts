@@ -1,4 +1,6 @@
 import {
+  acknowledgeAccess,
+  selectAccessChange,
   selectEnding,
   selectOfflineHoursLeft,
   selectUser,
@@ -110,30 +112,73 @@ describe('the seven offline days', () => {
     expect(crew.session).toBe('expired');
   });
 
-  test.each([5 * DAY, 30 * DAY])(
-    'are not extended by turning the clock back %d ms',
-    async turnedBack => {
+  test('are not extended by turning the clock back to before the last contact', async () => {
+    const crew = await offlineCrew();
+    world.sleep(6 * DAY);
+    await crew.restart();
+    crew.clockError = -30 * DAY;
+    await crew.restart();
+    world.sleep(DAY + MINUTE);
+    await crew.restart();
+    expect(crew.session).toBe('expired');
+
+    crew.clockError = -60 * DAY;
+    await crew.restart();
+    expect(crew.session).toBe('expired');
+  });
+
+  test('are not extended by any clock past the time that the app has run', async () => {
+    const crew = await offlineCrew();
+    world.time.skip(7 * DAY);
+    crew.clockError = -6 * DAY;
+    await world.time.pass(2 * MINUTE);
+    await crew.restart();
+    expect(crew.session).toBe('expired');
+  });
+
+  test.each([
+    ['fell to 1970', () => -world.time.now()],
+    ['was set a month back', () => -30 * DAY],
+    ['was set six days ahead', () => 6 * DAY],
+    ['was set a month ahead', () => 30 * DAY],
+  ])(
+    'are not used up by a date that %s and was put right',
+    async (_, error) => {
       const crew = await offlineCrew();
+      world.sleep(HOUR);
+      crew.clockError = error();
+      await crew.restart();
+      crew.clockError = 0;
+      await crew.restart();
       world.sleep(6 * DAY);
       await crew.restart();
-      crew.clockError = -turnedBack;
-      await crew.restart();
-      world.sleep(DAY + MINUTE);
-      await crew.restart();
-      expect(crew.session).toBe('expired');
-
-      crew.clockError = -7 * DAY;
-      await crew.restart();
-      expect(crew.session).toBe('expired');
+      expect([crew.session, selectOfflineHoursLeft(crew.state)]).toEqual([
+        'offline',
+        23,
+      ]);
+      await reconnectAfter(crew, 0);
+      expect(await world.server.records('commands')).toHaveLength(1);
     },
   );
 
-  test('are not used up by a date that fell to 1970 and was put right', async () => {
+  test('go on, with no restart, when the user returns from putting the date right', async () => {
     const crew = await offlineCrew();
-    world.sleep(HOUR);
-    await crew.restart();
-    crew.clockError = -world.time.now();
-    await crew.restart();
+    const returnWith = async clockError => {
+      crew.clockError = clockError;
+      crew.returnToApp();
+      await world.time.pass(SECOND);
+      return crew.session;
+    };
+    expect(await returnWith(30 * DAY)).toBe('expired');
+    expect(await returnWith(0)).toBe('offline');
+    expect((await crew.asset(OPEN_VALVE)).status).toBe('closed');
+  });
+
+  test('are not used up by putting right a date that was a month behind at the last contact', async () => {
+    const crew = await offlineCrew();
+    crew.clockError = -30 * DAY;
+    await reconnectAfter(crew, HOUR);
+    crew.setAttached(false);
     crew.clockError = 0;
     await crew.restart();
     expect(crew.session).toBe('offline');
@@ -159,6 +204,26 @@ describe('a change to the account', () => {
     crew.setAttached(false);
     await crew.restart();
     expect(selectUser(crew.state).role).toBe('inspector');
+  });
+
+  test('is told until the user has seen it, across restarts and sign-ins, and to no one else', async () => {
+    const crew = await world.signedIn('supervisor');
+    const news = () => selectAccessChange(crew.state);
+    await world.server.changeUser('supervisor', { role: 'inspector' });
+    await world.time.pass(SECOND);
+    await crew.restart();
+    expect(news()).toEqual({ formerRole: 'supervisor', hasNewZones: false });
+    await crew.run(acknowledgeAccess(selectUser(crew.state)));
+    await crew.restart();
+    expect(news()).toEqual({ hasNewZones: false });
+
+    await world.server.endSignIns('supervisor');
+    await world.time.pass(MINUTE);
+    await world.server.changeUser('supervisor', { zoneIds: [] });
+    await crew.signIn('supervisor');
+    expect(news()).toEqual({ hasNewZones: true });
+    await crew.signIn('manager');
+    expect(news()).toEqual({ hasNewZones: false });
   });
 
   test('rejects what was queued under the old role, and keeps it in view', async () => {

@@ -25,12 +25,42 @@ export const auth = {
     refused: { title: 'Session expired', hint: 'Sign in again to continue.' },
     offline_too_long: {
       title: 'Offline for 7 days',
-      hint: 'Connect and sign in again to continue.',
+      hint: 'If this device’s date is wrong, put it right. Otherwise connect and sign in again to continue.',
     },
     deactivated: {
       title: 'Account deactivated',
       hint: 'Contact system administration.',
     },
+  },
+  change: {
+    title: 'Change password',
+    current: 'Current password',
+    next: 'New password',
+    again: 'Type it again',
+    effect:
+      'You stay signed in here. Your other devices will ask for the new password, and keep their queued actions.',
+    wrong: 'This is not your current password',
+    unchanged: 'Choose one that differs from the current one',
+    differs: 'The two do not match',
+    noConnection:
+      'No connection to the server. Changing the password needs one.',
+    done: 'Password changed',
+  },
+  access: {
+    title: 'System administration changed your account',
+    role: 'Your role is now {{role}}. It was {{former}}.',
+    zones: 'Your zones are now: {{zones}}.',
+    allZones: 'You now cover all zones.',
+    noZones:
+      'You now have no zones: you can view the network, but not act on it.',
+    seen: 'OK',
+    cannotSave:
+      '{{reason}}, so it cannot be saved now. What you entered stays here.',
+  },
+  draft: {
+    kept: 'A form that you had not finished is kept.',
+    resume: 'Continue writing',
+    later: 'Later',
   },
   kept_one: '{{count}} queued action is kept, and will be sent when you do.',
   kept_other:

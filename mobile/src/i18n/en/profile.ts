@@ -16,10 +16,25 @@ export const profile = {
     message: 'You will need a connection to sign in again.',
   },
   loss: {
-    title_one: '{{count}} queued action would be lost',
-    title_other: '{{count}} queued actions would be lost',
-    message:
-      'The server has not accepted this work. Signing out removes it from this device for good.',
+    unsent: {
+      title_one: '{{count}} queued action would be lost',
+      title_other: '{{count}} queued actions would be lost',
+      message:
+        'This work has not been sent. Signing out removes it from this device for good.',
+    },
+    photos: {
+      title_one: '{{count}} unsent photo would be lost',
+      title_other: '{{count}} unsent photos would be lost',
+      message: 'A photo stays on this device until the server has it.',
+    },
+    rejected: {
+      title_one: '{{count}} rejected action would be removed',
+      title_other: '{{count}} rejected actions would be removed',
+      message:
+        'The server refused this work. Signing out removes your copy, with its text.',
+    },
+    unknown:
+      'This device’s queue could not be read. Signing out removes any work that has not been sent.',
     more: 'and {{total}} more',
   },
 };

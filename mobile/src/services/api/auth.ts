@@ -4,12 +4,16 @@ import type { Send } from './transport';
 
 const AUTH_TIMEOUT_MS = 15_000;
 
-/** The calls that need no sign-in. */
+/** The calls that need no sign-in, or that are not to be repeated after a 401. */
 export interface AuthApi {
   health(): Promise<void>;
   login(email: string, password: string): Promise<SessionGrant>;
   refresh(refreshToken: string): Promise<SessionGrant>;
   logout(refreshToken: string): Promise<void>;
+  changePassword(
+    accessToken: string,
+    passwords: { current: string; next: string },
+  ): Promise<void>;
 }
 
 export function authApi(send: Send): AuthApi {
@@ -28,5 +32,15 @@ export function authApi(send: Send): AuthApi {
       ),
     logout: refreshToken =>
       send({ ...post, url: '/auth/logout', data: { refreshToken } }, null),
+    changePassword: (accessToken, data) =>
+      send(
+        {
+          ...post,
+          url: '/auth/password',
+          data,
+          headers: { Authorization: `Bearer ${accessToken}` },
+        },
+        null,
+      ),
   };
 }

@@ -21,10 +21,12 @@ export class DraftStore {
     return row?.json ?? null;
   }
 
-  /** The screens that hold a draft, the latest first. */
-  async routes(): Promise<DraftRoute[]> {
-    const rows = await this.select('ORDER BY rowid DESC');
-    return rows.flatMap(({ route }) => (route ? JSON.parse(route) : []));
+  /** The form that was written in last. */
+  async latestRoute(): Promise<DraftRoute | null> {
+    const [row] = await this.select(
+      'AND route IS NOT NULL ORDER BY rowid DESC LIMIT 1',
+    );
+    return row?.route ? JSON.parse(row.route) : null;
   }
 
   write(key: string, json: string | null, route?: object): void {

@@ -1,4 +1,5 @@
 export {
+  selectAccessChange,
   selectEnding,
   selectLastUser,
   selectMapToken,
@@ -6,5 +7,5 @@ export {
   selectUser,
 } from '../state/sessionSlice';
 export { selectSessionStatus } from './status';
-export { signIn, signOut } from './thunks';
+export { acknowledgeAccess, changePassword, signIn, signOut } from './thunks';
 export type { SignInProblem } from './thunks';

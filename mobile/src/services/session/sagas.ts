@@ -14,6 +14,7 @@ import type { Saga } from '../state/effects';
 import { localApi, tablesChanged, tagTypes } from '../state/localApi';
 import type { Services } from '../state/types';
 import { countQueue } from '../sync/outbox';
+import { refreshOverlay } from '../sync/overlay';
 import { storedPosition } from '../sync/position';
 import {
   foregrounded,
@@ -27,13 +28,14 @@ import {
 } from '../state/syncSlice';
 import {
   offlineLimitChecked,
+  selectEnding,
   selectUser,
   sessionEnded,
   sessionStarted,
   signInRefused,
 } from '../state/sessionSlice';
 import type { Ending } from '../state/sessionSlice';
-import { storedSession } from '../state/storedSession';
+import { knownAccessOf, storedSession } from '../state/storedSession';
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
@@ -60,10 +62,39 @@ function* checkOfflineLimit(services: Services): Saga<Ending | null> {
 function* endSession(services: Services, user: User, ending: Ending): Saga {
   // The screens close at once, whether or not the disk can take note of it.
   const noted = services.commit(tx =>
-    tx.execute([storedSession.write({ user, ending })]),
+    tx.execute([
+      storedSession.write({ user, ending }),
+      services.serverClock.save(),
+    ]),
   );
   yield* put(sessionEnded({ user, ending }));
   yield* succeeds(() => noted);
+}
+
+/** The offline limit may have been passed only by a wrong clock, so its sign-in is kept. */
+function keepsSignIn(ending: Ending | null): boolean {
+  return ending === 'offline_too_long';
+}
+
+async function reopenIfClockIsRight(services: Services): Promise<boolean> {
+  if (offlineMsLeft(services) <= 0) {
+    return false;
+  }
+  return services.commit(async tx => {
+    const session = await storedSession.read(tx);
+    const tokens =
+      session && services.credentials.settledTokensOf(session.user.id);
+    if (!tokens || !keepsSignIn(session.ending)) {
+      return false;
+    }
+    const { user } = session;
+    const knownAccess = await knownAccessOf(tx, user);
+    await tx.execute([storedSession.write({ user, ending: null })]);
+    tx.publish(
+      sessionStarted({ user, knownAccess, mapToken: tokens.mapToken }),
+    );
+    return true;
+  });
 }
 
 function* restore(services: Services): Saga {
@@ -71,8 +102,9 @@ function* restore(services: Services): Saga {
   const session = yield* call(() => storedSession.read(database));
   const position = yield* call(() => storedPosition.read(database));
   yield* call(() => serverClock.restore(database));
+  const hasEnded = session?.ending && !keepsSignIn(session.ending);
   yield* call(() =>
-    credentials.restore(session?.ending ? undefined : session?.user.id),
+    credentials.restore(hasEnded ? undefined : session?.user.id),
   );
   if (position) {
     yield* put(positionChanged(position));
@@ -83,6 +115,12 @@ function* restore(services: Services): Saga {
   }
   const { user } = session;
   yield* put(queueCounted(yield* call(countQueue, database, user.id)));
+  if (
+    keepsSignIn(session.ending) &&
+    (yield* call(reopenIfClockIsRight, services))
+  ) {
+    return;
+  }
   if (session.ending || !credentials.tokens) {
     yield* put(sessionEnded({ user, ending: session.ending ?? 'refused' }));
     return;
@@ -91,7 +129,11 @@ function* restore(services: Services): Saga {
   if (ending) {
     yield* endSession(services, user, ending);
   } else {
-    yield* put(sessionStarted({ user, mapToken: credentials.tokens.mapToken }));
+    // A migration may have queued items that are not laid over yet.
+    yield* succeeds(() => services.commit(tx => refreshOverlay(tx, user, [])));
+    const knownAccess = yield* call(knownAccessOf, database, user);
+    const { mapToken } = credentials.tokens;
+    yield* put(sessionStarted({ user, knownAccess, mapToken }));
   }
 }
 
@@ -143,11 +185,18 @@ export function* tendSignIns(services: Services): Saga {
     crashReporter.identify((yield* select(selectUser))?.id ?? null);
     if (sessionEnded.match(action)) {
       yield* put(localApi.util.resetApiState());
-      yield* call(() => credentials.abandon());
+      if (!keepsSignIn(action.payload.ending)) {
+        yield* call(() => credentials.abandon());
+      }
     } else {
       yield* put(tablesChanged([...tagTypes]));
     }
     yield* revoke();
+  });
+  yield* takeLeading([foregrounded, timerFired], function* () {
+    if (keepsSignIn(yield* select(selectEnding))) {
+      yield* succeeds(() => reopenIfClockIsRight(services));
+    }
   });
   yield* takeLeading(
     [networkAttached, serverRegained, foregrounded, timerFired],

@@ -1,15 +1,21 @@
-import type { SessionGrant } from '@waterops/domain';
+import type { Actor, SessionGrant } from '@waterops/domain';
 import { failureKind } from '../api/failure';
 import type { FailureKind, Mismatch } from '../api/failure';
+import { removeUnsentPhotos } from '../photos/records';
 import type { AppThunk, Services } from '../state/types';
 import { publishQueue, removeItemsOf, storedDeviceId } from '../sync/outbox';
 import { rebuildOverlay } from '../sync/overlay';
 import {
+  accessAcknowledged,
   selectLastUser,
   sessionEnded,
   sessionStarted,
 } from '../state/sessionSlice';
-import { storedSession } from '../state/storedSession';
+import {
+  knownAccessOf,
+  storedKnownAccess,
+  storedSession,
+} from '../state/storedSession';
 
 export type SignInProblem =
   | Mismatch
@@ -38,12 +44,16 @@ const problemOf: Record<FailureKind, SignInProblem> = {
   upgrade_server: 'upgrade_server',
 };
 
+function problemIn(error: unknown): SignInProblem {
+  const kind = failureKind(error);
+  return kind ? problemOf[kind] : 'storage';
+}
+
 async function startSession(
   { credentials, commit, serverClock, newId }: Services,
   grant: SessionGrant,
 ): Promise<void> {
   const { user, mapToken } = grant;
-  await credentials.adopt(grant);
   try {
     await commit(async tx => {
       await tx.execute([
@@ -53,7 +63,9 @@ async function startSession(
       ]);
       await rebuildOverlay(tx, user);
       await publishQueue(tx, user.id);
-      tx.publish(sessionStarted({ user, mapToken }));
+      const knownAccess = await knownAccessOf(tx, user);
+      await tx.execute([storedKnownAccess.write(knownAccess)]);
+      tx.publish(sessionStarted({ user, knownAccess, mapToken }));
     });
   } catch (error) {
     await credentials.abandon();
@@ -67,24 +79,55 @@ export function signIn(form: {
 }): AppThunk<Promise<SignInResult>> {
   return async (_dispatch, _getState, services) => {
     try {
-      const grant = await services.auth.login(form.email, form.password);
+      const grant = await services.credentials.logIn(form.email, form.password);
       await startSession(services, grant);
       return { ok: true };
     } catch (error) {
-      const kind = failureKind(error);
-      return { ok: false, problem: kind ? problemOf[kind] : 'storage' };
+      return { ok: false, problem: problemIn(error) };
     }
   };
 }
 
-/** Removes the user's queued items, so ask first. False if the device could not store it. */
+export function changePassword(
+  current: string,
+  next: string,
+): AppThunk<Promise<'changed' | SignInProblem>> {
+  return async (_dispatch, _getState, { auth, credentials }) => {
+    try {
+      const accessToken = await credentials.freshAccessToken();
+      await auth.changePassword(accessToken, { current, next });
+      return 'changed';
+    } catch (error) {
+      return failureKind(error) === 'not_found'
+        ? 'upgrade_server'
+        : problemIn(error);
+    }
+  };
+}
+
+/** The user has read of their new role or zones. */
+export function acknowledgeAccess(access: Actor): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { commit }) => {
+    dispatch(accessAcknowledged(access));
+    // If it cannot be stored, they are told once more after a restart.
+    await commit(tx => tx.execute([storedKnownAccess.write(access)])).catch(
+      () => undefined,
+    );
+  };
+}
+
+/** Removes the user's queued items and unsent photos, so ask first. False if the device could not store it. */
 export function signOut(): AppThunk<Promise<boolean>> {
   return async (_dispatch, getState, { commit }) => {
     const user = selectLastUser(getState());
     return commit(async tx => {
-      await tx.execute([storedSession.write(null)]);
+      await tx.execute([
+        storedSession.write(null),
+        storedKnownAccess.write(null),
+      ]);
       if (user) {
         await removeItemsOf(tx, user.id);
+        await tx.execute(removeUnsentPhotos(user.id));
         await rebuildOverlay(tx, user);
         await publishQueue(tx, user.id);
       }

@@ -31,6 +31,7 @@ function tokensOf({ accessToken, refreshToken, mapToken }: Tokens): Tokens {
 export class Credentials {
   private secret: Secret = { signIn: null, abandoned: [] };
   private readonly renewals = new Map<SignIn, Promise<void>>();
+  private logInsUnderWay = 0;
 
   constructor(
     private readonly vault: Vault,
@@ -40,6 +41,13 @@ export class Credentials {
 
   get tokens(): Tokens | undefined {
     return this.secret.signIn?.tokens;
+  }
+
+  /** None while someone is signing in, whose tokens may replace them at any moment. */
+  settledTokensOf(userId: string): Tokens | undefined {
+    return this.logInsUnderWay === 0 && this.secret.signIn?.userId === userId
+      ? this.tokens
+      : undefined;
   }
 
   /** Takes up the stored sign-in if it is this user's. Any other is left over from a crash or an uninstall. */
@@ -55,10 +63,15 @@ export class Credentials {
     }
   }
 
-  async adopt(grant: SessionGrant): Promise<void> {
+  async logIn(email: string, password: string): Promise<SessionGrant> {
+    this.logInsUnderWay += 1;
+    const grant = await this.auth.login(email, password).finally(() => {
+      this.logInsUnderWay -= 1;
+    });
     this.setAside();
     this.secret.signIn = { userId: grant.user.id, tokens: tokensOf(grant) };
     await this.save();
+    return grant;
   }
 
   async abandon(): Promise<void> {
@@ -99,6 +112,13 @@ export class Credentials {
       }
       throw error;
     }
+  }
+
+  /** For a call whose 401 is about something other than its token. */
+  async freshAccessToken(): Promise<string> {
+    const signIn = this.requireSignIn();
+    await this.renew(signIn);
+    return signIn.tokens.accessToken;
   }
 
   /** Callers that overlap share one refresh. */

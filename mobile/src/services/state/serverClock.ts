@@ -1,17 +1,18 @@
+import { limits } from '@waterops/domain';
 import { metaEntry } from '../database/meta';
 import type { LocalDatabase, Statement } from '../database/types';
 import type { Clock } from './ports';
-
-const YEAR_MS = 365 * 24 * 60 * 60_000;
 
 interface Reading {
   /** The server's time at the last contact. */
   contactAt: number;
   /** The server's time less the device's. */
   offset: number;
-  /** Time since that contact, which only ever grows. */
+  /** Time since that contact. */
   silenceMs: number;
-  /** The corrected time when `silenceMs` was last raised. */
+  /** How much of it the app has been running for, which no clock setting alters. */
+  runningMs?: number;
+  /** The corrected time when `silenceMs` was last set. */
   seenAt: number;
 }
 
@@ -68,17 +69,28 @@ export class ServerClock {
     return Math.max(this.corrected(), this.reading.contactAt + running);
   }
 
-  /** Counts only steps forward, so that turning the clock back gains nothing. */
+  /**
+   * A clock that reads within the offline limit after the last contact is
+   * believed, as it may just have been put right. Of any other, only the steps
+   * forward count, so that turning it back gains nothing.
+   */
   sinceContact(): number {
     const { contactAt, silenceMs, seenAt } = this.reading;
     const now = this.corrected();
     const uptime = this.device.uptime();
-    // A flat battery can reset the date to 1970. Putting that right is not time passing.
-    const putRight = seenAt < contactAt - YEAR_MS && now >= contactAt;
-    const step = putRight ? now - contactAt - silenceMs : now - seenAt;
+    const ran = uptime - this.uptimeWhenSeen;
+    const runningMs = (this.reading.runningMs ?? 0) + ran;
+    // The offset no longer applies to a clock that was wrong at the contact and is right now.
+    const believed = [now, this.device.now()]
+      .map(time => time - contactAt)
+      .find(elapsed => elapsed >= 0 && elapsed < limits.offlineSessionMs);
     this.reading = {
       ...this.reading,
-      silenceMs: silenceMs + Math.max(step, uptime - this.uptimeWhenSeen),
+      silenceMs: Math.max(
+        believed ?? silenceMs + Math.max(now - seenAt, ran),
+        runningMs,
+      ),
+      runningMs,
       seenAt: now,
     };
     this.uptimeWhenSeen = uptime;

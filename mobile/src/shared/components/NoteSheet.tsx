@@ -144,6 +144,7 @@ export function NoteSheet({
         max={max}
         multiline
       />
+      {attached?.view}
     </Sheet>
   );
 }

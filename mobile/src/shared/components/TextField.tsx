@@ -13,7 +13,7 @@ import type { InputBoxProps } from './InputBox';
 /** With `max` it shows a counter. Longer text is refused on saving, never cut off. */
 interface TextFieldProps extends FieldProps, InputBoxProps, LengthLimits {}
 
-interface FormTextFieldProps<
+export interface FormTextFieldProps<
   Values extends FieldValues,
   Output,
 > extends TextFieldProps {

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -6,7 +5,6 @@ import { useTranslation } from '../../../i18n';
 import {
   AppText,
   FormTextField,
-  IconButton,
   IconTile,
   LanguageSwitch,
   Notice,
@@ -15,12 +13,12 @@ import {
 } from '../../../shared/components';
 import { corners, sizes, space } from '../../../theme';
 import { EndingNotice } from '../components/EndingNotice';
+import { PasswordField } from '../components/PasswordField';
 import { useSignIn } from '../hooks/useSignIn';
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const { control, problem, isBusy, focusPassword, submit } = useSignIn();
-  const [showsPassword, setShowsPassword] = useState(false);
 
   return (
     <SafeAreaView role="main" edges={['top', 'bottom']} style={styles.screen}>
@@ -59,26 +57,13 @@ export function SignInScreen(): ReactElement {
               onSubmitEditing={focusPassword}
               blurOnSubmit={false}
             />
-            <FormTextField
+            <PasswordField
               control={control}
               name="password"
               label={t('auth.password')}
-              ltr
-              secureTextEntry={!showsPassword}
               autoComplete="current-password"
-              autoCapitalize="none"
-              autoCorrect={false}
               enterKeyHint="go"
               onSubmitEditing={submit}
-              trailing={
-                <IconButton
-                  icon={showsPassword ? 'eye-off-outline' : 'eye-outline'}
-                  label={t(
-                    showsPassword ? 'auth.hidePassword' : 'auth.showPassword',
-                  )}
-                  onPress={() => setShowsPassword(!showsPassword)}
-                />
-              }
             />
             {problem && (
               <Notice

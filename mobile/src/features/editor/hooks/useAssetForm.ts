@@ -1,11 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import { can, coversZone } from '@waterops/domain';
+import type { Actor, Refusal } from '@waterops/domain';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from '../../../i18n';
 import { newId } from '../../../services/device';
+import { useUser } from '../../../services/state';
 import { useSubmit } from '../../../services/sync';
 import type { Draft } from '../../../services/sync';
 import { useToast } from '../../../shared/components';
@@ -23,6 +26,16 @@ interface AssetForm extends SavableForm {
   retire(): void;
 }
 
+function refusalToSave(
+  user: Actor,
+  zoneIds: (string | undefined)[],
+): Refusal | undefined {
+  if (!can(user, 'editNetwork')) {
+    return 'role';
+  }
+  return zoneIds.some(id => id && !coversZone(user, id)) ? 'zone' : undefined;
+}
+
 export function useAssetForm(
   defaultValues: FormValues,
   opened: EditedRecord | undefined,
@@ -34,6 +47,10 @@ export function useAssetForm(
   const [targetId] = useState(() => opened?.id ?? newId());
   const fields = useForm({ resolver: zodResolver(formSchema), defaultValues });
   const guard = useLeaveGuard(fields.formState.isDirty);
+  // Administration may change the user's role or zones while the form is open.
+  const user = useUser();
+  const chosenZoneId = useWatch({ control: fields.control, name: 'zoneId' });
+  const refusal = refusalToSave(user, [opened?.zoneId, chosenZoneId]);
 
   const send = async (draft: Draft, news: string): Promise<boolean> => {
     // The form can still be tapped while it slides away.
@@ -83,7 +100,9 @@ export function useAssetForm(
   return {
     fields,
     targetId,
-    failure: problem && t(`common.block.${problem}`),
+    failure: refusal
+      ? t('auth.access.cannotSave', { reason: t(`common.block.${refusal}`) })
+      : problem && t(`common.block.${problem}`),
     isSaving,
     guard,
     save: fields.handleSubmit(save),

@@ -1,7 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useRoute } from '@react-navigation/native';
 import type { RouteProp } from '@react-navigation/native';
-import { boundsOf, coversZone, pointsInput } from '@waterops/domain';
+import { boundsOf, can, coversZone, pointsInput } from '@waterops/domain';
 import type { Actor, Point, Refusal, WaterLine } from '@waterops/domain';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
@@ -20,6 +20,9 @@ function refusalToOpen(
   user: Actor,
   record: EditedRecord | undefined,
 ): Refusal | undefined {
+  if (!can(user, 'editNetwork')) {
+    return 'role';
+  }
   if (record?.retired) {
     return 'retired';
   }

@@ -1,78 +1,80 @@
+import { Fragment } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../../i18n';
+import { useUnsentPhotosQuery } from '../../../services/photos';
 import { useQueueQuery } from '../../../services/sync';
 import { AppText, Dialog } from '../../../shared/components';
-import { useFormat } from '../../../shared/utils';
-import { corners, space, themedStyles } from '../../../theme';
-import { describeAction } from '../../queue';
+import { LostItems } from './LostItems';
 
 interface SignOutDialogProps {
   visible: boolean;
-  queueLength: number;
   onConfirm(): void;
   onClose(): void;
 }
 
-const MOST_LISTED = 50;
-
-/** It asks even with nothing queued, since no one can sign in again without a connection. */
+/** It asks even with nothing to lose, since no one can sign in again without a connection. */
 export function SignOutDialog({
   visible,
-  queueLength,
   onConfirm,
   onClose,
 }: SignOutDialogProps): ReactElement {
-  const styles = useStyles();
   const { t } = useTranslation();
-  const format = useFormat();
-  const { data } = useQueueQuery(undefined, { skip: !visible });
-  const losesWork = queueLength > 0;
+  const queue = useQueueQuery(undefined, { skip: !visible });
+  const photos = useUnsentPhotosQuery(undefined, { skip: !visible });
+  const isRead = [queue, photos].every(
+    read => read.currentData || read.isError,
+  );
+  const isUnreadable = queue.isError || photos.isError;
+
+  const removed = queue.data?.entries.filter(entry => !entry.isResend) ?? [];
+  const unsent = removed.filter(entry => !entry.rejection);
+  const rejected = removed.filter(entry => entry.rejection);
+  const losses = (
+    [
+      { kind: 'unsent', count: unsent.length, entries: unsent },
+      { kind: 'photos', count: photos.data?.length ?? 0, entries: [] },
+      { kind: 'rejected', count: rejected.length, entries: rejected },
+    ] as const
+  ).flatMap(({ kind, count, entries }) =>
+    count === 0
+      ? []
+      : {
+          title: t(`profile.loss.${kind}.title`, { count }),
+          message: t(`profile.loss.${kind}.message`),
+          entries,
+        },
+  );
+  const gravest = losses.at(0);
 
   return (
     <Dialog
-      visible={visible}
-      icon={losesWork ? 'warning-outline' : 'log-out-outline'}
+      visible={visible && isRead}
+      icon={gravest ? 'warning-outline' : 'log-out-outline'}
       tone="danger"
-      title={
-        losesWork
-          ? t('profile.loss.title', { count: queueLength })
-          : t('profile.confirm.title')
+      title={gravest?.title ?? t('profile.confirm.title')}
+      message={
+        gravest?.message ??
+        t(isUnreadable ? 'profile.loss.unknown' : 'profile.confirm.message')
       }
-      message={t(
-        losesWork ? 'profile.loss.message' : 'profile.confirm.message',
-      )}
       confirm={{ label: t('profile.signOut'), onPress: onConfirm }}
       onClose={onClose}
     >
-      {losesWork && data && (
-        <View role="list" tabIndex={0} style={styles.list}>
-          {data.entries.slice(0, MOST_LISTED).map(entry => (
-            <View key={entry.id} role="listitem">
-              <AppText variant="control">{describeAction(t, entry)}</AppText>
-              <AppText variant="caption" tone="muted">
-                {format.dateTime(entry.madeAt)}
+      {losses.map(loss => (
+        <Fragment key={loss.message}>
+          {loss !== gravest && (
+            <View>
+              <AppText variant="strong" centered>
+                {loss.title}
+              </AppText>
+              <AppText tone="muted" centered>
+                {loss.message}
               </AppText>
             </View>
-          ))}
-          {queueLength > MOST_LISTED && (
-            <AppText role="listitem" tone="muted">
-              {t('profile.loss.more', { total: queueLength - MOST_LISTED })}
-            </AppText>
           )}
-        </View>
-      )}
+          <LostItems entries={loss.entries} />
+        </Fragment>
+      ))}
     </Dialog>
   );
 }
-
-const useStyles = themedStyles(({ colors }) => ({
-  list: {
-    gap: space.sm,
-    padding: space.md,
-    borderRadius: corners.control,
-    borderWidth: 1,
-    borderColor: colors.rule,
-    backgroundColor: colors.page,
-  },
-}));

@@ -11,7 +11,6 @@ interface Account {
   user: User;
   zones: string;
   lastSyncAt: string | null;
-  /** Everything in the user's queue, which signing out would remove. */
   queueLength: number;
   signOut(): Promise<void>;
 }

@@ -12,6 +12,7 @@ import {
   Section,
 } from '../../../shared/components';
 import { useFormat } from '../../../shared/utils';
+import { ChecksLink } from '../../checks';
 import { Identity } from '../components/Identity';
 import { SignOutDialog } from '../components/SignOutDialog';
 import { useAccount } from '../hooks/useAccount';
@@ -63,6 +64,13 @@ export function AccountScreen(): ReactElement | null {
           meta={t('profile.offlineMapsHint')}
           onPress={() => navigation.navigate('OfflineMaps')}
         />
+        <ChecksLink />
+        <ListRow
+          bare
+          icon="key-outline"
+          title={t('auth.change.title')}
+          onPress={() => navigation.navigate('Password')}
+        />
       </Panel>
       <Section title={t('common.language.label')}>
         <LanguageSwitch />
@@ -76,7 +84,6 @@ export function AccountScreen(): ReactElement | null {
       />
       <SignOutDialog
         visible={isAsking}
-        queueLength={queueLength}
         onClose={() => setAsking(false)}
         onConfirm={() => {
           setAsking(false);
