@@ -22,6 +22,8 @@ const outlines = {
   disc: 'M16 2.5a13.5 13.5 0 1 0 0 27a13.5 13.5 0 1 0 0-27z',
   octagon: 'M10.4 2.5h11.2l7.9 7.9v11.2l-7.9 7.9H10.4l-7.9-7.9V10.4z',
   square: 'M6 3h20q3 0 3 3v20q0 3-3 3H6q-3 0-3-3V6q0-3 3-3z',
+  pin: 'M16 30C13 25 6 20 6 12.5a10 10 0 0 1 20 0C26 20 19 25 16 30z',
+  diamond: 'M16 2l14 14l-14 14L2 16z',
   triangle: 'M16 2.5L30 28H2z',
 };
 
@@ -34,6 +36,21 @@ const signs = {
   pause: '<path stroke-width="3.6" d="M12.5 11v10m7-10v10"/>',
   clock: '<path d="M15.5 9v7.5h6"/>',
   alert: '<path d="M16 12.5v6m0 5v.1"/>',
+  leak: '<path stroke-width="1" fill="currentColor" d="M16 7c2 2.8 4 4.8 4 7.2a4 4 0 0 1-8 0c0-2.4 2-4.4 4-7.2z"/>',
+  wheel:
+    '<g stroke-width="1.8"><circle cx="16" cy="12.7" r="5.2"/><path d="M16 7.5v5.2l4.5 2.6M16 12.7l-4.5 2.6"/></g>',
+};
+
+/** Other valves keep the colour and outline of their status, and show their kind in place of its sign. */
+const kindSigns = {
+  air: '<path d="M16 23V9.5M10.8 14.5L16 9.3l5.2 5.2"/>',
+  washout:
+    '<path stroke-width="2.6" d="M16 8v9m-4-3.7l4 4l4-4M10 22q1.5-2 3 0t3 0t3 0t3 0"/>',
+  check:
+    '<path stroke-width="2.4" fill="currentColor" d="M10.5 11.5L17.5 16l-7 4.5zM21.5 10.5v11"/>',
+  control:
+    '<path stroke-width="1.8" fill="currentColor" d="M9.5 15.5l13 7v-7l-13 7zM16 19v-7.5M12.3 11.5a3.7 3.5 0 0 1 7.4 0z"/>',
+  other: '<path stroke-width="3.8" d="M10 16h.1M16 16h.1M22 16h.1"/>',
 };
 
 function drawing(outline, sign, { base, onBase }) {
@@ -68,7 +85,22 @@ async function main() {
       onBase: colors.surface,
     }),
     'unsent-failed': drawing(outlines.triangle, signs.alert, tones.danger),
+    'to-verify': drawing(outlines.diamond, signs.question, tones.warning),
+    'pin-job': drawing(outlines.pin, signs.wheel, tones.warning),
+    'pin-report': drawing(outlines.pin, signs.leak, tones.info),
   };
+  const hollow = { base: colors.surface, onBase: tones.neutral.ink };
+  for (const [kind, sign] of Object.entries(kindSigns)) {
+    Object.assign(images, {
+      [`valve-open-${kind}`]: drawing(outlines.disc, sign, shadesOf('open')),
+      [`valve-closed-${kind}`]: drawing(
+        outlines.octagon,
+        sign,
+        shadesOf('closed'),
+      ),
+      [`valve-unknown-${kind}`]: drawing(outlines.disc, sign, hollow),
+    });
+  }
 
   const browser = await chromium.launch(launchOptions());
   const page = await browser.newPage();

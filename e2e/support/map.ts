@@ -1,7 +1,17 @@
 import { expect } from '@playwright/test';
+import { CENTRE } from './server';
 
 const HOLD_MS = 700;
 const DOUBLE_TAP_MS = 400;
+
+/** So many metres from the centre. */
+export function at(north, east = 0) {
+  const degree = 111_000;
+  return {
+    lat: CENTRE.lat + north / degree,
+    lng: CENTRE.lng + east / degree / 0.85,
+  };
+}
 
 /** The map that the user sees: others may stay mounted beneath it. */
 export function visibleMap(page) {
@@ -28,6 +38,15 @@ export async function mapIdle(page) {
 
 export function cameraOf(page) {
   return onMap(page, map => ({ ...map.getCenter(), zoom: map.getZoom() }));
+}
+
+export function expectCameraAt(page, { lat, lng }) {
+  return expect
+    .poll(() => cameraOf(page))
+    .toMatchObject({
+      lat: expect.closeTo(lat, 4),
+      lng: expect.closeTo(lng, 4),
+    });
 }
 
 export async function moveMap(page, { lat, lng }, zoom = 17) {
@@ -130,4 +149,8 @@ export async function tapAsset(page, asset) {
     })
     .toBeDefined();
   await clickAt(page, asset);
+}
+
+export function nowButton(page) {
+  return page.getByRole('button', { name: /^(Now|الآن)( ·|$)/ });
 }

@@ -24,6 +24,8 @@ export interface Theme {
     text: string;
     muted: string;
     scrim: string;
+    /** Zones on the map, in a hue that no status has. */
+    zone: string;
   };
   tones: Record<Tone, Shades>;
 }
@@ -38,6 +40,7 @@ export const lightTheme: Theme = {
     text: '#1f2937',
     muted: '#6b7280',
     scrim: 'rgba(0, 0, 0, 0.5)',
+    zone: '#6d3fb5',
   },
   tones: {
     brand: {
@@ -89,6 +92,7 @@ export const darkTheme: Theme = {
     text: '#e8eef0',
     muted: '#9fadb5',
     scrim: 'rgba(0, 0, 0, 0.7)',
+    zone: '#c4aef5',
   },
   tones: {
     brand: {

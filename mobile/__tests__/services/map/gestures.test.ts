@@ -9,6 +9,14 @@ import {
 import { asset, CENTRE, viewAt } from './network';
 
 const ZOOM = 17;
+const NOTHING = {
+  markers: [],
+  clusters: [],
+  dots: [],
+  lines: [],
+  selected: [],
+  pins: [],
+};
 
 function pixelsAway(east, north = 0) {
   const metres = metresPerPixel(CENTRE, ZOOM);
@@ -29,10 +37,11 @@ describe('a tap', () => {
       points: encodePoints([pixelsAway(-900, north), pixelsAway(900, north)]),
     });
     expect(
-      hitsAt(CENTRE, ZOOM, { markers, clusters: [] }, [
-        across('PAST', 40),
-        across('UNDER', 20),
-      ]),
+      hitsAt(CENTRE, ZOOM, {
+        ...NOTHING,
+        markers,
+        lines: [across('PAST', 40), across('UNDER', 20)],
+      }),
     ).toMatchObject({
       assets: [{ code: 'NEAR' }, { code: 'EDGE' }],
       lines: [{ code: 'UNDER' }],
@@ -41,11 +50,31 @@ describe('a tap', () => {
 
   test('means a cluster only when that is nearer than any marker', () => {
     const drawn = {
+      ...NOTHING,
       markers: [asset('V-1', pixelsAway(20))],
       clusters: [{ ...pixelsAway(-20), count: 5 }],
     };
     expect(hitsAt(pixelsAway(-4), ZOOM, drawn, []).cluster.count).toBe(5);
     expect(hitsAt(pixelsAway(4), ZOOM, drawn, []).cluster).toBeUndefined();
+  });
+
+  test('reaches the selected asset once, whether it is drawn, filtered out or in a cluster', () => {
+    const selected = [asset('V-1')];
+    for (const beneath of [
+      { markers: selected },
+      {},
+      { clusters: [{ ...CENTRE, count: 2 }] },
+    ]) {
+      expect(
+        hitsAt(CENTRE, ZOOM, { ...NOTHING, ...beneath, selected }),
+      ).toMatchObject({ assets: selected, cluster: undefined });
+    }
+  });
+
+  test('reaches a pin by its head', () => {
+    const drawn = { ...NOTHING, pins: [{ ...CENTRE, id: 'leak' }] };
+    expect(hitsAt(pixelsAway(0, 40), ZOOM, drawn).pins).toHaveLength(1);
+    expect(hitsAt(pixelsAway(0, -20), ZOOM, drawn).pins).toEqual([]);
   });
 });
 

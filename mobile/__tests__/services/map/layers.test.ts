@@ -1,5 +1,6 @@
 import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
 import { networkLayers } from '../../../src/services/map/layers';
+import { namePlace } from '../../../src/services/map/zoneShapes';
 import { darkTheme, lightTheme } from '../../../src/theme/palette';
 
 const basemap = { blankColour: '#eeeeee', labelFont: ['Sans'] };
@@ -30,4 +31,17 @@ test('no source feeds both text and anything else, so a missing font hides only 
   );
   expect(textSources).not.toEqual([]);
   expect(dependent).toEqual([]);
+});
+
+test('a zone is named inside its largest part, also when that is hollow', () => {
+  const ring = (west, south, east, north) => [
+    [west, south],
+    [east, south],
+    [east, north],
+    [west, north],
+    [west, south],
+  ];
+  const islet = [ring(20, 0, 21, 1)];
+  const hollow = [ring(0, 0, 10, 10), ring(1, 1, 6, 9)];
+  expect(namePlace([islet, hollow])).toEqual([8, 5]);
 });

@@ -54,6 +54,44 @@ export function line(code, points, fields = {}) {
   };
 }
 
+export function command(code, action, issuedAt, fields = {}) {
+  return {
+    id: `${code} ${issuedAt}`,
+    assetId: `id-${code}`,
+    action,
+    issuedAt,
+    issuedBy: 'crew',
+    note: null,
+    clampedFrom: null,
+    receivedAt: issuedAt,
+    state: 'accepted',
+    rejectReason: null,
+    rejectDetail: null,
+    baseVersion: 1,
+    duplicateOf: null,
+    ...fields,
+  };
+}
+
+export const LOCKED_OUT = {
+  state: 'rejected',
+  rejectReason: 'not permitted',
+  rejectDetail: 'under_maintenance',
+};
+
+/** Runs `read`, and gives each step that SQLite takes on the network's tables. */
+export async function planOf(db, read) {
+  const steps = [];
+  await read({
+    async query(sql, params) {
+      const plan = await db.query(`EXPLAIN QUERY PLAN ${sql}`, params);
+      steps.push(...plan.map(({ detail }) => detail));
+      return db.query(sql, params);
+    },
+  });
+  return steps.filter(step => / (assets|waterLines|commands)\b/.test(step));
+}
+
 function insertions(table, collection, records, ownColumns = []) {
   const dense = toDense(collection, records, ownColumns);
   return insertRows(
@@ -65,10 +103,10 @@ function insertions(table, collection, records, ownColumns = []) {
 }
 
 /** A device's database. A record with `unsent` goes into the twin, as the outbox would put it. */
-export async function deviceWith({ assets = [], waterLines = [] }) {
+export async function deviceWith(tables) {
   const db = await openDatabase(openNodeDriver());
   await db.transaction(async sql => {
-    for (const [name, records] of Object.entries({ assets, waterLines })) {
+    for (const [name, records] of Object.entries(tables)) {
       const stored = records.filter(record => !record.unsent);
       const unsent = records
         .filter(record => record.unsent)

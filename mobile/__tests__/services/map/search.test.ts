@@ -1,5 +1,10 @@
-import { SEARCH_LIMIT, searchAssets } from '../../../src/services/database/map';
-import { asset, deviceWith } from './network';
+import { codeInput, searchMatcher } from '@waterops/domain';
+import {
+  SEARCH_LIMIT,
+  searchAssets,
+  searchNetwork,
+} from '../../../src/services/database/map';
+import { asset, CENTRE, deviceWith, line } from './network';
 
 async function found(assets, text) {
   const results = await searchAssets(await deviceWith({ assets }), text);
@@ -70,4 +75,82 @@ test('retired assets are left out, and an unsent rename counts', async () => {
   ];
   expect(await found(assets, 'market')).toEqual(['V-3']);
   expect(await found(assets, 'v-')).toEqual(['V-2', 'V-3']);
+});
+
+test.each([
+  ['بير', 'بئر الحدائق'],
+  ['اللولو', 'شارع اللؤلؤ'],
+  ['عبدالله', 'حي عبد الله'],
+  ['عبد الله', 'حي عبدالله'],
+  ['مسئول', 'مكتب المسؤول'],
+  ['الزهراء', 'حي الزهرا'],
+  ['ﺑﺌﺮ', 'بئر الحدائق'],
+  ['millroad', 'Mill Road'],
+])('"%s" finds "%s", on the map and in a picker', async (text, name) => {
+  const assets = [asset('V-1', { name }), asset('V-2', { name: 'محبس السوق' })];
+  expect(await found(assets, text)).toEqual(['V-1']);
+  expect(assets.map(one => one.name).filter(searchMatcher(text))).toEqual([
+    name,
+  ]);
+});
+
+test('what search ignores is still refused in a code', () => {
+  expect(
+    ['V 12', 'V-12ء', 'v-١٢'].map(code => codeInput.safeParse(code).data),
+  ).toEqual([undefined, undefined, 'V-12']);
+});
+
+describe('on the map', () => {
+  async function results(text) {
+    const points = [CENTRE, { lat: 32, lng: 36 }];
+    const db = await deviceWith({
+      zones: [{ id: 'north', name: 'Upper Town · المئذنة', boundary: [] }],
+      assets: [asset('V-12', { name: 'Upper Well 12' })],
+      waterLines: [
+        line('L-120', points),
+        line('L-12', points),
+        line('L-121', points, { retired: true }),
+      ],
+    });
+    return (await searchNetwork(db, text)).map(
+      one => (one.asset ?? one.line)?.code ?? one.zone?.id ?? one.place,
+    );
+  }
+
+  test.each([
+    ['l-12', ['L-12', 'L-120', 'V-12']],
+    ['L ١٢', ['L-12', 'L-120', 'V-12']],
+    ['12', ['V-12', 'L-12', 'L-120']],
+    ['upper', ['north', 'V-12']],
+    ['الميذنه', ['north']],
+    ['-', []],
+  ])('"%s" finds lines and zones too', async (text, expected) => {
+    expect(await results(text)).toEqual(expected);
+  });
+
+  test.each([
+    '31.95, 35.9',
+    '31.95,35.9',
+    '(31.95 35.9)',
+    '31,95 35,9',
+    '31,95, 35,9',
+    '31,95;35,9',
+    '٣١٫٩٥، ٣٥٫٩',
+    '\u206631.950000, 35.900000\u2069',
+    `31°57'00"N 35°54'00"E`,
+    `31° 57' 0" N, 35° 54' 0" E`,
+    '35.9 E, 31.95 N',
+    'N 31.95 E 35.9',
+    'geo:31.95,35.9?z=17',
+    'https://maps.example/?q=31.95%2C35.9',
+  ])('%s is a place', async text => {
+    expect(await results(text)).toEqual([{ lat: 31.95, lng: 35.9 }]);
+  });
+
+  test.each(['31.95', '31,95', '31 35', '91.5, 35.9', '31.95, 35.9, 12.5'])(
+    '%s is not',
+    async text => {
+      expect(await results(text)).toEqual([]);
+    },
+  );
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { MapScreen } from '../../features/map';
+import { MapScreen, useIsolationsOnMap } from '../../features/map';
+import { useReportsOnMap } from '../../features/reports';
 
 export function MapTab(): ReactElement {
-  return <MapScreen />;
+  return <MapScreen addOns={[useIsolationsOnMap(), useReportsOnMap()]} />;
 }

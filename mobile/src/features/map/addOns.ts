@@ -25,6 +25,8 @@ export interface MapAddOn {
   overlay?: Overlay;
   /** The buttons on a line's sheet, which closes before one acts. */
   lineActions?(spot: LineSpot): LineAction[];
+  /** A button in the header of Now. */
+  nowAction?: LineAction;
   /** Floats over the map's bottom edge. */
   footer?: ReactNode;
 }

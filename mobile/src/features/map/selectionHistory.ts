@@ -8,14 +8,16 @@ import type { TabRoutes } from '../../shared/routes';
 
 type TabState = TabNavigationState<ParamListBase>;
 
-function selectionIn({ routes, index }: TabState): string | undefined {
-  return (routes[index].params as TabRoutes['Map'])?.assetId;
+function selectionIn({ routes, index }: TabState): string {
+  const params: TabRoutes['Map'] = routes[index].params;
+  const { assetId, lineId, lat, lng, list } = params ?? {};
+  return [assetId, lineId, lat, lng, list].join();
 }
 
 /**
  * For the tab navigator, with `backBehavior="fullHistory"`. Tabs take a visit
- * to the current tab as no step at all; this makes each selected asset one,
- * so that Back returns to the one before.
+ * to the current tab as no step at all; this makes each selection one,
+ * and the opening of Now, so that Back returns to the one before.
  */
 export function selectionHistory<Action extends NavigationAction>(
   tabs: Router<TabState, Action>,

@@ -2,7 +2,9 @@ export const map = {
   canvas: 'Map of the water network',
   search: 'Search by code or name',
   results: 'Search results',
-  noMatchHint: 'Check the code, or try part of the name.',
+  noMatchHint:
+    'Try part of a code or name, a zone, or coordinates such as 31.9512, 35.9134.',
+  place: 'Latitude, longitude',
   moreResults: 'Keep typing to narrow the list.',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
@@ -16,6 +18,7 @@ export const map = {
     'The map needs a Mapbox token. Ask system administration to give the server one.',
   filters: {
     label: 'Show on the map',
+    onlyClosed: 'Only closed',
     showAll: 'Show all',
     valve: 'Valves',
     well: 'Wells',
@@ -41,6 +44,8 @@ export const map = {
     diameter: 'Diameter',
     length: 'Length',
     zone: 'Zone',
+    inlet: 'Inlet: water enters the network here',
+    tapToAct: 'To isolate or report, tap the place on the line.',
     unknownDiameter: 'Diameter unknown',
     millimetres: '{{value}} mm',
     metres: '{{value}} m',
@@ -49,9 +54,14 @@ export const map = {
   legend: {
     title: 'Legend',
     marks: 'Marks',
-    cluster: 'Several assets. Tap to zoom in.',
-    clusterMarks:
-      'A group that holds a closed valve, and an asset under maintenance',
+    withFilters: 'Filters and legend',
+    kinds: 'Kinds of valve',
+    cluster:
+      'Several that need attention. Red if any is closed. Tap to zoom in.',
+    dot: 'From afar, an asset that needs no attention',
+    zone: 'Border of a zone',
+    isolated: 'Isolated section',
+    dry: 'Loses its supply',
     narrow: 'Under {{below}} mm, or unknown',
     between: '{{from}} mm to under {{below}} mm',
     wide: '{{from}} mm and over',

@@ -1,7 +1,7 @@
 import type { Cell, Collection, RecordOf, Stored } from '@waterops/domain';
 import { linePlace, linePlaceColumns } from './map/bands';
 import { cellAt, pixelOf } from './map/grid';
-import { searchForm } from './map/searchText';
+import { searchTextOf, traitsOf } from './map/traits';
 
 export interface DerivedColumns<C extends Collection> {
   names: readonly string[];
@@ -12,10 +12,10 @@ export interface DerivedColumns<C extends Collection> {
 /** Columns that exist only to be searched, filled on every write to a table or its twin. */
 export const derivedColumns: { [C in Collection]?: DerivedColumns<C> } = {
   assets: {
-    names: ['band', 'cell', 'searchText'],
-    compute: ({ lat, lng, code, name }) => {
-      const [x, y] = pixelOf([lng, lat]);
-      return [cellAt(y), cellAt(x), searchForm(`${code} ${name}`)];
+    names: ['band', 'cell', 'searchText', 'traits'],
+    compute: row => {
+      const [x, y] = pixelOf([row.lng, row.lat]);
+      return [cellAt(y), cellAt(x), searchTextOf(row), traitsOf(row)];
     },
   },
   waterLines: {

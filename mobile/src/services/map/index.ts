@@ -1,3 +1,4 @@
+export { collectionOf } from './geojson';
 export { hitsAt } from './hits';
 export { lineClasses, networkLayers } from './layers';
 export { MapCanvas } from './MapCanvas';
@@ -5,4 +6,5 @@ export { markerImageOf, markerImages } from './markerImages';
 export type { MarkerImage } from './markerImages';
 export * from './shapes';
 export type * from './types';
+export { outlineBounds, zoneFeatures, zoneNameFeatures } from './zoneShapes';
 export { closerOn, nextWindow, withinZoomLimit, zooms } from './viewport';

@@ -1,11 +1,5 @@
-import { rulerAt, toPosition } from '@waterops/domain';
-import type { Point } from '@waterops/domain';
-import type {
-  Feature,
-  FeatureCollection,
-  GeoJsonProperties,
-  Geometry,
-} from 'geojson';
+import { isOffNormal, rulerAt, toPosition } from '@waterops/domain';
+import type { Feature, FeatureCollection } from 'geojson';
 import type {
   DrawnAssets,
   DrawnLine,
@@ -14,30 +8,44 @@ import type {
 } from '../database/map';
 import { positionOf } from '../database/map/grid';
 import type { Pixel } from '../database/map/grid';
+import { feature, pointFeature } from './geojson';
 import { markerImageOf } from './markerImages';
-import type { Fix } from './types';
+import type { Fix, Pin } from './types';
 
 const CIRCLE_SIDES = 48;
 
-export function collectionOf(features: Feature[]): FeatureCollection {
-  return { type: 'FeatureCollection', features };
-}
-
-function feature(geometry: Geometry, properties: GeoJsonProperties): Feature {
-  return { type: 'Feature', geometry, properties };
-}
-
-function pointFeature(point: Point, properties: GeoJsonProperties): Feature {
-  return feature({ type: 'Point', coordinates: toPosition(point) }, properties);
-}
-
 export function markerFeature(marker: Marker): Feature {
+  const { underMaintenance: locked, unsent, toVerify = false } = marker;
+  const offNormal = isOffNormal(marker);
   return pointFeature(marker, {
     code: marker.code,
     image: markerImageOf(marker),
-    locked: marker.underMaintenance,
-    unsent: marker.unsent ?? '',
+    offNormal,
+    locked,
+    toVerify,
+    unsent: unsent ?? '',
+    standsOut:
+      offNormal ||
+      locked ||
+      toVerify ||
+      unsent !== null ||
+      marker.type === 'well',
   });
+}
+
+export function pinFeatures(pins: readonly Pin[]): Feature[] {
+  return pins.map(pin =>
+    pointFeature(pin, { image: `pin-${pin.kind}`, title: pin.title }),
+  );
+}
+
+export function dotFeatures(dots: DrawnAssets['dots']): Feature[] {
+  return dots.map(({ status, positions }) =>
+    feature(
+      { type: 'MultiPoint', coordinates: JSON.parse(positions) },
+      { status },
+    ),
+  );
 }
 
 export function assetFeatures({ markers, clusters }: DrawnAssets): Feature[] {

@@ -39,14 +39,21 @@ export interface Pin extends Point {
 export interface Hits {
   assets: Marker[];
   lines: DrawnLine[];
+  pins: Pin[];
   cluster: Cluster | undefined;
+  /** Whether there are assets in reach that are drawn only as dots. */
+  hasDots: boolean;
   /** Whether the map is further out than street zoom. */
   isOverview: boolean;
 }
 
 export type SourceId =
   | 'mask'
+  | 'zones'
+  | 'zoneNames'
   | 'lines'
+  | 'dots'
+  | 'pins'
   | 'selectedLine'
   | 'overlay'
   | 'position'

@@ -6,6 +6,8 @@ import type { Camera, Focus, Viewport } from './types';
 
 export const zooms = {
   world: 1,
+  /** A whole city fits a desk's screen. */
+  town: 11,
   /** From here on every asset and line is drawn by itself. */
   street: GRID_ZOOM + 1,
   codes: 16,
@@ -15,8 +17,7 @@ export const zooms = {
 } as const;
 
 export const MOVE_MS = 450;
-/** The sides keep a marker clear of the zoom buttons, in either direction of text. */
-export const FIT_MARGIN_PIXELS = { top: 36, bottom: 36, left: 92, right: 92 };
+export const FIT_MARGIN_PIXELS = { top: 36, bottom: 36, left: 28, right: 28 };
 
 const WORLD_PIXELS_AT_ZOOM_0 = 512;
 const EQUATOR_METRES = 40_075_017;

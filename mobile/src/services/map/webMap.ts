@@ -39,9 +39,6 @@ function bitmapOf(name: MarkerImage): Promise<ImageBitmap> {
   return bitmap;
 }
 
-// All are fetched now: the first pending mark is often needed just after the signal has gone.
-(Object.keys(markerImages) as MarkerImage[]).forEach(bitmapOf);
-
 export function createWebMap(container: HTMLElement, focus: Focus): WebMap {
   const map = new WebMap({
     container,
@@ -69,6 +66,10 @@ export function createWebMap(container: HTMLElement, focus: Focus): WebMap {
       map.addImage(name, bitmap, { pixelRatio: bitmap.width / IMAGE_PIXELS });
     }
   });
+  // The first pending mark is often needed just after the signal has gone.
+  void map.once('idle', () =>
+    (Object.keys(markerImages) as MarkerImage[]).forEach(bitmapOf),
+  );
   const setCursor = (cursor: string) => () => {
     map.getCanvas().style.cursor = cursor;
   };

@@ -1,5 +1,6 @@
+import { isOffNormal, normalStatusOf, valveKindOf } from '@waterops/domain';
 import type { Asset } from '@waterops/domain';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { joinFacts, useTranslation } from '../../../i18n';
 import type { Shown } from '../../../services/database';
@@ -11,10 +12,18 @@ import { MarkerIcon } from './MarkerIcon';
 interface AssetRowProps {
   asset: Shown<Asset>;
   onPress(): void;
+  /** More lines beneath the facts. */
+  children?: ReactNode;
 }
 
-export function AssetRow({ asset, onPress }: AssetRowProps): ReactElement {
+export function AssetRow({
+  asset,
+  onPress,
+  children,
+}: AssetRowProps): ReactElement {
   const { t } = useTranslation();
+  const kind = valveKindOf(asset);
+  const normal = isOffNormal(asset) && normalStatusOf(asset);
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <MarkerIcon
@@ -34,12 +43,16 @@ export function AssetRow({ asset, onPress }: AssetRowProps): ReactElement {
         </View>
         <AppText variant="caption" tone="muted">
           {joinFacts(
-            t(`common.type.${asset.type}`),
+            kind && kind !== 'shutoff'
+              ? t(`common.valveKind.${kind}`)
+              : !normal && t(`common.type.${asset.type}`),
             t(`common.status.${asset.status}`),
+            normal && t(`common.normally.${normal}`),
             asset.underMaintenance && t('common.underMaintenance'),
             asset.unsent && t(`common.unsent.${asset.unsent}`),
           )}
         </AppText>
+        {children}
       </View>
     </Touchable>
   );

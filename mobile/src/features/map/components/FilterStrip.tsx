@@ -4,14 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslation } from '../../../i18n';
 import type { MarkerImage } from '../../../services/map';
-import {
-  assetIcons,
-  Chip,
-  ChipStrip,
-  WrapRow,
-} from '../../../shared/components';
-import { useWideLayout } from '../../../shared/utils';
-import { space } from '../../../theme';
+import { assetIcons, Chip, WrapRow } from '../../../shared/components';
 import type { Filters } from '../hooks/useFilters';
 import { MarkerIcon } from './MarkerIcon';
 
@@ -33,10 +26,12 @@ export function FilterStrip({ filters }: FilterStripProps): ReactElement {
   const { t } = useTranslation();
   const { toggle } = filters;
   const hidden = filters.hidden ?? [];
-  const isWide = useWideLayout();
-  const label = t('map.filters.label');
-  const chips = (
-    <>
+  return (
+    <WrapRow
+      role="group"
+      aria-label={t('map.filters.label')}
+      style={styles.chips}
+    >
       {kinds.map(kind => (
         <Chip
           key={kind}
@@ -55,21 +50,8 @@ export function FilterStrip({ filters }: FilterStripProps): ReactElement {
           onPress={() => toggle(status)}
         />
       ))}
-    </>
-  );
-  // A mouse cannot swipe a strip sideways.
-  return isWide ? (
-    <WrapRow role="group" aria-label={label} style={styles.wrapped}>
-      {chips}
     </WrapRow>
-  ) : (
-    <ChipStrip label={label} contentStyle={styles.strip}>
-      {chips}
-    </ChipStrip>
   );
 }
 
-const styles = StyleSheet.create({
-  wrapped: { flex: 1, rowGap: 0, paddingEnd: space.md },
-  strip: { paddingHorizontal: space.md },
-});
+const styles = StyleSheet.create({ chips: { rowGap: 0 } });

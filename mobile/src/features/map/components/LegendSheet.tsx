@@ -1,4 +1,4 @@
-import { assetTypes, statusesOf } from '@waterops/domain';
+import { assetTypes, statusesOf, valveKinds } from '@waterops/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../../i18n';
@@ -9,7 +9,10 @@ import { MarkerIcon } from './MarkerIcon';
 
 interface LegendSheetProps {
   visible: boolean;
+  title: string;
   onClose(): void;
+  /** Stands above the legend. */
+  children: ReactNode;
 }
 
 interface EntryProps {
@@ -32,8 +35,8 @@ function Entry({ label, children }: EntryProps): ReactElement {
 }
 
 export function LegendSheet({
-  visible,
-  onClose,
+  children,
+  ...sheet
 }: LegendSheetProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -42,30 +45,43 @@ export function LegendSheet({
     t('map.legend.between', { from: medium.fromMm, below: wide.fromMm }),
     t('map.legend.wide', { from: wide.fromMm }),
   ];
-  const cluster = (
-    <View style={styles.cluster}>
-      <AppText variant="label" style={styles.count}>
-        12
-      </AppText>
-    </View>
-  );
 
   return (
-    <Sheet visible={visible} title={t('map.legend.title')} onClose={onClose}>
+    <Sheet {...sheet}>
+      {children}
       <View style={styles.columns}>
         {assetTypes.map(type => (
           <View key={type} style={styles.column}>
             <Section title={t(`map.filters.${type}`)}>
               {statusesOf(type).map(status => (
                 <Entry key={status} label={t(`common.status.${status}`)}>
-                  <MarkerIcon image={markerImageOf({ type, status })} />
+                  <MarkerIcon
+                    image={markerImageOf({ type, kind: null, status })}
+                  />
                 </Entry>
               ))}
             </Section>
           </View>
         ))}
       </View>
+      <Section title={t('map.legend.kinds')}>
+        {valveKinds.map(kind => (
+          <Entry key={kind} label={t(`common.valveKind.${kind}`)}>
+            {statusesOf('valve').map(status => (
+              <MarkerIcon
+                key={status}
+                image={markerImageOf({ type: 'valve', kind, status })}
+              />
+            ))}
+          </Entry>
+        ))}
+      </Section>
       <Section title={t('map.legend.marks')}>
+        <Entry label={t('common.offNormal')}>
+          <View style={styles.offNormal}>
+            <MarkerIcon image="valve-closed" size={24} />
+          </View>
+        </Entry>
         <Entry label={t('common.underMaintenance')}>
           <MarkerIcon image="valve-open" size={26} ringed />
         </Entry>
@@ -74,14 +90,26 @@ export function LegendSheet({
             <MarkerIcon image={`unsent-${unsent}`} size={22} />
           </Entry>
         ))}
-        <Entry label={t('map.legend.cluster')}>{cluster}</Entry>
-        <Entry label={t('map.legend.clusterMarks')}>
-          <View style={styles.clusterRing}>
-            {cluster}
-            <View style={styles.badge}>
-              <MarkerIcon image="valve-closed" size={18} />
-            </View>
+        <Entry label={t('now.part.toVerify')}>
+          <MarkerIcon image="to-verify" size={24} />
+        </Entry>
+        {(['job', 'report'] as const).map(kind => (
+          <Entry key={kind} label={t(`now.part.${kind}`)}>
+            <MarkerIcon image={`pin-${kind}`} />
+          </Entry>
+        ))}
+        <Entry label={t('map.legend.cluster')}>
+          <View style={styles.cluster}>
+            <AppText variant="label" style={styles.count}>
+              4
+            </AppText>
           </View>
+        </Entry>
+        <Entry label={t('map.legend.dot')}>
+          <View style={styles.dot} />
+        </Entry>
+        <Entry label={t('map.legend.zone')}>
+          <View style={[styles.line, styles.border]} />
         </Entry>
       </Section>
       <Section title={t('map.filters.waterLine')}>
@@ -90,16 +118,29 @@ export function LegendSheet({
             <View style={[styles.line, { height: width }]} />
           </Entry>
         ))}
+        <Entry label={t('map.legend.isolated')}>
+          <View style={[styles.line, styles.isolated]} />
+        </Entry>
+        <Entry label={t('map.legend.dry')}>
+          {[0, 1, 2].map(dash => (
+            <View key={dash} style={[styles.line, styles.dry]} />
+          ))}
+        </Entry>
       </Section>
     </Sheet>
   );
 }
 
-const useStyles = themedStyles(({ tones }) => ({
+const useStyles = themedStyles(({ colors, tones }) => ({
   columns: { flexDirection: 'row', gap: space.md },
   column: { flex: 1 },
   entry: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  sample: { width: 40, alignItems: 'center' },
+  sample: {
+    minWidth: 40,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: space.xs,
+  },
   label: { flexShrink: 1 },
   cluster: {
     width: 30,
@@ -107,18 +148,28 @@ const useStyles = themedStyles(({ tones }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: corners.pill,
-    backgroundColor: tones.brand.base,
+    backgroundColor: tones.danger.base,
   },
-  count: { color: tones.brand.onBase },
-  clusterRing: {
-    padding: space.xs,
+  count: { color: tones.danger.onBase },
+  offNormal: {
+    padding: 6,
+    borderWidth: 1.5,
+    borderColor: tones.danger.base,
     borderRadius: corners.pill,
-    backgroundColor: tones.warning.base,
+    backgroundColor: tones.danger.tint,
   },
-  badge: { position: 'absolute', top: -space.xs, end: -space.xs },
+  dot: {
+    width: 7,
+    height: 7,
+    borderRadius: corners.pill,
+    backgroundColor: tones.success.base,
+  },
   line: {
-    alignSelf: 'stretch',
+    flex: 1,
     borderRadius: corners.pill,
     backgroundColor: tones.brand.base,
   },
+  border: { height: 5, backgroundColor: colors.zone, opacity: 0.4 },
+  isolated: { height: 5, backgroundColor: tones.warning.base },
+  dry: { height: 4, backgroundColor: tones.danger.base },
 }));

@@ -1,70 +1,79 @@
+import { Fragment } from 'react';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTranslation } from '../../../i18n';
-import { IconButton, Panel, PushButton } from '../../../shared/components';
+import { PushButton, WrapRow } from '../../../shared/components';
 import { corners, shadows } from '../../../theme';
+import type { MapAddOn } from '../addOns';
 import type { MapScreenModel } from '../hooks/useMapScreen';
-import { useHasAssetsQuery } from '../queries';
-import { AssetRow } from './AssetRow';
-import { SavedIsolations } from './SavedIsolations';
+import { MapPill } from './MapPill';
+import { MarkerIcon } from './MarkerIcon';
+import { NowButton } from './NowButton';
+import { SelectionCard } from './SelectionCard';
 
 interface MapFooterProps {
   screen: MapScreenModel;
+  addOns: readonly MapAddOn[];
+  nowCount: number | undefined;
+  onAdd?(): void;
 }
 
-export function MapFooter({ screen }: MapFooterProps): ReactElement {
+export const floatingPill = { borderRadius: corners.pill, ...shadows.raised };
+
+export function MapFooter({
+  screen,
+  addOns,
+  nowCount,
+  onAdd,
+}: MapFooterProps): ReactElement {
   const { t } = useTranslation();
-  const { data: hasAssets } = useHasAssetsQuery();
-  const { filters, selected, addAsset } = screen;
-  // A wide screen shows the selection in its panel.
-  const card = screen.isWide ? undefined : selected;
+  const { filters } = screen;
   return (
     <>
-      {filters.hidden?.length ? (
-        // The chip that hides something may have scrolled out of sight.
-        <PushButton
-          variant="tinted"
-          tone="warning"
-          icon="eye-off-outline"
-          label={t('map.filters.showAll')}
-          onPress={filters.showAll}
-          style={styles.floating}
+      <SelectionCard screen={screen} />
+      <WrapRow style={styles.pills}>
+        <NowButton
+          count={nowCount}
+          isOpen={screen.isNowOpen}
+          onPress={screen.toggleNow}
         />
-      ) : null}
-      <SavedIsolations buttonStyle={styles.floating} />
-      {addAsset && hasAssets && !card && (
-        <PushButton
-          icon="add"
-          label={t('map.addAsset')}
-          onPress={() => addAsset()}
-          style={styles.floating}
-        />
-      )}
-      {card && (
-        <Panel flush style={styles.selection}>
-          <View style={styles.asset}>
-            <AssetRow
-              asset={card}
-              onPress={() => screen.taps.chooseAsset(card)}
-            />
-          </View>
-          <IconButton
-            icon="close"
-            label={t('map.clearSelection')}
-            onPress={screen.clearSelection}
+        <MapPill
+          role="checkbox"
+          aria-checked={filters.isOnlyClosed}
+          label={t('map.filters.onlyClosed')}
+          isOn={filters.isOnlyClosed}
+          onPress={filters.toggleOnlyClosed}
+        >
+          <MarkerIcon image="valve-closed" size={22} />
+        </MapPill>
+        {filters.hidden?.length && !filters.isOnlyClosed ? (
+          // The chip that hides something may be out of sight.
+          <PushButton
+            variant="tinted"
+            tone="warning"
+            icon="eye-off-outline"
+            label={t('map.filters.showAll')}
+            onPress={filters.showAll}
+            style={floatingPill}
           />
-        </Panel>
-      )}
+        ) : null}
+        {onAdd && (
+          <PushButton
+            icon="add"
+            label={t('map.addAsset')}
+            onPress={onAdd}
+            style={floatingPill}
+          />
+        )}
+        {addOns.map(({ footer }, position) => (
+          <Fragment key={position}>{footer}</Fragment>
+        ))}
+      </WrapRow>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  floating: {
-    alignSelf: 'flex-start',
-    borderRadius: corners.pill,
-    ...shadows.raised,
-  },
-  selection: { flexDirection: 'row', alignItems: 'center', ...shadows.raised },
-  asset: { flex: 1 },
+  // Wrapping upwards keeps Now in one place.
+  pills: { flexWrap: 'wrap-reverse', pointerEvents: 'box-none' },
 });

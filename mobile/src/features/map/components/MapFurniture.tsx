@@ -33,9 +33,6 @@ export function MapFurniture({
     <View style={styles.edge}>
       <View style={styles.row}>
         <View style={styles.messages}>
-          {basemap?.problem === 'missingToken' && (
-            <Notice tone="warning" message={t('map.missingToken')} />
-          )}
           {onRetry && (
             <Notice tone="danger" title={t('common.loadFailed.title')}>
               <PushButton

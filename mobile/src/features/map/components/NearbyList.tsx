@@ -1,48 +1,39 @@
-import type { Asset } from '@waterops/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { joinFacts, useTranslation } from '../../../i18n';
-import type { DrawnLine } from '../../../services/database/map';
 import type { Hits } from '../../../services/map';
-import { assetIcons, ListRow } from '../../../shared/components';
 import { space } from '../../../theme';
-import { diameterText } from '../lineText';
+import type { Taps } from '../hooks/useTaps';
 import { useAssetsByIdQuery } from '../queries';
 import { AssetRow } from './AssetRow';
+import { LineRow, PinRow } from './PlaceRows';
 
 interface NearbyListProps {
   hits: Hits;
-  onAsset(asset: Asset): void;
-  onLine(line: DrawnLine): void;
+  taps: Taps;
 }
 
-export function NearbyList({
-  hits,
-  onAsset,
-  onLine,
-}: NearbyListProps): ReactElement {
-  const { t } = useTranslation();
+export function NearbyList({ hits, taps }: NearbyListProps): ReactElement {
   const { currentData: assets } = useAssetsByIdQuery(
     hits.assets.map(({ id }) => id),
   );
   return (
     <View style={styles.list}>
+      {hits.pins.map(pin => (
+        <PinRow key={pin.id} pin={pin} onPress={() => taps.choosePin(pin)} />
+      ))}
       {assets?.map(asset => (
-        <AssetRow key={asset.id} asset={asset} onPress={() => onAsset(asset)} />
+        <AssetRow
+          key={asset.id}
+          asset={asset}
+          onPress={() => taps.chooseAsset(asset)}
+        />
       ))}
       {assets &&
         hits.lines.map(line => (
-          <ListRow
-            bare
-            trailing={false}
+          <LineRow
             key={line.id}
-            icon={assetIcons.waterLine}
-            title={line.code}
-            meta={joinFacts(
-              t('common.type.waterLine'),
-              diameterText(t, line.diameterMm),
-            )}
-            onPress={() => onLine(line)}
+            line={line}
+            onPress={() => taps.chooseLine(line, taps.at)}
           />
         ))}
     </View>

@@ -91,7 +91,12 @@ export function NetworkMap({
       const { zoom } = viewport.current;
       presses.press(
         point,
-        hitsAt(point, zoom, network.assets, network.lines.lines),
+        hitsAt(point, zoom, {
+          ...network.assets,
+          lines: network.lines.lines,
+          selected: [extras.selected ?? []].flat(),
+          pins: extras.pins ?? [],
+        }),
       );
     }
   };
@@ -101,21 +106,25 @@ export function NetworkMap({
     onViewportChange?.(settled);
   };
 
+  const hasNoToken = basemap?.problem === 'missingToken';
+  const undrawable = (hint: string): ReactElement => (
+    <EmptyView
+      icon="map-outline"
+      title={t('map.undrawable.title')}
+      hint={hint}
+    />
+  );
+
   return (
     <View
       style={styles.frame}
       aria-busy={network.isLoading}
       testID="network-map"
     >
-      {basemap && layers && move.target ? (
+      {hasNoToken && undrawable(t('map.missingToken'))}
+      {!hasNoToken && basemap && layers && move.target ? (
         <ErrorBoundary
-          fallback={
-            <EmptyView
-              icon="map-outline"
-              title={t('map.undrawable.title')}
-              hint={t('map.undrawable.hint')}
-            />
-          }
+          fallback={undrawable(t('map.undrawable.hint'))}
           onError={error => crashReporter.record(error)}
         >
           <MapCanvas
@@ -136,7 +145,7 @@ export function NetworkMap({
       <MapFurniture
         basemap={basemap}
         controls={controls}
-        onZoom={zoomButtons ? zoomBy : undefined}
+        onZoom={zoomButtons && !hasNoToken ? zoomBy : undefined}
         onRetry={network.hasFailed ? network.retry : undefined}
       >
         {footer}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useTranslation } from '../../../i18n';
 import { SEARCH_LIMIT } from '../../../services/database/map';
+import type { Found } from '../../../services/database/map';
 import {
   AppText,
   EmptyView,
@@ -9,11 +10,26 @@ import {
   Panel,
 } from '../../../shared/components';
 import { shadows, space } from '../../../theme';
-import type { AssetSearch } from '../hooks/useAssetSearch';
+import type { Search } from '../hooks/useSearch';
 import { AssetRow } from './AssetRow';
+import { LineRow, PlaceRow, ZoneRow } from './PlaceRows';
 
 interface SearchResultsProps {
-  search: AssetSearch;
+  search: Search;
+}
+
+function rowOf(found: Found, onPress: () => void): ReactElement {
+  if ('asset' in found) {
+    return <AssetRow key={found.asset.id} {...found} onPress={onPress} />;
+  }
+  if ('line' in found) {
+    return <LineRow key={found.line.id} {...found} onPress={onPress} />;
+  }
+  return 'zone' in found ? (
+    <ZoneRow key={found.zone.id} {...found} onPress={onPress} />
+  ) : (
+    <PlaceRow key="place" {...found} onPress={onPress} />
+  );
 }
 
 export function SearchResults({
@@ -38,13 +54,7 @@ export function SearchResults({
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.list}
         >
-          {results?.map(asset => (
-            <AssetRow
-              key={asset.id}
-              asset={asset}
-              onPress={() => search.choose(asset)}
-            />
-          ))}
+          {results?.map(found => rowOf(found, () => search.choose(found)))}
           {results?.length === 0 && (
             <EmptyView
               icon="search"

@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from '../../../i18n';
-import { ButtonRow, PushButton, Sheet } from '../../../shared/components';
+import {
+  AppText,
+  ButtonRow,
+  PushButton,
+  Sheet,
+} from '../../../shared/components';
 import type { Taps } from '../hooks/useTaps';
 import { LineFacts } from './LineFacts';
 import { NearbyList } from './NearbyList';
@@ -12,7 +17,7 @@ interface TapSheetProps {
 /** One sheet for both the list and a line, since iOS cannot open a sheet while another closes. */
 export function TapSheet({ taps }: TapSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { hits, line, editLine } = taps;
+  const { hits, line, at, lineActions } = taps;
   return (
     <Sheet
       visible={taps.isSheetOpen}
@@ -20,38 +25,23 @@ export function TapSheet({ taps }: TapSheetProps): ReactElement {
       subtitle={line ? t('common.type.waterLine') : t('map.nearby.subtitle')}
       onClose={taps.closeSheet}
       footer={
-        line && (
+        lineActions.length > 0 && (
           <ButtonRow>
-            {editLine && (
+            {lineActions.map(({ isMain, ...action }) => (
               <PushButton
+                key={action.label}
                 grow
-                variant="tinted"
-                icon="create-outline"
-                label={t('common.edit')}
-                onPress={editLine}
+                variant={isMain ? 'solid' : 'tinted'}
+                {...action}
               />
-            )}
-            <PushButton
-              grow
-              icon="valve"
-              label={t('isolation.start')}
-              onPress={taps.isolateLine}
-            />
+            ))}
           </ButtonRow>
         )
       }
     >
-      {line ? (
-        <LineFacts line={line} />
-      ) : (
-        hits && (
-          <NearbyList
-            hits={hits}
-            onAsset={taps.chooseAsset}
-            onLine={taps.chooseLine}
-          />
-        )
-      )}
+      {line && <LineFacts line={line} />}
+      {line && !at && <AppText tone="muted">{t('map.line.tapToAct')}</AppText>}
+      {hits && <NearbyList hits={hits} taps={taps} />}
     </Sheet>
   );
 }

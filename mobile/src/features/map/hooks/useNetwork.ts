@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
+import type { OutlinedZone } from '@waterops/domain';
 import { useCallback, useState } from 'react';
 import type {
   DrawnAssets,
@@ -9,19 +10,24 @@ import type {
 } from '../../../services/database/map';
 import { nextWindow } from '../../../services/map';
 import type { Viewport } from '../../../services/map';
-import { useDrawnAssetsQuery, useDrawnLinesQuery } from '../queries';
+import {
+  useDrawnAssetsQuery,
+  useDrawnLinesQuery,
+  useZoneOutlinesQuery,
+} from '../queries';
 import { useIsFilling } from './useIsFilling';
 
 export interface Network {
   assets: DrawnAssets;
   lines: DrawnLines;
+  zones: OutlinedZone[] | undefined;
   isLoading: boolean;
   hasFailed: boolean;
   follow(viewport: Viewport): void;
   retry(): void;
 }
 
-const NO_ASSETS: DrawnAssets = { markers: [], clusters: [] };
+const NO_ASSETS: DrawnAssets = { markers: [], clusters: [], dots: [] };
 const NO_LINES: DrawnLines = { lines: [], sketch: '[]' };
 
 /** The part of the network around the view. What is drawn stays until its replacement is read. */
@@ -39,11 +45,15 @@ export function useNetwork(hidden: readonly MapFilter[] | null): Network {
   const lines = useDrawnLinesQuery(
     wanted && showsLines ? wanted.window : skipToken,
   );
-  const queries = [assets, lines];
+  const zones = useZoneOutlinesQuery(
+    wanted && wanted.window.levelsOut !== null ? undefined : skipToken,
+  );
+  const queries = [assets, lines, zones];
 
   return {
     assets: assets.data ?? NO_ASSETS,
     lines: (showsLines && lines.data) || NO_LINES,
+    zones: zones.data,
     isLoading: !wanted || queries.some(query => query.isFetching),
     hasFailed: queries.some(query => query.isError),
     follow: useCallback(

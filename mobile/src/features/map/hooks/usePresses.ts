@@ -33,7 +33,9 @@ export function usePresses(handlers: PressHandlers): Presses {
 
   const press = (point: Point, hits: Hits): void => {
     // A valve always sits on a line, so lines do not compete with it.
-    if (handlers.onAssetPress && hits.assets.length === 1 && !hits.cluster) {
+    const isAlone =
+      hits.assets.length === 1 && hits.pins.length === 0 && !hits.cluster;
+    if (handlers.onAssetPress && isAlone) {
       handlers.onAssetPress(hits.assets[0]);
       return;
     }

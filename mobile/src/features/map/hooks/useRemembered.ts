@@ -26,3 +26,19 @@ export function useRemembered<Value>(
   );
   return [stored, store];
 }
+
+/** A choice that is remembered. Null until it has been read. */
+export function useChoice<Value>(
+  name: string,
+  initial: Value,
+): [Value | null, (value: Value) => void] {
+  const [remembered, remember] = useRemembered<Value>(name);
+  const [chosen, setChosen] = useState<Value>();
+  return [
+    chosen ?? (remembered === null ? initial : remembered) ?? null,
+    value => {
+      setChosen(value);
+      remember(value);
+    },
+  ];
+}

@@ -6,13 +6,18 @@ import type { DrawnLine, Marker } from '../../../services/database/map';
 import {
   assetFeatures,
   collectionOf,
+  dotFeatures,
   labelFeatures,
   lineFeature,
   lineFeatures,
   markerFeature,
+  pinFeatures,
   positionFeatures,
+  zoneFeatures,
+  zoneNameFeatures,
 } from '../../../services/map';
 import type { Fix, Overlay, Pin, Shapes } from '../../../services/map';
+import { useSameMembers } from './useSameMembers';
 import type { Network } from './useNetwork';
 
 /** What is drawn besides the network itself. */
@@ -32,10 +37,10 @@ function useCollection<Input>(
   input: Input | null | undefined,
   featuresOf: (input: Input) => Feature | Feature[],
 ): FeatureCollection {
-  return useMemo(
-    () => (input ? collectionOf([featuresOf(input)].flat()) : NOTHING),
-    [input, featuresOf],
-  );
+  return useMemo(() => {
+    const features = input ? [featuresOf(input)].flat() : [];
+    return features.length > 0 ? collectionOf(features) : NOTHING;
+  }, [input, featuresOf]);
 }
 
 /** Keeps the last value for as long as new ones equal it. */
@@ -52,40 +57,25 @@ const markerFeatures = (markers: Marker | Marker[]): Feature[] =>
 const itself = <Value>(value: Value): Value => value;
 
 export function useShapes(
-  network: Pick<Network, 'assets' | 'lines'>,
+  network: Pick<Network, 'assets' | 'lines' | 'zones'>,
   basemapMask: Basemap['mask'] | undefined,
   extras: Extras,
 ): Shapes {
-  const { overlay = NOTHING } = extras;
-  const mask = useCollection(basemapMask, itself);
-  const lines = useCollection(network.lines, lineFeatures);
-  const assets = useCollection(network.assets, assetFeatures);
-  // Text is the dearest thing to lay out, and a change of status alters none.
-  const labels = useUnlessEqual(useCollection(network.assets, labelFeatures));
-  const selectedLine = useCollection(extras.selectedLine, lineFeature);
   const selectedAsset = useCollection(extras.selected, markerFeatures);
-  const position = useCollection(extras.fix, positionFeatures);
-  return useMemo(
-    () => ({
-      mask,
-      lines,
-      selectedLine,
-      overlay,
-      position,
-      assets,
-      selectedAsset,
-      labels,
-      selectedLabel: selectedAsset,
-    }),
-    [
-      mask,
-      lines,
-      selectedLine,
-      overlay,
-      position,
-      assets,
-      selectedAsset,
-      labels,
-    ],
-  );
+  return useSameMembers({
+    mask: useCollection(basemapMask, itself),
+    zones: useCollection(network.zones, zoneFeatures),
+    zoneNames: useCollection(network.zones, zoneNameFeatures),
+    lines: useCollection(network.lines, lineFeatures),
+    selectedLine: useCollection(extras.selectedLine, lineFeature),
+    overlay: extras.overlay ?? NOTHING,
+    position: useCollection(extras.fix, positionFeatures),
+    dots: useCollection(network.assets.dots, dotFeatures),
+    assets: useCollection(network.assets, assetFeatures),
+    pins: useCollection(extras.pins, pinFeatures),
+    selectedAsset,
+    // Text is the dearest thing to lay out, and a change of status alters none.
+    labels: useUnlessEqual(useCollection(network.assets, labelFeatures)),
+    selectedLabel: selectedAsset,
+  });
 }

@@ -9,25 +9,28 @@ import {
 import type { Bbox, Point } from '@waterops/domain';
 import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { useTranslation } from '../../../i18n';
 import type { DrawnLine, Marker } from '../../../services/database/map';
-import { startIsolation } from '../../../services/isolation';
-import type { Hits } from '../../../services/map';
+import type { Hits, Pin } from '../../../services/map';
 import { selectUser } from '../../../services/session';
 import { useAppSelector } from '../../../services/state';
-import { useIsolationSave } from './useIsolationSave';
+import type { LineAction, MapAddOn } from '../addOns';
 
-export interface Taps {
+/** What the sheet shows: one line, or else everything that the tap reached. */
+interface Content {
+  line?: DrawnLine;
+  hits?: Hits;
+  /** Where the tap was. With a line it lies on the line, and is absent if the line was only searched for. */
+  at?: Point;
+}
+
+export interface Taps extends Content {
   isSheetOpen: boolean;
-  /** What the sheet shows: one line, or else everything that the tap reached. */
-  line: DrawnLine | undefined;
-  hits: Hits | undefined;
+  lineActions: LineAction[];
   tap(point: Point, hits: Hits): void;
   chooseAsset(asset: Pick<Marker, 'id' | 'lat' | 'lng'>): void;
-  chooseLine(line: DrawnLine): void;
-  /** Present when the user may edit the line in the sheet. */
-  editLine?(): void;
-  /** Starts an isolation where the line in the sheet was tapped. */
-  isolateLine(): void;
+  chooseLine(line: DrawnLine, near: Point | undefined): void;
+  choosePin(pin: Pin): void;
   closeSheet(): void;
 }
 
@@ -37,78 +40,97 @@ const NEIGHBOURHOOD_METRES = 300;
 
 /** Decides what a tap on the map opens. */
 export function useTaps(
+  addOns: readonly MapAddOn[],
   openAsset: Taps['chooseAsset'],
   zoomInOn: (bounds: Bbox) => void,
 ): Taps {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useAppSelector(selectUser);
   // The content outlives the sheet, which still shows it while sliding away.
-  const [content, setContent] = useState<{ hits?: Hits; line?: DrawnLine }>({});
+  const [content, setContent] = useState<Content>({});
   const [isSheetOpen, setSheetOpen] = useState(false);
-  const tapped = useRef<Point>(undefined);
-  const save = useIsolationSave();
-  const { hits, line } = content;
+  const actedOn = useRef<Content>(undefined);
+  const { line, at } = content;
 
   const closeSheet = (): void => setSheetOpen(false);
-  const show = (next: typeof content): void => {
+  const show = (next: Content): void => {
     setContent(next);
     setSheetOpen(true);
   };
+  const chooseLine: Taps['chooseLine'] = (chosen, near) =>
+    show({
+      line: chosen,
+      at: near && nearestPointOnLine(decodePoints(chosen.points), near),
+    });
 
-  const tap = (point: Point, reached: Hits): void => {
-    const { assets, lines, cluster } = reached;
+  const tap = (point: Point, hits: Hits): void => {
+    const { assets, pins, lines, cluster, isOverview, hasDots } = hits;
+    const isCrowded =
+      lines.length === 0
+        ? hasDots
+        : isOverview && lines.length > MOST_LINES_IN_OVERVIEW;
     Keyboard.dismiss();
-    tapped.current = point;
     if (cluster) {
       zoomInOn(cluster.bounds);
-    } else if (reached.isOverview && lines.length > MOST_LINES_IN_OVERVIEW) {
+    } else if (assets.length === 0 && pins.length === 1) {
+      pins[0].open();
+    } else if (assets.length + pins.length > 0) {
+      show({ hits: isOverview ? { ...hits, lines: [] } : hits, at: point });
+    } else if (isCrowded) {
       zoomInOn(boundsAround(point, NEIGHBOURHOOD_METRES));
-    } else if (assets.length === 0 && lines.length === 1) {
-      show({ line: lines[0] });
-    } else if (assets.length + lines.length > 1) {
-      show({ hits: reached });
+    } else if (lines.length === 1) {
+      chooseLine(lines[0], point);
+    } else if (lines.length > 1) {
+      show({ hits, at: point });
     }
   };
 
-  const isolateLine = async (): Promise<void> => {
-    // Taking the point keeps a second press from starting a second isolation.
-    const point = tapped.current;
-    tapped.current = undefined;
-    closeSheet();
-    if (line && point) {
-      const at = nearestPointOnLine(decodePoints(line.points), point);
-      const isolationId = await save(
-        startIsolation({ lineId: line.id, lineCode: line.code, at }),
-      );
-      if (isolationId) {
-        navigation.navigate('Isolation', { isolationId });
-      }
-    }
-  };
+  const actions =
+    line && at
+      ? addOns.flatMap(addOn => addOn.lineActions?.({ line, at }) ?? [])
+      : [];
+  if (
+    line &&
+    user &&
+    can(user, 'editNetwork') &&
+    coversZone(user, line.zoneId)
+  ) {
+    actions.unshift({
+      label: t('common.edit'),
+      icon: 'create-outline',
+      onPress: () =>
+        navigation.navigate('AssetForm', { target: 'waterLine', id: line.id }),
+    });
+  }
 
-  const mayEdit =
-    line && user && can(user, 'editNetwork') && coversZone(user, line.zoneId);
   return {
+    ...content,
     isSheetOpen,
-    line,
-    hits,
     tap,
-    isolateLine,
     closeSheet,
-    chooseLine: chosen => show({ line: chosen }),
+    chooseLine,
     chooseAsset: asset => {
       Keyboard.dismiss();
       closeSheet();
       openAsset(asset);
     },
-    editLine: mayEdit
-      ? () => {
-          closeSheet();
-          navigation.navigate('AssetForm', {
-            target: 'waterLine',
-            id: line.id,
-          });
-        }
-      : undefined,
+    choosePin: pin => {
+      closeSheet();
+      pin.open();
+    },
+    lineActions: actions
+      .sort((a, b) => Number(a.isMain ?? false) - Number(b.isMain ?? false))
+      .map(action => ({
+        ...action,
+        onPress: () => {
+          // The buttons can be pressed again while the sheet slides away.
+          if (actedOn.current !== content) {
+            actedOn.current = content;
+            closeSheet();
+            action.onPress();
+          }
+        },
+      })),
   };
 }

@@ -1,133 +1,132 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../../i18n';
-import { IconButton, SearchField } from '../../../shared/components';
+import { IconButton } from '../../../shared/components';
 import { space, themedStyles } from '../../../theme';
 import { AssetDetailPanel } from '../../assets';
-import { FilterStrip } from '../components/FilterStrip';
-import { LegendSheet } from '../components/LegendSheet';
+import type { MapAddOn } from '../addOns';
 import { LocateButton } from '../components/LocateButton';
 import { MapFooter } from '../components/MapFooter';
+import { MapHeader } from '../components/MapHeader';
 import { NetworkMap } from '../components/NetworkMap';
 import { NetworkState } from '../components/NetworkState';
+import { NowList } from '../components/NowList';
 import { SearchResults } from '../components/SearchResults';
 import { TapSheet } from '../components/TapSheet';
+import { useAddOns } from '../hooks/useAddOns';
 import { useMapScreen } from '../hooks/useMapScreen';
+import { useNowList } from '../hooks/useNowList';
+import { useHasAssetsQuery } from '../queries';
+
+interface MapScreenProps {
+  addOns: readonly MapAddOn[];
+}
 
 const PANEL_WIDTH = 400;
-const SEARCH_WIDTH = 320;
+const NOW_WIDTH = 380;
+/** Out of reach of screen readers, and in a browser of the Tab key too. */
+const covered = { 'aria-hidden': true, inert: true };
 
-export function MapScreen(): ReactElement {
+export function MapScreen({ addOns }: MapScreenProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
-  const screen = useMapScreen();
-  const { filters, location, taps, search, selectedId, isWide } = screen;
-  const [isLegendOpen, setLegendOpen] = useState(false);
+  const screen = useMapScreen(addOns);
+  const { selection, location, taps, addAsset, isWide, isNowOpen } = screen;
+  const inSheet = taps.isSheetOpen && taps.line ? taps : undefined;
+  const { pins, overlay } = useAddOns(addOns, inSheet?.at ?? selection.place);
+  const now = useNowList(pins, isNowOpen);
+  const { data: hasAssets } = useHasAssetsQuery();
 
-  // A phone's map is small, so these stand beside the search field instead of over it.
-  const variant = isWide ? 'floating' : 'plain';
-  const aids = (
-    <>
-      <IconButton
-        variant={variant}
-        icon="information-circle-outline"
-        label={t('map.legend.title')}
-        onPress={() => setLegendOpen(true)}
-      />
-      <IconButton
-        variant={variant}
-        icon="cloud-download-outline"
-        label={t('map.offlineMaps')}
-        onPress={screen.openOfflineMaps}
-      />
-    </>
-  );
+  // Once opened the list stays mounted, so that Back returns to the same row.
+  const [hasOpenedNow, setOpenedNow] = useState(false);
+  if (isNowOpen && !hasOpenedNow) {
+    setOpenedNow(true);
+  }
+
+  const onAdd =
+    addAsset && hasAssets ? () => addAsset(selection.place) : undefined;
   const controls = (
     <>
-      {isWide && aids}
+      {onAdd && !isWide && (
+        <IconButton
+          variant="floating"
+          tone="brand"
+          icon="add-circle"
+          label={t('map.addAsset')}
+          onPress={onAdd}
+        />
+      )}
       <LocateButton location={location} />
     </>
   );
 
   return (
-    <View style={styles.screen}>
-      <View style={[styles.header, isWide && styles.wideHeader]}>
-        <View style={[styles.search, isWide && styles.searchColumn]}>
-          <SearchField
-            label={t('map.search')}
-            value={search.text}
-            onChangeText={search.setText}
-            onSubmitEditing={search.chooseFirst}
-            style={styles.field}
+    <View style={styles.row}>
+      {hasOpenedNow && (
+        <View
+          style={[
+            isWide ? styles.nowBeside : styles.nowOver,
+            !isNowOpen && styles.away,
+          ]}
+        >
+          <NowList
+            now={now}
+            actions={addOns.flatMap(addOn => addOn.nowAction ?? [])}
+            onAsset={assetId => screen.select({ assetId })}
+            onPin={taps.choosePin}
+            onClose={screen.toggleNow}
           />
-          {!isWide && aids}
         </View>
-        <FilterStrip filters={filters} />
-      </View>
-      <View style={styles.body}>
-        <View style={styles.stage}>
-          <NetworkMap
-            focus={screen.focus}
-            hidden={filters.hidden}
-            selected={screen.selected}
-            selectedLine={taps.isSheetOpen ? taps.line : undefined}
-            fix={location.fix}
-            controls={controls}
-            footer={<MapFooter screen={screen} />}
-            onPress={taps.tap}
-            onAssetPress={taps.chooseAsset}
-            onLongPress={screen.addAsset}
-            onViewportChange={screen.followViewport}
+      )}
+      <View style={styles.stage} {...(isNowOpen && !isWide && covered)}>
+        <MapHeader screen={screen} />
+        <View style={styles.row}>
+          <View style={styles.stage}>
+            <NetworkMap
+              focus={screen.focus}
+              hidden={screen.filters.hidden}
+              selected={selection.asset}
+              selectedLine={inSheet?.line ?? selection.line}
+              pins={pins}
+              overlay={overlay}
+              fix={location.fix}
+              controls={controls}
+              footer={
+                <MapFooter
+                  screen={screen}
+                  addOns={addOns}
+                  nowCount={now.count}
+                  onAdd={isWide ? onAdd : undefined}
+                />
+              }
+              onPress={taps.tap}
+              onAssetPress={taps.chooseAsset}
+              onLongPress={addAsset}
+              onViewportChange={screen.followViewport}
+            />
+            <View style={styles.over}>
+              <NetworkState onAddAsset={addAsset} />
+            </View>
+            <View style={[styles.over, isWide && styles.resultsColumn]}>
+              <SearchResults search={screen.search} />
+            </View>
+          </View>
+          <AssetDetailPanel
+            assetId={isWide ? screen.selectedId : undefined}
+            style={styles.panel}
+            onClose={() => screen.select({})}
           />
-          <View style={styles.over}>
-            <NetworkState onAddAsset={screen.addAsset} />
-          </View>
-          <View style={[styles.over, isWide && styles.resultsColumn]}>
-            <SearchResults search={search} />
-          </View>
         </View>
-        <AssetDetailPanel
-          assetId={isWide ? selectedId : undefined}
-          style={styles.panel}
-          onClose={screen.clearSelection}
-        />
       </View>
       <TapSheet taps={taps} />
-      <LegendSheet
-        visible={isLegendOpen}
-        onClose={() => setLegendOpen(false)}
-      />
     </View>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  screen: { flex: 1, backgroundColor: colors.page },
-  header: {
-    gap: space.xs,
-    paddingTop: space.sm,
-    paddingBottom: space.xs,
-    borderBottomWidth: 1,
-    borderColor: colors.rule,
-    backgroundColor: colors.surface,
-  },
-  wideHeader: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingBottom: space.sm,
-  },
-  search: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingStart: space.md,
-    paddingEnd: space.xs,
-  },
-  field: { flex: 1, marginEnd: space.xs },
-  searchColumn: { width: SEARCH_WIDTH, paddingEnd: space.sm },
-  resultsColumn: { width: PANEL_WIDTH },
-  body: { flex: 1, flexDirection: 'row' },
-  stage: { flex: 1 },
+  row: { flex: 1, flexDirection: 'row' },
+  stage: { flex: 1, backgroundColor: colors.page },
   over: {
     position: 'absolute',
     top: 0,
@@ -137,5 +136,9 @@ const useStyles = themedStyles(({ colors }) => ({
     padding: space.md,
     pointerEvents: 'box-none',
   },
+  resultsColumn: { width: PANEL_WIDTH },
   panel: { width: PANEL_WIDTH, borderStartWidth: 1, borderColor: colors.rule },
+  nowBeside: { width: NOW_WIDTH, borderEndWidth: 1, borderColor: colors.rule },
+  nowOver: { ...StyleSheet.absoluteFill, zIndex: 1 },
+  away: { display: 'none' },
 }));

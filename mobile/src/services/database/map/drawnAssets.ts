@@ -1,129 +1,158 @@
 import type { Stored } from '@waterops/domain';
 import type { LocalDatabase } from '../types';
 import { assetsNear } from './bands';
-import { CELL_PIXELS, cornerOf, pixelOf } from './grid';
-import type { Pixel } from './grid';
+import { groupOfOne, groupsWhere, mergeCrowded, toCluster } from './crowds';
+import type { Group } from './crowds';
+import { assetsToVerify } from './toVerify';
+import { traits, withAnyOf } from './traits';
 import type {
-  Cluster,
+  Dots,
   DrawnAssets,
   MapFilter,
   MapWindow,
   Marker,
+  MarkerRow,
 } from './types';
 
-/** Groups nearer than this share of a cell would be drawn on top of each other. */
-const CROWDED_SHARE = 0.72;
+/** So few ordinary assets hide nothing, and keep their markers at any zoom. */
+const MOST_ORDINARY_MARKERS = 24;
+const MOST_DOTS = 2_500;
 
-/** The marker's own fields mean something only in a group of one. */
-interface Group extends Stored<Marker> {
-  count: number;
-  firstCell: number;
-  lastCell: number;
-  firstBand: number;
-  lastBand: number;
-  closed: number;
-}
+const MARKER_COLUMNS =
+  'id, code, type, kind, status, normalStatus, lat, lng, underMaintenance';
 
-function toMarker(row: Stored<Marker>): Marker {
-  const { id, code, type, status, lat, lng, unsent } = row;
-  const underMaintenance = row.underMaintenance > 0;
-  return { id, code, type, status, lat, lng, underMaintenance, unsent };
-}
+type Query = <Row>(sql: string) => Promise<Row[]>;
 
-function toCluster(group: Group): Cluster {
+function toMarker(row: Stored<MarkerRow>, toVerify: Set<string>): Marker {
+  const { id, code, type, kind, status, normalStatus, lat, lng, unsent } = row;
   return {
-    lat: group.lat,
-    lng: group.lng,
-    count: group.count,
-    bounds: [
-      ...cornerOf(group.firstCell, group.lastBand + 1),
-      ...cornerOf(group.lastCell + 1, group.firstBand),
-    ],
-    hasClosed: group.closed > 0,
-    hasLocked: group.underMaintenance > 0,
-    unsent: group.unsent,
+    id,
+    code,
+    type,
+    kind,
+    status,
+    normalStatus,
+    lat,
+    lng,
+    unsent,
+    underMaintenance: row.underMaintenance > 0,
+    toVerify: toVerify.has(id),
   };
 }
 
-/** The larger group keeps its place, so a merge never makes a new overlap. */
-function absorb(host: Group, guest: Group): void {
-  host.count += guest.count;
-  host.closed += guest.closed;
-  host.underMaintenance += guest.underMaintenance;
-  host.firstCell = Math.min(host.firstCell, guest.firstCell);
-  host.lastCell = Math.max(host.lastCell, guest.lastCell);
-  host.firstBand = Math.min(host.firstBand, guest.firstBand);
-  host.lastBand = Math.max(host.lastBand, guest.lastBand);
-  if (host.unsent !== 'failed') {
-    host.unsent = guest.unsent ?? host.unsent;
-  }
+/** Whoever hides the mass of valves wants to see what is left. */
+function traitsThatStandOut(hidden: readonly MapFilter[]): number {
+  return (
+    traits.offNormal |
+    traits.locked |
+    traits.stopped |
+    (hidden.includes('open') ? traits.closed : 0) |
+    (hidden.includes('valve') ? traits.well : 0)
+  );
 }
 
-function mergeCrowded(largestFirst: Group[], levelsOut: number): Group[] {
-  const crowded = CROWDED_SHARE * CELL_PIXELS * 2 ** levelsOut;
-  const kept: { group: Group; at: Pixel }[] = [];
-  for (const group of largestFirst) {
-    const [x, y] = pixelOf([group.lng, group.lat]);
-    const host = kept.find(
-      ({ at }) => Math.hypot(at[0] - x, at[1] - y) < crowded,
-    );
-    if (host) {
-      absorb(host.group, group);
-    } else {
-      kept.push({ group, at: [x, y] });
-    }
-  }
-  return kept.map(({ group }) => group);
+async function idsToVerify(db: LocalDatabase): Promise<Set<string>> {
+  return new Set((await assetsToVerify(db)).map(({ asset }) => asset.id));
 }
 
 /**
- * Counts a table by the grid's cells, which its index gives in order. Through
- * the view, or by larger cells at once, SQLite would sort every asset.
+ * The assets that stand as they should: markers if they are few, and dots if many.
+ * Thousands would bury the lines, so they are left out, or thinned where there are no lines.
  */
-function cellsOf(table: string, unsent: string, where: string): string {
-  return `SELECT id, code, type, status, COUNT(*) AS members,
-      SUM(lat) AS lats, SUM(lng) AS lngs, band, cell, ${unsent} AS unsent,
-      SUM(status = 'closed') AS closed, SUM(underMaintenance) AS locked
-    FROM ${table} WHERE ${where} GROUP BY band, cell`;
+async function readOrdinary(
+  query: Query,
+  near: string,
+  where: string,
+  showsLines: boolean,
+): Promise<{ rows: Stored<MarkerRow>[]; dots: Dots[] }> {
+  const [{ count, hasLines }] = await query<Record<string, number>>(
+    `SELECT COUNT(*) AS count, EXISTS (SELECT 1 FROM waterLines WHERE retired = 0) AS hasLines
+     FROM (SELECT 1 FROM assets WHERE ${where} LIMIT ${MOST_DOTS + 1})`,
+  );
+  if (count <= MOST_ORDINARY_MARKERS) {
+    const rows = await query<Stored<MarkerRow>>(
+      `SELECT ${MARKER_COLUMNS}, NULL AS unsent FROM assets WHERE ${where}`,
+    );
+    return { rows, dots: [] };
+  }
+  if (count > MOST_DOTS && hasLines && showsLines) {
+    return { rows: [], dots: [] };
+  }
+  const oneIn =
+    count > MOST_DOTS
+      ? `(SELECT COUNT(*) / ${MOST_DOTS} + 1 FROM assets WHERE ${near})`
+      : 1;
+  const dots = await query<Dots>(
+    `SELECT status, '[' || group_concat('[' || lng || ',' || lat || ']') || ']' AS positions
+     FROM assets WHERE rowid % ${oneIn} = 0 AND ${where} GROUP BY status`,
+  );
+  return { rows: [], dots };
 }
 
-/** Every asset in the window that no filter hides, alone or counted in a cluster. */
+/**
+ * The assets in the window that no filter hides. At street zoom each has a
+ * marker. Further out the exceptions keep theirs, unless they crowd.
+ */
 export async function drawnAssets(
   db: LocalDatabase,
   { box, levelsOut }: MapWindow,
   hidden: readonly MapFilter[],
 ): Promise<DrawnAssets> {
-  const where = [
-    assetsNear(box),
-    ...hidden.map(() => '? NOT IN (type, status)'),
-  ].join(' AND ');
+  const near = assetsNear(box);
+  const where = [near, ...hidden.map(() => '? NOT IN (type, status)')].join(
+    ' AND ',
+  );
+  const query: Query = sql => db.query(sql, hidden);
+  const readMarkers = (from: string): Promise<Stored<MarkerRow>[]> =>
+    query(`SELECT ${MARKER_COLUMNS}, unsent FROM ${from} ORDER BY id`);
 
   if (levelsOut === null) {
-    const rows = await db.query<Stored<Marker>>(
-      `SELECT id, code, type, status, lat, lng, underMaintenance, unsent
-       FROM shownAssets WHERE ${where} ORDER BY id`,
-      hidden,
-    );
-    return { markers: rows.map(toMarker), clusters: [] };
+    const [rows, ids] = await Promise.all([
+      readMarkers(`shownAssets WHERE ${where}`),
+      idsToVerify(db),
+    ]);
+    return {
+      markers: rows.map(row => toMarker(row, ids)),
+      clusters: [],
+      dots: [],
+    };
   }
 
-  const notReplaced = 'id NOT IN (SELECT id FROM pendingAssets)';
-  // Of 'failed' and 'pending', MIN picks the one that needs attention.
-  const groups = await db.query<Group>(
-    `SELECT id, code, type, status, SUM(members) AS count, MIN(unsent) AS unsent,
-       SUM(lats) / SUM(members) AS lat, SUM(lngs) / SUM(members) AS lng,
-       MIN(cell) AS firstCell, MAX(cell) AS lastCell,
-       MIN(band) AS firstBand, MAX(band) AS lastBand,
-       SUM(closed) AS closed, SUM(locked) AS underMaintenance
-     FROM (${cellsOf('assets', 'NULL', `${where} AND ${notReplaced}`)}
-       UNION ALL ${cellsOf('pendingAssets', 'MIN(unsent)', where)})
-     GROUP BY band >> ${levelsOut}, cell >> ${levelsOut}
-     ORDER BY count DESC, firstCell, firstBand`,
-    [...hidden, ...hidden],
+  const standingOut = traitsThatStandOut(hidden);
+  const toVerify = await idsToVerify(db);
+  // Written out, since there may be more than SQLite can bind.
+  const isToVerify = `id IN (${[...toVerify].map(id => `'${id.replace(/'/g, "''")}'`)})`;
+  const stored = `${where} AND id NOT IN (SELECT id FROM pendingAssets)`;
+  // With the mass of valves hidden, the small index holds all that is left.
+  const hidesMass =
+    hidden.includes('valve') ||
+    (hidden.includes('open') && hidden.includes('unknown'));
+  const plain = `${hidesMass ? 'traits > 0 AND' : ''} NOT traits & ${standingOut} AND ${stored}`;
+  const [groups, unsent, doubted, ordinary] = await Promise.all([
+    query<Group>(
+      groupsWhere(`${withAnyOf(standingOut)} AND ${stored}`, levelsOut),
+    ),
+    readMarkers(`pendingAssets WHERE ${where}`),
+    toVerify.size > 0
+      ? readMarkers(`shownAssets WHERE ${isToVerify} AND ${plain}`)
+      : [],
+    readOrdinary(
+      query,
+      near,
+      `${plain} AND NOT ${isToVerify}`,
+      !hidden.includes('waterLine'),
+    ),
+  ]);
+  const merged = mergeCrowded(
+    [...groups, ...[...unsent, ...doubted].map(groupOfOne)],
+    levelsOut,
   );
-  const merged = mergeCrowded(groups, levelsOut);
   return {
-    markers: merged.filter(group => group.count === 1).map(toMarker),
-    clusters: merged.filter(group => group.count > 1).map(toCluster),
+    markers: [
+      ...ordinary.rows,
+      ...merged.filter(({ count }) => count === 1),
+    ].map(row => toMarker(row, toVerify)),
+    clusters: merged.filter(({ count }) => count > 1).map(toCluster),
+    dots: ordinary.dots,
   };
 }

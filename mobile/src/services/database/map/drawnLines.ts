@@ -39,9 +39,9 @@ export async function drawnLines(
     return { lines: await readLines(db, near), sketch: '[]' };
   }
   const minor = `IFNULL(diameterMm, 0) <= ${diameter}
-    AND reach < ${CELL_PIXELS * 2 ** levelsOut} AND unsent IS NULL`;
+    AND reach < ${CELL_PIXELS * 2 ** levelsOut}`;
   const [lines, sketch] = await Promise.all([
-    readLines(db, `NOT (${minor}) AND ${near}`),
+    readLines(db, `NOT (${minor} AND unsent IS NULL) AND ${near}`),
     readSketch(db, `${minor} AND ${near}`, levelsOut),
   ]);
   return { lines, sketch: JSON.stringify(sketch) };

@@ -4,8 +4,11 @@ export {
   hasAssets,
   homeBounds,
   linesIn,
+  recordsById,
 } from './lookups';
 export { drawnAssets } from './drawnAssets';
 export { drawnLines } from './drawnLines';
-export { SEARCH_LIMIT, searchAssets } from './search';
+export * from './now';
+export { SEARCH_LIMIT, searchAssets, searchNetwork } from './search';
+export type { Found } from './search';
 export type * from './types';

@@ -1,5 +1,5 @@
 import { boundsOf } from '@waterops/domain';
-import type { Asset, Bbox, WaterLine } from '@waterops/domain';
+import type { Asset, Bbox, RecordOf, WaterLine } from '@waterops/domain';
 import { readShown } from '../records';
 import type { Shown } from '../records';
 import { forList, LIST } from '../statements';
@@ -10,17 +10,27 @@ import { boxOf, positionOf } from './grid';
 type Extent = Record<'west' | 'south' | 'east' | 'north' | 'inPixels', number>;
 
 /** In the order of `ids`, however many they are. */
-export async function assetsById(
+export async function recordsById<C extends 'assets' | 'waterLines'>(
+  db: LocalDatabase,
+  collection: C,
+  ids: readonly string[],
+): Promise<Shown<RecordOf<C>>[]> {
+  const parts = await Promise.all(
+    forList(`WHERE id IN ${LIST}`, ids).map(({ sql, params }) =>
+      readShown(db, collection, sql, params),
+    ),
+  );
+  const found = new Map(
+    parts.flatMap(part => part.map(row => [row.id, row] as const)),
+  );
+  return ids.flatMap(id => found.get(id) ?? []);
+}
+
+export function assetsById(
   db: LocalDatabase,
   ids: readonly string[],
 ): Promise<Shown<Asset>[]> {
-  const parts = await Promise.all(
-    forList(`WHERE id IN ${LIST}`, ids).map(({ sql, params }) =>
-      readShown(db, 'assets', sql, params),
-    ),
-  );
-  const found = new Map(parts.flat().map(asset => [asset.id, asset]));
-  return ids.flatMap(id => found.get(id) ?? []);
+  return recordsById(db, 'assets', ids);
 }
 
 /** The assets in service inside a rectangle. */

@@ -5,6 +5,9 @@ import type { Pixel } from './grid';
 const SQUARE_BITS = 4;
 /** More than the grid's width in pixels. */
 const SQUARES_PER_ROW = 2 ** 24;
+/** By rowid, which the index holds, so that no line's own row is read. */
+const NOT_REPLACED = `rowid NOT IN (
+  SELECT rowid FROM waterLines WHERE id IN (SELECT id FROM pendingWaterLines))`;
 
 /**
  * Joins the line ends within each small square into one junction and keeps one
@@ -23,8 +26,9 @@ export async function readSketch(
   // One text crosses from SQLite far more quickly than thousands of rows.
   const [{ ends }] = await db.query<{ ends: string | null }>(
     `SELECT group_concat(printf('[[%d,%d],[%d,%d]]', startX, startY, endX, endY)) AS ends
-     FROM (SELECT startX, startY, endX, endY FROM shownWaterLines
+     FROM (SELECT startX, startY, endX, endY FROM waterLines
        WHERE straddle >= ${side} AND ${where} AND ${square('start')} <> ${square('end')}
+         AND ${NOT_REPLACED}
        GROUP BY MIN(${both}), MAX(${both}))`,
   );
   const junctions = new Map<number, Pixel>();

@@ -20,18 +20,23 @@ export interface MapWindow {
 /** What a filter chip can switch off. */
 export type MapFilter = AssetType | AssetStatus | 'waterLine';
 
-export type Marker = Pick<
+export type MarkerRow = Pick<
   Shown<Asset>,
   | 'id'
   | 'code'
   | 'type'
+  | 'kind'
   | 'status'
+  | 'normalStatus'
   | 'lat'
   | 'lng'
   | 'underMaintenance'
   | 'unsent'
 >;
 
+export type Marker = MarkerRow & { toVerify?: boolean };
+
+/** Exceptions that are too close together to tell apart. */
 export interface Cluster extends Point {
   count: number;
   bounds: Bbox;
@@ -40,9 +45,16 @@ export interface Cluster extends Point {
   unsent: Marker['unsent'];
 }
 
+export interface Dots {
+  status: AssetStatus;
+  /** JSON of GeoJSON positions. */
+  positions: string;
+}
+
 export interface DrawnAssets {
   markers: Marker[];
   clusters: Cluster[];
+  dots: Dots[];
 }
 
 export type DrawnLine = Pick<

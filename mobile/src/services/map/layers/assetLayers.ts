@@ -24,22 +24,29 @@ const unsentImage: ExpressionSpecification = [
 const alwaysDrawn = { 'icon-allow-overlap': true } as const;
 const BADGE_SIZE = 20 / IMAGE_PIXELS;
 
-/** Open valves are most of a network, so they shrink the most and leave the exceptions standing out. */
-const crowdedScale: ExpressionSpecification = [
-  'case',
-  ['any', isLocked, isUnsent, ['!=', ['get', 'image'], 'valve-open']],
-  0.72,
-  0.48,
-];
+const standsOut: ExpressionSpecification = ['==', ['get', 'standsOut'], true];
+const isOffNormal: ExpressionSpecification = ['==', ['get', 'offNormal'], true];
+const holdsClosed: ExpressionSpecification = ['==', ['get', 'closed'], true];
 
-/** Markers shrink where they crowd, around the zoom at which clusters end. */
+/** Markers shrink as the map zooms out, and those that stand as they should shrink the most. */
 function markerScale(atFullSize: number): ExpressionSpecification {
+  const scaled = (
+    exception: number,
+    usual: number,
+  ): ExpressionSpecification => [
+    'case',
+    standsOut,
+    atFullSize * exception,
+    atFullSize * usual,
+  ];
   return [
     'interpolate',
     ['linear'],
     ['zoom'],
+    zooms.town,
+    scaled(0.62, 0.4),
     zooms.street,
-    ['*', atFullSize, crowdedScale],
+    scaled(0.76, 0.46),
     zooms.asset,
     atFullSize,
   ];
@@ -49,9 +56,11 @@ function clusterRadius(extra: number): ExpressionSpecification {
   return [
     'step',
     ['get', 'count'],
-    15 + extra,
+    12 + extra,
+    10,
+    14 + extra,
     100,
-    18 + extra,
+    17 + extra,
     1000,
     21 + extra,
   ];
@@ -71,7 +80,21 @@ export function markerLayers(
   source: SourceId,
   theme: Theme,
 ): LayerSpecification[] {
+  const { danger } = theme.tones;
   return [
+    {
+      id: `${source}-offNormal`,
+      type: 'circle',
+      source,
+      filter: isOffNormal,
+      paint: {
+        'circle-radius': markerScale(28),
+        'circle-color': danger.base,
+        'circle-opacity': 0.18,
+        'circle-stroke-color': danger.base,
+        'circle-stroke-width': 1.5,
+      },
+    },
     {
       id: `${source}-ring`,
       type: 'circle',
@@ -94,11 +117,19 @@ export function markerLayers(
             ? ['step', ['zoom'], 1, zooms.asset, 12]
             : 2,
         // Where markers overlap, the exception is the one to see.
-        'symbol-sort-key': [
-          '+',
-          crowdedScale,
-          ['match', ['get', 'image'], 'valve-closed', 1, 0],
-        ],
+        'symbol-sort-key': ['case', isOffNormal, 2, standsOut, 1, 0],
+      },
+    },
+    {
+      id: `${source}-verify`,
+      type: 'symbol',
+      source,
+      filter: ['==', ['get', 'toVerify'], true],
+      layout: {
+        ...alwaysDrawn,
+        'icon-image': 'to-verify',
+        'icon-size': BADGE_SIZE * 1.1,
+        'icon-offset': [-58, -58],
       },
     },
     {
@@ -110,12 +141,7 @@ export function markerLayers(
         ...alwaysDrawn,
         'icon-image': unsentImage,
         'icon-size': BADGE_SIZE,
-        'icon-offset': [
-          'case',
-          isCluster,
-          ['literal', [-80, -80]],
-          ['literal', [66, -66]],
-        ],
+        'icon-offset': [66, -66],
       },
     },
   ];
@@ -137,25 +163,69 @@ export function clusterLayers(theme: Theme): LayerSpecification[] {
       filter: isCluster,
       paint: {
         'circle-radius': clusterRadius(0),
-        'circle-color': theme.tones.brand.base,
+        'circle-color': [
+          'case',
+          holdsClosed,
+          theme.tones.danger.base,
+          theme.tones.brand.base,
+        ],
         'circle-stroke-color': theme.colors.surface,
-        'circle-stroke-width': 2.5,
-      },
-    },
-    {
-      id: 'cluster-closed',
-      type: 'symbol',
-      source: 'assets',
-      filter: ['==', ['get', 'closed'], true],
-      layout: {
-        ...alwaysDrawn,
-        'icon-image': 'valve-closed',
-        'icon-size': BADGE_SIZE,
-        'icon-offset': [80, -80],
+        'circle-stroke-width': 2,
       },
     },
   ];
 }
+
+/** Assets that stand as they should, seen from afar. A closed one is no alarm, so it is not red. */
+export function recedingDots({ tones, colors }: Theme): LayerSpecification {
+  const radius = (ofValve: number): ExpressionSpecification => [
+    'match',
+    ['get', 'status'],
+    'running',
+    ofValve + 2,
+    ofValve,
+  ];
+  return {
+    id: 'dots',
+    type: 'circle',
+    source: 'dots',
+    paint: {
+      'circle-radius': [
+        'interpolate',
+        ['exponential', 2],
+        ['zoom'],
+        zooms.town,
+        radius(0.8),
+        zooms.street,
+        radius(3.5),
+      ],
+      'circle-opacity': 0.8,
+      'circle-color': [
+        'match',
+        ['get', 'status'],
+        'open',
+        tones.success.base,
+        'running',
+        tones.info.base,
+        'closed',
+        colors.text,
+        tones.neutral.base,
+      ],
+    },
+  };
+}
+
+export const pinLayer: LayerSpecification = {
+  id: 'pin',
+  type: 'symbol',
+  source: 'pins',
+  layout: {
+    ...alwaysDrawn,
+    'icon-image': ['get', 'image'],
+    'icon-anchor': 'bottom',
+    'icon-size': 38 / IMAGE_PIXELS,
+  },
+};
 
 export function selectionHalo({ tones }: Theme): LayerSpecification {
   return {
@@ -163,7 +233,7 @@ export function selectionHalo({ tones }: Theme): LayerSpecification {
     type: 'circle',
     source: 'selectedAsset',
     paint: {
-      'circle-radius': markerScale(30),
+      'circle-radius': markerScale(32),
       'circle-color': tones.brand.tint,
       'circle-opacity': 0.6,
       'circle-stroke-color': tones.brand.base,

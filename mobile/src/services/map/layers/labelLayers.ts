@@ -14,7 +14,7 @@ export function clusterCounts(
     layout: {
       'text-field': ['to-string', ['get', 'count']],
       'text-font': font,
-      'text-size': ['step', ['get', 'count'], 14, 10_000, 12],
+      'text-size': ['step', ['get', 'count'], 13, 10_000, 12],
       'text-allow-overlap': true,
     },
     paint: { 'text-color': tones.brand.onBase },

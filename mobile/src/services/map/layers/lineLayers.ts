@@ -30,7 +30,7 @@ function lineWidth(extra: number): ExpressionSpecification {
     'interpolate',
     ['linear'],
     ['zoom'],
-    11,
+    zooms.town,
     scaled(0.3),
     zooms.street,
     scaled(0.7),

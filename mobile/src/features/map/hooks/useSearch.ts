@@ -1,37 +1,39 @@
+import { useIsFocused } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
-import type { Asset } from '@waterops/domain';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard } from 'react-native';
-import type { Shown } from '../../../services/database';
-import { useAssetSearchQuery } from '../queries';
+import type { Found } from '../../../services/database/map';
+import { useBackToClose } from '../../../shared/utils';
+import { useNetworkSearchQuery } from '../queries';
 
-export interface AssetSearch {
+export interface Search {
   text: string;
   /** The last results stay while the next are read. Undefined when nothing is typed. */
-  results: Shown<Asset>[] | undefined;
+  results: Found[] | undefined;
   hasFailed: boolean;
   setText(text: string): void;
-  choose(asset: Asset): void;
+  choose(found: Found): void;
   chooseFirst(): void;
   retry(): void;
 }
 
-export function useAssetSearch(onChoose: (asset: Asset) => void): AssetSearch {
+export function useSearch(onChoose: (found: Found) => void): Search {
   const [text, setText] = useState('');
   const [submitted, setSubmitted] = useState<string>();
   const isTyped = text.trim() !== '';
-  const { data, currentData, isError, refetch } = useAssetSearchQuery(
+  const { data, currentData, isError, refetch } = useNetworkSearchQuery(
     isTyped ? text : skipToken,
   );
+  useBackToClose(useIsFocused() && isTyped, () => setText(''));
 
-  const choose = (asset: Asset): void => {
+  const choose = (found: Found): void => {
     setText('');
     Keyboard.dismiss();
-    onChoose(asset);
+    onChoose(found);
   };
 
   // A barcode reader, or a quick typist, presses Enter before the results are in.
-  const chooseSubmitted = useEffectEvent((results: Asset[]) => {
+  const chooseSubmitted = useEffectEvent((results: Found[]) => {
     setSubmitted(undefined);
     if (submitted === text && results.length > 0) {
       choose(results[0]);

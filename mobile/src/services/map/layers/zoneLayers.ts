@@ -1,0 +1,53 @@
+import type { LayerSpecification } from '@maplibre/maplibre-gl-style-spec';
+import type { Theme } from '../../../theme/palette';
+import { zooms } from '../viewport';
+
+/** A soft band, as on a printed map, so that a border is never taken for a pipe. */
+export function zoneOutlines({ colors }: Theme): LayerSpecification {
+  return {
+    id: 'zone-outline',
+    type: 'line',
+    source: 'zones',
+    maxzoom: zooms.street,
+    layout: { 'line-join': 'round' },
+    paint: {
+      'line-color': colors.zone,
+      'line-opacity': 0.24,
+      'line-width': [
+        'interpolate',
+        ['linear'],
+        ['zoom'],
+        zooms.town,
+        7,
+        zooms.street,
+        16,
+      ],
+    },
+  };
+}
+
+/** A name steps aside from the markers, which are placed first. */
+export function zoneNames(
+  { colors }: Theme,
+  font: string[],
+): LayerSpecification {
+  return {
+    id: 'zone-name',
+    type: 'symbol',
+    source: 'zoneNames',
+    maxzoom: zooms.street,
+    layout: {
+      'text-field': ['get', 'name'],
+      'text-font': font,
+      'text-size': 14,
+      'text-max-width': 9,
+      'text-variable-anchor': ['center', 'top', 'bottom', 'left', 'right'],
+      'text-radial-offset': 1,
+    },
+    paint: {
+      'text-color': colors.zone,
+      'text-halo-color': colors.surface,
+      'text-halo-width': 2.5,
+    },
+  };
+}
