@@ -115,6 +115,10 @@ if (!onPostgres) {
       );
     }
     expect(outcome(answer)).toBe('503 unavailable');
+    expect(await client.call('/ready')).toMatchObject({
+      status: 503,
+      body: { message: expect.stringContaining('The data disk is full') },
+    });
     expect(accepted.length).toBeGreaterThan(0);
     expect(ids((await client.sync()).reports)).toEqual(ids(accepted));
     await server.stop('SIGKILL');

@@ -73,4 +73,4 @@ async function startScratchPostgres({ durable = false } = {}) {
   };
 }
 
-module.exports = { postgresPrograms, startScratchPostgres };
+module.exports = { freePort, postgresPrograms, startScratchPostgres };

@@ -1,6 +1,18 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { pino } from 'pino';
+import { destination, pino } from 'pino';
 import type { DestinationStream, Logger } from 'pino';
+
+const MOST_UNWRITTEN_BYTES = 16 * 1024 * 1024;
+
+/** Standard output. While it takes nothing, as on a full disk, lines wait in memory and then are dropped. */
+export function logOutput(): DestinationStream {
+  const output = destination({ sync: false, maxLength: MOST_UNWRITTEN_BYTES });
+  // Each later line tries the disk again, even one that there is no room to keep.
+  output.on('error', () => undefined).on('drop', () => output.write(''));
+  // On exit, pino would retry the unwritten lines for ever.
+  process.prependOnceListener('exit', () => output.destroy());
+  return output;
+}
 
 /** A database's message can quote the row that it refused, so no message is logged. */
 function withoutMessage(error: unknown): object {
@@ -14,10 +26,7 @@ function withoutMessage(error: unknown): object {
   return { name, code, frames };
 }
 
-export function createLogger(
-  level: string,
-  destination: DestinationStream,
-): Logger {
+export function createLogger(level: string, output: DestinationStream): Logger {
   return pino(
     {
       level,
@@ -28,7 +37,7 @@ export function createLogger(
         req: ({ method }: FastifyRequest) => ({ method }),
       },
     },
-    destination,
+    output,
   );
 }
 

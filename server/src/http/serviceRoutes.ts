@@ -15,11 +15,22 @@ export const serviceRoutes: Routes = async (app, { store }) => {
 
   app.get(
     '/ready',
-    { config, schema: { summary: 'Whether the database answers', response } },
-    async (_request, reply) => {
+    {
+      config,
+      schema: {
+        summary: 'Whether the database answers and takes writes',
+        response,
+      },
+    },
+    async (request, reply) => {
       await readCounter(store).catch(cause => {
         throw new ApiProblem('unavailable', { cause });
       });
+      const message = await store.storageFault();
+      if (message) {
+        request.log.error(message);
+        throw new ApiProblem('unavailable', { message });
+      }
       return reply.code(204).send(null);
     },
   );

@@ -26,6 +26,8 @@ import { setDefaultHeaders } from '../http/headers';
 import { logRequest } from '../http/logging';
 import { openApiOptions } from '../http/openApi';
 import { serviceRoutes } from '../http/serviceRoutes';
+import { dropStalledReaders } from '../http/unreadAnswers';
+import type { ReaderLimits } from '../http/unreadAnswers';
 import { webApp } from '../http/webApp';
 
 export interface ServerOptions {
@@ -37,6 +39,7 @@ export interface ServerOptions {
   tls?: { cert: Buffer; key: Buffer };
   /** The addresses or ranges whose forwarded headers are believed. */
   trustedProxies?: string[];
+  readerLimits?: ReaderLimits;
   /** More routes, closed like all others unless they say otherwise. */
   plugins?: FastifyPluginAsync[];
 }
@@ -78,6 +81,7 @@ export function buildServer(options: ServerOptions): FastifyInstance {
   app.addHook('onRequest', setDefaultHeaders);
   app.addHook('onRequest', refuseOtherProtocols);
   app.addHook('onResponse', logRequest);
+  dropStalledReaders(app, options.readerLimits);
 
   app.register(compress, {
     encodings: ['gzip'],

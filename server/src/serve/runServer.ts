@@ -4,17 +4,15 @@ import { isIPv6 } from 'node:net';
 import { join } from 'node:path';
 import { createSecureContext } from 'node:tls';
 import type { FastifyInstance, FastifyPluginAsync } from 'fastify';
-import { destination } from 'pino';
 import { buildServer } from './buildServer';
 import type { ServerOptions } from './buildServer';
-import { createLogger } from '../http/logging';
+import { createLogger, logOutput } from '../http/logging';
 import type { Store } from '../store/types';
 import type { ListenOptions } from './listenOptions';
 import { describeFailure, print } from '../cli/output';
 
 const STOP_WITHIN_MS = 10_000;
 const IDLE_CHECK_MS = 50;
-const MOST_UNWRITTEN_LOG_BYTES = 16 * 1024 * 1024;
 /** Room for a whole fleet that reconnects at once. */
 const CONNECTION_BACKLOG = 4_096;
 const LOOPBACK = /^(127\.|::1$)/;
@@ -68,10 +66,7 @@ export async function runServer(
     plugins,
     trustedProxies: options.trustProxy,
     webRoot: join(__dirname, '../web'),
-    logger: createLogger(
-      options.logLevel,
-      destination({ sync: false, maxLength: MOST_UNWRITTEN_LOG_BYTES }),
-    ),
+    logger: createLogger(options.logLevel, logOutput()),
   });
   try {
     await app.listen({ host, port, backlog: CONNECTION_BACKLOG });

@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import { withCounter } from './counter';
 import { migrate } from './migrations';
+import { StorageWatch } from './storageWatch';
 import type { Backend, Store, StoreLocation } from './types';
 
 interface StoreOptions {
@@ -30,18 +31,22 @@ export async function openStore(
   // Writers queue here, so that waiting ones hold no connection that reads need.
   const inTurn = pLimit(1);
   const watchers = new Set<() => void>();
+  const storage = new StorageWatch(location);
+  const commit: Store['write'] = work =>
+    inTurn(() =>
+      backend.exclusively(transaction => withCounter(transaction, work)),
+    );
 
   return {
     ...backend.reader,
     location,
     read: backend.snapshot,
     async write(work) {
-      const result = await inTurn(() =>
-        backend.exclusively(transaction => withCounter(transaction, work)),
-      );
+      const result = await storage.observe(commit, work);
       watchers.forEach(onChange => onChange());
       return result;
     },
+    storageFault: () => storage.fault(),
     watch(onChange) {
       watchers.add(onChange);
       const poll = setInterval(onChange, options.pollMs ?? backend.pollMs);

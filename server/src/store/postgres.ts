@@ -1,12 +1,11 @@
 import { Kysely, PostgresDialect, sql, CompiledQuery } from 'kysely';
 import { Client, Pool, TypeOverrides, types } from 'pg';
 import type { ClientConfig } from 'pg';
+import { COMMAND_NAME, SERVER_NAME, takeWriteLock } from './postgresLock';
 import { columnList, insertSql } from './sqlText';
 import type { Tables } from './tables';
 import type { Backend, Transaction } from './types';
 
-/** Any number that no other program on this database locks. */
-const WRITE_LOCK = 0x57415452;
 const RELISTEN_MS = 1_000;
 
 /**
@@ -52,7 +51,7 @@ function listen(
   let retry: NodeJS.Timeout | undefined;
   let stopped = false;
   const connect = (): void => {
-    client = new Client({ ...config, application_name: 'waterops-server' });
+    client = new Client({ ...config, application_name: SERVER_NAME });
     client.on('error', ignore).on('notification', onChange);
     client.once('end', () => {
       retry = stopped ? undefined : setTimeout(connect, RELISTEN_MS);
@@ -75,7 +74,7 @@ export function openPostgres(url: string): Backend {
   parsers.setTypeParser(types.builtins.INT8, Number);
   const config: ClientConfig = {
     connectionString: url,
-    application_name: 'waterops',
+    application_name: COMMAND_NAME,
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
     types: parsers,
@@ -90,6 +89,7 @@ export function openPostgres(url: string): Backend {
       },
     }),
   });
+  let holderName = COMMAND_NAME;
 
   return {
     dialect: 'postgres',
@@ -114,12 +114,14 @@ export function openPostgres(url: string): Backend {
         .transaction()
         .setIsolationLevel('read committed')
         .execute(async transaction => {
-          await sql`select pg_advisory_xact_lock(${WRITE_LOCK})`.execute(
-            transaction,
-          );
+          await takeWriteLock(db, transaction, holderName);
           return work(sessionOn(transaction));
         }),
-    listen: onChange => listen(config, onChange),
+    listen(onChange) {
+      // Only a server listens.
+      holderName = SERVER_NAME;
+      return listen(config, onChange);
+    },
     close: () => db.destroy(),
   };
 }

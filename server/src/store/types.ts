@@ -68,6 +68,8 @@ export interface Store extends Reader {
   read<T>(work: (reader: Reader) => Promise<T>): Promise<T>;
   /** All or nothing, and on disk when it resolves. Waits its turn behind other writers. */
   write<T>(work: (writer: Writer) => Promise<T>): Promise<T>;
+  /** Why writes cannot be stored, if that is known. */
+  storageFault(): Promise<string | undefined>;
   /** Calls back whenever any process may have written. Returns a way to stop. */
   watch(onChange: () => void): () => Promise<void>;
   close(): Promise<void>;

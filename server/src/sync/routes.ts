@@ -1,3 +1,5 @@
+import { Readable } from 'node:stream';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { negotiate } from '@fastify/accept-negotiator';
 import {
   densePageSchema,
@@ -6,10 +8,12 @@ import {
   spokenVocabularySchema,
   syncPageSchema,
 } from '@waterops/domain';
+import pLimit from 'p-limit';
 import { z } from 'zod';
 import { isoTime } from '../clock';
 import type { Routes } from '../http/types';
 import { createPageReader, pageEnding } from './pages';
+import type { PageReader } from './pages';
 import { createSharedPages } from './sharedPages';
 import { spokenVocabulary } from './vocabulary';
 
@@ -36,6 +40,10 @@ const response = { 200: z.union([syncPageSchema, densePageSchema]) };
 export const syncRoutes: Routes = async (app, { store, clock }) => {
   const readBeginning = createPageReader(store);
   const sharedPage = createSharedPages(store, readBeginning);
+  const inTurn = pLimit(2);
+  // The pause lets earlier pages leave memory, and other requests in.
+  const plainPage: PageReader = request =>
+    inTurn(() => nextTurn(request).then(readBeginning));
 
   app.get(
     '/vocabulary',
@@ -61,7 +69,7 @@ export const syncRoutes: Routes = async (app, { store, clock }) => {
     },
     async ({ query, caller, headers }, reply) => {
       const takesGzip = negotiate(headers['accept-encoding'] ?? '', ['gzip']);
-      const page = await (takesGzip ? sharedPage(query) : readBeginning(query));
+      const page = await (takesGzip ? sharedPage(query) : plainPage(query));
       const ending = pageEnding({
         me: caller.user,
         serverTime: isoTime(clock()),
@@ -70,8 +78,11 @@ export const syncRoutes: Routes = async (app, { store, clock }) => {
       if (typeof page === 'string') {
         return page + ending;
       }
+      const [shared, own] = page(ending);
+      app.unreadAnswers.hold(shared, reply.raw);
       reply.header('content-encoding', 'gzip');
-      return page(ending);
+      reply.header('content-length', shared.length + own.length);
+      return Readable.from([shared, own]);
     },
   );
 };

@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import { hasLost } from '../store/checkpoints';
 import { readCounter } from '../store/counter';
 import type { Store } from '../store/types';
 import type { PageReader, PageRequest } from './pages';
@@ -21,7 +22,9 @@ export function createSharedPages(
 
   return async request => {
     const { mark, head } = await readCounter(store);
-    const key = JSON.stringify([mark, head, request]);
+    // Devices have seen different checkpoints, but a page depends only on whether theirs is lost.
+    const seen = await hasLost(store, request.seen);
+    const key = JSON.stringify([mark, head, { ...request, seen }]);
     let page = pages.get(key);
     if (!page) {
       page = inTurn(async () => gzipBeginning(await readBeginning(request)));

@@ -4,8 +4,8 @@ import { constants, crc32, deflateRaw, deflateRawSync } from 'node:zlib';
 const GZIP_HEADER = Buffer.from([0x1f, 0x8b, 8, 0, 0, 0, 0, 0, 0, 0xff]);
 const level = constants.Z_BEST_SPEED;
 
-/** Gives the gzip of a fixed beginning followed by this text. */
-export type GzipWithEnding = (ending: string) => Buffer;
+/** Gives the gzip of a fixed beginning followed by this text, in two parts. The first is never copied. */
+export type GzipWithEnding = (ending: string) => [shared: Buffer, own: Buffer];
 
 /**
  * Compresses a long beginning once, for many answers that differ only in their
@@ -21,12 +21,13 @@ export async function gzipBeginning(text: string): Promise<GzipWithEnding> {
     finishFlush: constants.Z_SYNC_FLUSH,
     chunkSize: Math.max(constants.Z_MIN_CHUNK, length >> 2),
   });
+  const shared = Buffer.concat([GZIP_HEADER, deflated]);
 
   return ending => {
     const trailer = Buffer.alloc(8);
     trailer.writeUInt32LE(crc32(ending, checksum), 0);
     trailer.writeUInt32LE(length + Buffer.byteLength(ending), 4);
     const rest = deflateRawSync(ending, { level });
-    return Buffer.concat([GZIP_HEADER, deflated, rest, trailer]);
+    return [shared, Buffer.concat([rest, trailer])];
   };
 }
