@@ -138,6 +138,7 @@ describe('waterops demo', () => {
     expect(distinct(town.commands, 'state')).toEqual(
       new Set(['accepted', 'rejected']),
     );
+    expect(town.reports.filter(({ lineId }) => lineId)).toHaveLength(4);
     expect(distinct(town.checks, 'condition')).toEqual(new Set(conditions));
     expect(town.zones.filter(zone => zone.boundary.length === 0)).toEqual([]);
     expect(distinct(town.waterLines, 'diameterMm').size).toBe(6);
