@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import Database from 'better-sqlite3';
 import {
   checkSuitsOldestSqlite,
@@ -35,52 +36,92 @@ const answer = (callback, value) =>
   setImmediate(() => callback(overTheBridge(value)));
 
 const CLOSING_MS = 50;
+const PAGE_BYTES = 4096;
 
-let connection;
-let file;
+/** Android deletes a damaged file unless the library opens it with a handler of its own. */
+const androidKeepsDamagedFiles =
+  /SQLiteDatabase\.openDatabase\(.*openFlags,/.test(
+    readFileSync(
+      require.resolve('react-native-sqlite-storage/platforms/android/src/main/java/org/pgsqlite/SQLitePlugin.java'),
+      'utf8',
+    ),
+  );
+
+const connections = new Map();
+const files = new Map();
+
+/** Changes the first file while the app is closed. */
+function rewrite(change) {
+  const database = new Database(files.get('waterops.db'));
+  files.set('waterops.db', change(database));
+  database.close();
+}
 
 export const sqlite = {
   /** How many batches have crossed to native code. */
   batches: 0,
   isFull: false,
-  isOpen: () => connection !== undefined,
-  /** Changes the file while the app is closed. */
-  alter(sql) {
-    const database = new Database(file);
-    database.exec(sql);
-    file = database.serialize();
-    database.close();
-  },
+  isOpen: () => connections.size > 0,
+  fileNames: () => [...files.keys()],
+  alter: sql => rewrite(database => database.exec(sql).serialize()),
+  /** Overwrites the page from which all of a table's rows are reached. */
+  damage: table =>
+    rewrite(database => {
+      const rootOf = 'SELECT rootpage FROM sqlite_master WHERE name = ?';
+      const end =
+        (database.prepare(rootOf).pluck().get(table) ?? 1) * PAGE_BYTES;
+      return database.serialize().fill(0xee, end - PAGE_BYTES, end);
+    }),
   erase() {
     sqlite.isFull = false;
-    connection = file = undefined;
+    connections.clear();
+    files.clear();
   },
 };
 
+function meetFault(name, { code = '' }) {
+  const isDamage = /CORRUPT|NOTADB/.test(code);
+  if (isDamage && platform() === 'android' && !androidKeepsDamagedFiles) {
+    files.delete(name);
+  }
+}
+
 /** The native half of react-native-sqlite-storage, as patched, on real SQLite. */
 export const SQLite = strict('SQLite', {
-  open({ dblocation }, success) {
+  open({ name, dblocation }, success, failure) {
     expect(dblocation).toBe('nosync');
-    connection ??= new Database(file);
-    // Both phones start with this off.
-    connection.pragma('foreign_keys = OFF');
+    const connection = connections.get(name) ?? new Database(files.get(name));
+    try {
+      // Both phones read the schema on opening, and start with foreign keys off.
+      connection.exec('SELECT 1 FROM sqlite_master; PRAGMA foreign_keys = OFF');
+    } catch (error) {
+      meetFault(name, error);
+      answer(failure, `Can't open database. ${error.message}`);
+      return;
+    }
+    connections.set(name, connection);
+    files.set(name, files.get(name));
     answer(success, 'Database opened');
   },
 
   // Android queues the closing for the database's thread, and until then answers `open` with success.
-  close(_options, success) {
+  close({ path }, success) {
     setTimeout(() => {
+      const connection = connections.get(path);
       if (connection.inTransaction) {
         connection.exec('ROLLBACK');
       }
-      file = connection.serialize();
+      if (files.has(path)) {
+        files.set(path, connection.serialize());
+      }
       connection.close();
-      connection = undefined;
+      connections.delete(path);
       success('Database closed');
     }, CLOSING_MS);
   },
 
-  backgroundExecuteSqlBatch({ executes }, success, failure) {
+  backgroundExecuteSqlBatch({ dbargs, executes }, success, failure) {
+    const connection = connections.get(dbargs.dbname);
     sqlite.batches += 1;
     if (!connection) {
       answer(failure, 'database not open');
@@ -90,8 +131,9 @@ export const SQLite = strict('SQLite', {
     for (const statement of overTheBridge(executes)) {
       try {
         results.push({ type: 'success', result: run(connection, statement) });
-      } catch ({ message }) {
-        results.push({ type: 'error', result: { message } });
+      } catch (error) {
+        meetFault(dbargs.dbname, error);
+        results.push({ type: 'error', result: { message: error.message } });
         break;
       }
     }

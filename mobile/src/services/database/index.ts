@@ -1,3 +1,4 @@
+export { isDamage, watchForDamage } from './damage';
 export { NewerDatabaseError, openDatabase } from './openDatabase';
 export { readShown } from './records';
 export type { Shown, Unsent } from './records';

@@ -22,8 +22,8 @@ export class NewerDatabaseError extends Error {
   }
 }
 
-async function transact<Result>(
-  driver: SqlDriver,
+export async function transact<Result>(
+  driver: SqlRunner,
   work: (sql: SqlRunner) => Promise<Result>,
 ): Promise<Result> {
   await driver.execute([{ sql: 'BEGIN IMMEDIATE' }]);
@@ -38,10 +38,15 @@ async function transact<Result>(
   }
 }
 
+export async function formatVersion(sql: SqlRunner): Promise<number> {
+  const [row] = await sql.query<{ user_version: number }>(
+    'PRAGMA user_version',
+  );
+  return row.user_version;
+}
+
 async function migrate(driver: SqlDriver): Promise<void> {
-  const [{ user_version: version }] = await driver.query<{
-    user_version: number;
-  }>('PRAGMA user_version');
+  const version = await formatVersion(driver);
   if (version > migrations.length) {
     throw new NewerDatabaseError(version);
   }

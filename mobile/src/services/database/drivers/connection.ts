@@ -1,6 +1,8 @@
 import type { Statement } from '../types';
 
-export const DATABASE_NAME = 'waterops.db';
+export function fileName(file: number): string {
+  return file === 1 ? 'waterops.db' : `waterops-${file}.db`;
+}
 
 /** SQLite forgets these when a connection closes. */
 export const connectionSettings: readonly Statement[] = [

@@ -5,7 +5,7 @@ import SQLite, {
   type SQLiteDatabase,
 } from 'react-native-sqlite-storage';
 import type { SqlDriver, Statement } from '../types';
-import { connectionSettings, DATABASE_NAME } from './connection';
+import { connectionSettings, fileName } from './connection';
 
 export { DatabaseUnavailableError } from './DatabaseUnavailableError';
 
@@ -50,18 +50,17 @@ function runBatch(
 }
 
 // The library's promise mode resolves early and swallows errors, so its callbacks are wrapped.
-export async function openDriver(): Promise<SqlDriver> {
+export async function openDriver(file = 1): Promise<SqlDriver> {
   const database = await new Promise<SQLiteDatabase>((resolve, reject) => {
     SQLite.openDatabase(
       // On iOS this location stays out of iCloud backups.
-      { name: DATABASE_NAME, location: 'default' },
+      { name: fileName(file), location: 'default' },
       resolve,
       failure => reject(toError(failure)),
     );
   });
-  await runBatch(database, connectionSettings);
 
-  return {
+  const driver: SqlDriver = {
     async query<Row>(sql: string, params?: readonly Cell[]): Promise<Row[]> {
       const result = await runBatch(database, [{ sql, params }]);
       return result?.rows.raw() ?? [];
@@ -77,4 +76,11 @@ export async function openDriver(): Promise<SqlDriver> {
         ),
       ),
   };
+  try {
+    await driver.execute(connectionSettings);
+  } catch (error) {
+    await driver.close();
+    throw error;
+  }
+  return driver;
 }

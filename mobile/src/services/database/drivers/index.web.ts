@@ -1,9 +1,10 @@
 import type { Cell } from '@waterops/domain';
 import { wrap } from 'comlink';
+import type { Remote } from 'comlink';
 import type { SqlDriver } from '../types';
 import { DatabaseUnavailableError } from './DatabaseUnavailableError';
 import { holdLock } from './holdLock';
-import type { WorkerDatabase } from './sqliteWorker';
+import type { WorkerFiles } from './sqliteWorker';
 
 export { DatabaseUnavailableError };
 
@@ -22,10 +23,19 @@ async function claimForThisTab(): Promise<() => void> {
   }
 }
 
-async function connect(): Promise<SqlDriver> {
+interface Host {
+  files: Remote<WorkerFiles>;
+  openCount: number;
+  stop(): void;
+}
+
+/** One worker holds every file. A repair has two open at once. */
+let hosting: Promise<Host> | undefined;
+
+async function startWorker(): Promise<Host> {
   const releaseTab = await claimForThisTab();
   const worker = new Worker(new URL('./sqliteWorker.ts', import.meta.url));
-  const database = wrap<WorkerDatabase>(worker);
+  const files = wrap<WorkerFiles>(worker);
   const stop = (): void => {
     worker.terminate();
     releaseTab();
@@ -34,12 +44,28 @@ async function connect(): Promise<SqlDriver> {
   try {
     await new Promise((resolve, reject) => {
       worker.onerror = () => reject(new Error('The database did not load.'));
-      database.open().then(resolve, reject);
+      files.start().then(resolve, reject);
     });
   } catch (error) {
     stop();
     throw error;
   }
+  return { files, openCount: 0, stop };
+}
+
+/** Lets SQLite load in its worker while the page is still loading the app. */
+export function beginOpeningDriver(): void {
+  hosting = startWorker();
+  // A failure is told to whoever asks for the driver.
+  hosting.catch(() => undefined);
+}
+
+export async function openDriver(file = 1): Promise<SqlDriver> {
+  const host = await (hosting ??= startWorker()).catch(error => {
+    hosting = undefined;
+    throw error;
+  });
+  const { files } = host;
 
   // A stopped worker never answers.
   let isClosed = false;
@@ -51,30 +77,28 @@ async function connect(): Promise<SqlDriver> {
     }
     return call();
   };
+  const close = (): Promise<void> => {
+    isClosed = true;
+    return files.close(file).finally(() => {
+      host.openCount -= 1;
+      if (host.openCount === 0) {
+        hosting = undefined;
+        host.stop();
+      }
+    });
+  };
 
+  host.openCount += 1;
+  try {
+    await files.open(file);
+  } catch (error) {
+    await close();
+    throw error;
+  }
   return {
     query: <Row>(sql: string, params?: readonly Cell[]) =>
-      whileOpen(() => database.query(sql, params) as Promise<Row[]>),
-    execute: statements => whileOpen(() => database.execute(statements)),
-    close: () =>
-      whileOpen(() => {
-        isClosed = true;
-        return database.close().finally(stop);
-      }),
+      whileOpen(() => files.query(file, sql, params) as Promise<Row[]>),
+    execute: statements => whileOpen(() => files.execute(file, statements)),
+    close: () => whileOpen(close),
   };
-}
-
-let opening: Promise<SqlDriver> | undefined;
-
-/** Lets SQLite load in its worker while the page is still loading the app. */
-export function beginOpeningDriver(): void {
-  opening = connect();
-  // A failure is told to whoever asks for the driver.
-  opening.catch(() => undefined);
-}
-
-export function openDriver(): Promise<SqlDriver> {
-  const driver = opening ?? connect();
-  opening = undefined;
-  return driver;
 }

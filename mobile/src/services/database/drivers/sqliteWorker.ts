@@ -8,12 +8,14 @@ import type { Cell } from '@waterops/domain';
 import { expose } from 'comlink';
 import type { Statement } from '../types';
 import { bindCells } from './bindCells';
-import { connectionSettings, DATABASE_NAME } from './connection';
+import { connectionSettings, fileName } from './connection';
 import { holdLock } from './holdLock';
 
 const PREPARED_LIMIT = 200;
 const OPEN_ATTEMPTS = 20;
 const OPEN_RETRY_MS = 250;
+/** The database, its journal and its log. */
+const FILES_PER_DATABASE = 3;
 
 const poolOptions = {
   name: 'waterops',
@@ -22,9 +24,14 @@ const poolOptions = {
   forceReinitIfPreviouslyFailed: true,
 };
 
+interface Connection {
+  database: Database;
+  prepared: Map<string, PreparedStatement>;
+}
+
 let sqlite: Sqlite3Static;
-let database: Database;
-const prepared = new Map<string, PreparedStatement>();
+let pool: SAHPoolUtil;
+const connections = new Map<number, Connection>();
 
 /** The browser may free a dead worker's files a moment after its lock. */
 async function openFiles(): Promise<SAHPoolUtil> {
@@ -40,7 +47,10 @@ async function openFiles(): Promise<SAHPoolUtil> {
   }
 }
 
-function prepare(sql: string): PreparedStatement {
+function prepare(
+  { database, prepared }: Connection,
+  sql: string,
+): PreparedStatement {
   let statement = prepared.get(sql);
   if (!statement) {
     if (prepared.size === PREPARED_LIMIT) {
@@ -53,8 +63,13 @@ function prepare(sql: string): PreparedStatement {
   return statement;
 }
 
-function query(sql: string, params: readonly Cell[] = []): unknown[] {
-  const statement = prepare(sql);
+function query(
+  file: number,
+  sql: string,
+  params: readonly Cell[] = [],
+): unknown[] {
+  const connection = connections.get(file)!;
+  const statement = prepare(connection, sql);
   const rows = [];
   try {
     bindCells(sqlite, statement, params);
@@ -68,23 +83,28 @@ function query(sql: string, params: readonly Cell[] = []): unknown[] {
     statement.reset();
   } catch (error) {
     // Resetting a statement that failed would throw the same error again.
-    prepared.delete(sql);
+    connection.prepared.delete(sql);
     statement.finalize();
     throw error;
   }
   return rows;
 }
 
-function execute(statements: readonly Statement[]): void {
-  statements.forEach(({ sql, params }) => query(sql, params));
+function execute(file: number, statements: readonly Statement[]): void {
+  statements.forEach(({ sql, params }) => query(file, sql, params));
 }
 
-async function open(): Promise<void> {
+async function start(): Promise<void> {
   // The last page's worker can outlive that page and its tab lock.
   [sqlite] = await Promise.all([loadSqlite(), holdLock('waterops-files')]);
-  const files = await openFiles();
-  database = new files.OpfsSAHPoolDb(DATABASE_NAME);
-  execute([
+  pool = await openFiles();
+}
+
+async function open(file: number): Promise<void> {
+  await pool.reserveMinimumCapacity(pool.getFileCount() + FILES_PER_DATABASE);
+  const database = new pool.OpfsSAHPoolDb(fileName(file));
+  connections.set(file, { database, prepared: new Map() });
+  execute(file, [
     // This comes first: with no shared memory, a file in WAL mode opens no other way.
     { sql: 'PRAGMA locking_mode = EXCLUSIVE' },
     ...connectionSettings,
@@ -92,8 +112,13 @@ async function open(): Promise<void> {
   ]);
 }
 
-const workerDatabase = { open, query, execute, close: () => database.close() };
+function close(file: number): void {
+  connections.get(file)?.database.close();
+  connections.delete(file);
+}
 
-export type WorkerDatabase = typeof workerDatabase;
+const workerFiles = { start, open, query, execute, close };
 
-expose(workerDatabase);
+export type WorkerFiles = typeof workerFiles;
+
+expose(workerFiles);
