@@ -3,12 +3,9 @@ import { Linking, Platform, Share } from 'react-native';
 import { FindIt } from '../../src/features/finder';
 import { clipboard } from './fakes/clipboard';
 import { location } from './fakes/location';
-import { see, tap, until } from './phone';
+import { failOnWarnings, see, tap, until } from './phone';
 
-jest.mock(
-  'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
-);
+failOnWarnings();
 jest.setTimeout(60_000);
 
 const valve = {

@@ -9,9 +9,26 @@ import {
 import { sqlite } from './fakes/sqlite';
 
 const PATIENCE = { timeout: 20_000 };
+// The app's loops redraw it outside `act`, and react-native-modal uses a deprecated API.
+const EXPECTED_WARNINGS = /not wrapped in act|InteractionManager/;
 const SCREEN = { x: 0, y: 0, width: 390, height: 700 };
 
-export const until = check => waitFor(check, PATIENCE);
+export const until = (check, interval = 50) =>
+  waitFor(check, { ...PATIENCE, interval });
+
+export function failOnWarnings() {
+  const complaints = [];
+  beforeEach(() => {
+    for (const level of ['error', 'warn']) {
+      jest.spyOn(console, level).mockImplementation((...words) => {
+        if (!EXPECTED_WARNINGS.test(words[0])) {
+          complaints.push(words.join(' '));
+        }
+      });
+    }
+  });
+  afterEach(() => expect(complaints.splice(0)).toEqual([]));
+}
 
 export async function see(text) {
   await screen.findByText(text, {}, PATIENCE);
@@ -31,6 +48,7 @@ export async function type(label, text) {
 }
 
 export function launch() {
+  require('../../index');
   const { App } = require('../../App');
   render(<App />);
 }
@@ -49,13 +67,13 @@ const nativeViews = name =>
   screen.UNSAFE_root.findAll(view => view.type === name);
 
 /** Does what the native map does on appearing: takes its size, and says where it looks. */
-export async function showMap({ lat, lng }) {
+export async function showMap({ lat, lng }, zoom = 16) {
   const { MapView } = require('@rnmapbox/maps');
   const map = await until(() => screen.UNSAFE_getByType(MapView));
   fireEvent(map.children[0], 'layout', { nativeEvent: { layout: SCREEN } });
   const properties = {
     center: [lng, lat],
-    zoom: 16,
+    zoom,
     bounds: { sw: [lng - 0.002, lat - 0.003], ne: [lng + 0.002, lat + 0.003] },
   };
   await mapEvent('onCameraChanged', {

@@ -1,8 +1,8 @@
 import { NativeModules } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
+import { RNBackgroundFetch } from './fakes/background';
 import { ImagePicker } from './fakes/camera';
 import { RNCClipboard } from './fakes/clipboard';
-import { ReactNativeFs } from './fakes/files';
 import {
   NativeRNFBTurboApp,
   NativeRNFBTurboCrashlytics,
@@ -17,6 +17,11 @@ import {
   RNKeychainManager,
 } from './fakes/storage';
 
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
 Object.assign(NativeModules, {
   ...mapboxModules,
   ImagePicker,
@@ -24,8 +29,8 @@ Object.assign(NativeModules, {
   NativeRNFBTurboCrashlytics,
   Networking,
   PermissionsAndroid,
-  ReactNativeFs,
   RNAsyncStorage,
+  RNBackgroundFetch,
   RNCClipboard,
   RNCGeolocation,
   RNCNetInfo,

@@ -41,6 +41,7 @@ export const mapboxModules = {
   },
   RNMBXLocationModule: {
     ...emitterMethods,
+    stop() {},
     onLocationUpdate: () => ({ remove() {} }),
   },
   RNMBXMapViewModule: strict('RNMBXMapViewModule', {

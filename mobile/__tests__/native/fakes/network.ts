@@ -5,23 +5,49 @@ import { emit, emitterMethods, platform, strict } from './nativeModule';
 const Socket = require('../../../../node_modules/ws/lib/websocket');
 
 let type = 'wifi';
+let reportedType = type;
+let skippedMs = 0;
 const requests = new Map();
 const sockets = new Map();
 let lastRequestId = 0;
 
-const state = () => ({ type, isConnected: type !== 'none', details: {} });
+const state = () => ({
+  type: reportedType,
+  isConnected: reportedType !== 'none',
+  details: {},
+});
+
+// So that a request can use up its time with no test waiting for it.
+const uptime = performance.now.bind(performance);
+performance.now = () => uptime() + skippedMs;
 
 export const network = {
   /** A path that a proxy answers with 502. */
   brokenPath: null,
+  /** A batch of more items than this runs out of time. */
+  mostItemsInTime: Infinity,
+  /** Of each batch that left the phone. */
+  batchSizes: [],
   /** Moves the phone to 'wifi', 'cellular' or 'none', which drops its connections. */
   switchTo(next) {
     if (next !== type) {
       requests.forEach(request => request.destroy(new Error('Network lost')));
       sockets.forEach(socket => socket.terminate());
     }
-    type = next;
+    type = reportedType = next;
     emit('netInfo.networkStatusDidChange', state());
+  },
+  /** As in the background, where NetInfo can go on saying "none". */
+  attachUnannounced() {
+    type = 'cellular';
+  },
+  mend() {
+    network.switchTo('wifi');
+    Object.assign(network, {
+      brokenPath: null,
+      mostItemsInTime: Infinity,
+      batchSizes: [],
+    });
   },
 };
 
@@ -35,17 +61,17 @@ function checkIsOwnServer(url) {
   expect(new URL(url).hostname).toBe('127.0.0.1');
 }
 
-function send(id, { method, url, headers, data, responseType }) {
+function send(id, { method, url, headers, data, responseType, timeout }) {
   checkIsOwnServer(url);
-  expect(responseType).toBe('text');
-  const finish = error => {
+  expect(['text', 'base64']).toContain(responseType);
+  const finish = (error, isTimeout = false) => {
     if (requests.delete(id)) {
-      emit('didCompleteNetworkResponse', [id, error?.message, false]);
+      emit('didCompleteNetworkResponse', [id, error?.message, isTimeout]);
     }
   };
   const request = http.request(url, { method, headers }, response => {
     let body = '';
-    response.setEncoding('utf8');
+    response.setEncoding(responseType === 'base64' ? 'base64' : 'utf8');
     response.on('data', text => (body += text)).on('error', finish);
     response.on('end', () => {
       emit('didReceiveNetworkResponse', [
@@ -61,14 +87,30 @@ function send(id, { method, url, headers, data, responseType }) {
   requests.set(id, request.on('error', finish));
   if (type === 'none') {
     request.destroy(new Error('No network'));
-  } else if (new URL(url).pathname === network.brokenPath) {
+    return;
+  }
+  const { pathname } = new URL(url);
+  const items = pathname === '/outbox' ? JSON.parse(data.string).items : [];
+  if (items.length > 0) {
+    network.batchSizes.push(items.length);
+  }
+  if (items.length > network.mostItemsInTime) {
+    setImmediate(() => {
+      skippedMs += timeout;
+      // Android names only a socket's timeout as one, and this is the whole call's.
+      finish(new Error('timeout'), platform() === 'ios');
+      request.destroy();
+    });
+  } else if (pathname === network.brokenPath) {
     setImmediate(() => {
       emit('didReceiveNetworkResponse', [id, 502, {}, url]);
       finish();
       request.destroy();
     });
   } else {
-    request.end(data?.string);
+    request.end(
+      data?.base64 ? Buffer.from(data.base64, 'base64') : data?.string,
+    );
   }
 }
 
@@ -77,13 +119,14 @@ export const Networking = strict('Networking', {
   ...emitterMethods,
   sendRequest(...args) {
     if (platform() === 'android') {
-      const [method, url, id, headers, data, responseType] = args;
+      const [method, url, id, headers, data, responseType, , timeout] = args;
       send(id, {
         method,
         url,
         headers: Object.fromEntries(headers),
         data,
         responseType,
+        timeout,
       });
     } else {
       const [query, giveId] = args;

@@ -1,7 +1,7 @@
 import { emitterMethods, platform, strict } from './nativeModule';
 
 export const preferences = new Map();
-export const keychain = { entries: new Map(), writeMs: 0 };
+export const keychain = { entries: new Map(), writeMs: 0, isLocked: false };
 export const volume = { freeBytes: 8e9 };
 
 export const RNAsyncStorage = strict('RNAsyncStorage', {
@@ -24,8 +24,12 @@ export const RNKeychainManager = strict('RNKeychainManager', {
     keychain.entries.set(options.service, { ...options, username, password });
     return { service: options.service };
   },
-  getGenericPasswordForOptions: async ({ service }) =>
-    keychain.entries.get(service) ?? false,
+  async getGenericPasswordForOptions({ service }) {
+    if (keychain.isLocked) {
+      throw new Error('User interaction is not allowed.');
+    }
+    return keychain.entries.get(service) ?? false;
+  },
   async resetGenericPasswordForOptions({ service }) {
     keychain.entries.delete(service);
     return true;

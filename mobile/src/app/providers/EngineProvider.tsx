@@ -1,10 +1,11 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { Provider } from 'react-redux';
 import { ClockContext } from '../../shared/utils';
-import { startApp } from '../store/startApp';
+import { holdApp } from '../store/holdApp';
 import type { Start } from '../store/startApp';
 import { FaultView } from './FaultView';
+import { RepairNews } from './RepairNews';
 import { Splash } from './Splash';
 
 export function EngineProvider({
@@ -15,27 +16,32 @@ export function EngineProvider({
   const [attempt, setAttempt] = useState(0);
   const [start, setStart] = useState<Start | null>(null);
 
-  useEffect(() => {
-    const starting = startApp();
-    starting.then(setStart);
-    return () => {
-      starting.then(ended => (ended.ok ? ended.stop() : undefined));
-    };
-  }, [attempt]);
-
-  const retry = (): void => {
+  const restart = useCallback(() => {
     setStart(null);
-    setAttempt(attempt + 1);
-  };
+    setAttempt(count => count + 1);
+  }, []);
+
+  useEffect(() => {
+    const { starting, release } = holdApp();
+    void starting.then(started => {
+      setStart(started);
+      if (started.ok) {
+        void started.damaged.then(restart);
+      }
+    });
+    return release;
+  }, [attempt, restart]);
 
   if (!start) {
     return <Splash />;
   }
   return start.ok ? (
     <Provider store={start.store}>
-      <ClockContext value={start.now}>{children}</ClockContext>
+      <ClockContext value={start.now}>
+        <RepairNews repair={start.repair}>{children}</RepairNews>
+      </ClockContext>
     </Provider>
   ) : (
-    <FaultView fault={start.fault} onRetry={retry} />
+    <FaultView fault={start.fault} onRetry={restart} />
   );
 }

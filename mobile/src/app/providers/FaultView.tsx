@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useTranslation } from '../../i18n';
 import { EmptyView, PushButton } from '../../shared/components';
@@ -20,22 +20,30 @@ const icons: Record<Fault, IconName> = {
   crash: 'construct-outline',
 };
 
+export function WholeScreenMessage(
+  props: ComponentProps<typeof EmptyView>,
+): ReactElement {
+  return (
+    <ScrollView role="main" contentContainerStyle={styles.content}>
+      <EmptyView {...props} />
+    </ScrollView>
+  );
+}
+
 export function FaultView({ fault, onRetry }: FaultViewProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <ScrollView role="main" contentContainerStyle={styles.content}>
-      <EmptyView
-        icon={icons[fault]}
-        title={t(`shell.fault.${fault}.title`)}
-        hint={t(`shell.fault.${fault}.hint`)}
-      >
-        <PushButton
-          icon="refresh"
-          label={t('shell.fault.tryAgain')}
-          onPress={onRetry}
-        />
-      </EmptyView>
-    </ScrollView>
+    <WholeScreenMessage
+      icon={icons[fault]}
+      title={t(`shell.fault.${fault}.title`)}
+      hint={t(`shell.fault.${fault}.hint`)}
+    >
+      <PushButton
+        icon="refresh"
+        label={t('shell.fault.tryAgain')}
+        onPress={onRetry}
+      />
+    </WholeScreenMessage>
   );
 }
 

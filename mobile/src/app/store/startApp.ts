@@ -1,11 +1,8 @@
 import { Mutex } from 'async-mutex';
 import { serverUrl } from '../../config';
 import { crashReporter } from '../../services/crash';
-import { NewerDatabaseError, openDatabase } from '../../services/database';
-import {
-  DatabaseUnavailableError,
-  openDriver,
-} from '../../services/database/drivers';
+import { NewerDatabaseError } from '../../services/database';
+import { DatabaseUnavailableError } from '../../services/database/drivers';
 import {
   connectivity,
   disk,
@@ -15,13 +12,18 @@ import {
 } from '../../services/device';
 import { createEngine } from '../../services/engine';
 import type { Engine } from '../../services/engine';
+import { openDatabaseFile } from './databaseFile';
+import type { OpenFile } from './databaseFile';
 import { restoreLanguage } from './language';
 
 export type StartFault =
   DatabaseUnavailableError['reason'] | 'newerDatabase' | 'storage';
 
 export type Start =
-  | (Omit<Engine, 'stop'> & { ok: true; stop(): Promise<void> })
+  | (Omit<Engine & OpenFile, 'stop' | 'database'> & {
+      ok: true;
+      stop(): Promise<void>;
+    })
   | { ok: false; fault: StartFault };
 
 // Android may rebuild the app's screen while the last one is still closing their one connection.
@@ -40,7 +42,7 @@ export async function startApp(): Promise<Start> {
   const release = await running.acquire();
   try {
     await restoreLanguage();
-    const database = await openDatabase(await openDriver());
+    const { database, ...file } = await openDatabaseFile();
     // Not awaited: a browser may put the question to its user.
     disk.keepData().catch(crashReporter.record);
     const engine = createEngine({
@@ -54,6 +56,7 @@ export async function startApp(): Promise<Start> {
     });
     return {
       ...engine,
+      ...file,
       ok: true,
       stop: () => {
         engine.stop();

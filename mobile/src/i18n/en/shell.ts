@@ -6,6 +6,15 @@ export const shell = {
     History: 'History',
     Profile: 'Profile',
   },
+  repair: {
+    title: 'This device’s data was damaged, and has been repaired',
+    keptWork:
+      'All queued actions were saved. If you were in the middle of one, check that it shows.',
+    lostWork:
+      'Some unsent actions or photos may be lost. Check your latest work, record again what is missing, and tell your supervisor.',
+    lostRecords: 'The map has gaps until the next sync.',
+    goOn: 'Continue',
+  },
   fault: {
     tryAgain: 'Try again',
     otherTab: {

@@ -20,11 +20,12 @@ async function clear(): Promise<void> {
 
 export const vault: Vault = inTurn({
   async read() {
-    if (!(await settings.read<boolean>(WRITTEN_BY_THIS_INSTALL))) {
+    // This comes first, so that a locked phone fails here and nothing is cleared.
+    const entry = await getGenericPassword({ service });
+    if (entry && !(await settings.read<boolean>(WRITTEN_BY_THIS_INSTALL))) {
       await clear();
       return null;
     }
-    const entry = await getGenericPassword({ service });
     return entry ? entry.password : null;
   },
   async write(secret) {

@@ -1,6 +1,17 @@
-import { all, call, put, race, select, take } from 'typed-redux-saga';
+import { buffers } from 'redux-saga';
+import {
+  actionChannel,
+  all,
+  call,
+  put,
+  race,
+  select,
+  take,
+} from 'typed-redux-saga';
+import { countSendablePhotos } from '../photos/records';
 import { sleep, succeeds } from '../state/effects';
 import type { Saga } from '../state/effects';
+import { tablesChanged } from '../state/localApi';
 import {
   selectUser,
   sessionEnded,
@@ -19,33 +30,45 @@ import type { EngineState, Services } from '../state/types';
 /** Both platforms allow a background task about 30 seconds, start-up included. */
 const TIME_ALLOWED_MS = 20_000;
 
-function* untilQueueIsEmpty(): Saga {
+function* untilAllIsSent({ database }: Services, userId: string): Saga {
   while ((yield* select(selectConnection)).queued > 0) {
     yield* take(queueCounted);
   }
+  const changes = yield* actionChannel(tablesChanged, buffers.sliding(1));
+  try {
+    while ((yield* call(countSendablePhotos, database, userId)) > 0) {
+      yield* take(changes);
+    }
+  } finally {
+    changes.close();
+  }
 }
 
-function* syncOnce({ auth }: Services): Saga {
+function* syncOnce(services: Services): Saga {
   const { phase } = yield* select((state: EngineState) => state.session);
   if (phase === 'restoring') {
     yield* take([sessionStarted, sessionEnded]);
   }
-  if (!(yield* select(selectUser))) {
+  const user = yield* select(selectUser);
+  if (!user) {
     return;
   }
   // In the background, the platform's "no network" is often out of date.
-  if ((yield* select(selectAttached)) || (yield* succeeds(auth.health))) {
+  if (
+    (yield* select(selectAttached)) ||
+    (yield* succeeds(services.auth.health))
+  ) {
     // Read again, because a second "attached" would cut short a send that has begun.
     const wake = (yield* select(selectAttached)) ? syncNow : networkAttached;
     yield* all([take(pullEnded), put(wake())]);
-    yield* untilQueueIsEmpty();
+    yield* untilAllIsSent(services, user.id);
   }
 }
 
 /** Sends nothing itself: it wakes the engine's own loops and waits for them, so no item travels twice. */
 export function* sendQueued(services: Services): Saga {
   yield* race([
-    call(syncOnce, services),
+    succeeds(() => syncOnce(services)),
     take(sessionEnded),
     sleep(services, TIME_ALLOWED_MS),
   ]);

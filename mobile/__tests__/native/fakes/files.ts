@@ -1,3 +1,0 @@
-import { strict } from './nativeModule';
-
-export const ReactNativeFs = strict('ReactNativeFs', {});

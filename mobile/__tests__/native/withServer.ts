@@ -1,0 +1,57 @@
+import { execFileSync } from 'node:child_process';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import {
+  accounts,
+  addZonesAndAccounts,
+  PASSWORD,
+  RunningServer,
+} from '../../../e2e/support/server';
+import { network } from './fakes/network';
+import { sqlite } from './fakes/sqlite';
+import { preferences } from './fakes/storage';
+import { imitateHermes } from './hermes';
+import { failOnWarnings, quit, tap, type } from './phone';
+
+/** A real server for a file's tests, and a freshly installed app for each. */
+export function appWithServer() {
+  const folder = mkdtempSync(path.join(tmpdir(), 'waterops-phone-'));
+  const server = new RunningServer(folder, [
+    'serve',
+    ...['--mapbox-token', 'pk.test', '--phone-basemap', 'own'],
+  ]);
+  jest.doMock('../../src/config', () => ({ serverUrl: server.url }));
+  jest.setTimeout(240_000);
+
+  beforeAll(async () => {
+    execFileSync(
+      process.execPath,
+      ['-e', "require('./scripts/build').buildServer()"],
+      { cwd: path.join(__dirname, '../../..') },
+    );
+    await addZonesAndAccounts(folder);
+    await server.start();
+    imitateHermes();
+  });
+
+  afterAll(async () => {
+    await server.stop();
+    rmSync(folder, { recursive: true });
+  });
+
+  afterEach(async () => {
+    await quit();
+    sqlite.erase();
+    preferences.clear();
+    network.mend();
+  });
+  failOnWarnings();
+  return server;
+}
+
+export async function signIn(account) {
+  await type('E-mail', accounts[account].email);
+  await type('Password', PASSWORD);
+  await tap('Sign in');
+}
