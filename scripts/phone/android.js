@@ -21,11 +21,23 @@ function checkGradle() {
     }
   }
   assertExists(project, 'gradle/wrapper/gradle-wrapper.jar');
+}
+
+function checkRelease() {
+  const script = read(project, 'app/build.gradle');
   assert.doesNotMatch(
-    read(project, 'app/build.gradle'),
+    script,
     /signingConfigs\.debug/,
     'A release must not be signed with the debug key.',
   );
+  assert.match(script, /dependsOn\(checkReleaseAddress\)/);
+  for (const input of ['domain/src', 'patches', 'package-lock.json']) {
+    assert.match(script, new RegExp(`inputs\\..*/${input}"`));
+  }
+  const [, minSdk] = /minSdkVersion = (\d+)/.exec(
+    read(project, 'build.gradle'),
+  );
+  assert(minSdk >= 25, "Android 7.0 does not trust Let's Encrypt.");
 }
 
 function checkManifest() {
@@ -37,6 +49,10 @@ function checkManifest() {
   for (const needed of ['INTERNET', 'ACCESS_FINE_LOCATION']) {
     assert(permissions.includes(`android.permission.${needed}`), needed);
   }
+  assert(
+    !permissions.includes('android.permission.CAMERA'),
+    'The image picker needs no CAMERA permission, and fails if one is declared but not granted.',
+  );
   assert.equal(application['android:allowBackup'], 'false');
   assert(application['android:dataExtractionRules']);
   assert.equal(application['android:supportsRtl'], 'true');
@@ -89,6 +105,7 @@ function checkResources() {
 
 function checkAndroidProject() {
   checkGradle();
+  checkRelease();
   checkManifest();
   checkResources();
 }

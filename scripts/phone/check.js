@@ -6,10 +6,16 @@ const path = require('node:path');
 const { checkAndroidProject } = require('./android');
 const { checkBundle } = require('./bundles');
 const { checkIosProject } = require('./ios');
-const { checkAutolinking, checkCodegen, checkPatches } = require('./libraries');
+const {
+  checkAutolinking,
+  checkCodegen,
+  checkNodeVersions,
+  checkPatches,
+} = require('./libraries');
 
 const checks = {
   'patches are applied': checkPatches,
+  'every dependency takes our oldest Node': checkNodeVersions,
   'the Android project is whole': checkAndroidProject,
   'the iOS project is whole': checkIosProject,
   'autolinking finds every native library': checkAutolinking,

@@ -1,6 +1,7 @@
 const assert = require('node:assert/strict');
 const fs = require('node:fs');
 const path = require('node:path');
+const semver = require('semver');
 const { root } = require('../run');
 const {
   assertExists,
@@ -24,6 +25,24 @@ async function checkPatches() {
       assert.fail(`${patch} is not applied. Run: npx patch-package`),
     );
   }
+}
+
+/** Only ever bundled for browsers. Its builds that allow Node 20 can delete a database. */
+const NEVER_RUN_BY_NODE = 'node_modules/@sqlite.org/sqlite-wasm';
+
+function checkNodeVersions() {
+  const { packages } = JSON.parse(read(root, 'package-lock.json'));
+  const oldest = semver.minVersion(packages[''].engines.node);
+  const needingNewer = Object.keys(packages).filter(
+    name =>
+      name !== NEVER_RUN_BY_NODE &&
+      !semver.satisfies(oldest, packages[name].engines?.node ?? '*'),
+  );
+  assert.deepEqual(
+    needingNewer,
+    [],
+    `Node ${oldest} is too old for ${needingNewer}.`,
+  );
 }
 
 async function checkAutolinking() {
@@ -66,4 +85,9 @@ async function checkCodegen(scratch) {
   }
 }
 
-module.exports = { checkAutolinking, checkCodegen, checkPatches };
+module.exports = {
+  checkAutolinking,
+  checkCodegen,
+  checkNodeVersions,
+  checkPatches,
+};

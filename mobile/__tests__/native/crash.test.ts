@@ -1,6 +1,8 @@
 const SECRET = 'Gate key is under the third stone';
 const settle = () => new Promise(done => setTimeout(done, 0));
 
+let rejectionTracker;
+
 /** Starts the reporter as a release build does, with or without Firebase's file. */
 function launch(isConfigured) {
   jest.resetModules();
@@ -8,6 +10,9 @@ function launch(isConfigured) {
   const { firebase } = require('./fakes/firebase');
   firebase.isConfigured = isConfigured;
   global.__DEV__ = false;
+  global.HermesInternal = {
+    enablePromiseRejectionTracker: options => (rejectionTracker = options),
+  };
   return { ...require('../../src/services/crash'), uploads: firebase.uploads };
 }
 
@@ -50,6 +55,16 @@ test('a report names the user, the kind of error and where it arose', async () =
   expect([signedIn, signedOut]).toEqual(['user-1', '']);
   expect(report.message).toBe('RangeError ERR_NETWORK');
   expect(report.frames[0].fn).toBe('saveNote');
+});
+
+test('a promise that fails with no one listening is reported, without its text', async () => {
+  const { uploads } = launch(true);
+  expect(rejectionTracker.allRejections).toBe(true);
+  rejectionTracker.onUnhandled(0, new TypeError(SECRET));
+  await settle();
+  expect(uploads).toMatchObject([
+    { kind: 'handled', content: [{ message: 'TypeError' }] },
+  ]);
 });
 
 test('no text is uploaded, whether the error was handled or fatal', async () => {

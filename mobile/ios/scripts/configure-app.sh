@@ -14,4 +14,8 @@ fi
 if [ "$CONFIGURATION" = Debug ]; then
   /usr/libexec/PlistBuddy -c 'Set :NSAppTransportSecurity:NSAllowsLocalNetworking true' \
     "$TARGET_BUILD_DIR/$INFOPLIST_PATH"
+else
+  # This sets NODE_BINARY, as it does for React Native's own build phase.
+  . "$REACT_NATIVE_PATH/scripts/xcode/with-environment.sh"
+  "$NODE_BINARY" "$SRCROOT/../../scripts/phone/releaseAddress.js"
 fi

@@ -8,6 +8,14 @@ import { silentReporter } from './silentReporter';
 import type { CrashReporter } from './types';
 import { withoutText } from './withoutText';
 
+interface Hermes {
+  enablePromiseRejectionTracker(options: {
+    allRejections: boolean;
+    onUnhandled(id: number, reason: unknown): void;
+    onHandled(): void;
+  }): void;
+}
+
 function startCrashlytics(): CrashReporter {
   const crashlytics = getCrashlytics();
 
@@ -18,11 +26,23 @@ function startCrashlytics(): CrashReporter {
     upload(__DEV__ ? error : withoutText(error), isFatal),
   );
 
+  const record = (error: unknown): void =>
+    recordError(crashlytics, withoutText(error));
+
+  // Crashlytics watches only a polyfill's promises. In a debug build React Native watches these.
+  if (!__DEV__) {
+    (HermesInternal as Hermes).enablePromiseRejectionTracker({
+      allRejections: true,
+      onUnhandled: (_id, reason) => record(reason),
+      onHandled() {},
+    });
+  }
+
   return {
     identify(userId) {
       void setUserId(crashlytics, userId ?? '');
     },
-    record: error => recordError(crashlytics, withoutText(error)),
+    record,
   };
 }
 
