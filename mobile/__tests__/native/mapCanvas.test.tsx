@@ -5,6 +5,7 @@ import {
   markerFeature,
   networkLayers,
 } from '../../src/services/map';
+import { markerImages } from '../../src/services/map/markerImages';
 import { lightTheme } from '../../src/theme';
 import { cameraStops } from './fakes/mapbox';
 import { markerOf, showMap, tapMap, until } from './phone';
@@ -26,6 +27,7 @@ function canvasProps(fields = {}) {
     label: 'Map',
     onPress: jest.fn(),
     onLongPress: jest.fn(),
+    onZoomGesture: jest.fn(),
     onPan: jest.fn(),
     onSettle: jest.fn(),
     ...fields,
@@ -69,7 +71,7 @@ test('every layer reaches native code in order, after its source and with bundle
   );
   expect(
     Object.keys(screen.UNSAFE_getByType('RNMBXImages').props.images),
-  ).toHaveLength(8);
+  ).toEqual(Object.keys(markerImages));
   complaints.forEach(spy => expect(spy).not.toHaveBeenCalled());
 });
 
@@ -111,6 +113,23 @@ test('it reports taps and the view, without waiting for tiles', async () => {
       ),
     }),
   );
+});
+
+test('a change of zoom is reported, and a drag is not', async () => {
+  const props = canvasProps();
+  await shown(props);
+  await showMap({ ...CENTRE, lat: 31.96 });
+  expect(props.onZoomGesture).not.toHaveBeenCalled();
+  await showMap(CENTRE, 17);
+  expect(props.onZoomGesture).toHaveBeenCalledTimes(1);
+});
+
+test("Mapbox's logo and attribution stay, on the server's own tiles too", async () => {
+  await shown(canvasProps());
+  expect(screen.UNSAFE_getByType('RNMBXMapView').props).toMatchObject({
+    logoEnabled: true,
+    attributionEnabled: true,
+  });
 });
 
 test('the camera moves only for a new focus, and sheds the padding of a fit', async () => {

@@ -12,6 +12,7 @@ import { launch, quit, see, showMap, tap, type, until } from './phone';
 
 const STREETS = 'mapbox://styles/mapbox/streets-v12';
 const PROGRESS = 'MapboxOfflineRegionProgress';
+const ERROR = 'MapboxOfflineRegionError';
 
 const folder = mkdtempSync(path.join(tmpdir(), 'waterops-phone-'));
 const mockServer = new RunningServer(folder, [
@@ -20,21 +21,19 @@ const mockServer = new RunningServer(folder, [
 ]);
 
 jest.mock('../../src/config', () => ({ serverUrl: mockServer.url }));
-jest.mock(
-  'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
-);
 jest.setTimeout(240_000);
 
 // Here the library's own offline manager runs, over this tile store.
 const regions = [];
 Object.assign(NativeModules.RNMBXModule, {
-  OfflineCallbackName: { Progress: PROGRESS },
+  OfflineCallbackName: { Progress: PROGRESS, Error: ERROR },
   OfflinePackDownloadState: { Complete: 'complete' },
 });
 NativeModules.RNMBXOfflineModule = strict('RNMBXOfflineModule', {
   ...emitterMethods,
   getPacks: async () => regions,
+  async pausePackDownload() {},
+  async resumePackDownload() {},
   async createPack(options) {
     regions.push(options);
     return options;
@@ -77,11 +76,11 @@ async function drawRectangle(sw, ne) {
   const properties = { center: sw, zoom: 13, bounds: { sw, ne } };
   act(() => maps()[1].props.onCameraChanged({ properties, gestures: {} }));
   // A map takes no taps until its camera has come to rest.
-  await until(() => {
-    press(ne);
-    screen.getByText('Now tap the opposite corner.');
-  });
+  await act(() => new Promise(rested => setTimeout(rested, 200)));
+  press(ne);
+  await see('Now tap the opposite corner.');
   press(sw);
+  await see('Tap the map to move the nearest corner.');
 }
 
 const shownStyle = () =>
@@ -126,6 +125,11 @@ test("a phone keeps Mapbox's streets offline only once it has saved an area", as
 
   arrive(1, 4);
   await see('25%');
+  const payload = { name: regions[0].name, message: 'Tile limit exceeded' };
+  act(() => DeviceEventEmitter.emit(ERROR, { payload }));
+  await see('Cause: Tile limit exceeded');
+  await see('Downloading');
+  await until(() => expect(DeviceEventEmitter.listenerCount(PROGRESS)).toBe(1));
   arrive(4, 4);
   await see('Saved');
   act(() => network.switchTo('none'));

@@ -1,4 +1,5 @@
 import type { Command } from 'commander';
+import type { FastifyPluginAsync } from 'fastify';
 import { addBasemapOptions } from '../basemap/options';
 import type { BasemapOptions } from '../basemap/options';
 import { isDemo } from '../store/counter';
@@ -6,11 +7,22 @@ import { addListenOptions } from './listenOptions';
 import type { ListenOptions } from './listenOptions';
 import { withStore } from '../cli/withStore';
 
+const warnOfNoToken: FastifyPluginAsync = async app => {
+  app.addHook('onListen', async () =>
+    app.log.warn(
+      'No Mapbox token: the phone apps will show no map, though search, lists and every action work. Give --mapbox-token or MAPBOX_TOKEN. Browsers need none.',
+    ),
+  );
+};
+
 async function serve(options: ListenOptions & BasemapOptions): Promise<void> {
   const { runServer } = await import('./runServer');
   const { openBasemap } = await import('../basemap/openBasemap');
   const { basemapRoutes } = await import('../basemap/routes');
-  const plugins = [basemapRoutes(await openBasemap(options))];
+  const plugins = [
+    basemapRoutes(await openBasemap(options)),
+    ...(options.mapboxToken ? [] : [warnOfNoToken]),
+  ];
   await withStore(async store => {
     if (await isDemo(store)) {
       throw new Error(

@@ -92,6 +92,12 @@ class FakePack {
     }
   }
 
+  /** The library gives up. A legacy pack tells no one. */
+  fail(message) {
+    this.active = false;
+    this.onError?.(this, { name: this.options.name, message });
+  }
+
   async status() {
     // Android replaces its record of a tile store pack, and with it the means to cancel.
     this.canPause = this.isLegacy;
@@ -119,7 +125,7 @@ function manager(isLegacy) {
     return pack?.isLegacy === isLegacy ? pack : undefined;
   };
   return {
-    async createPack(options, listener) {
+    async createPack(options, listener, onError) {
       requireToken();
       const { name, styleURL, bounds, minZoom, maxZoom } = options;
       const [[west, south], [east, north]] = bounds;
@@ -133,7 +139,7 @@ function manager(isLegacy) {
         throw new Error(`Offline pack with name ${name} already exists.`);
       }
       const pack = new FakePack(options, isLegacy);
-      pack.listener = isLegacy ? undefined : listener;
+      Object.assign(pack, isLegacy ? {} : { listener, onError });
       mapboxState.packs.set(name, pack);
     },
 
@@ -158,13 +164,13 @@ export const offlineManagerLegacy = manager(true);
 
 export const offlineManager = {
   ...manager(false),
-  async subscribe(name, listener) {
-    mapboxState.packs.get(name).listener = listener;
+  async subscribe(name, listener, onError) {
+    Object.assign(mapboxState.packs.get(name), { listener, onError });
   },
   unsubscribe(name) {
     const pack = mapboxState.packs.get(name);
     if (pack) {
-      pack.listener = undefined;
+      pack.listener = pack.onError = undefined;
     }
   },
 };

@@ -7,6 +7,7 @@ import {
 } from '../../native/fakes/mapboxOffline';
 import {
   addArea,
+  currentAreas,
   removeArea,
   resumeArea,
 } from '../../../src/services/basemap/downloads';
@@ -38,7 +39,7 @@ let ports;
 let freeBytes;
 
 const area = async (id = 'a') =>
-  (await readAreas(ports.db)).find(stored => stored.id === id);
+  (await currentAreas(ports.db)).find(stored => stored.id === id);
 const pack = (id = 'a') => mapboxState.packs.get(id);
 const wait = seconds => jest.advanceTimersByTimeAsync(seconds * 1_000);
 
@@ -107,13 +108,35 @@ describe.each([
     const begun = pack();
     await arrive(40, 100);
     await wait(30);
-    expect(await area()).toMatchObject({ state: 'interrupted', done: 40 });
+    expect(await area()).toMatchObject({ state: 'retrying', done: 40 });
     expect(begun.active).toBe(false);
 
     await resume();
     await arrive(100, 100);
     expect((await area()).state).toBe('saved');
     expect(pack()).toBe(begun);
+  });
+
+  test('that the library gives up stops reading as downloading, and is tried again', async () => {
+    await begin(offer);
+    await arrive(40, 100);
+    pack().fail('HTTP status code 502');
+    await wait(1);
+    expect(await area()).toMatchObject({
+      state: 'retrying',
+      cause: isLegacy ? '' : 'HTTP status code 502',
+    });
+
+    await wait(2);
+    await arrive(100, 100);
+    expect(await area()).toMatchObject({ state: 'saved', cause: undefined });
+  });
+
+  test('that keeps failing is left for Resume in the end', async () => {
+    await begin(offer);
+    await wait(3_600);
+    expect((await area()).state).toBe('interrupted');
+    expect(jest.getTimerCount()).toBe(0);
   });
 
   test('that finished unheard is found to be whole', async () => {
@@ -154,6 +177,11 @@ describe.each([
   });
 });
 
+test('a download that an earlier run of the app began does not read as under way', async () => {
+  await addArea(ports, 'old', 'Old', planArea(BBOX, tiles));
+  expect((await area('old')).state).toBe('interrupted');
+});
+
 test('an area over the limit is refused before any pack is made', async () => {
   const plan = planArea([35, 31, 36, 32], renderer.sourceOf(hosted));
   await expect(addArea(ports, 'a', 'Huge', plan)).rejects.toThrow('tooLarge');
@@ -175,9 +203,10 @@ test("the map token goes only to our server's basemap, and follows a renewal", a
   expect(telemetrySettings).toEqual([false]);
 });
 
-test('with no token the phone says so, and its blank style needs no network', async () => {
+test('with no token the phone says so and gives Mapbox none, and a blank style needs no network', async () => {
   const nothing = { tiles: null, mapboxToken: null, mapboxStyle: null };
   await renderer.authorise(nothing, 'map-token');
+  expect(mapboxState.accessToken).toBeNull();
   expect(renderer.problemOf(nothing)).toBe('missingToken');
   expect(renderer.problemOf(own)).toBeNull();
   expect(JSON.stringify(renderer.styleOf(nothing, LOOK, false))).not.toMatch(

@@ -19,13 +19,11 @@ export async function fetchMapFile(
     signal: AbortSignal.any([signal, AbortSignal.timeout(TIMEOUT_MS)]),
   });
   // A captive portal answers everything with a page, which must never be kept as a tile.
+  const [type] = (response.headers.get('content-type') ?? '').split(';');
   const isMapFile =
-    response.status === 204 ||
-    /^(image\/|application\/x-protobuf)/.test(
-      response.headers.get('content-type') ?? '',
-    );
+    response.status === 204 || /^(image\/|application\/x-protobuf)/.test(type);
   if (!response.ok || !isMapFile) {
-    throw new Error(`The server did not send a map file (${response.status}).`);
+    throw new Error(`HTTP ${response.status} ${type}`);
   }
   return response.arrayBuffer();
 }

@@ -18,7 +18,34 @@ interface Run {
   ended: Promise<void>;
 }
 
+interface Failure {
+  cause: string;
+  /** In a row, with nothing arriving in between. */
+  count: number;
+  retry?: ReturnType<typeof setTimeout>;
+}
+
+/** After the last, a download waits for Resume, a new connection or the next start. */
+const RETRY_SECONDS = [2, 5, 15, 60, 300];
+
 const runs = new Map<string, Run>();
+const failures = new Map<string, Failure>();
+
+function forgetFailure(id: string): void {
+  clearTimeout(failures.get(id)?.retry);
+  failures.delete(id);
+}
+
+/** A download that the app's end cut short is still stored as under way. */
+export async function currentAreas(db: LocalDatabase): Promise<OfflineArea[]> {
+  return (await readAreas(db)).map(area => {
+    const { id, state } = area;
+    const isUnderWay = state === 'downloading' || state === 'retrying';
+    return isUnderWay && !runs.has(id) && !failures.get(id)?.retry
+      ? { ...area, state: 'interrupted' }
+      : { ...area, cause: failures.get(id)?.cause };
+  });
+}
 
 /** A platform that cannot tell is trusted to fail the write instead. */
 export function isShortOfSpace(freeBytes: number | null): boolean {
@@ -26,10 +53,13 @@ export function isShortOfSpace(freeBytes: number | null): boolean {
 }
 
 async function download(
-  { db, packs, disk, onChange }: DownloadPorts,
+  ports: DownloadPorts,
   id: string,
   signal: AbortSignal,
 ): Promise<void> {
+  const { db, packs, disk, onChange } = ports;
+  let failureCount = failures.get(id)?.count ?? 0;
+  forgetFailure(id);
   const area = (await readAreas(db)).find(stored => stored.id === id);
   if (!area || area.state === 'saved') {
     return;
@@ -49,6 +79,7 @@ async function download(
     await packs.download(
       area,
       async progress => {
+        failureCount = progress.done > area.done ? 0 : failureCount;
         await note(progress);
         if (progress.done < progress.total) {
           await requireSpace();
@@ -57,9 +88,20 @@ async function download(
       signal,
     );
     await note({ state: 'saved', downloadedAt: new Date().toISOString() });
-  } catch {
-    const isFull = isShortOfSpace(await disk.freeBytes());
-    await note({ state: isFull ? 'noSpace' : 'interrupted' });
+  } catch (error) {
+    if (isShortOfSpace(await disk.freeBytes())) {
+      await note({ state: 'noSpace' });
+    } else if (!signal.aborted) {
+      const seconds = RETRY_SECONDS.at(failureCount);
+      // If the database has closed by then, the next start carries on.
+      const retry = (): unknown => resumeArea(ports, id).catch(() => undefined);
+      failures.set(id, {
+        cause: error instanceof Error ? error.message : '',
+        count: seconds ? failureCount + 1 : 0,
+        retry: seconds ? setTimeout(retry, seconds * 1_000) : undefined,
+      });
+      await note({ state: seconds ? 'retrying' : 'interrupted' });
+    }
   }
 }
 
@@ -117,6 +159,7 @@ export function removeArea(
   running?.controller.abort();
   return runAlone(area.id, async () => {
     await Promise.allSettled([running?.ended]);
+    forgetFailure(area.id);
     // Should the app die halfway, the area must not pass for saved.
     await updateArea(db, area.id, { state: 'interrupted', done: 0, bytes: 0 });
     await packs.remove(area);

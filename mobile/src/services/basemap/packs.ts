@@ -3,6 +3,7 @@ import { serverUrl } from '../../config';
 import type { OfflineArea, Packs, Progress } from './types';
 
 interface NativeStatus {
+  state: number | string;
   completedResourceCount: number;
   requiredResourceCount: number;
   completedResourceSize: number;
@@ -10,12 +11,14 @@ interface NativeStatus {
 
 /** A native download under way. */
 interface Transfer {
+  /** Rejects once the library has given the download up. */
   latestStatus(): Promise<NativeStatus | undefined>;
   pack: { status(): Promise<NativeStatus>; pause(): Promise<void> };
 }
 
 const POLL_MS = 1_000;
 const POLLS_UNTIL_STALLED = 30;
+const LEGACY_INACTIVE = 0;
 
 // `offlineManager` fetches only what Mapbox hosts, and reports success without the rest.
 const isHosted = ({ sourceId }: OfflineArea): boolean =>
@@ -38,21 +41,32 @@ function packOptions(
   };
 }
 
-/** It listens, since on Android asking for the status forgets how to pause. */
+/** It listens, since asking for the status forgets how to pause. */
 async function startHosted(area: OfflineArea): Promise<Transfer> {
   let latest: NativeStatus | undefined;
   const listener = (_pack: unknown, status: NativeStatus): void => {
     latest = status;
   };
+  let failure: Error | undefined;
+  const onError = (_pack: unknown, { message }: { message: string }): void => {
+    failure = new Error(message);
+  };
   const begun = await offlineManager.getPack(area.id);
   if (begun) {
-    await offlineManager.subscribe(area.id, listener);
+    await offlineManager.subscribe(area.id, listener, onError);
     await begun.resume();
   } else {
-    await offlineManager.createPack(packOptions(area, area.sourceId), listener);
+    await offlineManager.createPack(
+      packOptions(area, area.sourceId),
+      listener,
+      onError,
+    );
   }
   const pack = begun ?? (await offlineManager.getPack(area.id))!;
-  return { pack, latestStatus: async () => latest };
+  return {
+    pack,
+    latestStatus: async () => (failure ? Promise.reject(failure) : latest),
+  };
 }
 
 async function startSelfHosted(area: OfflineArea): Promise<Transfer> {
@@ -79,7 +93,7 @@ function progressOf(status: NativeStatus): Progress {
 const isWhole = ({ done, total }: Progress): boolean =>
   total > 0 && done >= total;
 
-/** False if it was told to stop, or nothing arrived for a while. */
+/** False if it was told to stop, has stopped by itself, or nothing arrived for a while. */
 async function followUntilWhole(
   { latestStatus }: Transfer,
   report: (progress: Progress) => Promise<void>,
@@ -96,6 +110,8 @@ async function followUntilWhole(
       if (isWhole(progress)) {
         return true;
       }
+    } else if (status?.state === LEGACY_INACTIVE) {
+      break;
     }
   }
   return false;
@@ -118,7 +134,8 @@ export const packs: Packs = {
       // A pack that was whole from the start sends no event.
       const last = progressOf(await transfer.pack.status());
       if (!isWhole(last)) {
-        throw new Error('The download stopped before it was whole.');
+        // No message: an area's row would show it, and the library gave no cause.
+        throw new Error();
       }
       await report(last);
     }

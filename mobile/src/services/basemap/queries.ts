@@ -1,5 +1,6 @@
 import type { BasemapOffer, Bbox } from '@waterops/domain';
 import { localApi, localQuery } from '../state';
+import { currentAreas } from './downloads';
 import { readAreas, readOffer } from './records';
 import { renderer } from './renderer';
 
@@ -13,7 +14,7 @@ export interface BasemapState {
 export const { useBasemapStateQuery, useOfflineAreasQuery } =
   localApi.injectEndpoints({
     endpoints: build => ({
-      offlineAreas: localQuery(build, ['offlineAreas'], db => readAreas(db)),
+      offlineAreas: localQuery(build, ['offlineAreas'], db => currentAreas(db)),
       basemapState: localQuery(
         build,
         ['offlineAreas'],

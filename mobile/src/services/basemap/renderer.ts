@@ -7,8 +7,6 @@ import { BASEMAP_FONT, basemapStyle, offlineLimits } from '@waterops/domain';
 import { serverUrl } from '../../config';
 import type { Renderer } from './types';
 
-// Android's map view throws when it has no token at all.
-const NO_TOKEN = 'pk.none';
 const BUNDLED_GLYPHS = 'asset://glyphs/{fontstack}/{range}.pbf';
 // A font of the street style, so that every saved area has its glyphs.
 const MAPBOX_FONT = ['DIN Pro Medium', 'Arial Unicode MS Regular'];
@@ -26,7 +24,11 @@ let isTelemetryOff = false;
 
 export const renderer: Renderer = {
   async authorise({ mapboxToken }, mapToken) {
-    await setAccessToken(mapboxToken ?? NO_TOKEN);
+    // Mapbox licenses its library only for use with an account's token.
+    if (!mapboxToken) {
+      return;
+    }
+    await setAccessToken(mapboxToken);
     if (!isTelemetryOff) {
       setTelemetryEnabled(false);
       isTelemetryOff = true;

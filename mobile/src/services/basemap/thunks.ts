@@ -40,6 +40,9 @@ export function refreshBasemap(mapToken: string): AppThunk<Promise<boolean>> {
     await storeOffer(ports.db, offer);
     ports.onChange();
     await renderer.authorise(offer, mapToken);
+    if (renderer.problemOf(offer)) {
+      return;
+    }
     const sourceId = renderer.sourceOf(offer)?.id;
     const unfinished = (await readAreas(ports.db)).filter(
       area => area.state !== 'saved' && area.sourceId === sourceId,

@@ -41,7 +41,8 @@ export interface Progress {
   bytes: number;
 }
 
-export type AreaState = 'downloading' | 'interrupted' | 'noSpace' | 'saved';
+export type AreaState =
+  'downloading' | 'retrying' | 'interrupted' | 'noSpace' | 'saved';
 
 export interface OfflineArea extends Progress {
   id: string;
@@ -53,6 +54,8 @@ export interface OfflineArea extends Progress {
   tileCount: number;
   state: AreaState;
   downloadedAt: string | null;
+  /** Why its download last stopped, in the server's or the map library's words. It is not stored. */
+  cause?: string;
 }
 
 /** Where a platform keeps saved tiles. Each area's are its own to delete. */

@@ -25,6 +25,10 @@ export function useBasemap({
   );
 
   return useMemo(() => {
+    // A phone can draw nothing before the server has given it a token.
+    if (!state?.offer && renderer.problemOf(NO_OFFER)) {
+      return undefined;
+    }
     const source = renderer.sourceOf(drawn);
     return (
       state && {

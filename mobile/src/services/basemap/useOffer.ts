@@ -31,12 +31,16 @@ export function useOffer(): {
     }),
   });
   const [state, setState] = useState<BasemapState>();
+  // Until the server has answered once, each sync is a reason to ask again.
+  const unansweredAt = useAppSelector(root =>
+    stored?.offer === null ? selectConnection(root).lastSyncAt : null,
+  );
 
   useEffect(() => {
     if (isOnline && mapToken) {
       void dispatch(refreshBasemap(mapToken));
     }
-  }, [dispatch, isOnline, mapToken]);
+  }, [dispatch, isOnline, mapToken, unansweredAt]);
 
   useEffect(() => {
     if (stored) {

@@ -60,6 +60,7 @@ export function MapCanvas({
   label,
   onPress,
   onLongPress,
+  onZoomGesture,
   onPan,
   onSettle,
   onStyleStall,
@@ -68,6 +69,7 @@ export function MapCanvas({
   // The camera is mounted only after layout, and must then start at the latest focus.
   const opening = useMemo(() => stopFor(focus), [focus]);
   const shownFocus = useRef(focus);
+  const lastZoom = useRef<number>(undefined);
   const restTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const styleTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const isMapboxStyle = typeof basemapStyle === 'string';
@@ -106,6 +108,10 @@ export function MapCanvas({
 
   const followCamera = (state: MapState): void => {
     const viewport = viewportOf(state);
+    if (viewport.zoom !== (lastZoom.current ?? viewport.zoom)) {
+      onZoomGesture();
+    }
+    lastZoom.current = viewport.zoom;
     if (state.gestures.isGestureActive) {
       onPan(viewport);
     }
@@ -124,9 +130,9 @@ export function MapCanvas({
       rotateEnabled={false}
       pitchEnabled={false}
       scaleBarEnabled={false}
-      logoEnabled={isMapboxStyle}
+      logoEnabled
       logoPosition={LOGO_POSITION}
-      attributionEnabled={isMapboxStyle}
+      attributionEnabled
       attributionPosition={CREDITS_POSITION}
       onCameraChanged={followCamera}
       onDidFinishLoadingStyle={() => clearTimeout(styleTimer.current)}

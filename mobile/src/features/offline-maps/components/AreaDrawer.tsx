@@ -3,6 +3,7 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { joinFacts, useTranslation } from '../../../i18n';
+import type { TFunction } from '../../../i18n';
 import { saveOfflineArea } from '../../../services/basemap';
 import type { OfflineArea, TileSource } from '../../../services/basemap';
 import { useAppDispatch } from '../../../services/state';
@@ -25,6 +26,15 @@ interface AreaDrawerProps {
   onClose(): void;
 }
 
+function unusedName(t: TFunction, areas: OfflineArea[]): string {
+  for (let number = areas.length + 1; ; number += 1) {
+    const name = t('offlineMaps.naming.suggestion', { number });
+    if (!areas.some(area => area.name === name)) {
+      return name;
+    }
+  }
+}
+
 /** Drawn by taps, since a drag has to move the map and is hard in gloves. */
 export function AreaDrawer({
   source,
@@ -40,9 +50,7 @@ export function AreaDrawer({
     areas,
   );
   const [isNaming, setNaming] = useState(false);
-  const [suggestion] = useState(() =>
-    t('offlineMaps.naming.suggestion', { number: areas.length + 1 }),
-  );
+  const [suggestion] = useState(() => unusedName(t, areas));
   const limit = number(offlineLimits.tilesPerArea);
   const summary = joinFacts(
     amounts.tiles(plan?.tileCount ?? 0),

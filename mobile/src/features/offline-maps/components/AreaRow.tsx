@@ -30,6 +30,7 @@ const standingTones: Record<AreaStanding, Tone> = {
   saved: 'success',
   downloading: 'brand',
   waiting: 'neutral',
+  retrying: 'warning',
   interrupted: 'warning',
   noSpace: 'danger',
   outdated: 'warning',
@@ -47,6 +48,7 @@ export function AreaRow({
   const [isConfirming, setConfirming] = useState(false);
   const { name, done, total, downloadedAt } = area;
   const isUnfinished = standing !== 'saved' && standing !== 'outdated';
+  const isStopped = ['retrying', 'interrupted', 'noSpace'].includes(standing);
   const question = isUnfinished ? 'confirmCancel' : 'confirmDelete';
 
   return (
@@ -89,7 +91,12 @@ export function AreaRow({
             {t('offlineMaps.outdatedHint')}
           </AppText>
         )}
-        {(standing === 'interrupted' || standing === 'noSpace') && (
+        {isStopped && area.cause ? (
+          <AppText variant="caption" tone="muted">
+            {t('offlineMaps.cause', { cause: area.cause })}
+          </AppText>
+        ) : null}
+        {isStopped && (
           <PushButton
             variant="tinted"
             icon="download-outline"

@@ -60,7 +60,7 @@ export function useOfflineMaps(): OfflineMaps {
       if (source !== undefined && sourceId !== source?.id) {
         return 'outdated';
       }
-      return isOnline || state === 'saved' ? state : 'waiting';
+      return (isOnline && !problem) || state === 'saved' ? state : 'waiting';
     },
     reload: refetch,
     resume: ({ id }) => dispatch(resumeOfflineArea(id)),
