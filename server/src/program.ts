@@ -5,16 +5,16 @@ import { registerCheckCommand } from './check/command';
 import { registerDemoCommand } from './demo/command';
 import { registerExportCommand } from './export/command';
 import { registerImportCommand } from './import/command';
+import { registerStaffCommands } from './staff/command';
 import { registerTraceCommand } from './trace/command';
 import { registerServeCommand } from './serve/command';
-import { registerUserCommands } from './cli/userCommands';
 import { registerZoneCommands } from './cli/zoneCommands';
 
 const commandGroups: ((program: Command) => void)[] = [
   registerServeCommand,
   registerDemoCommand,
   registerZoneCommands,
-  registerUserCommands,
+  registerStaffCommands,
   registerImportCommand,
   registerExportCommand,
   registerBackupCommands,

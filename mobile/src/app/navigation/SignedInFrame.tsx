@@ -10,7 +10,7 @@ import type {
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AlertBell, AlertNotice } from '../../features/alerts';
-import { LastDayNotice } from '../../features/auth';
+import { AccessNotice, DraftNotice, LastDayNotice } from '../../features/auth';
 import {
   ConnectionBanner,
   RejectionNotice,
@@ -57,9 +57,11 @@ export function SignedInFrame({
             <AlertNotice />
             <StorageNotice />
             <LastDayNotice />
+            <AccessNotice />
             {!isOnQueue && <RejectionNotice onReview={openQueue} />}
           </ScrollView>
         )}
+        <DraftNotice screen={state.routes[state.index].name} />
       </View>
       <View role="main" style={styles.fill}>
         {children}
