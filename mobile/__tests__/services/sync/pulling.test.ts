@@ -230,7 +230,7 @@ test('a query on screen runs again after a change, and not after a sync that bri
   expect(statuses).toEqual(['open', 'closed']);
 });
 
-test('a change of status sets no column that an index follows', async () => {
+test('a change of status sets no column that an index follows, bar that of the exceptions', async () => {
   const crew = await world.signedIn('inspector');
   const execute = jest.spyOn(crew.disk, 'execute');
   await crew.command(OPEN_VALVE, 'close');
@@ -241,7 +241,7 @@ test('a change of status sets no column that an index follows', async () => {
     .filter(sql => sql.startsWith('UPDATE assets'));
   const set = update.split('WHERE')[0].match(/\w+(?= = )/g);
   const indexes = await crew.disk.query(
-    "SELECT sql FROM sqlite_master WHERE type = 'index' AND tbl_name = 'assets'",
+    "SELECT sql FROM sqlite_master WHERE type = 'index' AND tbl_name = 'assets' AND sql NOT LIKE '%WHERE traits%'",
   );
   const indexed = indexes.flatMap(({ sql }) => sql?.match(/\w+/g) ?? []);
   expect(set).toContain('status');

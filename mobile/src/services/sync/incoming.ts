@@ -21,7 +21,7 @@ type Replacing = 'older' | 'same';
  */
 function comparedColumns(collection: Collection): string {
   if (collection === 'assets') {
-    return 'id, version, code, band, cell';
+    return 'id, version, type, code, band, cell';
   }
   return collectionEntry(collection).nature === 'versioned'
     ? 'id, version'

@@ -130,9 +130,6 @@ export function ConnectionBanner({
                 </AppText>
               </>
             )}
-            {errorWords && (
-              <Badge tone="danger" icon="alert-circle" label={errorWords} />
-            )}
           </WrapRow>
           {ageWords && (
             <AppText variant="caption" tone={tone ?? 'muted'} numberOfLines={1}>
@@ -140,7 +137,11 @@ export function ConnectionBanner({
             </AppText>
           )}
         </View>
-        <Icon name="chevron-forward" size={16} color={ink} />
+        {errorWords ? (
+          <Badge tone="danger" icon="alert-circle" label={errorWords} />
+        ) : (
+          <Icon name="chevron-forward" size={16} color={ink} />
+        )}
       </Touchable>
       {trailing}
       {firstSyncProgress !== null && (
@@ -168,7 +169,8 @@ const useStyles = themedStyles(({ colors, tones }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    paddingHorizontal: space.lg,
+    paddingStart: space.lg,
+    paddingEnd: space.sm,
   },
   words: { flexGrow: 1, flexShrink: 1 },
   headline: { rowGap: 0 },
