@@ -138,7 +138,9 @@ export function ConnectionBanner({
           )}
         </View>
         {errorWords ? (
-          <Badge tone="danger" icon="alert-circle" label={errorWords} />
+          <View>
+            <Badge tone="danger" icon="alert-circle" label={errorWords} />
+          </View>
         ) : (
           <Icon name="chevron-forward" size={16} color={ink} />
         )}
