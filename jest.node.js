@@ -3,8 +3,6 @@ const esModules = [
   '@mapbox',
   '@maplibre',
   '@protomaps',
-  '@tmcw',
-  'but-unzip',
   'cheap-ruler',
   'content-disposition',
   'cookie',
@@ -12,7 +10,6 @@ const esModules = [
   'flatqueue',
   'geojson-vt',
   'pbf',
-  'shpjs',
 ];
 
 /** Shared by the suites that run in plain Node. */

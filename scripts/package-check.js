@@ -86,21 +86,12 @@ async function checkServesApp(subcommand) {
 function checkImports() {
   fs.writeFileSync(
     path.join(folder, 'valves.csv'),
-    'code,lng,lat\nV-1,250000,3575000\n',
+    'code,lng,lat\nV-1,35.91,31.95\n',
   );
   run(command, ['zone', 'add', 'north', 'North'], inFolder);
   run(
     command,
-    [
-      'import',
-      'valves.csv',
-      '--as',
-      'valve',
-      '--zone',
-      'north',
-      '--crs',
-      'EPSG:32637',
-    ],
+    ['import', 'valves.csv', '--as', 'valve', '--zone', 'north'],
     inFolder,
   );
 }

@@ -1,10 +1,19 @@
 import Papa from 'papaparse';
-import { command, edit, newAsset, newLine, report } from '../support/items';
+import {
+  at,
+  command,
+  edit,
+  newAsset,
+  newLine,
+  report,
+  update,
+} from '../support/items';
 import { waterops } from '../support/processes';
 import { startTestServer } from '../support/testServer';
 import { cityOn, counts, emptyCity, pick, valveRows } from './support/city';
 
-const FIELDS = 'code type name zoneId lat lng status retired points diameterMm';
+const FIELDS =
+  'code type name zoneId lat lng status retired points diameterMm kind kindLabel normalStatus turns closes locationNote inlet attributes';
 const essentials = records => pick(records, ...FIELDS.split(' '));
 const rowsOf = csv =>
   Papa.parse(csv, { header: true, skipEmptyLines: true }).data;
@@ -29,7 +38,24 @@ beforeEach(async () => {
   const place = { lat: -1.0908877123456, lng: -35.87 };
   const points = [place, { lat: -1.1, lng: -35.88 }];
   valve = await manager.save(
-    newAsset({ code: '-7', name: '=HYPERLINK("x");@y', ...place }),
+    newAsset({
+      code: '-7',
+      name: '=HYPERLINK("x");@y',
+      ...place,
+      kind: 'washout',
+      kindLabel: 'Gate',
+      normalStatus: 'open',
+      diameterMm: 1200,
+      turns: 1.125,
+      closes: 'anticlockwise',
+      locationNote: '-2 m\nمن الباب',
+      attributes: {
+        status: 'In service',
+        Lat: '=1',
+        id: '7',
+        '@owner': 'البلدية',
+      },
+    }),
   );
   await manager.send(
     newAsset({
@@ -38,7 +64,13 @@ beforeEach(async () => {
       status: 'running',
       ...place,
     }),
-    newLine({ points, diameterMm: 110, zoneId: 'south' }),
+    newLine({
+      points,
+      diameterMm: 110,
+      zoneId: 'south',
+      inlet: true,
+      attributes: { name: 'Ring' },
+    }),
   );
   for (const item of [
     newAsset({ name: "'+1", ...place }),
@@ -114,6 +146,32 @@ test('reports and commands carry their asset, its place and their author', async
     { properties: { state: 'rejected', issuedByName: 'Test manager' } },
   ]);
 });
+
+test('a period takes whole days, and a report on a line has its own place', async () => {
+  const [line] = await city.lines();
+  const onLine = { assetId: undefined, lineId: line.id, ...line.points[1] };
+  const filed = report(valve, { ...onLine, createdAt: at(-721) });
+  await manager.send(
+    report(valve, { createdAt: at(-2161) }),
+    filed,
+    report(valve, { createdAt: at(-720) }),
+    update(filed, { statusChange: 'resolved' }),
+  );
+  const run = (...period) =>
+    waterops(server.database, ['export', 'reports', ...period]);
+  const { stdout } = await run('--from=2026-02-28', '--to=2026-02-28');
+  expect(rowsOf(stdout)).toMatchObject([
+    {
+      assetCode: '',
+      lineCode: line.code,
+      zoneId: line.zoneId,
+      lat: '-1.1',
+      lng: '-35.88',
+      resolvedAt: at(0),
+    },
+  ]);
+  expect((await run('--from=01/02/2026')).stderr).toContain('like 2027-01-31');
+}, 30_000);
 
 test('an export is whole with no records and with several pages of them', async () => {
   const other = await emptyCity();

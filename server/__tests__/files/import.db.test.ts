@@ -92,10 +92,11 @@ test('a retired asset stays retired, and a valve does not become a well', async 
   const retyped = await city.import('a.csv', 'code,lat,lng\nV-2,31.9,35.9', {
     as: 'well',
   });
-  expect([renamed, retyped].flatMap(causes)).toEqual([
-    '2: V-1 is retired, so its name cannot change',
-    '2: code V-2 already belongs to a valve',
+  expect(pick(renamed.differences, 'outcome', 'code', 'field')).toEqual([
+    ['clash', 'V-1', 'retired'],
   ]);
+  expect((await city.assets())[0].name).toBe('Market');
+  expect(causes(retyped)).toEqual(['2: code V-2 already belongs to a valve']);
 });
 
 test('an edit that clashes with the import takes all of it back', async () => {

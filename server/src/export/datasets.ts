@@ -1,14 +1,13 @@
-import { fieldsOf } from '@waterops/domain';
+import { collectionEntry, fieldsOf } from '@waterops/domain';
 import type { Cell, Collection } from '@waterops/domain';
 import type { LineString, Point } from 'geojson';
+import { sql } from 'kysely';
 import { fromCollection } from '../store/records';
 import type { Reader } from '../store/types';
-import type { ExportSubject } from './choices';
-
-type Value = Cell | boolean;
+import type { ExportOptions, ExportSubject } from './choices';
 
 interface ExportRow {
-  properties: Record<string, Value>;
+  properties: Record<string, unknown>;
   geometry: Point | LineString;
 }
 
@@ -16,59 +15,110 @@ interface Dataset {
   collection: Collection;
   /** A unique, indexed column to page by. */
   order: 'code' | 'seq';
+  /** The time that `--from` and `--to` go by. */
+  time: string;
   /** Each column that holds a user's id gets another with their name. */
   people: string[];
+  /** Other tables, each with the column that holds its id. */
+  joins: Record<string, string>;
+  /** Columns from those tables. The first that has a value is taken. */
+  joined: Record<string, string[]>;
 }
 
 const PAGE_SIZE = 500;
-const FLAGS = ['retired', 'underMaintenance'];
+
+const network = {
+  order: 'code',
+  time: 'updatedAt',
+  joins: { importedRows: 'id' },
+  joined: { key: ['importedRows.key'] },
+} satisfies Partial<Dataset>;
 
 const datasets: Record<ExportSubject, Dataset> = {
-  assets: { collection: 'assets', order: 'code', people: ['statusBy'] },
-  lines: { collection: 'waterLines', order: 'code', people: [] },
+  assets: { ...network, collection: 'assets', people: ['statusBy'] },
+  lines: { ...network, collection: 'waterLines', people: [] },
   reports: {
     collection: 'reports',
     order: 'seq',
+    time: 'createdAt',
     people: ['createdBy', 'assigneeId'],
+    joins: { assets: 'assetId', waterLines: 'lineId' },
+    joined: {
+      assetCode: ['assets.code'],
+      lineCode: ['waterLines.code'],
+      zoneId: ['assets.zoneId', 'waterLines.zoneId'],
+      lat: ['reports.lat', 'assets.lat'],
+      lng: ['reports.lng', 'assets.lng'],
+    },
   },
-  commands: { collection: 'commands', order: 'seq', people: ['issuedBy'] },
+  commands: {
+    collection: 'commands',
+    order: 'seq',
+    time: 'issuedAt',
+    people: ['issuedBy'],
+    joins: { assets: 'assetId' },
+    joined: {
+      assetCode: ['assets.code'],
+      zoneId: ['assets.zoneId'],
+      lat: ['assets.lat'],
+      lng: ['assets.lng'],
+    },
+  },
 };
 
-const nameColumn = (person: string): string =>
-  `${person.replace(/Id$/, '')}Name`;
-
-/** Column names, each with the SQL reference that fills it. */
-function referencesOf({ collection, people }: Dataset): Map<string, string> {
+/** Column names, each with the SQL references that fill it. */
+function referencesOf({
+  collection,
+  people,
+  joined,
+}: Dataset): Record<string, string[]> {
   const fields: string[] = fieldsOf(collection);
-  const references = new Map<string, string>();
+  const references: Record<string, string[]> = {};
   for (const field of fields) {
-    references.set(field, `${collection}.${field}`);
+    const stem = field.replace(/Id$/, '');
+    references[field] = [`${collection}.${field}`];
     if (people.includes(field)) {
-      references.set(nameColumn(field), `${field}User.fullName`);
+      references[`${stem}Name`] = [`${field}User.fullName`];
     }
-    if (field === 'assetId') {
-      references.set('assetCode', 'assets.code');
-    }
-  }
-  if (references.has('assetId')) {
-    for (const field of ['zoneId', 'lat', 'lng']) {
-      references.set(field, `assets.${field}`);
+    if (`${stem}Code` in joined) {
+      references[`${stem}Code`] = joined[`${stem}Code`];
     }
   }
-  return references;
+  return { ...references, ...joined };
 }
 
-/** A line's points are left to its geometry. */
+/** Without a line's points, which are its geometry, and the attributes, which vary. */
 export function columnsOf(subject: ExportSubject): string[] {
-  return [...referencesOf(datasets[subject]).keys()].filter(
-    column => column !== 'points',
+  return Object.keys(referencesOf(datasets[subject])).filter(
+    column => column !== 'points' && column !== 'attributes',
   );
 }
 
-function toExportRow({ points, ...stored }: Record<string, Cell>): ExportRow {
-  const properties: Record<string, Value> = stored;
-  for (const flag of FLAGS.filter(name => name in stored)) {
-    properties[flag] = Boolean(stored[flag]);
+export async function attributeHeadings(
+  { db }: Reader,
+  subject: ExportSubject,
+): Promise<string[]> {
+  const { collection } = datasets[subject];
+  if (!('attributes' in collectionEntry(collection).codecs)) {
+    return [];
+  }
+  const { rows } = await sql<{ key: string }>`
+    select distinct key from ${sql.table(collection)}, json_each(json(attributes))
+  `.execute(db);
+  return rows.map(({ key }) => key).sort();
+}
+
+function toExportRow(
+  collection: Collection,
+  { points, ...stored }: Record<string, Cell>,
+): ExportRow {
+  const properties: ExportRow['properties'] = stored;
+  for (const [field, codec] of Object.entries(
+    collectionEntry(collection).codecs,
+  )) {
+    if (field in stored) {
+      properties[field] = codec.decode(stored[field]);
+    }
   }
   return {
     properties,
@@ -85,24 +135,38 @@ function toExportRow({ points, ...stored }: Record<string, Cell>): ExportRow {
 export async function* readPages(
   reader: Reader,
   subject: ExportSubject,
+  { from, to }: ExportOptions,
 ): AsyncGenerator<ExportRow[]> {
   const dataset = datasets[subject];
-  const references = referencesOf(dataset);
-  const key = `${dataset.collection}.${dataset.order}`;
-  let query = fromCollection(reader, dataset.collection);
-  if (references.has('assetId')) {
-    query = query.innerJoin('assets', 'assets.id', 'assetId') as typeof query;
-  }
-  for (const person of dataset.people) {
+  const { collection } = dataset;
+  const key = `${collection}.${dataset.order}`;
+  // An expression, or the database would follow an index on the time and sort the whole period for each page.
+  const time = sql`(${sql.ref(`${collection}.${dataset.time}`)} || '')`;
+  const joins = [
+    ...Object.entries(dataset.joins).map(([table, field]) => [
+      table,
+      table,
+      field,
+    ]),
+    ...dataset.people.map(person => ['users', `${person}User`, person]),
+  ];
+  let query = fromCollection(reader, collection);
+  for (const [table, alias, field] of joins) {
     query = query.leftJoin(
-      `users as ${person}User`,
-      `${person}User.id`,
-      person,
+      `${table} as ${alias}`,
+      `${alias}.id`,
+      `${collection}.${field}`,
     ) as typeof query;
   }
   const pageQuery = query
-    .select([...references].map(([name, source]) => `${source} as ${name}`))
+    .select(
+      Object.entries(referencesOf(dataset)).map(([name, references]) =>
+        sql`coalesce(${sql.join(references.map(sql.ref))}, null)`.as(name),
+      ),
+    )
     .select(`${key} as pageKey`)
+    .$if(Boolean(from), all => all.where(time, '>=', from))
+    .$if(Boolean(to), all => all.where(time, '<=', to))
     .orderBy(key)
     .limit(PAGE_SIZE)
     .$castTo<Record<string, Cell>>();
@@ -112,7 +176,7 @@ export async function* readPages(
     let lastKey: Cell = null;
     yield page.map(({ pageKey, ...stored }) => {
       lastKey = pageKey;
-      return toExportRow(stored);
+      return toExportRow(collection, stored);
     });
     page = await pageQuery.where(key, '>', lastKey).execute();
   }

@@ -1,16 +1,19 @@
 import { setFlagsFromString } from 'node:v8';
+import { diameterUnits, valveKinds } from '@waterops/domain';
 import { InvalidArgumentError, Option } from 'commander';
 import type { Command } from 'commander';
 import { print } from '../cli/output';
 import { withStore } from '../cli/withStore';
+import { encodingOption } from './encodingOption';
 import {
-  diameterUnits,
   importKinds,
   importLimits,
   mappableFields,
+  wordFields,
 } from './options';
 import type { ImportOptions } from './options';
-import { describeInvalid, describeSummary, isRefused } from './summary';
+import { describeInvalid, describeSummary } from './report';
+import { isRefused } from './summary';
 
 function splitPair(text: string): [string, string] {
   const [, name, value] = /^([^=]+)=(.*)$/s.exec(text) ?? [];
@@ -41,14 +44,26 @@ function addCondition(
   return [...where, splitPair(text)];
 }
 
-function knownEncoding(name: string): string {
-  try {
-    return new TextDecoder(name).encoding;
-  } catch {
+function addMeaning(
+  given: string,
+  meanings: ImportOptions['value'] = [],
+): ImportOptions['value'] {
+  const [, name, text, meaning] = /^(\w+):(.*)=(.*)$/s.exec(given) ?? [];
+  const field = wordFields.find(other => other === name?.toLowerCase());
+  if (!field) {
     throw new InvalidArgumentError(
-      'Use a name such as utf-8, utf-16le or windows-1256.',
+      `Write it like kind:ARV=air, for one of the fields ${wordFields.join(', ')}.`,
     );
   }
+  if (
+    field === 'kind' &&
+    !valveKinds.some(kind => kind === meaning.toLowerCase())
+  ) {
+    throw new InvalidArgumentError(
+      `A kind is one of ${valveKinds.join(', ')}.`,
+    );
+  }
+  return [...meanings, [field, text, meaning]];
 }
 
 async function runImport(file: string, options: ImportOptions): Promise<void> {
@@ -61,7 +76,7 @@ async function runImport(file: string, options: ImportOptions): Promise<void> {
   for (const line of describeInvalid(summary.invalid, options)) {
     process.stderr.write(`${line}\n`);
   }
-  describeSummary(summary).forEach(line => print(line));
+  describeSummary(summary, options).forEach(line => print(line));
   if (isRefused(summary, options)) {
     throw new Error(
       'Nothing was written. Correct the invalid rows, or give --skip-invalid to import the others.',
@@ -76,7 +91,10 @@ export function registerImportCommand(program: Command): void {
   program
     .command('import')
     .description('add or update valves, wells, lines or zones from a file')
-    .argument('<file>', 'GeoJSON, a zipped shapefile, KML, KMZ, CSV or xlsx')
+    .argument(
+      '<file>',
+      'CSV, xlsx, GeoJSON, Esri JSON, KML or KMZ; with GDAL, a shapefile, GeoPackage, file geodatabase or GPX, zipped or not',
+    )
     .addOption(
       new Option('--as <kind>', 'what the rows are')
         .choices(importKinds)
@@ -90,29 +108,43 @@ export function registerImportCommand(program: Command): void {
       addMapping,
     )
     .option(
+      '--value <field:text=value>',
+      "what one of the file's own words means, such as kind:ARV=air (repeatable)",
+      addMeaning,
+    )
+    .option(
+      '--omit <column>',
+      'keep this column out of the attributes, which all staff see (repeatable)',
+      (column, columns: string[] = []) => [...columns, column],
+    )
+    .option(
       '--where <column=value>',
       'import only rows with exactly this value (repeatable)',
       addCondition,
     )
     .option('--code-prefix <text>', 'put this before each code')
     .option('--crs <EPSG:N>', "the coordinate system, in place of the file's")
-    .option('--encoding <name>', 'such as windows-1256', knownEncoding)
+    .addOption(encodingOption())
     .addOption(
       new Option(
         '--diameter-unit <unit>',
         'the unit of bare numbers (default: mm)',
       ).choices(diameterUnits),
     )
-    .option('--layer <name>', 'the sheet or shapefile, if there are several')
+    .option('--layer <name>', 'the layer or sheet, if there are several')
     .option(
       '--allow-far',
       `accept rows over ${importLimits.distanceKm} km from the network`,
     )
+    .option(
+      '--overwrite',
+      "take the file's value where both it and the app have changed a field",
+    )
     .option('--skip-invalid', 'import the valid rows and list the others')
-    .option('--dry-run', 'print the summary and write nothing')
+    .option('--dry-run', 'list what would change and write nothing')
     .addHelpText(
       'after',
-      `\nLimits: ${importLimits.fileMegabytes} MB a file, ${importLimits.unzippedMegabytes} MB unzipped, ${importLimits.rows} rows.`,
+      `\nLimits: ${importLimits.fileMegabytes} MB for a table or JSON, ${importLimits.unzippedMegabytes} MB for KML, ${importLimits.datasetMegabytes} MB for other GIS files, ${importLimits.rows} rows.`,
     )
     .action(runImport);
 }

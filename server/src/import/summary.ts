@@ -1,19 +1,35 @@
 import type { ImportOptions } from './options';
 import type { InvalidRow } from './problems';
 
-export interface Tally {
+/** One field in which a file and a record disagree. */
+export interface Difference {
+  /** `changed` takes the file's value. The app's stands if only the app has changed it (`corrected`), or both have (`clash`). */
+  outcome: 'changed' | 'corrected' | 'clash';
+  row?: number;
+  code: string;
+  field: string;
+  held: unknown;
+  offered: unknown;
+}
+
+export interface Outcome {
   added: number;
   changed: number;
   unchanged: number;
+  invalid: InvalidRow[];
+  /** The codes of the new records. */
+  additions: string[];
+  /** Only a dry run collects those that are `changed`. */
+  differences: Difference[];
+  /** The codes of what the file no longer has. Only a dry run looks. */
+  absent: string[];
+  notes: string[];
 }
 
-export interface ImportSummary extends Tally {
+export interface ImportSummary extends Outcome {
   /** `field=column`, for each field that the file has. */
   columns: string[];
-  invalid: InvalidRow[];
 }
-
-const LISTED_ROWS_MAX = 200;
 
 /** Whether invalid rows stop, or in a dry run would stop, the import. */
 export function isRefused(
@@ -21,26 +37,4 @@ export function isRefused(
   { skipInvalid }: ImportOptions,
 ): boolean {
   return invalid.length > 0 && !skipInvalid;
-}
-
-export function describeInvalid(
-  invalid: readonly InvalidRow[],
-  { dryRun }: ImportOptions,
-): string[] {
-  const shown = dryRun ? invalid : invalid.slice(0, LISTED_ROWS_MAX);
-  const lines = shown.map(({ row, cause }) => `Row ${row}: ${cause}.`);
-  return shown.length < invalid.length
-    ? [
-        ...lines,
-        `… and ${invalid.length - shown.length} more. --dry-run lists them all.`,
-      ]
-    : lines;
-}
-
-export function describeSummary(summary: ImportSummary): string[] {
-  const { columns, added, changed, unchanged, invalid } = summary;
-  return [
-    `Columns: ${columns.join(', ')}`,
-    `${added} added, ${changed} changed, ${unchanged} unchanged, ${invalid.length} invalid`,
-  ];
 }

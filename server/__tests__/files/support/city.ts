@@ -8,12 +8,6 @@ import { readRecords } from '../../../src/store/records';
 import { openScratchStore, scratchFolder } from '../../support/database';
 import { addNorthAndSouth } from '../../support/staff';
 
-// Jest loads its CommonJS build, which is made for browsers and expects `self`.
-jest.mock('shpjs', () => {
-  globalThis.self = globalThis;
-  return jest.requireActual('shpjs');
-});
-
 export function fileWith(name, content) {
   const path = join(scratchFolder(), name);
   writeFileSync(path, content);
@@ -37,7 +31,7 @@ export function cityOn(store) {
       const output = new PassThrough();
       const [bytes] = await Promise.all([
         buffer(output),
-        exportRecords(store, subject, format, output),
+        exportRecords(store, subject, { format }, output),
       ]);
       return bytes.toString();
     },

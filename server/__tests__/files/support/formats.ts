@@ -1,3 +1,6 @@
+import { execFileSync } from 'node:child_process';
+import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { join } from 'node:path';
 import { strToU8, zipSync } from 'fflate';
 import writeXlsxFile from 'write-excel-file/node';
 
@@ -28,6 +31,17 @@ export const geoJson = (features, members = {}) =>
       type: 'Feature',
       properties,
       geometry,
+    })),
+  });
+
+export const esriJson = (rows, members = {}) =>
+  JSON.stringify({
+    geometryType: 'esriGeometryPoint',
+    spatialReference: { wkid: 4326 },
+    ...members,
+    features: rows.map(({ x, y, ...attributes }) => ({
+      attributes,
+      geometry: { x, y },
     })),
   });
 
@@ -64,6 +78,13 @@ export const zip = files =>
     ),
     { level: 1 },
   );
+
+/** An archive of one file, whose directory gives another size for it. */
+export function zipClaiming(name, content, size) {
+  const archive = Buffer.from(zip({ [name]: content }));
+  archive.writeUInt32LE(size, archive.lastIndexOf('PK\x01\x02') + 24);
+  return archive;
+}
 
 export function inWindows1256(text) {
   const letters = new TextDecoder('windows-1256').decode(
@@ -128,3 +149,17 @@ export const pointLayer = (name, rows, encode = text => Buffer.from(text)) => ({
   [`${name}.shp`]: shp(rows),
   [`${name}.dbf`]: dbf(rows, encode),
 });
+
+export function ogr2ogr(target, source, options = '') {
+  const args = [target, source, ...options.split(' ').filter(Boolean)];
+  execFileSync('ogr2ogr', args, { stdio: 'pipe' });
+  return target;
+}
+
+/** Contents by name, ready to be zipped. */
+export const filesUnder = folder =>
+  Object.fromEntries(
+    readdirSync(folder, { recursive: true })
+      .filter(name => statSync(join(folder, name)).isFile())
+      .map(name => [name, readFileSync(join(folder, name))]),
+  );

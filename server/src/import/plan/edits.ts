@@ -1,53 +1,87 @@
-import type { EditTarget } from '@waterops/domain';
 import { isoTime } from '../../clock';
 import { applyBatch, systemActor } from '../../outbox/applyBatches';
+import type { ImportedRow } from '../../store/importedRow';
 import { orderedIds } from '../../store/orderedIds';
 import type { Writer } from '../../store/types';
 import { drainInChunks } from '../progress';
 import type { ProgressStream } from '../progress';
+import type { Fields } from '../rows/interpret';
 
-export interface PlannedEdit {
+export interface PlannedRecord extends Pick<
+  ImportedRow,
+  'type' | 'key' | 'code'
+> {
   row: number;
   /** None for a new record. */
-  targetId?: string;
+  id?: string;
   baseVersion: number;
-  changes: object;
+  /** Empty where only what was last brought needs to be noted. */
+  changes: Fields;
+  brought: Fields;
+  source?: string;
+}
+
+interface Run {
+  issuedAt: string;
+  /** For the records that have none yet. */
+  source: string;
+  progress?: ProgressStream;
 }
 
 /** The device that the server's record shows for an import. */
 const IMPORT_DEVICE = 'import';
 
+export function hasChanges({ id, changes }: PlannedRecord): boolean {
+  return !id || Object.keys(changes).length > 0;
+}
+
 /**
  * Sends the edits down the path that the app's take. They were valid when
  * planned, so a refusal means that someone has edited the same record since.
  */
-export function writeEdits(
+export function writeRecords(
   writer: Writer,
-  target: EditTarget,
-  edits: PlannedEdit[],
-  issuedAt: string,
-  progress?: ProgressStream,
+  planned: PlannedRecord[],
+  run: Run,
 ): Promise<void> {
   const [nextItemId, nextRecordId] = [orderedIds(), orderedIds()];
-  return drainInChunks('Writing ', edits, progress, async chunk => {
+  return drainInChunks('Writing ', planned, run.progress, async chunk => {
+    const edits = chunk.filter(hasChanges);
+    const importedRows = chunk.map(record => ({
+      id: (record.id ??= nextRecordId()),
+      type: record.type,
+      key: record.key,
+      code: record.code,
+      source: record.source ?? run.source,
+      fields: JSON.stringify(record.brought),
+    }));
     const { results } = await applyBatch(writer, {
       actor: systemActor,
       deviceId: IMPORT_DEVICE,
       receivedAt: isoTime(Date.now()),
-      items: chunk.map(
-        ({ targetId = nextRecordId(), baseVersion, changes }) => ({
-          id: nextItemId(),
-          kind: 'assetEdit',
-          payload: { target, targetId, baseVersion, changes, issuedAt },
-        }),
-      ),
+      items: edits.map(({ type, id: targetId, baseVersion, changes }) => ({
+        id: nextItemId(),
+        kind: 'assetEdit',
+        payload: {
+          target: type === 'line' ? 'waterLine' : 'asset',
+          targetId,
+          baseVersion,
+          changes,
+          issuedAt: run.issuedAt,
+        },
+      })),
     });
     const refused = results.findIndex(({ status }) => status !== 'accepted');
     if (refused >= 0) {
       const { reason, detail } = results[refused];
       throw new Error(
-        `Row ${chunk[refused].row} clashes with an edit made while the import ran (${detail ?? reason}). Nothing was written. Run the import again.`,
+        `Row ${edits[refused].row} clashes with an edit made while the import ran (${detail ?? reason}). Nothing was written. Run the import again.`,
       );
     }
+    await writer.insertRows('importedRows', importedRows, [
+      'key',
+      'code',
+      'fields',
+    ]);
   });
 }

@@ -1,104 +1,163 @@
-import type { EditTarget, RecordOf } from '@waterops/domain';
 import { isoTime } from '../../clock';
-import { findRecords } from '../../store/records';
-import { RowProblem, tryRow } from '../problems';
+import { quoted, RowProblem, tryRow } from '../problems';
 import type { InvalidRow } from '../problems';
 import { drainInChunks } from '../progress';
 import type { SourceRow } from '../readers/source';
 import type { Entry } from '../rows/interpret';
+import type { Difference } from '../summary';
+import { absentCodes } from './absent';
 import { distanceCheck, readZones } from './city';
-import { writeEdits } from './edits';
-import type { PlannedEdit } from './edits';
+import { assignCodes } from './codes';
+import { hasChanges, writeRecords } from './edits';
+import type { PlannedRecord } from './edits';
+import { planNew, planStanding } from './entries';
+import type { EntryPlan } from './entries';
+import { matcherFor } from './matches';
+import type { Match, NetworkCollection } from './matches';
 import type { Job, Plan } from './plan';
 import { zoneChooser } from './zoneChooser';
 import { ZoneFinder } from './zoneFinder';
 
 /** What differs between importing assets and importing lines. */
-interface RecordKind<C extends 'assets' | 'waterLines', E extends Entry> {
-  collection: C;
-  target: EditTarget;
-  entriesOf(row: SourceRow): E[];
-  changesOf(entry: E, zoneId: string, standing?: RecordOf<C>): object;
+interface RecordKind {
+  collection: NetworkCollection;
+  /** Begins the codes that the import makes up. */
+  codeStem: string;
+  entriesOf(row: SourceRow): Entry[];
+  onValid?(row: SourceRow, entry: Entry, match: Match | undefined): void;
 }
 
-function claimCodes(
-  rowsByCode: Map<string, number>,
+function claim(
+  rowsByName: Map<string, number>,
+  name: string | undefined,
   row: number,
-  entries: readonly Entry[],
+  describe: () => string,
 ): void {
-  const taken = entries.find(({ code }) => rowsByCode.has(code));
-  if (taken) {
+  if (name && rowsByName.has(name)) {
     throw new RowProblem(
-      `duplicate code ${taken.code}, which row ${rowsByCode.get(taken.code)} has too`,
+      `${describe()}, which row ${rowsByName.get(name)} has too`,
     );
   }
-  entries.forEach(({ code }) => rowsByCode.set(code, row));
+  if (name) {
+    rowsByName.set(name, row);
+  }
 }
 
-/** Matches rows to records by code. The parts of one row stand or fall together. */
-export async function planRecords<
-  C extends 'assets' | 'waterLines',
-  E extends Entry,
->(job: Job, kind: RecordKind<C, E>): Promise<Plan> {
-  const { store, progress } = job;
+/** Matches rows to records by key or code. The parts of one row stand or fall together. */
+export async function planRecords(job: Job, kind: RecordKind): Promise<Plan> {
+  const { store, options, interpreter, identities, progress } = job;
+  const { collection } = kind;
   // Taken before anything is read, so that any edit which the plan misses is the later one.
   const issuedAt = isoTime(Date.now());
   const zones = new ZoneFinder(await readZones(store));
-  const zoneOf = zoneChooser(zones, job.options);
+  const zoneOf = zoneChooser(zones, options);
   const checkDistance = await distanceCheck(
     job,
     zones,
     row => kind.entriesOf(row)[0].points,
   );
-  const rowsByCode = new Map<string, number>();
+  const [rowsByCode, rowsByKey, rowsByRecord] = [1, 2, 3].map(
+    () => new Map<string, number>(),
+  );
+  const sources = new Set<string>();
   const invalid: InvalidRow[] = [];
-  const edits: PlannedEdit[] = [];
-  let unchanged = 0;
+  const toWrite: PlannedRecord[] = [];
+  const differences: Difference[] = [];
+  let validCount = 0;
+
+  function claimedEntries(row: SourceRow): Entry[] {
+    const entries = kind.entriesOf(row);
+    for (const { code, key } of entries) {
+      claim(rowsByCode, code, row.number, () => `duplicate code ${code}`);
+      claim(
+        rowsByKey,
+        key && entries[0].type + key,
+        row.number,
+        () => `duplicate key ${quoted(key!)}`,
+      );
+    }
+    return entries;
+  }
+
+  function planEntry(
+    row: number,
+    entry: Entry,
+    match: Match | undefined,
+  ): EntryPlan {
+    if (!match?.record.retired) {
+      checkDistance(entry.points);
+    }
+    const zoneId = zoneOf(entry, !match);
+    if (!match) {
+      return planNew(row, entry, zoneId);
+    }
+    claim(
+      rowsByRecord,
+      match.record.id,
+      row,
+      () => `is the record ${match.record.code}`,
+    );
+    if (match.imported) {
+      sources.add(match.imported.source);
+    }
+    return planStanding(row, entry, zoneId, match, job);
+  }
 
   await drainInChunks('Checking', job.rows, progress, async rows => {
-    const entriesByRow = new Map<number, E[]>();
+    const entriesByRow = new Map<SourceRow, Entry[]>();
     for (const row of rows) {
-      tryRow(row.number, invalid, () => {
-        const entries = kind.entriesOf(row);
-        claimCodes(rowsByCode, row.number, entries);
-        entriesByRow.set(row.number, entries);
-      });
+      tryRow(row.number, invalid, () =>
+        entriesByRow.set(row, claimedEntries(row)),
+      );
     }
-    const codes = [...entriesByRow.values()].flat().map(({ code }) => code);
-    const found = await findRecords(store, kind.collection, 'code', codes);
-    const standingByCode = new Map(found.map(record => [record.code, record]));
-
+    const matchOf = await matcherFor(
+      store,
+      collection,
+      [...entriesByRow.values()].flat(),
+      interpreter,
+    );
     for (const [row, entries] of entriesByRow) {
-      tryRow(row, invalid, () => {
-        const rowEdits = entries.flatMap(entry => {
-          const standing = standingByCode.get(entry.code);
-          if (!standing?.retired) {
-            checkDistance(entry.points);
+      tryRow(row.number, invalid, () => {
+        const matches = entries.map(matchOf);
+        const plans = entries.map((entry, part) =>
+          planEntry(row.number, entry, matches[part]),
+        );
+        for (const plan of plans) {
+          if (plan.planned) {
+            toWrite.push(plan.planned);
           }
-          const zoneId = zoneOf(entry, standing?.zoneId);
-          const changes = kind.changesOf(entry, zoneId, standing);
-          if (Object.keys(changes).length === 0) {
-            return [];
+          for (const difference of plan.differences) {
+            if (options.dryRun || difference.outcome !== 'changed') {
+              differences.push({ ...difference, row: row.number });
+            }
           }
-          return {
-            row,
-            targetId: standing?.id,
-            baseVersion: standing?.version ?? 0,
-            changes,
-          };
-        });
-        edits.push(...rowEdits);
-        unchanged += entries.length - rowEdits.length;
+        }
+        validCount += entries.length;
+        kind.onValid?.(row, entries[0], matches[0]);
       });
     }
   });
 
-  const added = edits.filter(({ baseVersion }) => baseVersion === 0).length;
+  await assignCodes(store, collection, toWrite, kind.codeStem);
+  const additions = toWrite.flatMap(({ id, changes }) =>
+    id ? [] : changes.code!,
+  );
+  const edited = toWrite.filter(hasChanges).length;
+  const [source = issuedAt] = sources;
+  const seen = identities && { sources, recordIds: rowsByRecord, identities };
   return {
-    added,
-    changed: edits.length - added,
-    unchanged,
+    added: additions.length,
+    changed: edited - additions.length,
+    unchanged: validCount - edited,
     invalid: invalid.sort((a, b) => a.row - b.row),
-    write: writer => writeEdits(writer, kind.target, edits, issuedAt, progress),
+    additions,
+    differences,
+    absent: seen ? await absentCodes(store, collection, seen) : [],
+    notes: [],
+    write:
+      toWrite.length === 0
+        ? undefined
+        : writer =>
+            writeRecords(writer, toWrite, { issuedAt, source, progress }),
   };
 }

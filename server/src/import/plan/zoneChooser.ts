@@ -3,18 +3,18 @@ import { RowProblem } from '../problems';
 import type { Entry } from '../rows/interpret';
 import type { ZoneFinder } from './zoneFinder';
 
-/** The first of: the row's column, `--zone`, the outlines, the record's present zone, `--default-zone`. */
+/** The first of: the row's column, `--zone`, the outlines and, for a new record, `--default-zone`. */
 export function zoneChooser(
   zones: ZoneFinder,
   options: ImportOptions,
-): (entry: Entry, present: string | undefined) => string {
+): (entry: Entry, isNew: boolean) => string | undefined {
   const given = options.zone && zones.named(options.zone);
   const fallback = options.defaultZone && zones.named(options.defaultZone);
-  return ({ zone, points }, present) => {
+  return ({ zone, points }, isNew) => {
     const zoneId = zone
       ? zones.named(zone)
-      : given || zones.containing(points) || present || fallback;
-    if (!zoneId) {
+      : given || zones.containing(points) || (isNew ? fallback : undefined);
+    if (isNew && !zoneId) {
       throw new RowProblem(
         zones.outlines.length > 0
           ? 'lies outside every zone. Give --default-zone ID for such rows, or --zone ID for all'

@@ -1,7 +1,10 @@
+import { isDeepStrictEqual } from 'node:util';
 import { saveZones } from '../../accounts/zones';
+import { importLimits } from '../options';
 import { quoted, RowProblem, tryRow } from '../problems';
 import type { InvalidRow } from '../problems';
 import type { ZoneEntry } from '../rows/interpret';
+import type { Difference } from '../summary';
 import { distanceCheck, readZones } from './city';
 import type { Job, Plan } from './plan';
 import { ZoneFinder } from './zoneFinder';
@@ -10,6 +13,12 @@ import type { BoundedZone } from './zoneFinder';
 /** A zone in several pieces often comes as several rows. */
 function merge(zones: Map<string, ZoneEntry>, entry: ZoneEntry): void {
   const earlier = zones.get(entry.id);
+  const points = [...(earlier?.points ?? []), ...entry.points];
+  if (points.length > importLimits.zonePoints) {
+    throw new RowProblem(
+      `the outline of zone ${quoted(entry.id)} has more than ${importLimits.zonePoints} points. Simplify it in a GIS`,
+    );
+  }
   if (!earlier) {
     zones.set(entry.id, entry);
     return;
@@ -19,6 +28,7 @@ function merge(zones: Map<string, ZoneEntry>, entry: ZoneEntry): void {
       `zone ${quoted(entry.id)} is named ${quoted(earlier.name)} in an earlier row`,
     );
   }
+  earlier.points = points;
   earlier.name ??= entry.name;
   earlier.boundary.push(...entry.boundary);
 }
@@ -28,6 +38,23 @@ function withStandingId(entry: ZoneEntry, zones: ZoneFinder): ZoneEntry {
   const id = zones.find(entry.id);
   const name = entry.name === entry.id ? undefined : entry.name;
   return id ? { ...entry, id, name } : entry;
+}
+
+function zoneDifference(
+  zone: BoundedZone,
+  standing: BoundedZone | undefined,
+): Difference[] {
+  return (['name', 'boundary'] as const).flatMap(field =>
+    standing && !isDeepStrictEqual(zone[field], standing[field])
+      ? {
+          outcome: 'changed',
+          code: zone.id,
+          field,
+          held: standing[field],
+          offered: zone[field],
+        }
+      : [],
+  );
 }
 
 export async function planZones(job: Job): Promise<Plan> {
@@ -65,13 +92,22 @@ export async function planZones(job: Job): Promise<Plan> {
     changed,
     unchanged: entries.size - toSave.length,
     invalid,
-    write: writer =>
-      saveZones(
-        writer,
-        toSave.map(zone => ({
-          ...zone,
-          boundary: JSON.stringify(zone.boundary),
-        })),
-      ),
+    additions: toSave.flatMap(({ id }) => (standingById.has(id) ? [] : id)),
+    differences: toSave.flatMap(zone =>
+      zoneDifference(zone, standingById.get(zone.id)),
+    ),
+    absent: [],
+    notes: [],
+    write:
+      toSave.length === 0
+        ? undefined
+        : writer =>
+            saveZones(
+              writer,
+              toSave.map(zone => ({
+                ...zone,
+                boundary: JSON.stringify(zone.boundary),
+              })),
+            ),
   };
 }

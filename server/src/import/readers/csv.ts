@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { decodeText, TOO_MANY_ROWS } from './source';
+import { checkRowCount, readWhole, textDecoder } from './source';
 import type { ReadOptions, Source } from './source';
 import { findHeader, HEADER_SEARCH_ROWS, tableSource } from './table';
 
@@ -26,10 +26,14 @@ function findSeparator(text: string, options: ReadOptions): string {
   return SEPARATORS[scores.indexOf(Math.max(...scores))];
 }
 
-export function readCsv(bytes: Uint8Array, options: ReadOptions): Source {
-  const text = decodeText(bytes, options).replace(/\r\n?/g, '\n');
+export async function readCsv(
+  path: string,
+  options: ReadOptions,
+): Promise<Source> {
+  const decode = textDecoder(options);
+  const text = decode(await readWhole(path)).replace(/\r\n?/g, '\n');
   if (hasMoreLinesThanASheet(text)) {
-    throw new Error(TOO_MANY_ROWS);
+    checkRowCount(SHEET_ROWS);
   }
   const { data, errors } = Papa.parse<string[]>(text, {
     delimiter: findSeparator(text, options),

@@ -1,11 +1,10 @@
-import { readFile, stat } from 'node:fs/promises';
+import { realpath } from 'node:fs/promises';
 import { extname } from 'node:path';
-import { importLimits } from '../options';
+import { readGisArchive, readGisFile } from '../gdal/readDataset';
 import { readCsv } from './csv';
-import { readGeoJson } from './geojson';
+import { readJson } from './json';
 import { readKml, readKmz } from './kml';
-import { readShapefile } from './shapefile';
-import { TOO_MANY_ROWS } from './source';
+import { checkRowCount } from './source';
 import type { Reader, ReadOptions, Source } from './source';
 import { readXlsx } from './xlsx';
 
@@ -17,11 +16,15 @@ export const tableReaders = {
 };
 
 const allReaders: Record<string, Reader | undefined> = {
-  '.geojson': readGeoJson,
-  '.json': readGeoJson,
-  '.zip': readShapefile,
+  '.geojson': readJson,
+  '.json': readJson,
   '.kml': readKml,
   '.kmz': readKmz,
+  '.shp': readGisFile,
+  '.gpkg': readGisFile,
+  '.gdb': readGisFile,
+  '.gpx': readGisFile,
+  '.zip': readGisArchive,
   ...tableReaders,
 };
 
@@ -33,20 +36,13 @@ export async function readSource(
   const read = readersByExtension[extname(path).toLowerCase()];
   if (!read) {
     throw new Error(
-      `The name of the file must end in ${Object.keys(readersByExtension).join(', ')}. Zip a shapefile's parts together, and save an older workbook as .xlsx.`,
+      `The name of the file must end in ${Object.keys(readersByExtension).join(', ')}. Save it again in one of those formats.`,
     );
   }
-  if ((await stat(path)).size > importLimits.fileMegabytes * 2 ** 20) {
-    throw new Error(
-      `The file is larger than the limit of ${importLimits.fileMegabytes} MB. Split it and import each part.`,
-    );
-  }
-  const source = await read(await readFile(path), options);
+  const source = await read(await realpath(path), options);
   if (source.rows.length === 0) {
     throw new Error('The file holds no rows to import.');
   }
-  if (source.rows.length > importLimits.rows) {
-    throw new Error(TOO_MANY_ROWS);
-  }
+  checkRowCount(source.rows.length);
   return source;
 }

@@ -1,98 +1,79 @@
-import { unzipMatching } from './archive';
+import { importLimits } from '../options';
 import { featureSource } from './features';
 import type { LooseFeature } from './features';
-import { chooseLayer, decodeText, readingAs } from './source';
+import { contentOf, partAt, sizeOf, withArchive } from './parts';
+import type { Part } from './parts';
+import { featureOf } from './placemark';
+import { checkSize, chooseLayer, readingAs, textDecoder } from './source';
 import type { ReadOptions, Source } from './source';
-import { elementsNamed, findAll } from './xmlElements';
+import { elementsNamed } from './xmlElements';
 import type { XmlElement } from './xmlElements';
 
-const TEXT_FIELDS = ['name', 'address', 'description'];
+/** Folders may be districts of one layer. This name reads them together. */
+const ALL_LAYERS = '*';
 
-function numbersIn(text: string, separator: string | RegExp): number[] {
-  return text.trim().split(separator).map(parseFloat);
-}
-
-/** Spaces separate the positions, but some programs also put them beside the commas. */
-function positionsOf(shape: XmlElement): number[][] {
-  const text = findAll(shape, 'coordinates')[0]?.text ?? '';
-  const tuples = text.replace(/\s+/g, ' ').replace(/ ?, ?/g, ',').match(/\S+/g);
-  return (tuples ?? []).map(tuple => numbersIn(tuple, ','));
-}
-
-function geometriesOf(element: XmlElement): object[] {
-  switch (element.name) {
-    case 'Point':
-      return [{ type: 'MultiPoint', coordinates: positionsOf(element) }];
-    case 'LineString':
-    case 'LinearRing':
-      return [{ type: 'LineString', coordinates: positionsOf(element) }];
-    case 'Polygon': {
-      const coordinates = findAll(element, 'LinearRing').map(positionsOf);
-      return [{ type: 'Polygon', coordinates }];
-    }
-    case 'Track': {
-      const coordinates = findAll(element, 'coord').map(({ text }) =>
-        numbersIn(text, /\s+/),
-      );
-      return [{ type: 'LineString', coordinates }];
-    }
-    case 'MultiGeometry':
-    case 'MultiTrack':
-      return element.children.flatMap(geometriesOf);
-    default:
-      return [];
+async function* textOf(
+  part: Part,
+  options: ReadOptions,
+): AsyncGenerator<string> {
+  const decode = textDecoder(options);
+  for await (const bytes of contentOf(part)) {
+    yield decode(bytes, true);
   }
+  yield decode();
 }
 
-function propertiesOf(placemark: XmlElement): Record<string, string> {
-  return Object.fromEntries([
-    ...placemark.children
-      .filter(({ name }) => TEXT_FIELDS.includes(name))
-      .map(({ name, text }) => [name, text]),
-    ...findAll(placemark, 'Data').map(data => [
-      data.attributes.name ?? '',
-      findAll(data, 'value')[0]?.text,
-    ]),
-    ...findAll(placemark, 'SimpleData').map(({ attributes, text }) => [
-      attributes.name ?? '',
-      text,
-    ]),
-  ]);
+function folderOf(ancestors: readonly XmlElement[]): string {
+  return ancestors
+    .filter(({ name, children }) => name === 'Folder' && children.length > 0)
+    .map(({ children }) => children[0].text.trim())
+    .join('/');
 }
 
-function* placemarksOf(text: string): Generator<LooseFeature> {
-  for (const placemark of elementsNamed('Placemark', text.trimStart())) {
-    const geometries = placemark.children.flatMap(geometriesOf);
-    yield {
-      id: placemark.attributes.id,
-      properties: propertiesOf(placemark),
-      geometry:
-        geometries.length > 1
-          ? { type: 'GeometryCollection', geometries }
-          : geometries[0],
-    };
-  }
-}
-
-export function readKml(
-  bytes: Uint8Array,
+/** A layer is a folder, or one of the archive's files. Links to other files and addresses are not followed. */
+async function readPlacemarks(
+  parts: readonly Part[],
   options: ReadOptions,
 ): Promise<Source> {
-  const text = decodeText(bytes, options);
-  return readingAs('KML', () => featureSource(placemarksOf(text)));
+  checkSize(sizeOf(parts), importLimits.unzippedMegabytes);
+  const numbersByLayer = new Map<string, number[]>();
+  let count = 0;
+  async function* features(): AsyncGenerator<LooseFeature[]> {
+    for (const part of parts) {
+      const xml = textOf(part, options);
+      for await (const placemarks of elementsNamed('Placemark', xml)) {
+        yield placemarks.map(({ element, ancestors }) => {
+          const layer = folderOf(ancestors) || part.name.slice(0, -4);
+          const numbers = numbersByLayer.get(layer) ?? [];
+          numbersByLayer.set(layer, numbers);
+          numbers.push(count++);
+          return featureOf(element);
+        });
+      }
+    }
+  }
+  const source = await readingAs('KML', () => featureSource(features()));
+  if (numbersByLayer.size > 1) {
+    const layers = [...numbersByLayer.keys(), ALL_LAYERS];
+    const wanted = options.layer?.replace(/\.kml$/i, '');
+    const numbers = numbersByLayer.get(chooseLayer(layers, wanted));
+    source.rows = numbers?.map(at => source.rows[at]) ?? source.rows;
+  }
+  return source;
 }
 
-export async function readKmz(
-  bytes: Uint8Array,
+export async function readKml(
+  path: string,
   options: ReadOptions,
 ): Promise<Source> {
-  const files = await unzipMatching(bytes, /\.kml$/i);
-  // GDAL's doc.kml only links to the files that hold the layers.
-  const names = Object.keys(files).filter(name =>
-    Buffer.from(files[name]).includes('Placemark'),
+  return readPlacemarks([await partAt(path)], options);
+}
+
+export function readKmz(path: string, options: ReadOptions): Promise<Source> {
+  return withArchive(path, parts =>
+    readPlacemarks(
+      parts.filter(({ name }) => /\.kml$/i.test(name)),
+      options,
+    ),
   );
-  if (names.length === 0) {
-    throw new Error('The archive holds no .kml file with placemarks.');
-  }
-  return readKml(files[chooseLayer(names, options.layer)], options);
 }

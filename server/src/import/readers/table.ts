@@ -1,4 +1,4 @@
-import { unguardFormulas } from '../../export/formulaGuard';
+import { unguardFormulas } from '@waterops/domain';
 import { tidyText } from './source';
 import type { ReadOptions, Source, SourceRow } from './source';
 
@@ -29,13 +29,14 @@ export function findHeader(
   return best;
 }
 
-/** The rows under the header, without empty ones and repeats of the header. */
+/** The rows under the header, without empty ones and repeats of the header. Empties the grid to free memory. */
 export function tableSource(grid: string[][], options: ReadOptions): Source {
   const { index: headerIndex } = findHeader(grid, options);
   const columns = (grid[headerIndex] ?? []).map(tidyText);
   const rows: SourceRow[] = [];
   for (let index = headerIndex + 1; index < grid.length; index++) {
     const cells = grid[index].map(cell => unguardFormulas(tidyText(cell)));
+    grid[index] = [];
     if (
       !cells.some(Boolean) ||
       columns.every((name, column) => name === cells[column])

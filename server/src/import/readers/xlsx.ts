@@ -1,23 +1,31 @@
 import readWorkbook from 'read-excel-file/universal';
-import { checkUnzippedSize } from './archive';
-import { cellText, chooseLayer, readingAs } from './source';
+import { importLimits } from '../options';
+import { sizeOf, withArchive } from './parts';
+import {
+  cellText,
+  checkSize,
+  chooseLayer,
+  readingAs,
+  readWhole,
+} from './source';
 import type { ReadOptions, Source } from './source';
 import { findHeader, tableSource } from './table';
 
 export async function readXlsx(
-  bytes: Uint8Array,
+  path: string,
   options: ReadOptions,
 ): Promise<Source> {
-  await checkUnzippedSize(bytes);
+  const bytes = await readWhole(path);
+  checkSize(await withArchive(path, sizeOf), importLimits.unzippedMegabytes);
   const workbook = await readingAs('an Excel workbook', () =>
     readWorkbook(new Blob([bytes])),
   );
   const sheets = workbook.map(({ sheet, data }) => {
-    const grid = data.map(cells => cells.map(cellText));
+    const grid = data.splice(0).map(cells => cells.map(cellText));
     const { index, score } = findHeader(grid, options);
     // What stands beside the table, under no heading, is not part of it.
-    const table = grid.map(cells => cells.slice(0, grid[index].length));
-    return { name: sheet, grid: table, score };
+    grid.forEach(cells => cells.splice(grid[index].length));
+    return { name: sheet, grid, score };
   });
   // A cover page or a sheet of notes names one field at most.
   const neededScore = Math.min(

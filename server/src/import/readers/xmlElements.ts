@@ -9,40 +9,52 @@ export interface XmlElement {
   children: XmlElement[];
 }
 
-const CHUNK_CHARACTERS = 65_536;
+const DEPTH_MAX = 100;
 
-/** Each element of this name in turn, since a whole DOM takes sixty times the memory of its text. */
-export function* elementsNamed(
+export interface FoundElement {
+  element: XmlElement;
+  /** Outermost first, each with no children but its `name`. */
+  ancestors: XmlElement[];
+}
+
+/** The elements of this name, a few at a time, since a whole DOM takes sixty times the memory of its text. */
+export async function* elementsNamed(
   wanted: string,
-  xml: string,
-): Generator<XmlElement> {
+  xml: AsyncIterable<string>,
+): AsyncGenerator<FoundElement[]> {
   const parser = new SaxesParser();
   const open: XmlElement[] = [];
-  const finished: XmlElement[] = [];
+  const found: FoundElement[] = [];
+  let isInside = false;
   const addText = (text: string): void => {
-    if (open.length > 0) {
-      open[open.length - 1].text += text;
+    const element = open.at(-1);
+    if (element && (isInside || element.name === 'name')) {
+      element.text += text;
     }
   };
   parser.on('text', addText);
   parser.on('cdata', addText);
   parser.on('opentag', ({ name: fullName, attributes }) => {
     const name = fullName.slice(fullName.indexOf(':') + 1);
-    if (open.length > 0 || name === wanted) {
-      const element = { name, attributes, text: '', children: [] };
+    const element = { name, attributes, text: '', children: [] };
+    if (isInside || name === 'name') {
       open.at(-1)?.children.push(element);
-      open.push(element);
+    }
+    isInside ||= name === wanted;
+    if (open.push(element) > DEPTH_MAX) {
+      parser.fail('elements are nested too deeply.');
     }
   });
   parser.on('closetag', () => {
     const element = open.pop();
-    if (element && open.length === 0) {
-      finished.push(element);
+    if (element?.name === wanted) {
+      isInside = false;
+      found.push({ element, ancestors: [...open] });
     }
   });
-  for (let start = 0; start < xml.length; start += CHUNK_CHARACTERS) {
-    parser.write(xml.slice(start, start + CHUNK_CHARACTERS));
-    yield* finished.splice(0);
+  for await (const text of xml) {
+    parser.write(parser.position === 0 ? text.trimStart() : text);
+    yield found.splice(0);
   }
   parser.close();
 }

@@ -2,12 +2,16 @@ import {
   codeInput,
   limits,
   nameInput,
-  pointsInput,
+  noteInput,
   zoneIdInput,
 } from '@waterops/domain';
 import type { Point } from '@waterops/domain';
 import type { z } from 'zod';
 import { quoted, RowProblem } from '../problems';
+
+/** What Excel leaves of Arabic when it saves a CSV in a Latin encoding. */
+const LOST_LETTERS = /\?{3}/;
+const LETTER = /\p{L}/u;
 
 function checked(
   input: z.ZodString,
@@ -23,23 +27,35 @@ function checked(
 }
 
 export function readCode(text: string): string {
-  const advice = text.length < limits.codeMin ? '. Use --code-prefix' : '';
+  const advice =
+    text.length < limits.codeMin
+      ? 'Use --code-prefix'
+      : 'For an id of any other shape, use --map key=COLUMN --map code=';
   return checked(
     codeInput,
     text,
     'code',
-    `${limits.codeMin} to ${limits.codeMax} of A-Z, 0-9 and "-"${advice}`,
+    `${limits.codeMin} to ${limits.codeMax} of A-Z, 0-9 and "-". ${advice}`,
   );
 }
 
-export function readName(text: string): string {
-  return checked(
-    nameInput,
-    text,
-    'name',
-    `plain text of at most ${limits.nameMax} characters`,
-  );
+function textReader(
+  input: z.ZodString,
+  longest: number,
+): (text: string, field: string) => string | undefined {
+  const rule = `plain text of at most ${longest} characters`;
+  return (text, field) => {
+    if (LOST_LETTERS.test(text) && !LETTER.test(text)) {
+      throw new RowProblem(
+        `${field} ${quoted(text)} has lost its letters. Save the file again as "CSV UTF-8" or .xlsx`,
+      );
+    }
+    return text ? checked(input, text, field, rule) : undefined;
+  };
 }
+
+export const readName = textReader(nameInput, limits.nameMax);
+export const readNote = textReader(noteInput, limits.noteMax);
 
 /** A name often serves as the id, which cannot hold a comma. */
 export function readZoneId(text: string): string {
@@ -52,7 +68,10 @@ export function readZoneId(text: string): string {
 }
 
 export function readLinePoints(points: Point[]): Point[] {
-  if (!pointsInput.safeParse(points).success) {
+  if (
+    points.length < limits.linePointsMin ||
+    points.length > limits.linePointsMax
+  ) {
     throw new RowProblem(
       `a line needs from ${limits.linePointsMin} to ${limits.linePointsMax} points, and this has ${points.length}`,
     );

@@ -1,13 +1,13 @@
 import { wktToGeoJSON } from 'betterknown';
 import { parseCoordinate, toLatinDigits } from '@waterops/domain';
 import type { Axis } from '@waterops/domain';
-import { missingColumn } from '../columns';
 import type { Columns } from '../columns';
+import { missingColumn } from '../headings';
 import type { ImportOptions } from '../options';
 import { quoted, RowProblem } from '../problems';
 import type { Layout, SourceRow } from '../readers/source';
 
-type GeometryOf = (row: SourceRow) => unknown;
+export type GeometryOf = (row: SourceRow) => unknown;
 
 const axisNames: Record<Axis, string> = { lat: 'latitude', lng: 'longitude' };
 

@@ -1,34 +1,48 @@
-import { assetTypes, toPoint } from '@waterops/domain';
-import type { AssetStatus, AssetType, Point } from '@waterops/domain';
-import { findColumns, missingColumn, namedColumn } from '../columns';
-import type { Columns, Field } from '../columns';
-import type { ImportOptions } from '../options';
-import { listed, quoted, RowProblem } from '../problems';
+import { toLatinDigits, toPoint } from '@waterops/domain';
+import type {
+  AssetFields,
+  AssetType,
+  LineFields,
+  Point,
+} from '@waterops/domain';
+import { columnsOf } from '../../export/datasets';
+import type { ImportedRow } from '../../store/importedRow';
+import { headingKey, namedColumn } from '../headings';
+import { RowProblem } from '../problems';
 import type { Layout, SourceRow } from '../readers/source';
-import { readDiameter, unitOfColumn } from './diameter';
-import { readCode, readLinePoints, readName, readZoneId } from './fields';
-import { geometrySource } from './geometrySource';
-import { projectionFrom } from './projection';
-import { boundaryOf, linesOf, pointOf, readShape } from './shapes';
+import { assetFieldReader } from './assetFields';
+import { Attributes } from './attributes';
+import type { Cells } from './cells';
+import {
+  readCode,
+  readLinePoints,
+  readName,
+  readNote,
+  readZoneId,
+} from './fields';
+import type { GeometryOf } from './geometrySource';
+import { boundaryOf, linesOf, linkOf, pointOf, readShape } from './shapes';
 import type { Boundary, Shape } from './shapes';
-import { readFlag, readStatus } from './words';
+import { readDiameter, readFlag, unitOfColumn } from './values';
+import { isMissing, typeMeant } from './words';
 
-/** What a file says about one record. What it leaves empty is absent. */
-export interface Entry {
-  code: string;
+export type Fields = Partial<AssetFields & LineFields> & { retired?: boolean };
+
+/** A row has a code, a key or both. Each begins with the code prefix. */
+export interface Identity {
+  code?: string;
+  key?: string;
+}
+
+/** What a file says about one record. What it leaves empty is undefined. */
+export interface Entry extends Identity {
+  type: ImportedRow['type'];
   zone?: string;
-  retired: boolean;
+  retired?: boolean;
   points: Point[];
-}
-
-export interface AssetEntry extends Entry {
-  type: AssetType;
-  name?: string;
-  status: AssetStatus;
-}
-
-export interface LineEntry extends Entry {
-  diameterMm?: number;
+  fields: Fields;
+  /** The stretch of pipe that a valve was drawn as. */
+  link?: Point[];
 }
 
 export interface ZoneEntry {
@@ -38,147 +52,162 @@ export interface ZoneEntry {
   points: Point[];
 }
 
-const VALUES_SHOWN = 20;
-/** What QGIS, ArcGIS and Excel write where there is no value. */
-const EMPTY_MARKS = ['NULL', '<Null>', '#N/A'];
-
-function someValues(rows: readonly SourceRow[], column: number): string {
-  const values = [...new Set(rows.map(({ cells }) => cells[column]))];
-  const shown = listed(values.slice(0, VALUES_SHOWN)) || 'nothing';
-  return values.length > VALUES_SHOWN ? `${shown} and more` : shown;
-}
+/** No file but an export has all of these, spelt so. */
+const EXPORT_MARKS = ['code', 'zoneId', 'updatedBy'];
 
 /** Reads a source's rows as records. Each method throws a `RowProblem` for a bad row. */
 export class Interpreter {
-  private readonly columns: Columns;
-  private readonly shapeOf: (row: SourceRow) => Shape;
+  readonly isExport: boolean;
+  /** Whether the key is an id that nobody vouched for, and may be a mere row number. */
+  readonly isKeyGuessed: boolean;
+  readonly attributes: Attributes;
+  private readonly assetFieldsOf;
+  private readonly zoneOf;
+  private readonly diameterOf;
+  private readonly inletOf;
 
   constructor(
-    private readonly source: Layout,
-    private readonly options: ImportOptions,
+    private readonly cells: Cells,
+    private readonly geometryOf: GeometryOf,
+    { rowIdColumn }: Layout,
   ) {
-    const columns = findColumns(source.columns, options);
-    const { map = {} } = options;
-    if (options.as === 'zone') {
-      const mappedId = map.zone ? columns.zone : undefined;
-      const zoneId = columns.zone === columns.name ? undefined : columns.zone;
-      columns.code =
-        mappedId ?? columns.code ?? zoneId ?? columns.id ?? columns.name;
-      columns.zone = columns.id = undefined;
-    }
-    if (source.spatial && !(map.geometry || map.lat || map.lng)) {
-      columns.geometry = columns.lat = columns.lng = undefined;
-    }
-    if (columns.code === undefined) {
-      throw missingColumn('the code', source.columns, 'Use --map code=COLUMN.');
-    }
-    const geometryOf = geometrySource(source, columns, options);
-    const project = projectionFrom(options.crs ?? source.crs);
-    this.columns = columns;
-    this.shapeOf = row => readShape(geometryOf(row), project);
-  }
-
-  /** `field=column`, as `--map` would spell it. */
-  columnsInUse(): string[] {
-    return Object.entries(this.columns).flatMap(([field, index]) =>
-      index === undefined ? [] : `${field}=${this.source.columns[index]}`,
-    );
-  }
-
-  /** The rows that match `--where`: any of the values given for a column, in every column named. */
-  select(rows: readonly SourceRow[]): SourceRow[] {
-    const wanted = new Map<number, string[]>();
-    for (const [name, value] of this.options.where ?? []) {
-      const column = namedColumn(this.source.columns, name, '--where');
-      wanted.set(column, [...(wanted.get(column) ?? []), value]);
-    }
-    const conditions = [...wanted];
-    const selected = rows.filter(
-      ({ cells, fault }) =>
-        fault ||
-        conditions.every(([column, values]) =>
-          values.includes(cells[column] ?? ''),
-        ),
-    );
-    if (selected.length === 0) {
-      const held = conditions.map(
-        ([column]) =>
-          `${quoted(this.source.columns[column])} holds ${someValues(rows, column)}.`,
-      );
-      throw new Error(
-        `No row matches --where, which compares values exactly. ${held.join(' ')}`,
-      );
-    }
-    return selected;
-  }
-
-  /** A row whose `type` says valve or well, as in an export, is that whatever was assumed. */
-  asset(row: SourceRow, assumed: AssetType): AssetEntry {
-    const code = readCode(this.identifier(row));
-    const stated = this.cell(row, 'type').toLowerCase();
-    const type = assetTypes.find(other => other === stated) ?? assumed;
-    return {
-      code,
-      type,
-      name: this.name(row),
-      zone: this.cell(row, 'zone') || undefined,
-      retired: readFlag(this.cell(row, 'retired'), 'retired'),
-      points: [pointOf(this.shapeOf(row))],
-      status: readStatus(
-        this.cell(row, 'status'),
-        type,
-        this.heading('status'),
+    const { headings, columns, options } = cells;
+    const hasOwnKey = headingKey(cells.heading('key')) !== 'key';
+    this.isExport = EXPORT_MARKS.every(mark => headings.includes(mark));
+    this.isKeyGuessed = hasOwnKey && !options.map?.key;
+    // The file's own id stays among the attributes, where staff can see it.
+    const used = {
+      ...columns,
+      type: -1,
+      kind: -1,
+      key: hasOwnKey ? -1 : columns.key,
+    };
+    const exported = this.isExport
+      ? columnsOf(options.as === 'line' ? 'lines' : 'assets')
+      : [];
+    const dropped = new Set([
+      ...Object.values(used),
+      ...exported.map(heading => headings.indexOf(heading)),
+      ...(options.omit ?? []).map(name =>
+        namedColumn(headings, name, '--omit'),
       ),
+    ]);
+    this.attributes = new Attributes(
+      headings,
+      column =>
+        !dropped.has(column) &&
+        (headings[column] !== rowIdColumn || column === columns.key),
+    );
+    this.assetFieldsOf = assetFieldReader(cells);
+    this.zoneOf = cells.reader(
+      'zone',
+      text => text,
+      text => !text,
+    );
+    this.inletOf = cells.reader('inlet', text => readFlag(text, 'inlet'));
+    this.diameterOf = cells.reader('diameter', text =>
+      readDiameter(
+        text,
+        options.diameterUnit ?? unitOfColumn(cells.heading('diameter')),
+      ),
+    );
+  }
+
+  /** Unchecked, so that even an invalid row can be told to be in the file. */
+  identity(row: SourceRow): Identity {
+    const { as: kind, map, codePrefix = '' } = this.cells.options;
+    const [text, key] = [
+      this.cells.text(row, 'code'),
+      this.cells.text(row, 'key'),
+    ];
+    // A column that is only borrowed as the code, such as a name, was not written as one.
+    const isBorrowed = map?.code !== undefined && kind !== 'zone';
+    const code = isBorrowed ? text.replace(/[\s_]+/g, '-') : text;
+    return {
+      code: code ? codePrefix + code : undefined,
+      key: key
+        ? codePrefix.toUpperCase() + toLatinDigits(key).replace(/\p{Cf}/gu, '')
+        : undefined,
     };
   }
 
-  lines(row: SourceRow): LineEntry[] {
-    const code = readCode(this.identifier(row));
-    const zone = this.cell(row, 'zone') || undefined;
-    const retired = readFlag(this.cell(row, 'retired'), 'retired');
-    const diameterMm = readDiameter(
-      this.cell(row, 'diameter'),
-      this.options.diameterUnit ?? unitOfColumn(this.heading('diameter')),
-    );
+  /** A row whose `type` says valve or well, as in an export, is that whatever was assumed. */
+  asset(row: SourceRow, assumed: AssetType): Entry {
+    const { code, key } = this.checkedIdentity(row);
+    const { columns } = this.cells;
+    const stated = typeMeant(this.cells.text(row, 'type'));
+    const type = stated ?? assumed;
+    const fields: Fields = this.assetFieldsOf(row, type);
+    fields.diameterMm = this.diameterOf(row);
+    fields.attributes = this.attributes.of(row, [
+      stated && columns.type,
+      type === 'valve' && columns.kind,
+    ]);
+    const shape = this.shapeOf(row);
+    const link = linkOf(shape);
+    const points = [pointOf(shape, link)];
+    return {
+      type,
+      code,
+      key,
+      zone: this.zoneOf(row),
+      retired: this.isRetired(row),
+      points,
+      fields,
+      link,
+    };
+  }
+
+  lines(row: SourceRow): Entry[] {
+    const { code, key } = this.checkedIdentity(row);
+    const fields = {
+      diameterMm: this.diameterOf(row),
+      inlet: this.inletOf(row),
+      attributes: this.attributes.of(row),
+    };
     return linesOf(this.shapeOf(row)).map((points, part) => ({
-      code: part === 0 ? code : readCode(`${code}-${part + 1}`),
-      zone,
-      retired,
-      diameterMm,
+      type: 'line',
+      code: code && part > 0 ? readCode(`${code}-${part + 1}`) : code,
+      key: key && part > 0 ? `${key}#${part + 1}` : key,
+      zone: this.zoneOf(row),
+      retired: this.isRetired(row),
       points: readLinePoints(points),
+      fields,
     }));
   }
 
   zone(row: SourceRow): ZoneEntry {
-    const id = readZoneId(this.identifier(row));
+    const id = readZoneId(this.requiredIdentity(row).code!);
     const boundary = boundaryOf(this.shapeOf(row));
     const points = boundary.flat(2).map(toPoint);
-    return { id, name: this.name(row), boundary, points };
+    return {
+      id,
+      name: readName(this.cells.text(row, 'name'), 'name'),
+      boundary,
+      points,
+    };
   }
 
-  private heading(field: Field): string {
-    return this.source.columns[this.columns[field] ?? -1] ?? '';
+  private shapeOf(row: SourceRow): Shape {
+    return readShape(this.geometryOf(row));
   }
 
-  private cell({ cells }: SourceRow, field: Field): string {
-    const column = this.columns[field];
-    const text = column === undefined ? '' : (cells[column] ?? '');
-    return EMPTY_MARKS.includes(text) ? '' : text;
+  private isRetired(row: SourceRow): boolean {
+    const text = this.cells.text(row, 'retired');
+    return !isMissing(text) && readFlag(text, 'retired');
   }
 
-  private name(row: SourceRow): string | undefined {
-    const text = this.cell(row, 'name');
-    return text ? readName(text) : undefined;
-  }
-
-  private identifier(row: SourceRow): string {
-    const { as: kind, map, codePrefix = '' } = this.options;
-    const text = this.cell(row, 'code');
-    if (row.fault || !text) {
-      throw new RowProblem(row.fault ?? 'has no code');
+  private requiredIdentity(row: SourceRow): Identity {
+    const identity = this.identity(row);
+    if (row.fault || !(identity.code ?? identity.key)) {
+      const lacking = this.cells.columns.code === undefined ? 'key' : 'code';
+      throw new RowProblem(row.fault ?? `has no ${lacking}`);
     }
-    // A column that is only borrowed as the code, such as a name, was not written as one.
-    const isBorrowed = map?.code !== undefined && kind !== 'zone';
-    return codePrefix + (isBorrowed ? text.replace(/[\s_]+/g, '-') : text);
+    return identity;
+  }
+
+  private checkedIdentity(row: SourceRow): Identity {
+    const { code, key } = this.requiredIdentity(row);
+    return { code: code && readCode(code), key: key && readNote(key, 'key') };
   }
 }

@@ -1,9 +1,8 @@
 import { centerOfMass } from '@turf/center-of-mass';
-import { latitudeInput, longitudeInput, toPoint } from '@waterops/domain';
+import { lengthInMetres, rulerAt, toPoint, toPosition } from '@waterops/domain';
 import type { Point, Position } from '@waterops/domain';
+import { importLimits } from '../options';
 import { RowProblem } from '../problems';
-import { rounded } from './projection';
-import type { Projection } from './projection';
 
 /** The coordinates of a GeoJSON MultiPolygon. */
 export type Boundary = Position[][][];
@@ -23,6 +22,7 @@ interface LooseGeometry {
 
 const RING_POINTS_MIN = 4;
 const MALFORMED = 'has a geometry that is not well formed';
+const SHAPE_ADVICE = 'Check --as, or pick rows with --where';
 
 function listOf(value: unknown): unknown[] {
   if (!Array.isArray(value)) {
@@ -31,57 +31,46 @@ function listOf(value: unknown): unknown[] {
   return value;
 }
 
-function isOnEarth([lng, lat]: Position): boolean {
-  return (
-    latitudeInput.safeParse(lat).success &&
-    longitudeInput.safeParse(lng).success
-  );
+/** About a millimetre: the digits beyond are noise that every device would have to download. */
+export function rounded([lng, lat]: number[]): Position {
+  return [Math.round(lng * 1e8) / 1e8, Math.round(lat * 1e8) / 1e8];
 }
 
-function offEarthCause([x, y]: Position, projected: boolean): string {
-  if (isOnEarth([y, x])) {
-    return 'Latitude and longitude are probably swapped';
-  }
-  return projected
-    ? 'The coordinate system is probably wrong: check --crs'
-    : 'These are probably metres, not degrees: name their coordinate system with --crs EPSG:N';
+function isOnEarth(lng: number, lat: number): boolean {
+  return Math.abs(lng) <= 180 && Math.abs(lat) <= 90;
 }
 
-function readPosition(value: unknown, project?: Projection): Position {
-  const [x, y] = listOf(value);
+function readPosition(value: unknown): Position {
+  const [x, y] = listOf(value) as number[];
   if (!Number.isFinite(x) || !Number.isFinite(y)) {
     throw new RowProblem(MALFORMED);
   }
-  const given = [x, y] as Position;
-  const position = project ? project(given) : given;
-  if (!isOnEarth(position)) {
+  if (!isOnEarth(x, y)) {
+    const cause = isOnEarth(y, x)
+      ? 'Latitude and longitude are probably swapped'
+      : 'These are probably metres, not degrees: name their coordinate system with --crs EPSG:N';
     throw new RowProblem(
-      `latitude ${y}, longitude ${x} is not on the earth. ${offEarthCause(given, Boolean(project))}`,
+      `latitude ${y}, longitude ${x} is not on the earth. ${cause}`,
     );
   }
-  return position;
+  return [x, y];
 }
 
-function addParts(
-  shape: Shape,
-  geometry: LooseGeometry,
-  project?: Projection,
-): void {
+function addParts(shape: Shape, geometry: LooseGeometry): void {
   if (geometry.type === 'GeometryCollection') {
     for (const member of listOf(geometry.geometries)) {
-      addParts(shape, member ?? {}, project);
+      addParts(shape, member ?? {});
     }
     return;
   }
   const type = String(geometry.type);
-  const path = (value: unknown): Position[] =>
-    listOf(value).map(position => readPosition(position, project));
+  const path = (value: unknown): Position[] => listOf(value).map(readPosition);
   const parts = type.startsWith('Multi')
     ? listOf(geometry.coordinates)
     : [geometry.coordinates];
   for (const part of parts.filter(other => listOf(other).length > 0)) {
     if (type.endsWith('Point')) {
-      shape.points.push(readPosition(part, project));
+      shape.points.push(readPosition(part));
     } else if (type.endsWith('LineString')) {
       shape.lines.push(path(part));
     } else if (type.endsWith('Polygon')) {
@@ -101,10 +90,10 @@ function closedRing(ring: Position[]): Position[] {
   return closed;
 }
 
-export function readShape(geometry: unknown, project?: Projection): Shape {
+export function readShape(geometry: unknown): Shape {
   const shape: Shape = { points: [], lines: [], polygons: [] };
   if (geometry) {
-    addParts(shape, geometry, project);
+    addParts(shape, geometry);
   }
   return shape;
 }
@@ -116,13 +105,36 @@ function wrongShape(shape: Shape, needed: string): RowProblem {
   return new RowProblem(
     held.length === 0
       ? 'has no position: its geometry or coordinates are empty'
-      : `has ${held.join(' and ')} where ${needed} is needed. Check --as, or pick rows with --where`,
+      : `has ${held.join(' and ')} where ${needed} is needed. ${SHAPE_ADVICE}`,
   );
 }
 
-/** Where a valve or well stands: at its point, or at the centre of its outline. */
-export function pointOf(shape: Shape): Point {
+/** A hydraulic model draws a valve or pump as a short link between two pipes. */
+export function linkOf({
+  points,
+  lines,
+  polygons,
+}: Shape): Point[] | undefined {
+  if (lines.length !== 1 || points.length + polygons.length > 0) {
+    return undefined;
+  }
+  const link = lines[0].map(toPoint);
+  const metres = lengthInMetres(link);
+  if (metres > importLimits.linkMetres) {
+    throw new RowProblem(
+      `is a line of ${Math.ceil(metres)} m, where a point or a link of up to ${importLimits.linkMetres} m is needed. ${SHAPE_ADVICE}`,
+    );
+  }
+  return link;
+}
+
+/** Where a valve or well stands: at its point, the middle of its link or the centre of its outline. */
+export function pointOf(shape: Shape, link: Point[] | undefined): Point {
   const { points, polygons } = shape;
+  if (link) {
+    const half = lengthInMetres(link) / 2;
+    return toPoint(rounded(rulerAt(link[0]).along(link.map(toPosition), half)));
+  }
   if (points.length === 1) {
     return toPoint(points[0]);
   }

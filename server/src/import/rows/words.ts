@@ -1,20 +1,63 @@
-import { foldForSearch, statusesOf } from '@waterops/domain';
-import type { AssetStatus, AssetType } from '@waterops/domain';
-import { quoted, RowProblem } from '../problems';
+import { foldForSearch } from '@waterops/domain';
+import type {
+  AssetType,
+  ClosingDirection,
+  KnownStatus,
+} from '@waterops/domain';
+import type { ImportOptions, WordField } from '../options';
+
+const TEXTS_REMEMBERED = 10_000;
+
+/** Most columns repeat a few words, so each is worked out once. */
+export function remembering<T>(read: (text: string) => T): (text: string) => T {
+  const results = new Map<string, T>();
+  return text => {
+    if (results.has(text)) {
+      return results.get(text) as T;
+    }
+    const result = read(text);
+    if (results.size < TEXTS_REMEMBERED) {
+      results.set(text, result);
+    }
+    return result;
+  };
+}
+
+export function plainWords(text: string): string {
+  return foldForSearch(text.normalize('NFKC')).replace(/[\s_]+/g, ' ');
+}
 
 function vocabulary<T>(
   meanings: [meaning: T, words: string][],
 ): (text: string) => T | undefined {
   const byWord = new Map(
     meanings.flatMap(([meaning, words]) =>
-      words.split(', ').map(word => [foldForSearch(word), meaning] as const),
+      words.split(',').map(word => [plainWords(word), meaning] as const),
     ),
   );
-  return text =>
-    byWord.get(foldForSearch(text.normalize('NFKC')).replace(/\s+/g, ' '));
+  return remembering(text =>
+    byWord.get(plainWords(text).replace(/\b-\b/g, ' ')),
+  );
 }
 
-const statusMeant = vocabulary<AssetStatus>([
+/** What `--value` says that a word of the file's means. */
+export function explainedBy(
+  { value = [] }: ImportOptions,
+  field: WordField,
+): (text: string) => string | undefined {
+  const given = value.filter(([name]) => name === field);
+  const meanings = new Map(
+    given.map(([, text, meaning]) => [plainWords(text), meaning]),
+  );
+  return text => meanings.get(plainWords(text));
+}
+
+export const typeMeant = vocabulary<AssetType>([
+  ['valve', 'valve, محبس, صمام'],
+  ['well', 'well, بئر'],
+]);
+
+export const statusMeant = vocabulary<KnownStatus>([
   ['open', 'open, opened, fully open, مفتوح, مفتوحة'],
   [
     'closed',
@@ -30,7 +73,32 @@ const statusMeant = vocabulary<AssetStatus>([
   ],
 ]);
 
-const flagMeant = vocabulary([
+/** Words that say how a valve is meant to stand, and not how it stands. */
+export const normalMeant = vocabulary<KnownStatus>([
+  [
+    'open',
+    'normally open, normally opened, normal open, n.o., n.o, n/o, مفتوح عادة, عادة مفتوح, مفتوح طبيعيا',
+  ],
+  [
+    'closed',
+    'normally closed, normally close, normally shut, normal closed, nc, n.c., n.c, n/c, مغلق عادة, عادة مغلق, مغلق طبيعيا',
+  ],
+]);
+
+export const directionMeant = vocabulary<ClosingDirection>([
+  [
+    'clockwise',
+    `clockwise, clock wise, cw, right, right hand, rh, r,
+    مع عقارب الساعة, باتجاه عقارب الساعة, مع اتجاه عقارب الساعة, في اتجاه عقارب الساعة, يمين, لليمين`,
+  ],
+  [
+    'anticlockwise',
+    `anticlockwise, anti clockwise, counterclockwise, counter clockwise, acw, ccw, left, left hand, lh, l,
+    عكس عقارب الساعة, عكس اتجاه عقارب الساعة, بعكس عقارب الساعة, ضد عقارب الساعة, يسار, لليسار`,
+  ],
+]);
+
+export const flagMeant = vocabulary([
   [true, 'true, t, yes, y, 1, نعم, صواب'],
   [false, 'false, f, no, n, 0, لا, خطأ'],
 ]);
@@ -47,36 +115,9 @@ export function isMissing(text: string): boolean {
   return text === '' || placeholderMeant(text) === true;
 }
 
-export function readFlag(text: string, field: string): boolean {
-  const flag = isMissing(text) ? false : flagMeant(text);
-  if (flag === undefined) {
-    throw new RowProblem(`${field} ${quoted(text)} is neither true nor false`);
-  }
-  return flag;
-}
+/** What QGIS, ArcGIS and Excel write where there is no value. */
+const EMPTY_MARKS = ['NULL', '<Null>', '#N/A'];
 
-/** A column that is named for a status, such as `closed`, may say yes or no to it. */
-export function readStatus(
-  text: string,
-  type: AssetType,
-  columnName: string,
-): AssetStatus {
-  if (isMissing(text)) {
-    return 'unknown';
-  }
-  const allowed = statusesOf(type);
-  let status = statusMeant(text);
-  if (!status) {
-    const named = statusMeant(columnName);
-    const flag = flagMeant(text);
-    if (named && allowed.includes(named) && flag !== undefined) {
-      status = flag ? named : allowed.find(other => other !== named);
-    }
-  }
-  if (!status || !allowed.includes(status)) {
-    throw new RowProblem(
-      `status ${quoted(text)} is not recognised for a ${type}. Write one of ${allowed.join(', ')}`,
-    );
-  }
-  return status;
+export function filled(cell = ''): string {
+  return EMPTY_MARKS.includes(cell) ? '' : cell;
 }

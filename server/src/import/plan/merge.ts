@@ -1,0 +1,144 @@
+import { metresBetween } from '@waterops/domain';
+import type { Point } from '@waterops/domain';
+import { tidyText } from '../readers/source';
+import type { Fields } from '../rows/interpret';
+import type { Difference } from '../summary';
+import type { Match } from './matches';
+
+/** Saving in Excel or another format trims digits. That is not a move. */
+const SAME_PLACE_METRES = 0.1;
+const PLAIN_FIELDS = [
+  'code',
+  'name',
+  'normalStatus',
+  'diameterMm',
+  'turns',
+  'closes',
+  'locationNote',
+  'inlet',
+] as const;
+
+export interface MergeRules {
+  overwrite?: boolean;
+  /** An export only repeats the app's values, so they must not pass for what the GIS has. */
+  isExport: boolean;
+  /** The zone was worked out from the file's position. */
+  isZoneDerived: boolean;
+}
+
+export interface Merged {
+  changes: Fields;
+  /** What counts as last brought after this import. */
+  brought: Fields;
+  differences: Difference[];
+}
+
+/** A position or a line's points, which change only as a whole. */
+export function placeOf({ points, lat, lng }: Fields): Point[] | undefined {
+  return lat === undefined || lng === undefined ? points : [{ lat, lng }];
+}
+
+function isSame(one: unknown, other: unknown): boolean {
+  if (Array.isArray(one) && Array.isArray(other)) {
+    return (
+      one.length === other.length &&
+      one.every(
+        (point, at) => metresBetween(point, other[at]) < SAME_PLACE_METRES,
+      )
+    );
+  }
+  return (
+    one === other ||
+    (typeof one === 'string' &&
+      typeof other === 'string' &&
+      tidyText(one) === tidyText(other))
+  );
+}
+
+/**
+ * A field changes only if the file's value differs from what the last import brought.
+ * If the app has changed it too, the app's value stands, and the clash is reported until it is settled.
+ */
+export function mergeRow(
+  file: Fields,
+  { record, brought: before, editedFields }: Match,
+  rules: MergeRules,
+): Merged {
+  const app: Fields = record;
+  const [changes, brought]: Fields[] = [{}, { ...before }];
+  const differences: Difference[] = [];
+  const defaults: unknown[] = [
+    undefined,
+    null,
+    false,
+    'shutoff',
+    record.code,
+    before.code,
+  ];
+
+  /** `put` copies the field from one set of fields into another. Returns whether the file's value now holds. */
+  function settle(
+    field: string,
+    read: (fields: Fields) => unknown,
+    put: (into: Fields, from: Fields) => void,
+  ): boolean {
+    const [offered, held, last] = [read(file), read(app), read(before)];
+    if (offered === undefined) {
+      return true;
+    }
+    if (isSame(offered, held)) {
+      if (!rules.isExport) {
+        put(brought, app);
+      }
+      return true;
+    }
+    const isAppsOwn =
+      last === undefined
+        ? editedFields.includes(field) || !defaults.includes(held)
+        : !isSame(held, last);
+    const clash = isAppsOwn && !rules.overwrite ? 'clash' : 'changed';
+    const outcome = isSame(offered, last) ? 'corrected' : clash;
+    differences.push({ outcome, code: record.code, field, held, offered });
+    if (outcome === 'changed') {
+      put(changes, file);
+      put(brought, file);
+    }
+    return outcome === 'changed';
+  }
+
+  const settleField = (field: keyof Fields): boolean =>
+    settle(
+      field,
+      fields => fields[field],
+      (into, from) => Object.assign(into, { [field]: from[field] }),
+    );
+
+  PLAIN_FIELDS.forEach(settleField);
+  const isInFilesPlace = settle(
+    'position',
+    placeOf,
+    (into, { points, lat, lng }) =>
+      Object.assign(into, points ? { points } : { lat, lng }),
+  );
+  if (isInFilesPlace || !rules.isZoneDerived) {
+    settleField('zoneId');
+  }
+  if (settleField('kind')) {
+    settleField('kindLabel');
+  }
+  for (const heading in file.attributes) {
+    settle(
+      `attributes.${heading}`,
+      ({ attributes = {} }) =>
+        Object.hasOwn(attributes, heading) ? attributes[heading] : undefined,
+      (into, from) => {
+        const others =
+          into.attributes ?? (into === changes ? app.attributes : {});
+        if (others?.[heading] !== from.attributes![heading]) {
+          into.attributes = { ...others, [heading]: from.attributes![heading] };
+        }
+      },
+    );
+  }
+  return { changes, brought, differences };
+}

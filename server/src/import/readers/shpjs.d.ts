@@ -1,7 +1,0 @@
-declare module 'shpjs' {
-  export function parseShp(shp: Uint8Array): unknown[];
-  export function parseDbf(
-    dbf: Uint8Array,
-    encoding?: string | Uint8Array,
-  ): Record<string, unknown>[];
-}
