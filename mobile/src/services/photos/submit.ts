@@ -28,10 +28,6 @@ async function serverTakesPhotos(tx: Transaction): Promise<boolean> {
   return collections.reports.includes('photoIds');
 }
 
-function naming(draft: ReportDraft, photoIds?: string[]): ReportDraft {
-  return { ...draft, payload: { ...draft.payload, photoIds } } as ReportDraft;
-}
-
 function hasWords({ kind, payload }: ReportDraft): boolean {
   return kind === 'report' || Boolean(payload.text || payload.statusChange);
 }
@@ -45,6 +41,28 @@ function repointUpdates(fromId: string, toId: string): Statement {
   };
 }
 
+async function enqueueNaming(
+  tx: Transaction,
+  queue: (draft: Draft) => Promise<Submission>,
+  draft: ReportDraft,
+  ids: string[],
+): Promise<Submission> {
+  const photoIds = ids.length > 0 ? ids : undefined;
+  const payload = { ...draft.payload, photoIds };
+  const submission = await queue({ ...draft, payload } as Draft);
+  if (submission.ok && photoIds) {
+    await tx.execute(
+      forList(
+        `UPDATE photos SET state = 'unsent', itemId = ? WHERE id IN ${LIST}`,
+        photoIds,
+        [submission.id],
+      ),
+    );
+    tx.publish(tablesChanged(['photos']));
+  }
+  return submission;
+}
+
 /** Queues a report or an update, and its photos to follow it. */
 export function submitWithPhotos(
   draft: ReportDraft,
@@ -53,36 +71,23 @@ export function submitWithPhotos(
   return asUser<Submission>(unstored, async (tx, user, services) => {
     const queue = (one: Draft): Promise<Submission> =>
       enqueue(tx, services, user, one);
-    const photoIds = await stillHeld(tx, draft.payload.photoIds ?? []);
-    if (photoIds.length === 0) {
-      return queue(naming(draft));
-    }
+    const ids = await stillHeld(tx, draft.payload.photoIds ?? []);
     // An item that names photos would wait for an older server's upgrade. The words
     // go at once, and an update of its own waits with the photos.
-    const goesWhole = !hasWords(draft) || (await serverTakesPhotos(tx));
-    const main = await queue(naming(draft, goesWhole ? photoIds : undefined));
+    const splits =
+      ids.length > 0 && hasWords(draft) && !(await serverTakesPhotos(tx));
+    const main = await enqueueNaming(tx, queue, draft, splits ? [] : ids);
     if (!main.ok) {
       return main;
     }
     if (draft.kind === 'report' && draft.replaces) {
       await tx.execute([repointUpdates(draft.replaces, main.id)]);
     }
-    const reportId = draft.kind === 'report' ? main.id : draft.payload.reportId;
-    const carrier = goesWhole
-      ? main
-      : await queue({
-          kind: 'reportUpdate',
-          payload: { reportId, text: '', photoIds },
-        });
-    if (carrier.ok) {
-      await tx.execute(
-        forList(
-          `UPDATE photos SET state = 'unsent', itemId = ? WHERE id IN ${LIST}`,
-          photoIds,
-          [carrier.id],
-        ),
-      );
-      tx.publish(tablesChanged(['photos']));
+    if (splits) {
+      const reportId =
+        draft.kind === 'report' ? main.id : draft.payload.reportId;
+      const payload = { reportId, text: '' };
+      await enqueueNaming(tx, queue, { kind: 'reportUpdate', payload }, ids);
     }
     return main;
   });
