@@ -72,7 +72,7 @@ function absorb(host: Group, guest: Group): void {
 
 /** A cluster's reach grows with its disc, and in a throng well beyond it. */
 function reachOf({ count }: Group, groupCount: number): number {
-  const perDoubling = 3 + 10 * Math.min(groupCount / THRONG, 1);
+  const perDoubling = 3 + 6 * Math.min(groupCount / THRONG, 1);
   return Math.min(
     TOUCHING_PIXELS + perDoubling * Math.log2(count),
     CELL_PIXELS,
@@ -94,11 +94,13 @@ export function mergeCrowded(groups: Group[], levelsOut: number): Group[] {
     );
     const cellAt = ([east, south]: number[]): string =>
       `${Math.floor(x / CELL_PIXELS) + east} ${Math.floor(y / CELL_PIXELS) + south}`;
-    const host = AROUND.flatMap(step => byCell.get(cellAt(step)) ?? []).find(
-      kept =>
-        Math.hypot(kept.at[0] - x, kept.at[1] - y) <
-        reachOf(kept.group, groups.length),
-    );
+    const [host] = AROUND.flatMap(step => byCell.get(cellAt(step)) ?? [])
+      .map(kept => ({
+        ...kept,
+        away: Math.hypot(kept.at[0] - x, kept.at[1] - y),
+      }))
+      .filter(kept => kept.away < reachOf(kept.group, groups.length))
+      .sort((a, b) => a.away - b.away);
     if (host) {
       absorb(host.group, group);
     } else {

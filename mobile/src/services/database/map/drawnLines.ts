@@ -8,6 +8,10 @@ import type { DrawnLine, DrawnLines, MapWindow } from './types';
 const LINE_BUDGET = 4_000;
 /** A prime, so that the sample falls in with no pattern of the rows. */
 const SAMPLE_EVERY = 13;
+const COLUMNS = 'id, code, zoneId, diameterMm, points';
+/** By rowid, which the index holds. The view goes by id, and so reads the row of every line. */
+const NOT_REPLACED = `rowid NOT IN (
+  SELECT rowid FROM waterLines WHERE id IN (SELECT id FROM pendingWaterLines))`;
 
 /** The widest diameter that no longer fits the budget (0 for unknown), or null if all do. */
 async function widestLeftOut(
@@ -22,12 +26,6 @@ async function widestLeftOut(
   return first?.diameter ?? null;
 }
 
-function readLines(db: LocalDatabase, where: string): Promise<DrawnLine[]> {
-  return db.query(
-    `SELECT id, code, zoneId, diameterMm, points, unsent FROM shownWaterLines WHERE ${where}`,
-  );
-}
-
 /** The lines in the window. Where they are too many, the narrow and short ones become a sketch. */
 export async function drawnLines(
   db: LocalDatabase,
@@ -36,13 +34,20 @@ export async function drawnLines(
   const near = linesNear(box);
   const diameter = levelsOut === null ? null : await widestLeftOut(db, near);
   if (levelsOut === null || diameter === null) {
-    return { lines: await readLines(db, near), sketch: '[]' };
+    const lines = await db.query<DrawnLine>(
+      `SELECT ${COLUMNS}, unsent FROM shownWaterLines WHERE ${near}`,
+    );
+    return { lines, sketch: '[]' };
   }
   const minor = `IFNULL(diameterMm, 0) <= ${diameter}
     AND reach < ${CELL_PIXELS * 2 ** levelsOut}`;
   const [lines, sketch] = await Promise.all([
-    readLines(db, `NOT (${minor} AND unsent IS NULL) AND ${near}`),
-    readSketch(db, `${minor} AND ${near}`, levelsOut),
+    db.query<DrawnLine>(
+      `SELECT ${COLUMNS}, NULL AS unsent FROM waterLines WHERE rowid IN (
+         SELECT rowid FROM waterLines WHERE NOT (${minor}) AND ${near} AND ${NOT_REPLACED})
+       UNION ALL SELECT ${COLUMNS}, unsent FROM pendingWaterLines WHERE ${near}`,
+    ),
+    readSketch(db, `${minor} AND ${near} AND ${NOT_REPLACED}`, levelsOut),
   ]);
   return { lines, sketch: JSON.stringify(sketch) };
 }

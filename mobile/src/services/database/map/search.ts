@@ -3,11 +3,12 @@ import {
   limits,
   searchForm,
   searchMatcher,
-  searchWords,
 } from '@waterops/domain';
 import type { Asset, Point, WaterLine, Zone } from '@waterops/domain';
 import type { Shown } from '../records';
 import type { LocalDatabase } from '../types';
+import { readCandidates } from './candidates';
+import type { Candidate } from './candidates';
 import { assetsById, recordsById } from './lookups';
 import { typedPlace } from './typedPlace';
 
@@ -19,113 +20,70 @@ export type Found =
   | { zone: Zone }
   | { place: Point };
 
-interface Match {
-  id: string;
-  rank: number;
-}
-
-const ranks = {
-  exactCode: 0,
-  whole: 1,
-  codeStart: 2,
-  inCode: 3,
-  inZoneName: 4,
-  nameStart: 5,
-  inName: 6,
-  words: 7,
-};
-
-/** For each view, SQL for a row's code and name as search compares them, with a space between. */
-const searchTexts = {
-  shownAssets: 'searchText',
-  shownWaterLines: "lower(replace(code, '-', '')) || ' '",
-};
-
-async function bestMatches(
-  db: LocalDatabase,
-  view: keyof typeof searchTexts,
-  typed: string,
-  where: string,
-): Promise<Match[]> {
-  const words = searchWords(typed);
-  if (words.length === 0) {
-    return [];
-  }
-
-  // The index on codes answers this at once, and '~' sorts after all that a code may hold.
-  const code = foldForSearch(typed).toUpperCase();
-  const byCode = await db.query<Match>(
-    `SELECT id, code, CASE code WHEN ? THEN ${ranks.exactCode} ELSE ${ranks.codeStart} END AS rank
-     FROM ${view} WHERE code >= ? AND code < ? AND ${where} ORDER BY code LIMIT ${SEARCH_LIMIT}`,
-    [code, code, `${code}~`],
-  );
-  if (byCode.length === SEARCH_LIMIT) {
-    return byCode;
-  }
-
-  const text = searchTexts[view];
-  const joined = words.join('');
-  return db.query<Match>(
-    `SELECT id, code, length(code) AS codeLength, CASE
-       WHEN code = ? THEN ${ranks.exactCode}
-       WHEN instr(' ' || ${text} || ' ', ?) THEN ${ranks.whole}
-       WHEN instr(${text}, ?) = 1 THEN ${ranks.codeStart}
-       WHEN instr(${text}, ?) BETWEEN 1 AND instr(${text}, ' ') THEN ${ranks.inCode}
-       WHEN instr(${text}, ?) THEN ${ranks.nameStart}
-       WHEN instr(${text}, ?) THEN ${ranks.inName}
-       ELSE ${ranks.words} END AS rank,
-       length(${text}) * (instr(${text}, ?) NOT BETWEEN 1 AND instr(${text}, ' ')) AS nameLength
-     FROM ${view} WHERE ${where} AND ${words.map(() => `instr(${text}, ?)`).join(' AND ')}
-     ORDER BY rank, nameLength, codeLength, code LIMIT ${SEARCH_LIMIT}`,
-    [
-      code,
-      ` ${joined} `,
-      joined,
-      joined,
-      ` ${joined}`,
-      joined,
-      joined,
-      ...words,
-    ],
-  );
-}
-
-async function matchingLines(
-  db: LocalDatabase,
-  typed: string,
-): Promise<Match[]> {
-  const form = searchForm(typed);
-  // The pattern rules most codes out before their hyphens are removed.
-  return new RegExp(`^[a-z0-9]{1,${limits.codeMax}}$`).test(form)
-    ? bestMatches(
-        db,
-        'shownWaterLines',
-        typed,
-        `code GLOB '*${[...form.toUpperCase()].join('*')}*' AND retired = 0`,
-      )
-    : [];
-}
-
-const idsOf = (matches: Match[]): string[] => matches.map(({ id }) => id);
+const IN_SERVICE = 'retired = 0';
 
 /**
- * Finds assets, by default those in service. A whole code or name comes first, then
- * parts of codes, parts of names, and last anything that holds all of the words.
+ * The exact code comes first, then a whole code or name, parts of codes, parts of
+ * names, and last whatever holds all of the words. The shorter is the closer.
  */
+function bestOf<One extends Candidate>(
+  candidates: One[],
+  typed: string,
+): One[] {
+  const exact = foldForSearch(typed).toUpperCase();
+  const wanted = searchForm(typed);
+  const isWanted = searchMatcher(typed);
+  const rankOf = (one: One): number[] => {
+    const [code, name] = [one.code, one.name ?? ''].map(searchForm);
+    const tests = [
+      one.code === exact,
+      code === wanted || name === wanted,
+      code.startsWith(wanted),
+      code.includes(wanted),
+      // Zones have no code. They are few, and their assets are often named after them.
+      code === '',
+      name.startsWith(wanted),
+      name.includes(wanted),
+      true,
+    ];
+    return [
+      tests.indexOf(true),
+      code.includes(wanted) ? 0 : name.length,
+      code.length,
+    ];
+  };
+  const distinct = new Map(
+    candidates.map(one => [`${one.code} ${one.id}`, one]),
+  );
+  return [...distinct.values()]
+    .filter(({ code, name = '' }) => wanted && isWanted(`${code}|${name}`))
+    .map(one => ({ one, rank: rankOf(one) }))
+    .sort(
+      ({ rank: a }, { rank: b }) => a[0] - b[0] || a[1] - b[1] || a[2] - b[2],
+    )
+    .slice(0, SEARCH_LIMIT)
+    .map(({ one }) => one);
+}
+
+const idsOf = (found: Candidate[]): string[] => found.map(({ id }) => id);
+
+/** Finds assets, by default those in service. */
 export async function searchAssets(
   db: LocalDatabase,
   text: string,
   scope: 'inService' | 'all' = 'inService',
 ): Promise<Shown<Asset>[]> {
   const typed = text.slice(0, limits.nameMax);
-  const where = scope === 'all' ? '1' : 'retired = 0';
-  return assetsById(
+  const candidates = await readCandidates(
     db,
-    idsOf(await bestMatches(db, 'shownAssets', typed, where)),
+    'assets',
+    typed,
+    scope === 'all' ? '1' : IN_SERVICE,
   );
+  return assetsById(db, idsOf(bestOf(candidates, typed)));
 }
 
-/** Finds assets, lines, zones and typed coordinates, best first. */
+/** Finds assets, lines, zones and typed coordinates. */
 export async function searchNetwork(
   db: LocalDatabase,
   text: string,
@@ -135,32 +93,22 @@ export async function searchNetwork(
     return [{ place }];
   }
   const typed = text.slice(0, limits.nameMax);
-  const form = searchForm(typed);
-  const [assetMatches, lineMatches, zones] = await Promise.all([
-    bestMatches(db, 'shownAssets', typed, 'retired = 0'),
-    matchingLines(db, typed),
-    form ? db.query<Zone>('SELECT id, name FROM zones ORDER BY name') : [],
+  const candidates = await Promise.all([
+    db.query<Candidate>("SELECT id, '' AS code, name FROM zones ORDER BY name"),
+    readCandidates(db, 'assets', typed, IN_SERVICE),
+    readCandidates(db, 'waterLines', typed, IN_SERVICE),
   ]);
+  const best = bestOf(candidates.flat(), typed);
   const [assets, lines] = await Promise.all([
-    assetsById(db, idsOf(assetMatches)),
-    recordsById(db, 'waterLines', idsOf(lineMatches)),
+    assetsById(db, idsOf(best)),
+    recordsById(db, 'waterLines', idsOf(best)),
   ]);
-  const rankById = Object.fromEntries(
-    [...assetMatches, ...lineMatches].map(({ id, rank }) => [id, rank]),
+  return best.flatMap(({ id, code, name = '' }): Found[] =>
+    code === ''
+      ? [{ zone: { id, name } }]
+      : [
+          ...assets.filter(asset => asset.id === id).map(asset => ({ asset })),
+          ...lines.filter(line => line.id === id).map(line => ({ line })),
+        ],
   );
-  const isWanted = searchMatcher(typed);
-  return [
-    ...assets.map(asset => ({ rank: rankById[asset.id], found: { asset } })),
-    ...lines.map(line => ({ rank: rankById[line.id], found: { line } })),
-    ...zones
-      .filter(({ name }) => isWanted(name))
-      .map(zone => ({
-        rank:
-          searchForm(zone.name) === form ? ranks.exactCode : ranks.inZoneName,
-        found: { zone },
-      })),
-  ]
-    .sort((a, b) => a.rank - b.rank)
-    .slice(0, SEARCH_LIMIT)
-    .map(({ found }) => found);
 }

@@ -5,10 +5,6 @@ import type { Pixel } from './grid';
 const SQUARE_BITS = 4;
 /** More than the grid's width in pixels. */
 const SQUARES_PER_ROW = 2 ** 24;
-/** By rowid, which the index holds, so that no line's own row is read. */
-const NOT_REPLACED = `rowid NOT IN (
-  SELECT rowid FROM waterLines WHERE id IN (SELECT id FROM pendingWaterLines))`;
-
 /**
  * Joins the line ends within each small square into one junction and keeps one
  * stroke between two junctions. What was connected stays connected, and the
@@ -27,8 +23,7 @@ export async function readSketch(
   const [{ ends }] = await db.query<{ ends: string | null }>(
     `SELECT group_concat(printf('[[%d,%d],[%d,%d]]', startX, startY, endX, endY)) AS ends
      FROM (SELECT startX, startY, endX, endY FROM waterLines
-       WHERE straddle >= ${side} AND ${where} AND ${square('start')} <> ${square('end')}
-         AND ${NOT_REPLACED}
+       WHERE straddle >= ${side} AND ${square('start')} <> ${square('end')} AND ${where}
        GROUP BY MIN(${both}), MAX(${both}))`,
   );
   const junctions = new Map<number, Pixel>();
