@@ -61,14 +61,9 @@ export function command(code, action, issuedAt, fields = {}) {
     action,
     issuedAt,
     issuedBy: 'crew',
-    note: null,
-    clampedFrom: null,
     receivedAt: issuedAt,
     state: 'accepted',
-    rejectReason: null,
-    rejectDetail: null,
     baseVersion: 1,
-    duplicateOf: null,
     ...fields,
   };
 }
@@ -97,7 +92,7 @@ function insertions(table, collection, records, ownColumns = []) {
   return insertRows(
     table,
     layoutOf(collection, dense, dense.fields),
-    dense.rows,
+    dense.rows.map(row => row.map(cell => cell ?? null)),
     'REPLACE',
   );
 }

@@ -13,11 +13,6 @@ function report(title, priority, createdAt, status = 'new') {
   return {
     id: title,
     assetId: 'id-LOCKED',
-    lineId: null,
-    lat: null,
-    lng: null,
-    resolvedAt: null,
-    photoIds: [],
     title,
     description: '',
     priority,
