@@ -36,6 +36,7 @@ describe("a phone's database that 0.1.0 wrote", () => {
 
     // Isolations become jobs, which have tests of their own.
     delete before.isolations;
+    delete before.sqlite_sequence;
     // Sync no longer carries commands that were refused as retired or wrong.
     before.commands = before.commands.filter(row => !row.rejectDetail);
     const after = await everyRow({ file });
