@@ -29,7 +29,7 @@ test(
       outfile: program,
       bundle: true,
       platform: 'node',
-      external: ['better-sqlite3', '@node-rs/argon2', 'epsg-index'],
+      external: ['better-sqlite3', '@node-rs/argon2'],
     });
     const env = {
       ...process.env,

@@ -72,5 +72,11 @@ const useStyles = themedStyles(({ colors, tones }) => ({
     borderRadius: corners.control,
   },
   active: { backgroundColor: tones.brand.base },
-  end: { flex: 1, alignItems: 'flex-end' },
+  end: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: space.sm,
+  },
 }));

@@ -50,7 +50,12 @@ export async function storePage(
     ]);
     tx.publish(tablesChanged(collections));
   }
-  const changed = await storeTables(tx, page);
+  // Before the first page, an event may have brought a row that an older release stored in part.
+  const changed = await storeTables(
+    tx,
+    page,
+    before?.complete ? 'older' : 'same',
+  );
   if (position.complete && !before?.complete) {
     await restoreNetworkIndexes(tx);
   }

@@ -159,7 +159,7 @@ const useStyles = themedStyles(({ colors, tones }) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
   strip: { borderBottomWidth: 1, borderColor: colors.rule },
   pill: {
-    maxWidth: '100%',
+    flexShrink: 1,
     overflow: 'hidden',
     borderWidth: 1,
     borderColor: colors.rule,
