@@ -1,4 +1,4 @@
-import { button, sheet, shown, toast } from './support/assets';
+import { button, openAsset, sheet, shown } from './support/assets';
 import {
   accounts,
   expect,
@@ -7,23 +7,20 @@ import {
   signIn,
   test,
 } from './support/fixtures';
-import { banner, heading, signOut, synced } from './support/frame';
+import { heading, signOut, synced, tab } from './support/frame';
 import {
   isolateAt,
   isolationRows,
   metresFromCentre as at,
+  pressAndConfirm,
 } from './support/isolation';
-import { drawnIn } from './support/map';
+import { drawnIn, tapMap } from './support/map';
+
+const SMALL_PHONE = { viewport: { width: 375, height: 667 } };
 
 const row = (page, code) => isolationRows(page).filter({ hasText: code });
 const text = (page, words) => shown(page.getByText(words));
-
-async function operateRow(page, code, question) {
-  await row(page, code).getByRole('button').first().click();
-  await expect(sheet(page)).toContainText(question);
-  await button(sheet(page), 'Confirm').click();
-  await expect(sheet(page)).toBeHidden();
-}
+const jobRows = page => shown(page.getByTestId('job-row'));
 
 /** A main from west to east, with a branch to the north. */
 async function layMain(server, valves) {
@@ -36,12 +33,100 @@ async function layMain(server, valves) {
   return added;
 }
 
-test('a burst is isolated, widened, found again and reopened with no signal', async ({
+test('two bursts share a valve across two phones and a change of shift', async ({
   openDevice,
   server,
 }) => {
   test.slow();
-  await layMain(server, {
+  const valves = await layMain(server, {
+    'V-WEST': at(-60, 0),
+    'V-SHARED': at(50, 100),
+    'V-NORTH': at(50, 220),
+  });
+  const first = await openDevice('inspector', SMALL_PHONE);
+  const second = await openDevice('supervisor');
+  await server.operate('inspector', valves['V-WEST'], 'close');
+  await synced(first);
+
+  await isolateAt(first, at(0, 0));
+  await button(first, 'Start isolation').click();
+  await pressAndConfirm(first, 'Shut for this job · V-WEST');
+  await pressAndConfirm(first, 'Close · V-SHARED');
+  await expect(heading(first, '2 of 2 closed')).toBeVisible();
+  await synced(first);
+
+  await isolateAt(second, at(20, 0));
+  await expect(button(second, 'Go to the one under way')).toBeVisible();
+  await expect(button(second, 'Start isolation')).toBeHidden();
+  await openAsset(second, valves['V-WEST']);
+  await expect(jobRows(second)).toHaveText(/Burst on L-MAIN.*Held shut/);
+  await button(second, 'Open').click();
+  await expect(sheet(second)).toContainText(
+    /Held shut for Burst on L-MAIN.*Day Inspector/,
+  );
+  await button(sheet(second), 'Open anyway').click();
+  await expect(sheet(second)).toContainText('Required');
+  await sheet(second).getByRole('textbox').fill('For the fire brigade');
+  await button(sheet(second), 'Open anyway').click();
+  await expect(
+    text(first, 'V-WEST was opened. Water may be coming in.'),
+  ).toBeVisible();
+  await expect(heading(first, '1 of 2 closed')).toBeVisible();
+  await pressAndConfirm(first, 'Close · V-WEST');
+  await synced(first);
+
+  await second.goto('/map');
+  await isolateAt(second, at(50, 170));
+  await button(second, 'Start isolation').click();
+  await expect(row(second, 'V-SHARED')).toHaveText(
+    /Closed.*Also listed for Burst on L-MAIN/,
+  );
+  await pressAndConfirm(second, 'Close · V-NORTH');
+  await synced(second);
+
+  await signOut(first);
+  await signIn(first, accounts.colleague.email);
+  await synced(first);
+  await goOffline(first);
+  await first.goto('/jobs');
+  await jobRows(first).filter({ hasText: 'L-MAIN' }).click();
+  await pressAndConfirm(first, 'Reopen');
+  await expect(heading(first, '0 of 1 put back')).toBeVisible();
+  await expect(row(first, 'V-SHARED')).toContainText(
+    'Held for Burst on L-BRANCH',
+  );
+  await expect(button(first, 'Open · V-SHARED')).toBeHidden();
+  await pressAndConfirm(first, 'Open · V-WEST');
+  await pressAndConfirm(first, 'Finish');
+  await goOnline(first);
+  await synced(first);
+
+  await pressAndConfirm(second, 'Reopen');
+  await expect(heading(second, '0 of 2 put back')).toBeVisible();
+  await pressAndConfirm(second, 'Open · V-SHARED');
+  await pressAndConfirm(second, 'Open · V-NORTH');
+  await pressAndConfirm(second, 'Finish');
+  await second.goto('/jobs');
+  await expect(heading(second, 'No jobs under way')).toBeVisible();
+  await tab(second, 'Finished').click();
+  await jobRows(second).filter({ hasText: 'L-MAIN' }).click();
+  await expect(second.getByTestId('job-outage')).toHaveText(
+    /Water off.*0 h \d min.*Water back/,
+  );
+  await expect(second.getByTestId('job-event')).toContainText([
+    'V-SHARED closedDay Inspector',
+    'V-WEST openedShift Supervisor',
+    'V-SHARED passed to another jobNight Inspector',
+    'V-WEST openedNight Inspector',
+  ]);
+});
+
+test('with no signal, a section grows past one seized valve, and exactly what was shut is put back', async ({
+  openDevice,
+  server,
+}) => {
+  test.slow();
+  const valves = await layMain(server, {
     'V-WEST': at(-60, 0),
     'V-EAST': at(90, 0),
     'V-NORTH': { ...at(50, 120), status: 'closed' },
@@ -50,6 +135,7 @@ test('a burst is isolated, widened, found again and reopened with no signal', as
   });
   const { lat: latitude, lng: longitude } = at(-200, -100);
   const page = await openDevice('supervisor', {
+    ...SMALL_PHONE,
     permissions: ['geolocation'],
     geolocation: { latitude, longitude },
   });
@@ -57,164 +143,109 @@ test('a burst is isolated, widened, found again and reopened with no signal', as
   await goOffline(page);
 
   await isolateAt(page, at(0, 0));
+  await button(page, 'Start isolation').dblclick();
   await expect(heading(page, '1 of 3 closed')).toBeVisible();
-  await expect(isolationRows(page)).toHaveText([
-    /V-WEST.*Open.*60 m/,
-    /V-EAST.*Open.*90 m/,
-    /V-NORTH.*Closed.*Closed beforehand/,
-  ]);
-  await expect(
-    text(page, /Advice from the map’s geometry.*Last sync: /),
-  ).toBeVisible();
-  await expect
-    .poll(() => drawnIn(page, 'overlay-line'))
-    .toContainEqual({ look: 'highlight' });
-  await expect
-    .poll(async () =>
-      (await drawnIn(page, 'selectedCode')).map(({ code }) => code).sort(),
-    )
-    .toEqual(['V-EAST', 'V-NORTH', 'V-WEST']);
+  await expect(row(page, 'V-NORTH')).not.toBeInViewport();
+  await tapMap(page, valves['V-NORTH']);
+  await expect(row(page, 'V-NORTH')).toBeInViewport({ ratio: 1 });
   await button(page, 'My location').click();
   await expect.poll(() => drawnIn(page, 'position')).toHaveLength(1);
-
-  await operateRow(page, 'V-WEST', 'Close V-WEST?');
-  await expect(row(page, 'V-WEST')).toHaveText(/Closed.*Pending/);
-  await expect(heading(page, '2 of 3 closed')).toBeVisible();
+  await pressAndConfirm(page, 'It stays shut · V-NORTH');
+  await button(page, 'Hide the map').click();
 
   await button(page, 'Can’t close this one · V-EAST').click();
+  await sheet(page).getByRole('radio', { name: 'Seized' }).click();
+  await button(sheet(page), 'Save').dblclick();
   await expect(isolationRows(page)).toHaveText([
-    /V-WEST/,
-    /V-NORTH/,
-    /V-FAR/,
+    /V-WEST.*Open.*60 m/,
+    /V-NORTH.*It stays shut/,
     /W-1.*Running/,
-    /V-EAST/,
+    /V-FAR/,
+    /V-EAST.*It can be closed after all/,
   ]);
   await expect(
-    text(page, 'Wells in the section still to stop: 1'),
+    text(page, /goes past V-EAST. Last check: Seized/),
   ).toBeVisible();
-  await operateRow(page, 'V-FAR', 'Close V-FAR?');
-  await operateRow(page, 'W-1', 'Stop W-1?');
-  await expect(heading(page, '3 of 3 closed')).toBeVisible();
-  await expect(text(page, 'still to stop')).toBeHidden();
+  await pressAndConfirm(page, 'Close · V-FAR');
+  await pressAndConfirm(page, 'Stop · W-1');
 
   await page.goto('/');
-  await button(page, 'Isolation on L-MAIN').click();
-  await expect(heading(page, '3 of 3 closed')).toBeVisible();
+  await button(page, 'Burst on L-MAIN').click();
+  await expect(heading(page, '3 of 4 closed')).toBeVisible();
+  await pressAndConfirm(page, 'Reopen');
+  await expect(heading(page, '0 of 2 put back')).toBeVisible();
+  await pressAndConfirm(page, 'Open · V-FAR');
   await button(page, 'Finish').click();
-  await expect(sheet(page)).toContainText('still shut off for it: 3');
-  await button(sheet(page), 'Cancel').click();
+  await button(sheet(page), 'Confirm').click();
+  await expect(sheet(page)).toContainText(/on no list:W-1.*Required/);
+  await sheet(page).getByRole('textbox').fill('The pump will not prime');
+  await button(sheet(page), 'Confirm').click();
+  await expect(text(page, 'W-1 left as it stood')).toBeVisible();
 
-  await page.getByRole('radio', { name: 'Reopening' }).click();
-  await expect(heading(page, '0 of 2 open again')).toBeVisible();
-  await expect(
-    isolationRows(page).filter({ hasText: 'Closed beforehand' }),
-  ).toHaveText([/V-NORTH/]);
-  await expect(
-    page.getByRole('button', { name: /^(Open|Start) · / }),
-  ).toHaveCount(3);
-  await operateRow(page, 'V-WEST', 'Open V-WEST?');
-  await operateRow(page, 'V-FAR', 'Open V-FAR?');
-  await operateRow(page, 'W-1', 'Start W-1?');
-  await expect(heading(page, '2 of 2 open again')).toBeVisible();
-
-  await button(page, 'Finish').click();
-  await expect(sheet(page)).toContainText('stays in the history');
-  await button(sheet(page), 'Finish').click();
-  await expect(page).toHaveURL(/map/);
-  await expect(button(page, 'Isolation on L-MAIN')).toBeHidden();
-
-  await expect(banner(page)).toContainText('6 queued');
   await goOnline(page);
   await synced(page);
-  const { commands } = await server.call('manager', '/commands');
-  expect(
-    commands.map(({ action, state }) => `${action} ${state}`).reverse(),
-  ).toEqual(
-    ['close', 'close', 'stop', 'open', 'open', 'start'].map(
-      action => `${action} accepted`,
-    ),
-  );
+  const { jobs, checks } = await server.call('manager', '/sync');
+  expect(jobs).toMatchObject([{ state: 'finished' }]);
+  expect(checks).toMatchObject([{ assetId: valves['V-EAST'].id }]);
 });
 
-test('the list follows other crews, names who can, marks doubts, and is its maker’s alone', async ({
+test('a planned shutdown says who loses water, and its list grows only when the crew says so', async ({
   openDevice,
   server,
 }) => {
   test.slow();
-  const valves = await layMain(server, {
-    'V-LOCKED': at(-60, 0),
+  await layMain(server, {
+    'W-SOURCE': { ...at(-300, 0), type: 'well', status: 'running' },
+    'V-WEST': at(-60, 0),
     'V-SOUTH': { ...at(90, 0), zoneId: 'south' },
     'V-ASIDE': at(50, 120),
     'V-STRAY': at(52, 60),
   });
-  await server.addReport('inspector', valves['V-LOCKED'], {
-    priority: 'urgent',
-  });
-  await server.addLine('L-SHORT', [at(-40, -1.5), at(-40, -80)]);
-  const page = await openDevice('inspector', {
+  const page = await openDevice('supervisor', {
     viewport: { width: 1280, height: 1100 },
+    permissions: ['clipboard-read', 'clipboard-write'],
   });
   await synced(page);
   await isolateAt(page, at(0, 0));
-
-  await expect(row(page, 'V-LOCKED')).toHaveText(
-    /Under maintenance.*Who can:Shift SupervisorNetwork Manager/,
+  await expect(shown(page.getByTestId('who-loses-water'))).toContainText(
+    /Beyond it.*2 lines · 490 m · North/,
   );
+  await expect.poll(() => drawnIn(page, 'overlay-dry')).not.toEqual([]);
+  await expect(page.getByTestId('isolation-doubt')).toHaveText([
+    /V-STRAY is near the section/,
+  ]);
+  expect((await server.call('manager', '/sync')).jobs).toEqual([]);
+
+  await button(page, 'Plan for later').click();
+  await sheet(page).getByRole('radio').nth(1).click();
+  await page.getByRole('textbox', { name: 'Start time' }).fill('930');
+  await page.getByRole('textbox', { name: 'Expected hours' }).fill('4');
+  await page.getByRole('textbox', { name: 'Note' }).fill('A new tee');
+  await button(sheet(page), 'Save').click();
+  await expect(button(page, 'Summary to share')).toHaveAttribute(
+    'aria-busy',
+    'false',
+  );
+  await button(page, 'Summary to share').click();
+  await button(sheet(page), 'Copy').click();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(
+    /Shutdown on L-MAIN\n.*09:30\n.*13:30\nZones: North[^]*without water: 2 lines · 490 m · L-BRANCH, L-MAIN\nNote: A new tee$/,
+  );
+  await button(sheet(page), 'Dismiss').click();
+
+  await pressAndConfirm(page, 'Start now');
   await expect(row(page, 'V-SOUTH')).toHaveText(
     /Outside your zones.*Who can:Network Manager/,
   );
-  await row(page, 'V-LOCKED').getByRole('button').first().click();
-  await expect(toast(page, 'Under maintenance')).toBeVisible();
-  await expect(page.getByTestId('isolation-doubt')).toHaveText([
-    /L-SHORT ends close to L-MAIN/,
-    /V-STRAY is near the section/,
-  ]);
-  await expect.poll(() => drawnIn(page, 'overlay-ring')).toHaveLength(2);
-
-  await server.operate('manager', valves['V-SOUTH'], 'close');
-  await expect(heading(page, '1 of 3 closed')).toBeVisible();
   await server.addAsset('V-NEW', { ...at(70, 0), status: 'open' });
-  await expect(heading(page, '0 of 3 closed')).toBeVisible();
+  await expect(text(page, 'The map now calls for more')).toBeVisible();
+  await expect(row(page, 'V-NEW')).toBeHidden();
+  await pressAndConfirm(page, 'Update the list');
   await expect(heading(page, 'No longer needed')).toBeVisible();
   await expect(isolationRows(page)).toHaveText([
-    /V-LOCKED/,
+    /V-WEST/,
     /V-NEW/,
     /V-ASIDE/,
-    /V-SOUTH.*Closed/,
+    /V-SOUTH/,
   ]);
-
-  const address = page.url();
-  await signOut(page);
-  await signIn(page, accounts.colleague.email);
-  await expect(button(page, 'Zoom in')).toBeVisible();
-  await expect(button(page, 'Isolation on L-MAIN')).toBeHidden();
-  await page.goto(address);
-  await expect(heading(page, 'This isolation is not here')).toBeVisible();
-});
-
-test('a section with no valve says so, and a valve shared by two isolations is not taken to be kept closed', async ({
-  openDevice,
-  server,
-}) => {
-  test.slow();
-  await layMain(server, { 'V-1': at(-60, 0) });
-  const page = await openDevice('inspector');
-  await synced(page);
-  await isolateAt(page, at(0, 0));
-  await button(page, 'Can’t close this one · V-1').click();
-  await expect(text(page, 'No valve bounds this section')).toBeVisible();
-  await button(page, 'It can be closed after all · V-1').click();
-  await expect(heading(page, '0 of 1 closed')).toBeVisible();
-  await operateRow(page, 'V-1', 'Close V-1?');
-
-  await button(page, 'Back').click();
-  await isolateAt(page, at(50, 100));
-  await expect(row(page, 'V-1')).toHaveText(/Closed.*Also listed for L-MAIN/);
-  await expect(row(page, 'V-1')).not.toContainText('beforehand');
-  await button(page, 'Back').click();
-  await button(page, 'Isolations (2)').click();
-  await sheet(page)
-    .getByRole('button', { name: /Burst on L-MAIN/ })
-    .click();
-  await expect(row(page, 'V-1')).toContainText('Also listed for L-BRANCH');
 });

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { sheet, shown } from './assets';
+import { button, sheet, shown } from './assets';
 import { CENTRE } from './fixtures';
 import { drawnIn, moveMap, tapMap } from './map';
 
@@ -11,7 +11,7 @@ export function isolationRows(page) {
   return shown(page.getByTestId('isolation-row'));
 }
 
-/** Taps the line at a place on the map, and chooses to isolate there. */
+/** Taps the line at a place on the map, and opens the trace from there. */
 export async function isolateAt(page, point) {
   await expect
     .poll(async () => {
@@ -23,6 +23,13 @@ export async function isolateAt(page, point) {
   await sheet(page)
     .getByRole('button', { name: /^(Isolate here|اعزل هنا)$/ })
     .click();
-  await expect(page).toHaveURL(/isolations/);
+  await expect(page).toHaveURL(/trace/);
+  await expect(sheet(page)).toBeHidden();
+}
+
+/** The two taps of a step, or of any other change to a job. */
+export async function pressAndConfirm(page, name) {
+  await button(page, name).click();
+  await button(sheet(page), 'Confirm').click();
   await expect(sheet(page)).toBeHidden();
 }

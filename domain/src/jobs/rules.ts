@@ -117,7 +117,7 @@ function placeOf(
 }
 
 /** A job is in the zone of its line, and in those of all its assets. */
-export function zonesRefusal(
+function zonesRefusal(
   actor: Actor,
   places: readonly { zoneId: string }[],
 ): Refusal | undefined {

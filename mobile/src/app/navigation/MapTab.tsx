@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { MapScreen, useIsolationsOnMap } from '../../features/map';
+import { useJobsOnMap } from '../../features/jobs';
+import { MapScreen } from '../../features/map';
 import { useReportsOnMap } from '../../features/reports';
 
 export function MapTab(): ReactElement {
-  return <MapScreen addOns={[useIsolationsOnMap(), useReportsOnMap()]} />;
+  return <MapScreen addOns={[useJobsOnMap(), useReportsOnMap()]} />;
 }

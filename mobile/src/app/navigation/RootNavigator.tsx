@@ -9,7 +9,9 @@ import { AssetDetailScreen } from '../../features/assets';
 import { SignInScreen } from '../../features/auth';
 import { ValveChecksScreen } from '../../features/checks';
 import { AssetFormScreen } from '../../features/editor';
-import { IsolationScreen } from '../../features/isolation';
+import { TraceScreen } from '../../features/isolation';
+import { JobListScreen, JobScreen } from '../../features/jobs';
+import { SwitchListFormScreen, SwitchListScreen } from '../../features/lists';
 import { OfflineMapsScreen } from '../../features/offline-maps';
 import { SyncQueueScreen } from '../../features/queue';
 import { ReportDetailScreen, ReportFormScreen } from '../../features/reports';
@@ -56,7 +58,11 @@ function SignedInScreens({ user }: { user: User }): ReactElement {
         <Stack.Screen name="AssetDetail" component={AssetDetailScreen} />
         <Stack.Screen name="ReportDetail" component={ReportDetailScreen} />
         <Stack.Screen name="ReportForm" component={ReportFormScreen} />
-        <Stack.Screen name="Isolation" component={IsolationScreen} />
+        <Stack.Screen name="Trace" component={TraceScreen} />
+        <Stack.Screen name="Job" component={JobScreen} />
+        <Stack.Screen name="Jobs" component={JobListScreen} />
+        <Stack.Screen name="SwitchList" component={SwitchListScreen} />
+        <Stack.Screen name="SwitchListForm" component={SwitchListFormScreen} />
         <Stack.Screen name="Alerts" component={AlertsScreen} />
         <Stack.Screen name="ValveChecks" component={ValveChecksScreen} />
         <Stack.Screen name="SyncQueue" component={SyncQueueScreen} />

@@ -2,5 +2,4 @@
 export { HoldWarning } from './components/HoldWarning';
 export { JobRow } from './components/JobRow';
 export { AssetJobs, ReportJobs } from './components/LinkedJobs';
-export { usePersonName } from './usePersonName';
 export { jobFacts, jobTitle, progressText } from './wording';

@@ -1,21 +1,6 @@
 export const isolation = {
   title: 'Isolation',
   start: 'Isolate here',
-  burstOn: 'Burst on {{code}}',
-  saved: {
-    single: 'Isolation on {{code}}',
-    several: 'Isolations ({{number}})',
-    title: 'Your unfinished isolations',
-  },
-  missing: {
-    title: 'This isolation is not here',
-    hint: 'It was finished, or belongs to another user or device. Tap a water line to start one.',
-  },
-  progress: {
-    closing: '{{done}} of {{total}} closed',
-    reopening: '{{done}} of {{total}} open again',
-  },
-  stage: { label: 'Stage', closing: 'Closing', reopening: 'Reopening' },
   advice: 'Advice from the map’s geometry. Check it on site.',
   dataAge: 'Last sync: {{age}}',
   incomplete:
@@ -33,29 +18,10 @@ export const isolation = {
     hint: 'It was retired or moved. What was operated for it stays listed.',
   },
   onValve: 'The burst is on {{code}}, so the section covers both sides of it.',
-  wellsToStop: 'Wells in the section still to stop: {{number}}',
-  groups: {
-    valves: 'Valves, nearest first',
-    wells: 'Wells in the section',
-    stuck: 'Could not be closed',
-    earlier: 'No longer needed',
-    doubts: 'Check on site',
-  },
-  before: {
-    valve: 'Closed beforehand',
-    well: 'Stopped beforehand',
-    unknown: 'Unknown beforehand',
-  },
-  alsoFor: 'Also listed for {{code}}',
-  whoCan: 'Who can:',
-  morePeople: 'and {{number}} more',
-  noOneCan: 'No active account can operate it. Ask system administration.',
-  cannotClose: 'Can’t close this one',
-  letsWaterBy: 'It still lets water by',
-  canClose: 'It can be closed after all',
   showAsset: 'Show {{code}} on the map',
   showSection: 'Show the whole section',
   doubts: {
+    title: 'Check on site',
     summary:
       'The list may be wrong. Spots to check, ringed on the map: {{number}}',
     gap: {
@@ -75,12 +41,28 @@ export const isolation = {
       hint: 'The lines do not join there, so the valve may stop only one of them.',
     },
   },
-  finish: {
-    action: 'Finish',
-    title: 'Finish this isolation?',
-    message:
-      'Its list will be removed. What you recorded stays in the history.',
-    leftOff:
-      'Valves or wells still shut off for it: {{number}}. They will stay that way, and the list will be removed.',
+  hideMap: 'Hide the map',
+  showMap: 'Show the map',
+  toClose: 'To close: {{number}}',
+  begin: 'Start isolation',
+  existing: 'This section is being isolated already.',
+  goToExisting: 'Go to the one under way',
+  inlet:
+    'Water enters the section by {{code}}, and no valve on the map stops it. Have it shut off upstream.',
+  passed:
+    'The section goes past {{code}}. Last check: {{condition}}, {{date}}.',
+  dry: {
+    title: 'Who loses water',
+    section: 'The section',
+    beyond: 'Beyond it, dashed on the map',
+    lines_one: '{{count}} line',
+    lines_other: '{{count}} lines',
+    none: 'No other line loses water.',
+    pending: 'Working it out…',
+    noSource:
+      'Cannot tell: no inlet or running well is known to supply this section.',
+    noLine: 'Cannot tell: there is no line here.',
+    tooLarge: 'Cannot tell: too much of the network is involved.',
+    unreadable: 'Cannot tell: this device’s data could not be read.',
   },
 };

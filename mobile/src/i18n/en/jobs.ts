@@ -7,7 +7,7 @@ export const jobs = {
     planned: 'Shutdown on {{title}}',
     reversed: '{{title}}, in reverse',
   },
-  underWay: 'Jobs under way ({{number}})',
+  underWay: 'Your jobs ({{number}})',
   tabs: { open: 'Under way', lists: 'Switching lists', ended: 'Finished' },
   empty: {
     open: {
@@ -65,17 +65,15 @@ export const jobs = {
     alsoFor: 'Also listed for {{job}}',
     refused: 'The server refused “{{action}}”: {{cause}}',
     leave: 'Leave it',
+    putBack: 'Put it back after all',
     cannotClose: 'Can’t close this one',
     letsWaterBy: 'It still lets water by',
     canClose: 'It can be closed after all',
-    whoCan: 'Who can:',
-    morePeople: 'and {{number}} more',
-    noOneCan: 'No active account can operate it. Ask system administration.',
     notSynced:
       'Some of this job’s valves or wells have not reached this device yet.',
   },
   note: { optional: 'Note (optional)', required: 'Why?' },
-  mark: {
+  update: {
     claimed: {
       title: '{{code}} was shut for this job?',
       message: 'It will be on the list to put back.',
@@ -96,8 +94,16 @@ export const jobs = {
       title: 'Use {{code}} after all?',
       message: 'Valves beyond it are no longer needed.',
     },
-  },
-  move: {
+    start: {
+      action: 'Start now',
+      title: 'Start this shutdown?',
+      message: 'Its list is taken from the map as it is now.',
+    },
+    grow: {
+      action: 'Update the list',
+      title: 'Update the list?',
+      message: 'What was shut for this job stays on it.',
+    },
     closing: {
       action: 'Back to closing',
       title: 'Shut the section off again?',
@@ -124,8 +130,8 @@ export const jobs = {
       title: 'Work on this job',
       message: 'You will be named as one of its crew, and get its alerts.',
     },
-    looseEnds: 'These will be left as they stand, on no list:',
   },
+  looseEnds: 'These will be left as they stand, on no list:',
   event: {
     planned: 'Planned',
     running: 'Started',
@@ -149,10 +155,7 @@ export const jobs = {
   },
   revived:
     'This job was ended, but work from another device shows that something is still shut for it.',
-  outdated: {
-    message: 'The map now calls for more to be closed:',
-    action: 'Add to the list',
-  },
+  outdated: 'The map now calls for more to be closed:',
   waterOff: 'Water off',
   waterBack: 'Water back',
   duration: '{{hours}} h {{minutes}} min',
@@ -162,14 +165,13 @@ export const jobs = {
     title: 'Plan a shutdown',
     day: 'Day',
     time: 'Start time',
-    timeHint: 'On the 24-hour clock, such as 22:30',
+    timeHint: 'On the 24-hour clock, such as 22:30 or 2230',
     badTime: 'Enter a time such as 22:30',
     past: 'That time has passed',
     hours: 'Expected hours',
     badHours: 'Enter a number above 0, up to {{most}}',
     from: 'Planned start',
     until: 'Expected end',
-    start: 'Start now',
   },
   summary: {
     action: 'Summary to share',

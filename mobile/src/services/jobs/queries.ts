@@ -8,20 +8,20 @@ import type { CommandAction, Job } from '@waterops/domain';
 import { readShown } from '../database';
 import { assetsById } from '../database/map';
 import { localApi, localQuery } from '../state';
-import { jobTags, readJob, readOpenJobs, readOpenViews } from './records';
+import { jobTags, readOpenJobs, readOpenViews } from './records';
 
 export const {
   useEndedJobsQuery,
-  useJobQuery,
   useJobsOfAssetQuery,
   useJobsOfReportQuery,
+  useLazyListedAssetsQuery,
   useListedAssetsQuery,
   useOpenJobsQuery,
   useOpenViewsQuery,
+  useSwitchListQuery,
   useSwitchListsQuery,
 } = localApi.injectEndpoints({
   endpoints: build => ({
-    job: localQuery(build, jobTags, readJob),
     openJobs: localQuery(build, ['jobs'], (db, _: void) => readOpenJobs(db)),
     openViews: localQuery(build, jobTags, (db, _: void) => readOpenViews(db)),
     jobsOfAsset: localQuery(build, jobTags, (db, assetId: string) =>
@@ -43,6 +43,10 @@ export const {
     switchLists: localQuery(build, ['switchLists'], (db, _: void) =>
       readShown(db, 'switchLists', 'WHERE NOT retired ORDER BY name'),
     ),
+    switchList: localQuery(build, ['switchLists'], async (db, id: string) => {
+      const clause = 'WHERE id = ? AND NOT retired';
+      return (await readShown(db, 'switchLists', clause, [id])).pop() ?? null;
+    }),
     listedAssets: localQuery(build, ['assets'], (db, ids: string[]) =>
       assetsById(db, ids),
     ),

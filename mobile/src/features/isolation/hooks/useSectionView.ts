@@ -1,9 +1,10 @@
 import { boundsOf, toPosition } from '@waterops/domain';
-import type { Point } from '@waterops/domain';
+import type { Point, Stretch } from '@waterops/domain';
 import { useMemo, useState } from 'react';
-import type { TracedIsolation } from '../../../services/isolation';
+import type { Section } from '../../../services/jobs';
 import { zooms } from '../../../services/map';
 import type { Focus, Overlay, OverlayLook } from '../../../services/map';
+import type { Dry } from './useDry';
 
 export interface SectionView {
   overlay: Overlay;
@@ -21,15 +22,22 @@ function feature(look: OverlayLook, geometry: Feature['geometry']): Feature {
   return { type: 'Feature', properties: { look }, geometry };
 }
 
+function lines(look: OverlayLook, stretches: Stretch[] = []): Feature[] {
+  return stretches.map(({ points }) =>
+    feature(look, { type: 'LineString', coordinates: points.map(toPosition) }),
+  );
+}
+
 /** The query keeps the identity of parts that have not changed, so a new status moves and redraws nothing. */
-export function useSectionView({
-  isolation: { at },
-  trace,
-}: TracedIsolation): SectionView {
+export function useSectionView(
+  { request: { at }, trace }: Section,
+  dry: Dry,
+): SectionView {
   const { stretches, doubts } =
     trace.outcome === 'traced'
       ? trace
       : { stretches: undefined, doubts: undefined };
+  const beyond = dry.outcome === 'traced' ? dry.stretches : undefined;
   const outline = useMemo(
     () => stretches?.flatMap(({ points }) => points) ?? [at],
     [stretches, at],
@@ -40,12 +48,8 @@ export function useSectionView({
     (): Overlay => ({
       type: 'FeatureCollection',
       features: [
-        ...(stretches ?? []).map(({ points }) =>
-          feature('highlight', {
-            type: 'LineString',
-            coordinates: points.map(toPosition),
-          }),
-        ),
+        ...lines('dry', beyond),
+        ...lines('highlight', stretches),
         ...(doubts ?? []).map(doubt =>
           feature('doubt', {
             type: 'Point',
@@ -55,7 +59,7 @@ export function useSectionView({
         feature('highlight', { type: 'Point', coordinates: toPosition(at) }),
       ],
     }),
-    [stretches, doubts, at],
+    [stretches, beyond, doubts, at],
   );
 
   return {

@@ -1,3 +1,4 @@
+import { queueIsolationsAsJobs } from './010-old-isolations';
 import { addColumns, tableWithTwin } from './steps';
 import type { Step } from './steps';
 
@@ -27,4 +28,6 @@ export const jobsSchema: readonly Step[] = [
     `name TEXT NOT NULL, steps TEXT NOT NULL, retired INTEGER NOT NULL,
       updatedAt TEXT NOT NULL, updatedBy TEXT NOT NULL, version INTEGER NOT NULL`,
   ),
+  queueIsolationsAsJobs,
+  'DROP TABLE isolations',
 ];

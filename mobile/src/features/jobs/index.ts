@@ -1,0 +1,3 @@
+export { useJobsOnMap } from './hooks/useJobsOnMap';
+export { JobListScreen } from './screens/JobListScreen';
+export { JobScreen } from './screens/JobScreen';

@@ -1,3 +1,0 @@
-export * from './queries';
-export type { Isolation, IsolationStage } from './records';
-export * from './thunks';
