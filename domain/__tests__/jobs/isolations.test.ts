@@ -135,6 +135,11 @@ test('a cancelled job comes back when its crew, unaware, has shut a valve', () =
   expect(jobsHolding(town.hear(offline).openJobs(), A)).toMatchObject([{ id }]);
 });
 
+test('an inspector may cancel their own job', () => {
+  town.move(town.isolate([A]).id, 'cancelled');
+  expect(town.openJobs()).toEqual([]);
+});
+
 test('a plan holds and counts nothing until it starts', () => {
   const when = { plannedFor: minute(900) };
   expect(town.isolate([], when).outcome).toBe('role');

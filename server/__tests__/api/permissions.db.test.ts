@@ -20,6 +20,25 @@ const MANAGER = ['manager'];
 const itemOf = (kind, payload) => ({ id: randomUUID(), kind, payload });
 const lineReport = (line, more = {}) =>
   report({}, { lineId: line.id, lat: 31.95, lng: 35.91, ...more });
+const listOf = asset => ({
+  listId: randomUUID(),
+  name: 'Rota',
+  steps: [
+    { assetId: asset.id, status: asset.type === 'well' ? 'stopped' : 'closed' },
+  ],
+  createdAt: at(0),
+});
+const run = asset => itemOf('job', { type: 'list', ...listOf(asset) });
+const isolation = (line, more = {}) =>
+  itemOf('job', {
+    type: 'isolation',
+    lineId: line.id,
+    ...line.points[0],
+    createdAt: at(0),
+    ...more,
+  });
+const moveJob = (job, stage) =>
+  itemOf('jobUpdate', { jobId: job.id, stage, createdAt: at(0) });
 
 /** Stated here on their own, so that a slip in the product's table shows. */
 const deeds = {
@@ -94,6 +113,34 @@ const deeds = {
     outlivesAsset: true,
     item: s => update(s.open, { statusChange: 'closed' }),
   },
+  'start an isolation': {
+    by: EVERYONE,
+    outlivesAsset: true,
+    type: 'line',
+    item: s => isolation(s.asset),
+  },
+  'plan a shutdown': {
+    by: SENIOR,
+    outlivesAsset: true,
+    type: 'line',
+    item: s => isolation(s.asset, { plannedFor: at(600) }),
+  },
+  'run a list': { by: EVERYONE, outlivesAsset: true, item: s => run(s.asset) },
+  'finish a colleague’s job': {
+    by: EVERYONE,
+    outlivesAsset: true,
+    item: s => moveJob(s.job, 'finished'),
+  },
+  'cancel a colleague’s job': {
+    by: SENIOR,
+    outlivesAsset: true,
+    item: s => moveJob(s.job, 'cancelled'),
+  },
+  'save a list': {
+    by: SENIOR,
+    outlivesAsset: true,
+    item: s => itemOf('switchList', { ...listOf(s.asset), baseVersion: 0 }),
+  },
 };
 
 const postings = {
@@ -140,9 +187,10 @@ function scene(deed, state) {
   const retirement =
     state === 'retired' ? [edit(asset, { retired: true })] : [];
   const later = { issuedAt: '2026-03-01T12:01:00Z' };
-  const item = deed.item({ asset, open, assigneeId: owner.user.id });
+  const job = (isLine ? isolation : run)(asset);
+  const item = deed.item({ asset, open, job, assigneeId: owner.user.id });
   Object.assign(item.payload, item.payload.issuedAt && later);
-  return { setUp: [creation, open, ...retirement], item };
+  return { setUp: [creation, open, job, ...retirement], item };
 }
 
 test('every kind of item has a row', () => {
