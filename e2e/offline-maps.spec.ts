@@ -1,6 +1,13 @@
 import { blankColours } from '@waterops/domain';
 import { expect, goOffline, goOnline, signIn, test } from './support/fixtures';
-import { drawnIn, moveMap, tapMap } from './support/map';
+import {
+  cameraOf,
+  doubleTapMap,
+  drawnIn,
+  mapIdle,
+  moveMap,
+  tapMap,
+} from './support/map';
 import { shareOfPixels } from './support/pixels';
 
 const INSIDE = { lat: 31.455, lng: 36.452 };
@@ -168,4 +175,39 @@ test('a download keeps to 20,000 tiles and to the free storage, and can be cance
   await deleteButton(page, 'Centre').click();
   await button(page, 'Cancel download').click();
   await expect(page.getByText('No saved areas')).toBeVisible();
+});
+
+test('a double tap moves no corner, a tile that fails is tried again, and suggested names differ', async ({
+  openDevice,
+  server,
+}) => {
+  const page = await openDemo(openDevice, server, { serviceWorkers: 'block' });
+  await drawAround(page, INSIDE);
+  const estimate = page.getByText(/tiles.*about/);
+  const drawn = await estimate.textContent();
+  await doubleTapMap(page, { lat: INSIDE.lat + 0.006, lng: INSIDE.lng });
+  await expect.poll(async () => (await cameraOf(page)).zoom).toBe(15);
+  await mapIdle(page);
+  await expect(estimate).toHaveText(drawn);
+
+  await page.route(
+    '**/basemap/tiles/*/17/**',
+    route => route.fulfill({ status: 502 }),
+    { times: 1 },
+  );
+  await button(page, 'Save area').click();
+  await button(page, 'Download').click();
+  await expect(areaRow(page, 'Area 1')).toContainText(/trying again.*502/);
+  await expect(areaRow(page, 'Area 1')).toContainText('Saved');
+  await expect(areaRow(page, 'Area 1')).toContainText(drawn.split(' · ')[0]);
+
+  await saveAround(page, OUTSIDE, 'Area 2');
+  await deleteButton(page, 'Area 1').click();
+  await button(page, 'Delete').click();
+  await expect(areaRow(page, 'Area 1')).toBeHidden();
+  await drawAround(page, INSIDE);
+  await button(page, 'Save area').click();
+  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue(
+    'Area 3',
+  );
 });
