@@ -251,6 +251,7 @@ test('an inspector isolates a burst with no signal', async () => {
   await until(() => expect(markerOf('L-2')).toBeDefined());
   await tapMap(east(0));
   await tap('Isolate here');
+  await tap('Start isolation');
   await see('0 of 1 closed');
   await tap('Close · V-3');
   await tap('Confirm');

@@ -121,7 +121,9 @@ test('a link too slow for a batch gets half of it', async () => {
   await operate('Close', 3);
   network.mostItemsInTime = 2;
   act(() => network.switchTo('cellular'));
-  await see(/All synced/);
+  await until(() => expect(network.batchSizes[0]).toBe(3));
+  await pocket();
+  await scheduler.run(FIRST_TRY, { hasScreen: true });
   expect(network.batchSizes).toEqual([3, 2, 1]);
   expect(await status()).toBe('closed');
 });

@@ -14,13 +14,12 @@ import { preferences } from './fakes/storage';
 import { imitateHermes } from './hermes';
 import { failOnWarnings, quit, tap, type } from './phone';
 
+const OWN_TILES = ['--mapbox-token', 'pk.test', '--phone-basemap', 'own'];
+
 /** A real server for a file's tests, and a freshly installed app for each. */
-export function appWithServer() {
+export function appWithServer(options = OWN_TILES) {
   const folder = mkdtempSync(path.join(tmpdir(), 'waterops-phone-'));
-  const server = new RunningServer(folder, [
-    'serve',
-    ...['--mapbox-token', 'pk.test', '--phone-basemap', 'own'],
-  ]);
+  const server = new RunningServer(folder, ['serve', ...options]);
   jest.doMock('../../src/config', () => ({ serverUrl: server.url }));
   jest.setTimeout(240_000);
 
