@@ -32,9 +32,9 @@ async function serve(readerLimits) {
       report(valve, { description: randomBytes(1_000).toString('hex') }),
     ),
   );
-  function request(headers) {
+  function request(headers, limit = 1_000) {
     const authorization = `Bearer ${client.grant.accessToken}`;
-    const sent = get(`${server.url}/sync`, {
+    const sent = get(`${server.url}/sync?limit=${limit}`, {
       agent: false,
       headers: { authorization, ...headers },
     });
@@ -42,9 +42,9 @@ async function serve(readerLimits) {
     return sent;
   }
   const dropped = [];
-  const stall = (count, headers = {}) =>
+  const stall = (count, headers = {}, limit = undefined) =>
     times(count, () =>
-      request({ 'x-stalled': 1, ...headers }).on('error', error =>
+      request({ 'x-stalled': 1, ...headers }, limit).on('error', error =>
         dropped.push(error),
       ),
     );
@@ -66,7 +66,8 @@ test('past the bound on unread answers the oldest readers go, and a sound one is
     stallMs: 60_000,
     unreadBytes: 3.5 * MB,
   });
-  stall(12);
+  // Another limit makes it another page.
+  times(12, index => stall(1, {}, 1_000 + index));
   await eventually(() => expect([dropped.length, open.size]).toEqual([9, 3]));
   expect((await client.sync()).reports).toHaveLength(450);
 });

@@ -1,5 +1,4 @@
 import { Readable } from 'node:stream';
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { negotiate } from '@fastify/accept-negotiator';
 import {
   densePageSchema,
@@ -8,13 +7,12 @@ import {
   spokenVocabularySchema,
   syncPageSchema,
 } from '@waterops/domain';
-import pLimit from 'p-limit';
 import { z } from 'zod';
 import { isoTime } from '../clock';
 import type { Routes } from '../http/types';
 import { createPageReader, pageEnding } from './pages';
-import type { PageReader } from './pages';
-import { createSharedPages } from './sharedPages';
+import { createSharedPages, plainBeginning } from './sharedPages';
+import { gzipBeginning } from './splicedGzip';
 import { spokenVocabulary } from './vocabulary';
 
 const querySchema = z.object({
@@ -39,11 +37,14 @@ const response = { 200: z.union([syncPageSchema, densePageSchema]) };
 
 export const syncRoutes: Routes = async (app, { store, clock }) => {
   const readBeginning = createPageReader(store);
-  const sharedPage = createSharedPages(store, readBeginning);
-  const inTurn = pLimit(2);
-  // The pause lets earlier pages leave memory, and other requests in.
-  const plainPage: PageReader = request =>
-    inTurn(() => nextTurn(request).then(readBeginning));
+  const gzipPage = createSharedPages(store, readBeginning, {
+    pack: gzipBeginning,
+    keptPages: 64,
+  });
+  const plainPage = createSharedPages(store, readBeginning, {
+    pack: plainBeginning,
+    keptPages: 4,
+  });
 
   app.get(
     '/vocabulary',
@@ -69,18 +70,17 @@ export const syncRoutes: Routes = async (app, { store, clock }) => {
     },
     async ({ query, caller, headers }, reply) => {
       const takesGzip = negotiate(headers['accept-encoding'] ?? '', ['gzip']);
-      const page = await (takesGzip ? sharedPage(query) : plainPage(query));
+      const page = await (takesGzip ? gzipPage(query) : plainPage(query));
       const ending = pageEnding({
         me: caller.user,
         serverTime: isoTime(clock()),
       });
       reply.type('application/json; charset=utf-8');
-      if (typeof page === 'string') {
-        return page + ending;
-      }
       const [shared, own] = page(ending);
       app.unreadAnswers.hold(shared, reply.raw);
-      reply.header('content-encoding', 'gzip');
+      if (takesGzip) {
+        reply.header('content-encoding', 'gzip');
+      }
       reply.header('content-length', shared.length + own.length);
       return Readable.from([shared, own]);
     },

@@ -1,23 +1,34 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import pLimit from 'p-limit';
 import { hasLost } from '../store/checkpoints';
 import { readCounter } from '../store/counter';
 import type { Store } from '../store/types';
 import type { PageReader, PageRequest } from './pages';
-import { gzipBeginning } from './splicedGzip';
-import type { GzipWithEnding } from './splicedGzip';
 
-const KEPT_PAGES = 64;
+/** Gives a page's bytes for one caller's ending. The first part is never copied. */
+export type SharedPage = (ending: string) => [shared: Buffer, own: Buffer];
+
+interface Packing {
+  pack(beginning: string): Promise<SharedPage>;
+  keptPages: number;
+}
+
+export async function plainBeginning(text: string): Promise<SharedPage> {
+  const shared = Buffer.from(text);
+  return ending => [shared, Buffer.from(ending)];
+}
 
 /**
- * Every device sees the same network, so a page is read and compressed once
+ * Every device sees the same network, so a page is read and packed once
  * for all who ask for it before the next change.
  */
 export function createSharedPages(
   store: Store,
   readBeginning: PageReader,
-): (request: PageRequest) => Promise<GzipWithEnding> {
-  const pages = new Map<string, Promise<GzipWithEnding>>();
-  // Bounds memory when a whole fleet asks at once, and leaves gaps for the outbox.
+  { pack, keptPages }: Packing,
+): (request: PageRequest) => Promise<SharedPage> {
+  const pages = new Map<string, Promise<SharedPage>>();
+  // The limit and the pause bound memory when a whole fleet asks at once, and leave gaps for the outbox.
   const inTurn = pLimit(4);
 
   return async request => {
@@ -27,11 +38,11 @@ export function createSharedPages(
     const key = JSON.stringify([mark, head, { ...request, seen }]);
     let page = pages.get(key);
     if (!page) {
-      page = inTurn(async () => gzipBeginning(await readBeginning(request)));
+      page = inTurn(() => nextTurn(request).then(readBeginning).then(pack));
       page.catch(() => pages.delete(key));
       pages.set(key, page);
     }
-    if (pages.size > KEPT_PAGES) {
+    if (pages.size > keptPages) {
       const [oldest] = pages.keys();
       pages.delete(oldest);
     }

@@ -1,18 +1,16 @@
 import { promisify } from 'node:util';
 import { constants, crc32, deflateRaw, deflateRawSync } from 'node:zlib';
+import type { SharedPage } from './sharedPages';
 
 const GZIP_HEADER = Buffer.from([0x1f, 0x8b, 8, 0, 0, 0, 0, 0, 0, 0xff]);
 const level = constants.Z_BEST_SPEED;
-
-/** Gives the gzip of a fixed beginning followed by this text, in two parts. The first is never copied. */
-export type GzipWithEnding = (ending: string) => [shared: Buffer, own: Buffer];
 
 /**
  * Compresses a long beginning once, for many answers that differ only in their
  * last few bytes. A flushed deflate stream can be continued by another; two
  * whole gzip members would be simpler, but browsers read only the first.
  */
-export async function gzipBeginning(text: string): Promise<GzipWithEnding> {
+export async function gzipBeginning(text: string): Promise<SharedPage> {
   const beginning = Buffer.from(text);
   const { length } = beginning;
   const checksum = crc32(beginning);
