@@ -121,7 +121,8 @@ describe('waterops demo', () => {
     call(`${demo.url}/auth/login`, { body: accountsIn(demo.output)[kind] });
 
   test('serves a varied town to the accounts that it prints', async () => {
-    const demo = await spawnServer(await scratchDatabase(), ['demo']);
+    const database = await scratchDatabase();
+    const demo = await spawnServer(database, ['demo']);
     expect(demo.url).toMatch('http://127.0.0.1:');
     expect(outcome(await signIn(demo, 'inactive'))).toBe('403 not_activated');
     for (const role of ['inspector', 'supervisor', 'manager']) {
@@ -143,6 +144,24 @@ describe('waterops demo', () => {
     expect(town.zones.filter(zone => zone.boundary.length === 0)).toEqual([]);
     expect(distinct(town.waterLines, 'diameterMm').size).toBe(6);
     expect([...distinct(town.assets, 'name')].join()).toMatch(/Street.*شارع/);
+
+    const WATEROPS_DATA = `${database.folder}/waterops-demo/1500-assets`;
+    const env = { ...database.env, WATEROPS_DATA };
+    const { stdout } = await waterops({ ...database, env }, [
+      'check',
+      '--format',
+      'csv',
+    ]);
+    const faults = [
+      'near_miss',
+      'valve_off_line',
+      'drawn_twice',
+      'island',
+      'unbounded_section',
+    ];
+    expect(faults.map(kind => stdout.split(`\n${kind},`).length - 1)).toEqual([
+      3, 3, 2, 4, 2,
+    ]);
   });
 
   test('keeps sign-ins and passwords until reset, apart from the real database', async () => {
