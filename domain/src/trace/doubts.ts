@@ -6,7 +6,8 @@ import type { Xy } from './plane';
 import { reachable } from './reachable';
 import { isInside, touches } from './section';
 import type { Section } from './section';
-import type { Square, Survey } from './survey';
+import type { Square } from './squares';
+import type { Survey } from './survey';
 import { traceLimits } from './types';
 import type { Doubt, TraceAsset } from './types';
 

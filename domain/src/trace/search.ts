@@ -31,11 +31,16 @@ class Frontier {
   add({ pipe, at }: Place): void {
     const place = { pipe, at, xy: xyAt(pipe, at) };
     const metres = this.metresLeft(place);
-    let index = this.places.length;
-    while (index > 0 && this.metresLeft(this.places[index - 1]) < metres) {
-      index--;
+    let [low, high] = [0, this.places.length];
+    while (low < high) {
+      const middle = Math.floor((low + high) / 2);
+      if (this.metresLeft(this.places[middle]) < metres) {
+        high = middle;
+      } else {
+        low = middle + 1;
+      }
     }
-    this.places.splice(index, 0, place);
+    this.places.splice(low, 0, place);
   }
 
   take(): Place | undefined {

@@ -3,56 +3,30 @@ import type { Point } from '../records';
 import { isInLine } from '../valves';
 import { joinEnd, joinSharedVertices } from './junctions';
 import { layPipe, passesThrough } from './pipe';
-import type { Join, Pass, Pipe, Segment, Vertex } from './pipe';
-import { between, distance, isWithinReach, planeAround } from './plane';
+import type { Join, Pass, Pipe } from './pipe';
+import { planeAround } from './plane';
 import type { Plane, Xy } from './plane';
+import {
+  areInOneSquare,
+  blockAround,
+  keyOf,
+  placesAlong,
+  squareFrom,
+} from './squares';
+import type { Square } from './squares';
 import { traceLimits } from './types';
 import type { NetworkSource, TraceAsset, TraceLine } from './types';
 
-const { joinMetres, squareMetres } = traceLimits;
+const { joinMetres } = traceLimits;
 
-/** Everything this close to a surveyed pipe is known, which is as far as a doubt looks. */
-export const MARGIN_METRES = 10;
-const REACH_METRES = squareMetres / 2 + MARGIN_METRES;
+/** A survey that has read this many squares will want many more, and asks for them in blocks. */
+const WIDE_SURVEY_SQUARES = 256;
+const BLOCK_SIDE = 4;
+const STEPS_PER_PAUSE = 2_000;
 
-/** An end or an asset belongs to one square. Segments reach a margin beyond it. */
-export interface Square<A> {
-  segments: Segment[];
-  ends: Vertex[];
-  assets: { asset: A; xy: Xy }[];
-}
-
-/** The first square is centred on the break. */
-function squareNumber(metres: number): number {
-  return Math.floor(metres / squareMetres + 0.5);
-}
-
-function keyOf([x, y]: Xy): string {
-  return `${squareNumber(x)},${squareNumber(y)}`;
-}
-
-/** A point in each square that the pipe comes within the margin of, many of them repeated. */
-function* placesAlong({ path }: Pipe): Generator<Xy> {
-  for (let index = 1; index < path.length; index++) {
-    const [a, b] = [path[index - 1], path[index]];
-    const steps = Math.ceil(distance(a, b) / (squareMetres / 2)) || 1;
-    for (let step = 0; step < steps; step++) {
-      const [x1, y1] = between(a, b, step / steps);
-      const [x2, y2] = between(a, b, (step + 1) / steps);
-      for (const x of widened(x1, x2)) {
-        for (const y of widened(y1, y2)) {
-          yield [x, y];
-        }
-      }
-    }
-  }
-}
-
-function widened(one: number, other: number): number[] {
-  return [
-    Math.min(one, other) - MARGIN_METRES,
-    Math.max(one, other) + MARGIN_METRES,
-  ];
+interface Block<A> {
+  pipes: Pipe[];
+  assets: Square<A>['assets'];
 }
 
 /** The part of the network that a trace has read so far, with its connections worked out. */
@@ -63,6 +37,8 @@ export class Survey<A extends TraceAsset> {
   readonly assets = new Map<string, { asset: A; on: Pass[] }>();
   private readonly pipes = new Map<string, Pipe>();
   private readonly surveyed = new Set<Pipe>();
+  private readonly blocks = new Map<string, Promise<Block<A>>>();
+  private steps = 0;
 
   constructor(
     private readonly source: NetworkSource<A>,
@@ -92,6 +68,7 @@ export class Survey<A extends TraceAsset> {
 
   /** Completes the cuts, wells and joins of these pipes. False if they cross too many squares. */
   async extendAlong(pipes: Iterable<Pipe>): Promise<boolean> {
+    await this.step();
     const wanted = new Map<string, Xy>();
     for (const pipe of pipes) {
       if (this.surveyed.has(pipe)) {
@@ -112,32 +89,37 @@ export class Survey<A extends TraceAsset> {
     return true;
   }
 
-  private async read(place: Xy): Promise<Square<A>> {
-    const key = keyOf(place);
-    const [x, y] = place.map(metres => squareNumber(metres) * squareMetres);
-    const least = this.plane.toPoint([x - REACH_METRES, y - REACH_METRES]);
-    const most = this.plane.toPoint([x + REACH_METRES, y + REACH_METRES]);
-    const bbox: Bbox = [least.lng, least.lat, most.lng, most.lat];
+  /** Counts a step of work, and now and then lets the screen draw. */
+  async step(): Promise<void> {
+    if (++this.steps % STEPS_PER_PAUSE === 0) {
+      await this.source.pause?.();
+    }
+  }
+
+  private async readBlock(bbox: Bbox): Promise<Block<A>> {
     const [lines, assets] = await Promise.all([
       this.source.linesIn(bbox),
       this.source.assetsIn(bbox),
     ]);
-    const pipes = lines.flatMap(line =>
-      line.retired ? [] : this.pipeOf(line),
-    );
-    const isOwn = ({ xy }: { xy: Xy }): boolean => keyOf(xy) === key;
-    const square: Square<A> = {
-      segments: pipes.flatMap(pipe => segmentsNear(pipe, [x, y])),
-      ends: pipes.flatMap(endsOf).filter(isOwn),
+    return {
+      pipes: lines.filter(line => !line.retired).map(line => this.pipeOf(line)),
       assets: assets
         .filter(asset => !asset.retired)
-        .map(asset => ({ asset, xy: this.plane.toXy(asset) }))
-        .filter(isOwn),
+        .map(asset => ({ asset, xy: this.plane.toXy(asset) })),
     };
+  }
+
+  private async read(place: Xy): Promise<Square<A>> {
+    const side = this.squares.size < WIDE_SURVEY_SQUARES ? 1 : BLOCK_SIDE;
+    const bbox = blockAround(place, side, this.plane);
+    const block = this.blocks.get(String(bbox)) ?? this.readBlock(bbox);
+    this.blocks.set(String(bbox), block);
+    const { pipes, assets } = await block;
+    const square = squareFrom(place, pipes, assets);
     square.ends.forEach(end => joinEnd(end, square.segments));
-    joinSharedVertices(square.segments, isOwn);
+    joinSharedVertices(square.segments, ({ xy }) => areInOneSquare(xy, place));
     this.placeAssets(square);
-    this.squares.set(key, square);
+    this.squares.set(keyOf(place), square);
     return square;
   }
 
@@ -160,22 +142,4 @@ export class Survey<A extends TraceAsset> {
       }
     }
   }
-}
-
-function endsOf(pipe: Pipe): Vertex[] {
-  return [
-    { pipe, at: 0, xy: pipe.path[0] },
-    { pipe, at: pipe.length, xy: pipe.path[pipe.path.length - 1] },
-  ];
-}
-
-function segmentsNear(pipe: Pipe, centre: Xy): Segment[] {
-  const segments: Segment[] = [];
-  for (let index = 0; index + 1 < pipe.path.length; index++) {
-    const { path } = pipe;
-    if (isWithinReach(path[index], path[index + 1], centre, REACH_METRES)) {
-      segments.push({ pipe, index });
-    }
-  }
-  return segments;
 }

@@ -9,6 +9,7 @@ import { Supply } from './supply';
 import type {
   DryRequest,
   DryTrace,
+  Stretch,
   SuppliedNetwork,
   TraceAsset,
 } from './types';
@@ -43,14 +44,18 @@ export async function traceDry(
   if (typeof lost === 'string') {
     return { outcome: lost };
   }
-  const stretches = stretchesOf(lost, survey.plane);
+  const stretches: Stretch[] = [];
+  let metres = 0;
+  for (const piece of lost) {
+    await survey.step();
+    const [stretch] = stretchesOf([piece], survey.plane);
+    stretches.push(stretch);
+    metres += lengthInMetres(stretch.points);
+  }
   return {
     outcome: 'traced',
     stretches,
-    metres: stretches.reduce(
-      (sum, { points }) => sum + lengthInMetres(points),
-      0,
-    ),
+    metres,
     zoneIds: [...new Set(stretches.map(({ zoneId }) => zoneId))].sort(),
   };
 }

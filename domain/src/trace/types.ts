@@ -39,6 +39,8 @@ export type TraceAsset = Pick<
 export interface NetworkSource<A extends TraceAsset> {
   linesIn(bbox: Bbox): Promise<readonly TraceLine[]>;
   assetsIn(bbox: Bbox): Promise<readonly A[]>;
+  /** Lets other work run. A long trace calls it between reads. */
+  pause?(): Promise<void>;
 }
 
 export interface SuppliedNetwork<

@@ -1,4 +1,3 @@
-import { parse } from 'csv-parse/sync';
 import { cityOn } from '../files/support/city';
 import { openScratchStore, scratchDatabase } from '../support/database';
 import { waterops } from '../support/processes';
@@ -29,7 +28,13 @@ LOOSE,"LINESTRING(-77.00001 -12.005, -77.002 -12.005)"`,
   );
 
   const csv = await waterops(database, ['check', '--format', 'csv']);
-  const rows = parse(csv.stdout, { columns: true });
+  const [columns, ...lines] = csv.stdout
+    .trim()
+    .split('\n')
+    .map(line => line.split(','));
+  const rows = lines.map(cells =>
+    Object.fromEntries(cells.map((cell, n) => [columns[n], cell])),
+  );
   expect(rows).toMatchObject([
     {
       kind: 'near_miss',

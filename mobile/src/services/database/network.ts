@@ -9,6 +9,7 @@ export function localNetwork(db: LocalDatabase): SuppliedNetwork<Shown<Asset>> {
   return {
     linesIn: bbox => linesIn(db, bbox),
     assetsIn: bbox => assetsIn(db, bbox),
+    pause: () => new Promise(resume => setTimeout(resume)),
     async sources() {
       const [wells, inlets] = await Promise.all([
         db.query<Point>(
