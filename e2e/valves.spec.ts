@@ -21,6 +21,8 @@ const GATE = {
   attributes: { MAKER: '<b>AVK</b>', installed: '2014-08-01' },
 };
 
+const OUTBOX = /\/outbox/;
+
 const part = (page, testId) => shown(page.getByTestId(testId));
 
 test('a valve shows its facts, and a crew can record that the map was wrong', async ({
@@ -60,7 +62,7 @@ test("a colleague's later change shows beside an unsent one, and the same action
   const valve = await server.addAsset('V-1', { status: 'open' });
   const page = await openDevice('manager', { serviceWorkers: 'block' });
   await openAsset(page, valve);
-  await page.route('**/outbox', route => route.fulfill({ status: 503 }));
+  await page.route(OUTBOX, route => route.fulfill({ status: 503 }));
   await operate(page, 'Close');
 
   await server.operate('colleague', valve, 'open');
@@ -70,7 +72,7 @@ test("a colleague's later change shows beside an unsent one, and the same action
   );
 
   await server.operate('colleague', valve, 'close');
-  await page.unroute('**/outbox');
+  await page.unroute(OUTBOX);
   await page.reload();
   const duplicate = /Close.*Duplicate.*Night Inspector recorded the same/;
   await expect(commandRows(page).last()).toHaveText(duplicate);
