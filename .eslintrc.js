@@ -14,7 +14,7 @@ const layers = {
     ['sync'],
     ['drafts', 'photos'],
     ['session'],
-    ['basemap', 'isolation', 'jobs'],
+    ['basemap', 'jobs'],
     ['alerts', 'map'],
     ['engine'],
   ],

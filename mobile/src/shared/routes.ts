@@ -11,8 +11,6 @@ export type TabRoutes = {
         lat?: number;
         lng?: number;
         list?: 'now';
-        /** The id of the report that an isolation is wanted for. */
-        isolateFor?: string;
       }
     | undefined;
   Reports: undefined;
@@ -44,7 +42,6 @@ export type StackRoutes = {
         lng?: number;
       } & Resend)
     | undefined;
-  Isolation: { isolationId: string };
   Trace: { lineId: string; lat: number; lng: number; reportId?: string };
   Jobs: undefined;
   Job: { jobId: string };

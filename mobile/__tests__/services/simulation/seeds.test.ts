@@ -44,7 +44,7 @@ test(
         next += share;
         const { stdout } = await promisify(execFile)(
           process.execPath,
-          [program, ...range.map(String)],
+          ['--max-semi-space-size=64', program, ...range.map(String)],
           { env, signal: stopOthers.signal },
         );
         actions += Number(stdout);

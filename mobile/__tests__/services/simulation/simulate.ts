@@ -75,7 +75,12 @@ async function populate(run, sabotage) {
       throw new Error('The write did not reach the disk.');
     }
   };
-  for (let count = dice.between(3, 10); count > 0; count--) {
+  // Mostly few, so that each device meets more of the steps.
+  for (
+    let count = dice.between(3, dice.chance(0.2) ? 10 : 4);
+    count > 0;
+    count--
+  ) {
     const device = run.addDevice();
     const { link } = device;
     device.random = dice.next;

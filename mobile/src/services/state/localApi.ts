@@ -17,7 +17,6 @@ export const tagTypes = [
   ...collections,
   'outbox',
   'offlineAreas',
-  'isolations',
   'photos',
   'alerts',
 ] as const;
