@@ -231,7 +231,7 @@ test('after an expired session, a second user neither sends nor loses the first 
   ]);
 });
 
-test('offline, the app warns on the last day and asks for a sign-in after the seventh', async ({
+test('offline, the app warns on the last day and locks after the seventh, until a wrong date is put right', async ({
   openDevice,
 }) => {
   const page = await openDevice('inspector');
@@ -248,4 +248,6 @@ test('offline, the app warns on the last day and asks for a sign-in after the se
   ).toBeVisible();
   await reopenAfter(7 * 24 + 1);
   await expect(page.getByRole('alert')).toContainText('Offline for 7 days');
+  await reopenAfter(1);
+  await expect(tab(page, 'Map')).toBeVisible();
 });
