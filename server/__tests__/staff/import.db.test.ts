@@ -104,7 +104,7 @@ test.each([
     'Unicode text',
     'staff.txt',
     () => Buffer.from(`\ufeff${joined('\t')}`, 'utf16le'),
-    {},
+    { encoding: 'utf-16le' },
   ],
   [
     'Windows Arabic',

@@ -9,6 +9,7 @@ import {
   takeEvery,
   takeLeading,
 } from 'typed-redux-saga';
+import { closeDrafts } from '../drafts/draftStore';
 import { succeeds } from '../state/effects';
 import type { Saga } from '../state/effects';
 import { localApi, tablesChanged, tagTypes } from '../state/localApi';
@@ -190,6 +191,7 @@ export function* tendSignIns(services: Services): Saga {
       }
     } else {
       yield* put(tablesChanged([...tagTypes]));
+      yield* succeeds(() => services.commit(tx => tx.execute([closeDrafts])));
     }
     yield* revoke();
   });

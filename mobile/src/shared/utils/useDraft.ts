@@ -1,6 +1,7 @@
-import { useRoute } from '@react-navigation/native';
+import { useFocusEffect, useRoute } from '@react-navigation/native';
 import {
   createContext,
+  useCallback,
   useContext,
   useEffect,
   useEffectEvent,
@@ -14,6 +15,8 @@ interface Drafts {
   read(key: string): Promise<string | null>;
   /** Null removes it. `route` is the screen to which a reminder leads. */
   write(key: string, json: string | null, route?: object): void;
+  /** Marks it as the input that a save would use up, until the returned function is called. */
+  show(key: string): () => void;
 }
 
 export const DraftContext = createContext<Drafts | null>(null);
@@ -49,6 +52,10 @@ function useDraft<Value>(
       isWanted = false;
     };
   }, [drafts, key]);
+
+  useFocusEffect(
+    useCallback(() => (key ? drafts?.show(key) : undefined), [drafts, key]),
+  );
 
   const store = useEffectEvent(() => {
     if (key && json !== lastSeen.current && (json || isTouched.current)) {
