@@ -326,17 +326,26 @@ test('the map says "No assets yet" only after a whole sync, and offers managers 
   await expect(manager).toHaveURL(/\/edit\?lat=31\.9504\d*&lng=35\.9/);
 });
 
-test('a browser that cannot draw the map says so, and search still leads to an asset', async ({
+test('a browser that cannot draw the map says so, and search still leads to a line and an asset', async ({
   server,
   openDevice,
 }) => {
   await server.addAsset('V-1', { status: 'closed' });
+  await server.addLine('L-1', [at(-100), at(100)]);
   const page = await openDevice();
   await page.evaluate(() => {
     HTMLCanvasElement.prototype.getContext = () => null;
   });
   await signIn(page, accounts.inspector.email);
   await expect(page.getByText('This device cannot draw the map')).toBeVisible();
+
+  await searchFor(page, 'L-1');
+  await page
+    .getByTestId('network-map')
+    .getByRole('button', { name: 'L-1' })
+    .click();
+  await expect(button(sheet(page), 'Isolate here')).toBeVisible();
+  await button(sheet(page), 'Dismiss').click();
 
   await page.getByRole('searchbox').fill('v1');
   await page

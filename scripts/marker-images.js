@@ -36,7 +36,7 @@ const signs = {
   pause: '<path stroke-width="3.6" d="M12.5 11v10m7-10v10"/>',
   clock: '<path d="M15.5 9v7.5h6"/>',
   alert: '<path d="M16 12.5v6m0 5v.1"/>',
-  leak: '<path stroke-width="1" fill="currentColor" d="M16 7c2 2.8 4 4.8 4 7.2a4 4 0 0 1-8 0c0-2.4 2-4.4 4-7.2z"/>',
+  notice: '<path d="M16 8v6m0 4.5v.1"/>',
   wheel:
     '<g stroke-width="1.8"><circle cx="16" cy="12.7" r="5.2"/><path d="M16 7.5v5.2l4.5 2.6M16 12.7l-4.5 2.6"/></g>',
 };
@@ -87,7 +87,7 @@ async function main() {
     'unsent-failed': drawing(outlines.triangle, signs.alert, tones.danger),
     'to-verify': drawing(outlines.diamond, signs.question, tones.warning),
     'pin-job': drawing(outlines.pin, signs.wheel, tones.warning),
-    'pin-report': drawing(outlines.pin, signs.leak, tones.info),
+    'pin-report': drawing(outlines.pin, signs.notice, tones.info),
   };
   const hollow = { base: colors.surface, onBase: tones.neutral.ink };
   for (const [kind, sign] of Object.entries(kindSigns)) {

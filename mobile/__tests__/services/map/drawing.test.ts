@@ -169,7 +169,7 @@ describe('anywhere on earth, at any zoom', () => {
           : clusters.some(
               cluster =>
                 meets(cluster.bounds, [one]) &&
-                (cluster.hasClosed || one.status !== 'closed') &&
+                (cluster.hasOffNormal || !isOffNormal(one)) &&
                 (cluster.hasLocked || !one.underMaintenance) &&
                 (!one.unsent ||
                   [one.unsent, 'failed'].includes(cluster.unsent)),
@@ -235,7 +235,7 @@ describe('zoomed out', () => {
     ]);
     expect(codesOf(markers.filter(one => one.toVerify))).toEqual(['DOUBTED']);
     expect(clusters).toMatchObject([
-      { count: 2, hasClosed: true, hasLocked: true },
+      { count: 2, hasOffNormal: true, hasLocked: true },
     ]);
     expect(placesOf(dots)).toHaveLength(101);
 

@@ -44,4 +44,5 @@ test('a zone is named inside its largest part, also when that is hollow', () => 
   const islet = [ring(20, 0, 21, 1)];
   const hollow = [ring(0, 0, 10, 10), ring(1, 1, 6, 9)];
   expect(namePlace([islet, hollow])).toEqual([8, 5]);
+  expect(namePlace([[]])).toBeUndefined();
 });

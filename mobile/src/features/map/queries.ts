@@ -66,7 +66,7 @@ export const {
     ),
     zoneBounds: localQuery(build, [], async (db, id: string) => {
       const [zone] = await readShown(db, 'zones', 'WHERE id = ?', [id]);
-      return zone?.boundary.length
+      return zone?.boundary.flat(2).length
         ? outlineBounds(zone.boundary)
         : homeBounds(db, [id]);
     }),

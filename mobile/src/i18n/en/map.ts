@@ -46,6 +46,7 @@ export const map = {
     zone: 'Zone',
     inlet: 'Inlet: water enters the network here',
     tapToAct: 'To isolate or report, tap the place on the line.',
+    atMiddle: 'With no map to tap, these act at the middle of the line.',
     unknownDiameter: 'Diameter unknown',
     millimetres: '{{value}} mm',
     metres: '{{value}} m',
@@ -57,7 +58,7 @@ export const map = {
     withFilters: 'Filters and legend',
     kinds: 'Kinds of valve',
     cluster:
-      'Several that need attention. Red if any is closed. Tap to zoom in.',
+      'Several close together, in red if any is off normal. Tap to zoom in.',
     dot: 'From afar, an asset that needs no attention',
     zone: 'Border of a zone',
     isolated: 'Isolated section',

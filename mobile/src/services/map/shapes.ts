@@ -54,7 +54,7 @@ export function assetFeatures({ markers, clusters }: DrawnAssets): Feature[] {
     ...clusters.map(cluster =>
       pointFeature(cluster, {
         count: cluster.count,
-        closed: cluster.hasClosed,
+        offNormal: cluster.hasOffNormal,
         locked: cluster.hasLocked,
         unsent: cluster.unsent ?? '',
       }),

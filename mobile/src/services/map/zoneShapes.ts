@@ -10,8 +10,8 @@ export function outlineBounds(boundary: Boundary): Bbox {
 }
 
 /** The middle of the widest stretch across a zone. Unlike a centroid, it is inside a zone of any shape. */
-export function namePlace(boundary: Boundary): Position {
-  let best = { width: -1, place: boundary[0][0][0] as Position };
+export function namePlace(boundary: Boundary): Position | undefined {
+  let best: { width: number; place?: Position } = { width: 0 };
   for (const rings of boundary) {
     const [, south, , north] = outlineBounds([rings]);
     const lat = (south + north) / 2;
@@ -45,7 +45,8 @@ export function zoneFeatures(zones: readonly OutlinedZone[]): Feature[] {
 }
 
 export function zoneNameFeatures(zones: readonly OutlinedZone[]): Feature[] {
-  return zones.map(({ name, boundary }) =>
-    feature({ type: 'Point', coordinates: namePlace(boundary) }, { name }),
-  );
+  return zones.flatMap(({ name, boundary }) => {
+    const coordinates = namePlace(boundary);
+    return coordinates ? feature({ type: 'Point', coordinates }, { name }) : [];
+  });
 }

@@ -69,7 +69,7 @@ export function PinRow({ pin, onPress }: RowProps<{ pin: Pin }>): ReactElement {
   return (
     <ListRow
       bare
-      icon={isJob ? 'valve' : 'water'}
+      icon={isJob ? 'valve' : 'alert'}
       tone={isJob ? 'warning' : 'info'}
       title={pin.title}
       meta={pin.meta}

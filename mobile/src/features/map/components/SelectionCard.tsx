@@ -23,7 +23,7 @@ export function SelectionCard({
       <AssetRow asset={asset} onPress={() => taps.chooseAsset(asset)} />
     )
   ) : line ? (
-    <LineRow line={line} onPress={() => taps.chooseLine(line, place)} />
+    <LineRow line={line} onPress={() => screen.openLine(line)} />
   ) : (
     place && <PlaceRow place={place} />
   );

@@ -4,7 +4,7 @@ import { boundsOf, can, decodePoints } from '@waterops/domain';
 import type { Bbox, Point } from '@waterops/domain';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import type { Found } from '../../../services/database/map';
+import type { DrawnLine, Found } from '../../../services/database/map';
 import { closerOn, zooms } from '../../../services/map';
 import type { Camera, Focus, Viewport } from '../../../services/map';
 import { selectUser } from '../../../services/session';
@@ -37,6 +37,7 @@ export interface MapScreenModel {
   search: Search;
   /** Moves the map to an asset, line or place. With none, it clears the selection. */
   select(target: TabRoutes['Map']): void;
+  openLine(line: DrawnLine): void;
   toggleNow(): void;
   openOfflineMaps(): void;
   /** Present for those who may edit the network. Without a point, the form opens on the current view. */
@@ -107,6 +108,7 @@ export function useMapScreen(addOns: readonly MapAddOn[]): MapScreenModel {
   };
   const zoomInOn = (bounds: Bbox): void =>
     setFocus(view.current && closerOn(bounds, view.current));
+  const taps = useTaps(addOns, openAsset, zoomInOn);
 
   const showFound = async (found: Found): Promise<void> => {
     if ('asset' in found) {
@@ -133,8 +135,12 @@ export function useMapScreen(addOns: readonly MapAddOn[]): MapScreenModel {
     select,
     filters: useFilters(),
     location: useMyLocation(closeIn),
-    taps: useTaps(addOns, openAsset, zoomInOn),
+    taps,
     search: useSearch(showFound),
+    openLine: chosen =>
+      place || view.current
+        ? taps.chooseLine(chosen, place)
+        : taps.chooseMiddleOf(chosen),
     toggleNow: () => {
       idInView.current = hasThreePanes ? selectedId : undefined;
       navigation.navigate('Map', {

@@ -4,7 +4,11 @@ import {
   can,
   coversZone,
   decodePoints,
+  lengthInMetres,
   nearestPointOnLine,
+  rulerAt,
+  toPoint,
+  toPosition,
 } from '@waterops/domain';
 import type { Bbox, Point } from '@waterops/domain';
 import { useRef, useState } from 'react';
@@ -22,6 +26,7 @@ interface Content {
   hits?: Hits;
   /** Where the tap was. With a line it lies on the line, and is absent if the line was only searched for. */
   at?: Point;
+  isAtMiddle?: boolean;
 }
 
 export interface Taps extends Content {
@@ -30,6 +35,8 @@ export interface Taps extends Content {
   tap(point: Point, hits: Hits): void;
   chooseAsset(asset: Pick<Marker, 'id' | 'lat' | 'lng'>): void;
   chooseLine(line: DrawnLine, near: Point | undefined): void;
+  /** For a device that draws no map to tap. */
+  chooseMiddleOf(line: DrawnLine): void;
   choosePin(pin: Pin): void;
   closeSheet(): void;
 }
@@ -110,6 +117,14 @@ export function useTaps(
     tap,
     closeSheet,
     chooseLine,
+    chooseMiddleOf: chosen => {
+      const points = decodePoints(chosen.points);
+      const middle = rulerAt(points[0]).along(
+        points.map(toPosition),
+        lengthInMetres(points) / 2,
+      );
+      show({ line: chosen, at: toPoint(middle), isAtMiddle: true });
+    },
     chooseAsset: asset => {
       Keyboard.dismiss();
       closeSheet();

@@ -1,6 +1,8 @@
+import { isOffNormal } from '@waterops/domain';
 import type { Stored } from '@waterops/domain';
 import { CELL_PIXELS, pixelOf } from './grid';
 import type { Pixel } from './grid';
+import { traits } from './traits';
 import type { Cluster, MarkerRow } from './types';
 
 /** Markers nearer than this on the screen would hide each other. */
@@ -11,7 +13,7 @@ const THRONG = 300;
 /** One or more assets. The marker's own fields mean something only in a group of one. */
 export interface Group extends Stored<MarkerRow> {
   count: number;
-  closed: number;
+  offNormal: number;
   west: number;
   south: number;
   east: number;
@@ -20,11 +22,11 @@ export interface Group extends Stored<MarkerRow> {
 
 export function groupOfOne(row: Stored<MarkerRow>): Group {
   const { lat, lng } = row;
-  const closed = Number(row.status === 'closed');
+  const offNormal = Number(isOffNormal(row));
   return {
     ...row,
     count: 1,
-    closed,
+    offNormal,
     west: lng,
     south: lat,
     east: lng,
@@ -36,7 +38,7 @@ export function groupOfOne(row: Stored<MarkerRow>): Group {
 export function groupsWhere(where: string, levelsOut: number): string {
   const shift = levelsOut - 2;
   return `SELECT id, code, type, kind, status, normalStatus, NULL AS unsent,
-      COUNT(*) AS count, SUM(status = 'closed') AS closed, SUM(underMaintenance) AS underMaintenance,
+      COUNT(*) AS count, SUM(traits & ${traits.offNormal}) AS offNormal, SUM(underMaintenance) AS underMaintenance,
       AVG(lat) AS lat, AVG(lng) AS lng,
       MIN(lng) AS west, MIN(lat) AS south, MAX(lng) AS east, MAX(lat) AS north
     FROM assets WHERE ${where}
@@ -50,7 +52,7 @@ export function toCluster(group: Group): Cluster {
     lng,
     count,
     bounds: [west, south, east, north],
-    hasClosed: group.closed > 0,
+    hasOffNormal: group.offNormal > 0,
     hasLocked: group.underMaintenance > 0,
     unsent,
   };
@@ -59,7 +61,7 @@ export function toCluster(group: Group): Cluster {
 /** The host keeps its place, so a merge never makes a new overlap. */
 function absorb(host: Group, guest: Group): void {
   host.count += guest.count;
-  host.closed += guest.closed;
+  host.offNormal += guest.offNormal;
   host.underMaintenance += guest.underMaintenance;
   host.west = Math.min(host.west, guest.west);
   host.south = Math.min(host.south, guest.south);

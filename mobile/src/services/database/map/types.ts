@@ -40,7 +40,7 @@ export type Marker = MarkerRow & { toVerify?: boolean };
 export interface Cluster extends Point {
   count: number;
   bounds: Bbox;
-  hasClosed: boolean;
+  hasOffNormal: boolean;
   hasLocked: boolean;
   unsent: Marker['unsent'];
 }

@@ -26,7 +26,6 @@ const BADGE_SIZE = 20 / IMAGE_PIXELS;
 
 const standsOut: ExpressionSpecification = ['==', ['get', 'standsOut'], true];
 const isOffNormal: ExpressionSpecification = ['==', ['get', 'offNormal'], true];
-const holdsClosed: ExpressionSpecification = ['==', ['get', 'closed'], true];
 
 /** Markers shrink as the map zooms out, and those that stand as they should shrink the most. */
 function markerScale(atFullSize: number): ExpressionSpecification {
@@ -86,7 +85,7 @@ export function markerLayers(
       id: `${source}-offNormal`,
       type: 'circle',
       source,
-      filter: isOffNormal,
+      filter: ['all', isMarker, isOffNormal],
       paint: {
         'circle-radius': markerScale(28),
         'circle-color': danger.base,
@@ -165,7 +164,7 @@ export function clusterLayers(theme: Theme): LayerSpecification[] {
         'circle-radius': clusterRadius(0),
         'circle-color': [
           'case',
-          holdsClosed,
+          isOffNormal,
           theme.tones.danger.base,
           theme.tones.brand.base,
         ],
