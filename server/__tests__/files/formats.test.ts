@@ -4,6 +4,7 @@ import { causes, counts, emptyCity, fileWith, pick } from './support/city';
 import {
   esriJson,
   geoJson,
+  gpx,
   inWindows1256,
   kml,
   point,
@@ -119,6 +120,7 @@ test.each([
       .replace('<Point>', '<Point><gx:drawOrder>1</gx:drawOrder>'),
   ],
   ['KML with a prefix', 'a.kml', kml(valves).replace(/<\/?(?=\w)/g, '$&kml:')],
+  ['GPX', 'a.gpx', gpx(valves)],
   ['KMZ', 'a.kmz', zip({ 'doc.kml': kml(valves) })],
   [
     'KMZ from GDAL',
@@ -215,6 +217,19 @@ test('reads a workbook whose rows are formatted to a stray value in the sheet’
   const summary = await city.import('a.xlsx', zip({ ...parts, [path]: sheet }));
   expect(counts(summary)).toEqual({ added: 2 });
 }, 60_000);
+
+test('knows the waypoints and tracks of a GPX file by their names', async () => {
+  const file = gpx([{ name: '012', x: 35.9, y: 31.9 }]).replace(
+    '</gpx>',
+    '<trk><name>Ring main</name><trkseg><trkpt lat="31.9" lon="35.9"/><trkpt lat="31.8" lon="35.9"/></trkseg></trk>$&',
+  );
+  await city.import('a.gpx', file, { layer: 'waypoints' });
+  await city.import('a.gpx', file, { layer: 'tracks', as: 'line' });
+  expect([...(await city.assets()), ...(await city.lines())]).toMatchObject([
+    { code: 'V-012', lat: 31.9 },
+    { code: 'RING-MAIN', points: [{ lat: 31.9 }, { lat: 31.8 }] },
+  ]);
+});
 
 test('numbers rows as a spreadsheet does', async () => {
   const rows = [[], ['Valves'], grid[0], [], ['V-1', 'Gate', 'ajar', 1, 2]];

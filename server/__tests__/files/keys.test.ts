@@ -38,6 +38,13 @@ test('ids of any shape get readable codes, which last through reordering and an 
   expect(await codes()).toEqual([...first, ['V-5', 1.6]]);
 });
 
+test('a number is the same key however a spreadsheet formats it', async () => {
+  for (const key of ['1001', '1001.0', '"1,001"', '١٠٠١']) {
+    await load([`${key},1.1,2`]);
+  }
+  expect(await codes()).toEqual([['V-1001', 1.1]]);
+});
+
 test('a key must be there, and only once', async () => {
   expect(causes(await load(['a.b,1,2', 'a.b,1,2', ',1,2']))).toEqual([
     '3: duplicate key "a.b", which row 2 has too',

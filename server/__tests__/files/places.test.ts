@@ -164,6 +164,19 @@ describe('zones', () => {
     ]);
   });
 
+  test('an outline too detailed for phones is refused', async () => {
+    const outline = square(35, 31, 0.1);
+    outline.coordinates[0].splice(1, 0, ...Array(50_000).fill([35.01, 31]));
+    const summary = await city.import(
+      'z.json',
+      geoJson([[{ name: 'Town' }, outline]]),
+      { as: 'zone' },
+    );
+    expect(causes(summary)).toEqual([
+      expect.stringMatching(/"Town".*Simplify/),
+    ]);
+  });
+
   test('a name with a comma gives an id without one', async () => {
     await city.import('z.csv', 'name\n"Market, east"', { as: 'zone' });
     expect(await listZones(city.store)).toContainEqual({

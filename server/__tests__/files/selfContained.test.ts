@@ -18,6 +18,7 @@ import { emptyCity, fileWith, pick } from './support/city';
 import {
   esriJson,
   geoJson,
+  gpx,
   kml,
   point,
   pointLayer,
@@ -29,6 +30,8 @@ jest.setTimeout(30_000);
 
 const rows = [{ code: 'V-1', name: 'Own', x: 35.9, y: 31.9 }];
 const layer = pointLayer('a', rows);
+const asShapefile = text =>
+  fileWith('a.zip', zip({ ...layer, 'a.shp': text, 'a.shx': '' }));
 const vrt = source =>
   `<OGRVRTDataSource><OGRVRTLayer name="a"><SrcDataSource>${source}</SrcDataSource></OGRVRTLayer></OGRVRTDataSource>`;
 const withGrid = file =>
@@ -78,30 +81,32 @@ describeWithGdal('a file that points outside itself', () => {
   });
 
   test.each([
-    ['a virtual layer named .gpx', () => fileWith('a.gpx', vrt(other))],
+    ['a virtual layer named .shp', () => asShapefile(vrt(other))],
     [
-      'a virtual layer named .shp',
-      () =>
-        fileWith(
-          'a.zip',
-          zip({ ...layer, 'a.shp': vrt(`/vsicurl/${address}`) }),
-        ),
+      'a remote layer named .shp',
+      () => asShapefile(vrt(`/vsicurl/${address}`)),
     ],
     ['a virtual layer named .gpkg', () => fileWith('a.gpkg', vrt(other))],
     [
-      'a web service named .gpx',
+      'a web service named .shp',
       () =>
-        fileWith(
-          'a.gpx',
+        asShapefile(
           `<OGRWFSDataSource><URL>${address}</URL></OGRWFSDataSource>`,
         ),
     ],
     [
       'GML with a schema elsewhere',
       () =>
+        asShapefile(
+          `<wfs:FeatureCollection xmlns:gml="http://www.opengis.net/gml" xsi:schemaLocation="a ${address}?SERVICE=WFS&amp;REQUEST=DescribeFeatureType&amp;TYPENAME=a"/>`,
+        ),
+    ],
+    [
+      'an outside entity',
+      () =>
         fileWith(
           'a.gpx',
-          `<wfs:FeatureCollection xmlns:gml="http://www.opengis.net/gml" xsi:schemaLocation="a ${address}?SERVICE=WFS&amp;REQUEST=DescribeFeatureType&amp;TYPENAME=a"/>`,
+          `<!DOCTYPE gpx SYSTEM "${address}" [<!ENTITY e SYSTEM "${other}">]>${gpx([{ ...rows[0], name: '&e;' }])}`,
         ),
     ],
     [
@@ -187,13 +192,6 @@ describeWithGdal('a file that points outside itself', () => {
           '<Folder>',
           `$&<NetworkLink><Link><href>${address}</href></Link></NetworkLink>`,
         ),
-      ],
-    ],
-    [
-      'an outside entity',
-      () => [
-        'a.gpx',
-        `<!DOCTYPE gpx SYSTEM "${address}" [<!ENTITY e SYSTEM "${other}">]><gpx version="1.1"><wpt lat="31.9" lon="35.9"><name>V-1&e;</name></wpt></gpx>`,
       ],
     ],
     [

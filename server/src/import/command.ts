@@ -93,7 +93,7 @@ export function registerImportCommand(program: Command): void {
     .description('add or update valves, wells, lines or zones from a file')
     .argument(
       '<file>',
-      'CSV, xlsx, GeoJSON, Esri JSON, KML or KMZ; with GDAL, a shapefile, GeoPackage, file geodatabase or GPX, zipped or not',
+      'CSV, xlsx, GeoJSON, Esri JSON, KML, KMZ or GPX; with GDAL, a shapefile, GeoPackage or file geodatabase, zipped or not',
     )
     .addOption(
       new Option('--as <kind>', 'what the rows are')

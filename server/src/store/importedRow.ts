@@ -11,6 +11,6 @@ export interface ImportedRow {
   code: string | null;
   /** The same for all records from one file, under whatever names it has come. */
   source: string;
-  /** JSON text: the last value brought for each field. */
-  fields: string;
+  /** JSON text: the last value brought for each field. Null while those are the ones in the judged item of the same id, which created the record. */
+  fields: string | null;
 }

@@ -63,6 +63,16 @@ ${placemarks
   .join('\n')}
 </Folder></Document></kml>`;
 
+export const gpx = waypoints =>
+  `<gpx version="1.1" xmlns:ogr="http://osgeo.org/gdal">${waypoints
+    .map(({ name, x, y, ...data }) => {
+      const fields = Object.entries(data).map(
+        ([key, value]) => `<ogr:${key}>${value}</ogr:${key}>`,
+      );
+      return `<wpt lat="${y}" lon="${x}"><name>${name}</name><extensions>${fields.join('')}</extensions></wpt>`;
+    })
+    .join('\n')}</gpx>`;
+
 export const workbook = sheets =>
   writeXlsxFile(
     Object.entries(sheets).map(([sheet, data]) => ({ sheet, data })),

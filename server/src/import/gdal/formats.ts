@@ -91,11 +91,4 @@ const geodatabase: GdalFormat = {
   },
 };
 
-export const gpx: GdalFormat = {
-  title: 'GPX',
-  driver: 'GPX',
-  parts: /^(.+)(\.gpx)$/i,
-  extension: '.gpx',
-};
-
-export const gdalFormats = [shapefile, geoPackage, geodatabase, gpx];
+export const gdalFormats = [shapefile, geoPackage, geodatabase];

@@ -19,7 +19,7 @@ import type { ReadOptions, Source } from '../readers/source';
 import { unknownCrs } from './crs';
 import { copyDataset, datasetsAmong, partsOnDisk } from './datasets';
 import type { Dataset } from './datasets';
-import { gpx, shapefile } from './formats';
+import { shapefile } from './formats';
 import { layersOf } from './layers';
 import type { Layer } from './layers';
 import { onlyDrivers, outputLines } from './run';
@@ -134,10 +134,6 @@ async function readCopy(
     }
   }
   const source = await featureSource(features(), layer.idColumn);
-  if (format === gpx) {
-    source.columns = source.columns.map(name => name.replace(/^ogr_/, ''));
-    source.keyColumn = 'name';
-  }
   return { ...source, spatial: layer.hasGeometry, crs: layer.crs };
 }
 
@@ -148,7 +144,7 @@ async function readParts(
   const datasets = datasetsAmong(parts);
   if (datasets.length === 0) {
     throw new Error(
-      'The file holds no shapefile, GeoPackage, file geodatabase or GPX file.',
+      'The file holds no shapefile, GeoPackage or file geodatabase.',
     );
   }
   // Among several datasets, a layer is named as DATASET or DATASET/LAYER.

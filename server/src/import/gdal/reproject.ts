@@ -67,7 +67,7 @@ export async function reproject(
     }
     return shifts.some(shift => shift.covers(place))
       ? undefined
-      : `x ${x}, y ${y} lies where the datum of ${name} has no known shift to WGS 84. Check that x and y are not swapped, and the coordinate system (--crs)`;
+      : `x ${x}, y ${y} lies where the datum of ${name} has no known shift to WGS 84. Check --crs and that x and y are not swapped, or save the file as EPSG:4326 in a GIS`;
   }
 
   const positions = eachPosition(rows);

@@ -29,7 +29,7 @@ const LONGEST_LINE = 2 ** 25;
 
 function notInstalled(program: Program): FileProblem {
   return new FileProblem(
-    `This file needs GDAL, and its program ${program} was not found. Install it with "apt install gdal-bin proj-bin" on Debian or Ubuntu, or "brew install gdal" on macOS. On Windows, install QGIS and run the import in its OSGeo4W Shell. CSV, xlsx, GeoJSON and KML in degrees need no GDAL.`,
+    `This file needs GDAL, and its program ${program} was not found. Install it with "apt install gdal-bin proj-bin" on Debian or Ubuntu, or "brew install gdal" on macOS. On Windows, install QGIS and run the import in its OSGeo4W Shell. CSV, xlsx, GeoJSON, KML and GPX in degrees need no GDAL.`,
   );
 }
 

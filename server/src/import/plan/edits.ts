@@ -17,7 +17,8 @@ export interface PlannedRecord extends Pick<
   baseVersion: number;
   /** Empty where only what was last brought needs to be noted. */
   changes: Fields;
-  brought: Fields;
+  /** None for a new record, whose changes are what was brought. */
+  brought?: Fields;
   source?: string;
 }
 
@@ -44,23 +45,23 @@ export function writeRecords(
   planned: PlannedRecord[],
   run: Run,
 ): Promise<void> {
-  const [nextItemId, nextRecordId] = [orderedIds(), orderedIds()];
+  const nextId = orderedIds();
   return drainInChunks('Writing ', planned, run.progress, async chunk => {
     const edits = chunk.filter(hasChanges);
     const importedRows = chunk.map(record => ({
-      id: (record.id ??= nextRecordId()),
+      id: (record.id ??= nextId()),
       type: record.type,
       key: record.key,
       code: record.code,
       source: record.source ?? run.source,
-      fields: JSON.stringify(record.brought),
+      fields: record.brought ? JSON.stringify(record.brought) : null,
     }));
     const { results } = await applyBatch(writer, {
       actor: systemActor,
       deviceId: IMPORT_DEVICE,
       receivedAt: isoTime(Date.now()),
       items: edits.map(({ type, id: targetId, baseVersion, changes }) => ({
-        id: nextItemId(),
+        id: baseVersion === 0 ? targetId : nextId(),
         kind: 'assetEdit',
         payload: {
           target: type === 'line' ? 'waterLine' : 'asset',

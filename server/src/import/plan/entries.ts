@@ -40,7 +40,6 @@ export function planNew(
       id: undefined,
       baseVersion: 0,
       changes,
-      brought: changes,
     },
     differences: [],
   };
@@ -97,7 +96,7 @@ export function planStanding(
   const isNoted = imported
     ? key === imported.key &&
       code === imported.code &&
-      JSON.stringify(brought) === imported.fields
+      JSON.stringify(brought) === JSON.stringify(match.brought)
     : isExport;
   if (isNoted && !isEdited && !entry.retired) {
     return { differences };

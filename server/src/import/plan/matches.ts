@@ -32,6 +32,14 @@ function metresFrom({ record, brought }: Match, { points }: Entry): number {
   return Math.min(...places.map(place => metresBetween(place, points[0])));
 }
 
+type Imported = ImportedRow & { creation: string | null };
+
+function broughtBy({ fields, creation }: Partial<Imported> = {}): Fields {
+  return fields
+    ? JSON.parse(fields)
+    : (JSON.parse(creation ?? '{}').changes ?? {});
+}
+
 async function candidatesFor(
   reader: Reader,
   collection: NetworkCollection,
@@ -40,12 +48,14 @@ async function candidatesFor(
   const importedRows = (
     column: keyof ImportedRow,
     values: string[],
-  ): Promise<ImportedRow[]> =>
+  ): Promise<Imported[]> =>
     reader.db
-      .selectFrom('importedRows')
-      .selectAll()
-      .where(column, 'is not', null)
-      .where(reader.isAnyOf(column, values))
+      .selectFrom('importedRows as own')
+      .leftJoin('judgedItems', 'judgedItems.id', 'own.id')
+      .selectAll('own')
+      .select('content as creation')
+      .where(`own.${column}`, 'is not', null)
+      .where(reader.isAnyOf(`own.${column}`, values))
       .execute();
   const codes = entries.flatMap(
     ({ code, key }) => code ?? keyAsCode(key!) ?? [],
@@ -90,7 +100,7 @@ async function candidatesFor(
   return records.map(record => ({
     record,
     imported: importedById.get(record.id),
-    brought: JSON.parse(importedById.get(record.id)?.fields ?? '{}'),
+    brought: broughtBy(importedById.get(record.id)),
     editedFields: Object.keys(JSON.parse(stampsById.get(record.id) ?? '{}')),
   }));
 }

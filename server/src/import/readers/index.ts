@@ -2,6 +2,7 @@ import { realpath } from 'node:fs/promises';
 import { extname } from 'node:path';
 import { readGisArchive, readGisFile } from '../gdal/readDataset';
 import { readCsv } from './csv';
+import { readGpx } from './gpx';
 import { readJson } from './json';
 import { readKml, readKmz } from './kml';
 import { checkRowCount } from './source';
@@ -20,10 +21,10 @@ const allReaders: Record<string, Reader | undefined> = {
   '.json': readJson,
   '.kml': readKml,
   '.kmz': readKmz,
+  '.gpx': readGpx,
   '.shp': readGisFile,
   '.gpkg': readGisFile,
   '.gdb': readGisFile,
-  '.gpx': readGisFile,
   '.zip': readGisArchive,
   ...tableReaders,
 };

@@ -17,9 +17,9 @@ export interface FoundElement {
   ancestors: XmlElement[];
 }
 
-/** The elements of this name, a few at a time, since a whole DOM takes sixty times the memory of its text. */
+/** The elements of these names, a few at a time, since a whole DOM takes sixty times the memory of its text. */
 export async function* elementsNamed(
-  wanted: string,
+  wanted: readonly string[],
   xml: AsyncIterable<string>,
 ): AsyncGenerator<FoundElement[]> {
   const parser = new SaxesParser();
@@ -40,14 +40,14 @@ export async function* elementsNamed(
     if (isInside || name === 'name') {
       open.at(-1)?.children.push(element);
     }
-    isInside ||= name === wanted;
+    isInside ||= wanted.includes(name);
     if (open.push(element) > DEPTH_MAX) {
       parser.fail('elements are nested too deeply.');
     }
   });
   parser.on('closetag', () => {
     const element = open.pop();
-    if (element?.name === wanted) {
+    if (element && wanted.includes(element.name)) {
       isInside = false;
       found.push({ element, ancestors: [...open] });
     }

@@ -3,12 +3,14 @@ import {
   limits,
   nameInput,
   noteInput,
+  toLatinDigits,
   zoneIdInput,
 } from '@waterops/domain';
 import type { Point } from '@waterops/domain';
 import type { z } from 'zod';
 import { quoted, RowProblem } from '../problems';
 
+const FORMATTED_NUMBER = /^(\d{1,3}(?:[,٬]\d{3})+|\d+)(?:[.,٫]0+)?$/;
 /** What Excel leaves of Arabic when it saves a CSV in a Latin encoding. */
 const LOST_LETTERS = /\?{3}/;
 const LETTER = /\p{L}/u;
@@ -37,6 +39,12 @@ export function readCode(text: string): string {
     'code',
     `${limits.codeMin} to ${limits.codeMax} of A-Z, 0-9 and "-". ${advice}`,
   );
+}
+
+/** A spreadsheet may save the id 1001 as "1,001" or "1001.0". */
+export function plainKey(text: string): string {
+  const key = toLatinDigits(text).replace(/\p{Cf}/gu, '');
+  return FORMATTED_NUMBER.exec(key)?.[1].replace(/\D/g, '') ?? key;
 }
 
 function textReader(

@@ -1,4 +1,4 @@
-import { toLatinDigits, toPoint } from '@waterops/domain';
+import { toPoint } from '@waterops/domain';
 import type {
   AssetFields,
   AssetType,
@@ -14,6 +14,7 @@ import { assetFieldReader } from './assetFields';
 import { Attributes } from './attributes';
 import type { Cells } from './cells';
 import {
+  plainKey,
   readCode,
   readLinePoints,
   readName,
@@ -125,9 +126,7 @@ export class Interpreter {
     const code = isBorrowed ? text.replace(/[\s_]+/g, '-') : text;
     return {
       code: code ? codePrefix + code : undefined,
-      key: key
-        ? codePrefix.toUpperCase() + toLatinDigits(key).replace(/\p{Cf}/gu, '')
-        : undefined,
+      key: key ? codePrefix.toUpperCase() + plainKey(key) : undefined,
     };
   }
 

@@ -32,7 +32,7 @@ export function importsSchema(dialect: Dialect): string[] {
       key ${text},
       code ${text},
       source ${text} not null,
-      fields ${text} not null
+      fields ${text}
     )`,
     `insert into "importedRows" (id, type, code, source, fields)
       select brought.id, coalesce(assets.type, 'line'), fields ->> 'code', source, fields
