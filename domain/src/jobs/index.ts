@@ -1,4 +1,5 @@
 export type { Mark } from '../kinds/jobUpdate';
+export * from './brokenHolds';
 export * from './limits';
 export { listRefusal, reverseOf } from './lists';
 export * from './moves';

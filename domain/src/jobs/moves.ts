@@ -1,7 +1,5 @@
 import type { Mark } from '../kinds/jobUpdate';
 import type { Asset, JobStage } from '../records';
-import { isShut, shuts } from './record';
-import type { Turn } from './record';
 import type { JobView, StepView } from './view';
 
 function isHeldElsewhere({ isOwed, heldBy }: StepView): boolean {
@@ -73,23 +71,4 @@ export function marksToList(
     .filter(([assetId, need]) => need === 'listed' && !neededIds.has(assetId))
     .map(([assetId]): Mark => ({ assetId, mark: 'spare' }));
   return [...added, ...spared];
-}
-
-/** What has been opened or started since the job began to hold it, and is not shut again. */
-export function brokenHolds<A extends Asset>({
-  job,
-  steps,
-  events,
-}: JobView<A>): { asset: A; turn: Turn }[] {
-  const since = events.filter(({ what }) => what === 'closing').pop();
-  return steps.flatMap(({ asset, status, lastTurn: turn }) =>
-    job.state === 'closing' &&
-    since &&
-    turn &&
-    turn.createdAt >= since.createdAt &&
-    !shuts(turn) &&
-    !isShut(status)
-      ? { asset, turn }
-      : [],
-  );
 }

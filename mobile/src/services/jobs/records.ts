@@ -1,5 +1,5 @@
 import { brokenHolds, END_OF_TIME, viewJob } from '@waterops/domain';
-import type { Asset, Job, JobView } from '@waterops/domain';
+import type { Asset, Job, JobView, Opening } from '@waterops/domain';
 import { readShown } from '../database';
 import type { Shown, SqlRunner } from '../database';
 
@@ -7,14 +7,7 @@ type Reader = Pick<SqlRunner, 'query'>;
 
 export type ShownJob = JobView<Shown<Asset>> & { job: Shown<Job> };
 
-export interface BrokenHold {
-  id: string;
-  job: Job;
-  asset: Asset;
-  by: string;
-  at: string;
-  note: string | null;
-}
+export type BrokenHold = Opening & { job: Job };
 
 /** The tables that a `ShownJob` is read from. */
 export const jobTags = ['jobs', 'jobEvents', 'assets'] as const;
@@ -77,14 +70,7 @@ export async function readBrokenHolds(
   );
   return own.flatMap(view =>
     brokenHolds(view)
-      .filter(({ turn }) => turn.createdBy !== userId)
-      .map(({ asset, turn }) => ({
-        id: turn.id,
-        job: view.job,
-        asset,
-        by: turn.createdBy,
-        at: turn.createdAt,
-        note: turn.note,
-      })),
+      .filter(({ by }) => by !== userId)
+      .map(opening => ({ ...opening, job: view.job })),
   );
 }

@@ -68,7 +68,18 @@ export function SectionPage({
     },
   };
 
-  // The buttons stand beside the map, where they cover no valve.
+  const buttons = (
+    <>
+      <IconButton
+        variant="floating"
+        icon="scan-outline"
+        label={t('isolation.showSection')}
+        onPress={view.showSection}
+      />
+      <LocateButton location={location} />
+    </>
+  );
+  // On a phone the buttons stand beside the map, where they cover no valve.
   const map = (
     <View style={[styles.map, isWide ? styles.fill : styles.strip]}>
       <NetworkMap
@@ -77,18 +88,11 @@ export function SectionPage({
         selected={toVisit}
         fix={location.fix}
         zoomButtons={isWide}
+        controls={isWide && buttons}
         onAssetPress={asset => findRow([asset])}
         onPress={(_point, hits) => findRow(hits.assets)}
       />
-      <View style={styles.buttons}>
-        <IconButton
-          variant="floating"
-          icon="scan-outline"
-          label={t('isolation.showSection')}
-          onPress={view.showSection}
-        />
-        <LocateButton location={location} />
-      </View>
+      {!isWide && <View style={styles.buttons}>{buttons}</View>}
     </View>
   );
   const actions = (

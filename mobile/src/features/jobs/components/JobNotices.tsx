@@ -32,16 +32,12 @@ export function JobNotices({
   );
   return (
     <>
-      {brokenHolds(model.view).map(({ asset, turn }) => (
+      {brokenHolds(model.view).map(({ id, asset, by, at, note }) => (
         <Notice
-          key={turn.id}
+          key={id}
           tone="danger"
           title={t(`jobs.hold.broken.${asset.type}`, { code: asset.code })}
-          message={joinFacts(
-            names.person(turn.createdBy),
-            format.dateTime(turn.createdAt),
-            turn.note,
-          )}
+          message={joinFacts(names.person(by), format.dateTime(at), note)}
         />
       ))}
       {unlisted.length > 0 && (
