@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, themedStyles } from '../../theme';
@@ -44,6 +44,7 @@ export function Overlay({
 }: OverlayProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
   const isAtBottom = placement === 'bottom';
   useBackToClose(visible, onClose);
   return (
@@ -59,6 +60,8 @@ export function Overlay({
       backdropTransitionOutTiming={FADE_MS}
       backdropOpacity={1}
       customBackdrop={<Scrim onPress={onClose} />}
+      deviceWidth={width}
+      deviceHeight={height}
       statusBarTranslucent
       style={styles.modal}
     >
