@@ -2,6 +2,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { publicData } from '../../../scripts/public-data';
 import {
+  findFaults,
   rulerAt,
   toPoint,
   toPosition,
@@ -136,6 +137,27 @@ function middleOf({ points }) {
         ),
       ).toEqual([]);
     });
+
+    test('Narok: its 28 pieces make 27 islands, and a trace agrees with each fault', async () => {
+      const source = sourceOf([
+        ...recordsOf('narok/pipeline.geojson', 'fid'),
+        ...recordsOf('narok/valve.geojson', 'fid'),
+      ]);
+      const faults = await findFaults(source);
+      const of = wanted => faults.filter(({ kind }) => kind === wanted);
+      expect(of('island')).toHaveLength(27);
+      const unbounded = of('unbounded_section');
+      const justOff = of('valve_off_line').filter(({ metres }) => metres < 3);
+      expect(Math.min(unbounded.length, justOff.length)).toBeGreaterThan(5);
+      for (const { at } of unbounded) {
+        expect((await traceSection(source, { at })).valves).toEqual([]);
+      }
+      for (const { at, code } of justOff) {
+        expect(codes((await traceSection(source, { at })).doubts)).toContain(
+          code,
+        );
+      }
+    }, 60_000);
 
     test('Narok: a trace from every line finishes, and lists no air valve', async () => {
       const lines = recordsOf('narok/pipeline.geojson', 'fid');

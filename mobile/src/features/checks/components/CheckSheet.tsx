@@ -34,7 +34,7 @@ export function CheckSheet({ checking }: CheckSheetProps): ReactElement | null {
     resolver: zodResolver(findingSchema),
     defaultValues: { condition: undefined, turns: '' },
   });
-  const condition = useWatch({ control, name: 'condition' });
+  const { condition, turns } = useWatch({ control });
   const isOpen = request?.isOpen;
   useEffect(() => {
     if (isOpen) {
@@ -52,6 +52,7 @@ export function CheckSheet({ checking }: CheckSheetProps): ReactElement | null {
       subtitle={asset.name}
       draftKey={`check:${asset.id}`}
       note={{ label: t('assets.confirm.note'), input: noteInput }}
+      attached={{ view: null, isUnsaved: Boolean(turns) }}
       confirm={{ label: t('common.save'), busy: checking.isSaving }}
       failure={problem && t(`common.block.${problem}`)}
       onConfirm={note =>
