@@ -129,6 +129,7 @@ test("a phone keeps Mapbox's streets offline only once it has saved an area", as
   act(() => DeviceEventEmitter.emit(ERROR, { payload }));
   await see('Cause: Tile limit exceeded');
   await see('Downloading');
+  // The resumed download listens a moment after its row changes.
   await until(() => expect(DeviceEventEmitter.listenerCount(PROGRESS)).toBe(1));
   arrive(4, 4);
   await see('Saved');

@@ -1,3 +1,5 @@
+import { submitWithPhotos } from '../../../src/services/photos/submit';
+import { keepPhoto } from '../../../src/services/photos/thunks';
 import { OPEN_VALVE } from '../support/town';
 import { SECOND } from '../support/virtualTime';
 import { worldForEachTest } from '../support/world';
@@ -47,6 +49,24 @@ test('a run ends early with no signal or no user, and in time when the server fa
   const spare = world.addDevice();
   await spare.start();
   expect(await wake(spare)).toBeLessThan(SECOND);
+});
+
+test('a run lasts until a report’s photo has gone too', async () => {
+  const crew = await crewWithClosure();
+  const { id } = await crew.run(keepPhoto('/9j/'.padEnd(4_000, 'A')));
+  const payload = {
+    assetId: OPEN_VALVE,
+    title: 'Leak',
+    priority: 'low',
+    photoIds: [id],
+  };
+  await crew.run(submitWithPhotos({ kind: 'report', payload }));
+  crew.link.state = 'up';
+  await world.time.wait(crew.app.engine.sendQueued().then(() => crew.kill()));
+
+  expect(await crew.disk.query('SELECT state FROM photos')).toEqual([
+    { state: 'sent' },
+  ]);
 });
 
 test('stopping the engine ends a run', async () => {
