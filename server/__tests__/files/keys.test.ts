@@ -59,7 +59,9 @@ test('a file may change the code of a key, but not to one that is taken', async 
     expect.stringContaining('belongs to V-1'),
   ]);
   await coded(['a,V-9,1.1,2']);
+  await coded(['c,V-1,1.3,2']);
   expect(await codes()).toEqual([
+    ['V-1', 1.3],
     ['V-2', 1.2],
     ['V-9', 1.1],
   ]);

@@ -1,9 +1,10 @@
+import { markAsRestored } from '../../src/store/counter';
 import { openScratchStore } from '../support/database';
 import { firstReleaseDatabase } from '../support/firstRelease';
-import { edit, newAsset } from '../support/items';
+import { command, edit, newAsset, NOON } from '../support/items';
 import { waterops } from '../support/processes';
 import { startTestServer } from '../support/testServer';
-import { cityOn, counts, fileWith, pick } from './support/city';
+import { cityOn, counts, emptyCity, fileWith, pick } from './support/city';
 
 const HEADER = 'code,name,kind,lat,lng,material';
 const FILE = `${HEADER}\nV-1,Market,Gate,31.95,35.91,iron\nV-2,Mill,Gate,31.96,35.92,iron`;
@@ -120,6 +121,22 @@ describe('after a manager has corrected a valve', () => {
     ];
     expect(pick(runs, 'absent')).toEqual([[[]], [[]]]);
   });
+});
+
+test("a crew's work finds its valve when the file is imported again after a restore", async () => {
+  const lost = await emptyCity();
+  await lost.import('a.csv', FILE);
+  const closing = command((await lost.assets())[1], 'close');
+
+  const restored = await startTestServer();
+  await restored.store.write(writer => markAsRestored(writer, NOON));
+  const city = cityOn(restored.store);
+  await city.import('a.csv', FILE.replace('\n', '\nV-0,,,31.9,35.9,\n'));
+  await (await restored.signIn('manager')).save(closing);
+  expect(pick(await city.assets(), 'code', 'status')).toContainEqual([
+    'V-2',
+    'closed',
+  ]);
 });
 
 test('what 0.1.0 imported keeps its corrections and gains its kinds', async () => {

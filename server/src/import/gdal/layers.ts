@@ -10,8 +10,6 @@ export interface Layer {
   idColumn: string;
 }
 
-/** GDAL offers the points of a GPX file's routes and tracks once more, as layers. */
-const REPEATS = ['route_points', 'track_points'];
 const NO_CRS = /^(\(unknown\)|\w+\["Undefined )/;
 
 function layerOf(description: string): Layer {
@@ -39,6 +37,5 @@ export async function layersOf(
   return listing
     .split(/^Layer name: /m)
     .slice(1)
-    .map(layerOf)
-    .filter(({ name }) => !REPEATS.includes(name));
+    .map(layerOf);
 }

@@ -6,6 +6,7 @@ import type { Writer } from '../../store/types';
 import { drainInChunks } from '../progress';
 import type { ProgressStream } from '../progress';
 import type { Fields } from '../rows/interpret';
+import { assignIds } from './ids';
 
 export interface PlannedRecord extends Pick<
   ImportedRow,
@@ -45,11 +46,15 @@ export function writeRecords(
   planned: PlannedRecord[],
   run: Run,
 ): Promise<void> {
-  const nextId = orderedIds();
+  const nextItemId = orderedIds();
   return drainInChunks('Writing ', planned, run.progress, async chunk => {
     const edits = chunk.filter(hasChanges);
+    await assignIds(
+      writer,
+      chunk.filter(({ id }) => !id),
+    );
     const importedRows = chunk.map(record => ({
-      id: (record.id ??= nextId()),
+      id: record.id!,
       type: record.type,
       key: record.key,
       code: record.code,
@@ -61,7 +66,7 @@ export function writeRecords(
       deviceId: IMPORT_DEVICE,
       receivedAt: isoTime(Date.now()),
       items: edits.map(({ type, id: targetId, baseVersion, changes }) => ({
-        id: baseVersion === 0 ? targetId : nextId(),
+        id: baseVersion === 0 ? targetId : nextItemId(),
         kind: 'assetEdit',
         payload: {
           target: type === 'line' ? 'waterLine' : 'asset',
