@@ -20,6 +20,7 @@ import {
   longPressMap,
   mapIdle,
   moveMap,
+  nowButton,
   onMap,
   pixelOf,
   tapAsset,
@@ -339,6 +340,7 @@ test('a browser that cannot draw the map says so, and search still leads to a li
   await signIn(page, accounts.inspector.email);
   await expect(page.getByText('This device cannot draw the map')).toBeVisible();
 
+  await expect(nowButton(page)).toContainText('1');
   await searchFor(page, 'L-1');
   await page
     .getByTestId('network-map')

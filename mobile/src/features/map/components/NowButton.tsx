@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { joinFacts, useTranslation } from '../../../i18n';
+import { useTranslation } from '../../../i18n';
 import { AppText } from '../../../shared/components';
 import { useFormat } from '../../../shared/utils';
 import { corners, space, useTheme } from '../../../theme';
@@ -24,7 +24,7 @@ export function NowButton({
   return (
     <MapPill
       label={t('now.title')}
-      aria-label={joinFacts(t('now.title'), figure)}
+      aria-label={`${figure} ${t('now.title')}`.trim()}
       aria-expanded={isOpen}
       isOn={isOpen}
       onPress={onPress}

@@ -39,11 +39,11 @@ export function TapSheet({ taps }: TapSheetProps): ReactElement {
         )
       }
     >
-      {line && <LineFacts line={line} />}
       {line && !at && <AppText tone="muted">{t('map.line.tapToAct')}</AppText>}
       {taps.isAtMiddle && (
         <AppText tone="muted">{t('map.line.atMiddle')}</AppText>
       )}
+      {line && <LineFacts line={line} />}
       {hits && <NearbyList hits={hits} taps={taps} />}
     </Sheet>
   );

@@ -64,9 +64,9 @@ export function selectedCode(
         ['linear'],
         ['zoom'],
         zooms.street,
-        1.3,
+        1.7,
         zooms.asset,
-        2.2,
+        2.4,
       ],
     },
     paint: {

@@ -13,6 +13,8 @@ export const lineClasses = [
 ] as const;
 
 const [narrow, medium, wide] = lineClasses;
+/** Some networks are narrow pipes throughout, and must still show their shape. */
+const THINNEST_WIDTH = 1;
 const rounded = { 'line-cap': 'round', 'line-join': 'round' } as const;
 const isSent: ExpressionSpecification = ['==', ['get', 'unsent'], ''];
 
@@ -20,7 +22,7 @@ function lineWidth(extra: number): ExpressionSpecification {
   const scaled = (scale: number): ExpressionSpecification => [
     'step',
     ['get', 'diameter'],
-    narrow.width * scale + extra,
+    Math.max(narrow.width * scale, THINNEST_WIDTH) + extra,
     medium.fromMm,
     medium.width * scale + extra,
     wide.fromMm,
