@@ -171,3 +171,34 @@ test('a rejected report and update are corrected with their text and photos', as
     .poll(() => server.call('inspector', '/photos'))
     .toEqual({ ids: [] });
 });
+
+test('a leak and its isolation lead to each other, and the crew is told of a held valve opened', async ({
+  server,
+  openDevice,
+}) => {
+  const valve = await server.addAsset('V-1', { ...along(0), status: 'open' });
+  await server.addLine('L-0', [along(-100), along(0)]);
+  const line = await server.addLine('L-1', [along(0), along(200)]);
+  const leak = await server.addReport(
+    'colleague',
+    {},
+    { lineId: line.id, ...along(45) },
+  );
+  const page = await openDevice('inspector');
+  await synced(page);
+  await page.goto(`/reports/${leak.id}`);
+  await button(page, 'Isolate here').click();
+  await button(page, 'Start isolation').click();
+  await button(page, 'Open its report').click();
+  await expect(page).toHaveURL(`/reports/${leak.id}`);
+  await expect(button(page, /Burst on .?L-1/)).toBeVisible();
+
+  await synced(page);
+  const { assets } = await server.operate('colleague', valve, 'close');
+  await server.operate('colleague', assets[0], 'open');
+  const notice = page.getByTestId('alert-notice');
+  await expect(notice).toContainText(/V-1.* was opened.*Night Inspector/);
+  await button(notice, 'View job').click();
+  await expect(button(page, 'Open its report')).toBeVisible();
+  await expect(notice).toBeHidden();
+});
