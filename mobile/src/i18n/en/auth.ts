@@ -47,7 +47,7 @@ export const auth = {
     done: 'Password changed',
   },
   access: {
-    title: 'System administration changed your account',
+    title: 'Your account has changed',
     role: 'Your role is now {{role}}. It was {{former}}.',
     zones: 'Your zones are now: {{zones}}.',
     allZones: 'You now cover all zones.',

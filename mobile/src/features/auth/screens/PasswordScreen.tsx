@@ -1,6 +1,5 @@
 import { passwordLength } from '@waterops/domain';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../../i18n';
 import { AppText, FormPage } from '../../../shared/components';
 import { PasswordField } from '../components/PasswordField';
@@ -16,36 +15,34 @@ export function PasswordScreen(): ReactElement {
       saveLabel={t('auth.change.title')}
       form={form}
     >
-      <View>
-        <PasswordField
-          control={control}
-          name="current"
-          label={t('auth.change.current')}
-          autoComplete="current-password"
-          enterKeyHint="next"
-          blurOnSubmit={false}
-          onSubmitEditing={() => focus('next')}
-        />
-        <PasswordField
-          control={control}
-          name="next"
-          label={t('auth.change.next')}
-          hint={t('common.problem.tooShort', passwordLength)}
-          {...passwordLength}
-          autoComplete="new-password"
-          enterKeyHint="next"
-          blurOnSubmit={false}
-          onSubmitEditing={() => focus('again')}
-        />
-        <PasswordField
-          control={control}
-          name="again"
-          label={t('auth.change.again')}
-          autoComplete="new-password"
-          enterKeyHint="go"
-          onSubmitEditing={form.save}
-        />
-      </View>
+      <PasswordField
+        control={control}
+        name="current"
+        label={t('auth.change.current')}
+        autoComplete="current-password"
+        enterKeyHint="next"
+        blurOnSubmit={false}
+        onSubmitEditing={() => focus('next')}
+      />
+      <PasswordField
+        control={control}
+        name="next"
+        label={t('auth.change.next')}
+        hint={t('common.problem.tooShort', passwordLength)}
+        {...passwordLength}
+        autoComplete="new-password"
+        enterKeyHint="next"
+        blurOnSubmit={false}
+        onSubmitEditing={() => focus('again')}
+      />
+      <PasswordField
+        control={control}
+        name="again"
+        label={t('auth.change.again')}
+        autoComplete="new-password"
+        enterKeyHint="go"
+        onSubmitEditing={form.save}
+      />
       <AppText tone="muted">{t('auth.change.effect')}</AppText>
     </FormPage>
   );
