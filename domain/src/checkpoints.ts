@@ -6,13 +6,25 @@
 export interface Checkpoint {
   mark: string;
   seq: number;
+  /**
+   * How far the pages have got, if not to `seq`. A page leaves out the rows that
+   * changed later, so even an early one is right only in the history it was read from.
+   */
+  reached?: number;
 }
 
-export function writeCheckpoint({ mark, seq }: Checkpoint): string {
-  return `${mark}.${seq}`;
+export function writeCheckpoint({
+  mark,
+  seq,
+  reached = seq,
+}: Checkpoint): string {
+  return reached === seq ? `${mark}.${seq}` : `${mark}.${seq}.${reached}`;
 }
 
 export function readCheckpoint(text: string): Checkpoint | undefined {
-  const [, mark, seq] = /^([^.]+)\.(\d{1,15})$/.exec(text) ?? [];
-  return mark ? { mark, seq: Number(seq) } : undefined;
+  const [, mark, seq, reached = seq] =
+    /^([\w-]+)\.(\d{1,15})(?:\.(\d{1,15}))?$/.exec(text) ?? [];
+  return mark && Number(reached) <= Number(seq)
+    ? { mark, seq: Number(seq), reached: Number(reached) }
+    : undefined;
 }

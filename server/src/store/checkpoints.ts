@@ -1,8 +1,11 @@
 import { readCheckpoint, writeCheckpoint } from '@waterops/domain';
 import type { Counter, Reader } from './types';
 
-export function latestCheckpoint({ head, mark }: Counter): string {
-  return writeCheckpoint({ mark, seq: head });
+export function latestCheckpoint(
+  { head, mark }: Counter,
+  reached = head,
+): string {
+  return writeCheckpoint({ mark, seq: head, reached });
 }
 
 async function markAt({ db }: Reader, seq: number): Promise<string | null> {
@@ -16,23 +19,14 @@ async function markAt({ db }: Reader, seq: number): Promise<string | null> {
   return commit?.mark ?? null;
 }
 
-export async function checkpointAt(
-  reader: Reader,
-  counter: Counter,
-  seq: number,
-): Promise<string> {
-  const mark = seq === counter.head ? null : await markAt(reader, seq);
-  return writeCheckpoint({ mark: mark ?? counter.mark, seq });
-}
-
-/** The checkpoint's number, or none if it is from another database or from a history that this one has lost. */
+/** How far a cursor has reached, or none if it is from another database or from a history that this one has lost. */
 export async function placeOf(
   reader: Reader,
   checkpoint: string,
 ): Promise<number | undefined> {
   const point = readCheckpoint(checkpoint);
   return point && point.mark === (await markAt(reader, point.seq))
-    ? point.seq
+    ? point.reached
     : undefined;
 }
 

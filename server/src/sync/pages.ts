@@ -1,6 +1,6 @@
 import { collections, fieldsOf } from '@waterops/domain';
 import type { Collection, SyncPage } from '@waterops/domain';
-import { checkpointAt, hasLost, placeOf } from '../store/checkpoints';
+import { hasLost, latestCheckpoint, placeOf } from '../store/checkpoints';
 import { readCounter } from '../store/counter';
 import { recordsOf } from '../store/records';
 import type { CollectionQuery } from '../store/records';
@@ -81,7 +81,7 @@ async function pageMembers(
 
   const hasMore = span.through < counter.head;
   const header: Omit<SyncPage, Collection | keyof Personal> = {
-    cursor: await checkpointAt(reader, counter, span.through),
+    cursor: latestCheckpoint(counter, span.through),
     hasMore,
     reset: place === undefined,
     progress: hasMore ? span.through / counter.head : 1,

@@ -119,6 +119,22 @@ test('a device that heard of the lost work only in an answer still notices, and 
   expect(await crew.stored('assets')).toEqual(await other.stored('assets'));
 });
 
+test('a first sync that straddles a silent restore misses no row', async () => {
+  world.server.backUp();
+  await world.server.changeUser('inspector', { role: 'supervisor' });
+  const crew = world.addDevice();
+  crew.link.pageRows = 4;
+  crew.link.fateOf = ({ query }) => (query.since ? 'refused' : 'delivered');
+  await crew.start();
+  await does(crew.signIn('manager'));
+  await restore(false);
+  crew.link.mend();
+  await returns(crew, 'manager');
+  expect(await crew.stored('users')).toEqual(
+    await world.server.records('users'),
+  );
+});
+
 test('edits that return in the wrong order lose no field', async () => {
   const first = await world.signedIn('manager');
   const second = await world.signedIn('deputy');
