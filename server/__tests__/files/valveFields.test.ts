@@ -64,6 +64,21 @@ describe('the kind', () => {
     },
   );
 
+  test('is not taken from a column that only happens to hold such words', async () => {
+    await load([
+      'owner;order;action',
+      'Other;WO 12;check',
+      'Other;WO 13;',
+      'Other;WO 14;',
+    ]);
+    expect(await read('kind')).toEqual(Array(3).fill(['shutoff']));
+  });
+
+  test('is asked for where only some of its words are known', async () => {
+    const summary = await load(['fitting', 'X7', 'X7', 'X7', 'Air Valve']);
+    expect(counts(summary)).toEqual({ added: 1, invalid: 3 });
+  });
+
   test('follows what a gate valve is used for', async () => {
     await load(['valve_type;function', 'Gate;Washout', 'Gate;Main line']);
     expect(await read('kind')).toEqual([['washout'], ['shutoff']]);
@@ -117,6 +132,11 @@ test.each([
     expect(await read('status', 'normalStatus')).toEqual([expected]);
   },
 );
+
+test('a heading in inches is still that when a shapefile has cut it', async () => {
+  await load(['DIAMETER_I', '6']);
+  expect(await read('diameterMm')).toEqual([[152]]);
+});
 
 test('a diameter that reads two ways is asked about', async () => {
   const file = ['diameter', '1,000'];

@@ -37,8 +37,8 @@ const fieldsByKind: Record<ImportKind, Field[]> = {
 /** One column may serve all of these. Any other field has its column to itself. */
 const IDENTIFIERS: Field[] = ['code', 'key', 'name', 'zone'];
 const SHAPEFILE_HEADING_LENGTH = 10;
-/** Cut short, a heading for the closing direction is the same as one for the opening. */
-const NOT_WHEN_CUT = /^(direction|clockwise)_to/;
+/** Cut short, these could be the direction to open, or the number of anything. */
+const NOT_WHEN_CUT = /^(direction_to|clockwise_to|number_of)/;
 
 function spellingsOf(
   field: Field,

@@ -20,7 +20,8 @@ import { quoted, RowProblem, UnknownWord } from '../problems';
 import { kindMeant } from './kindWords';
 import { directionMeant, flagMeant, normalMeant, statusMeant } from './words';
 
-const INCH_HEADING = /([^a-z]in|inch|inches|بوصه|انش)[.)\]]*$/;
+const INCH_HEADING =
+  /([^a-z]in|^(dia|diam|diameter|size)_?in?|inch|inches|بوصه|انش)[.)\]]*$/;
 /** Such as `closed`, `is_open` or `NORMALLYOP`, as a shapefile cuts it. */
 const YES_OR_NO_HEADINGS: [RegExp, yes: KnownStatus, no: KnownStatus][] = [
   [
