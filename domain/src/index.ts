@@ -3,6 +3,7 @@ export * from './checkpoints';
 export { decodePoints, encodePoints } from './codecs';
 export type { Cell } from './codecs';
 export * from './collections';
+export * from './desk';
 export * from './editableFields';
 export * from './formulaGuard';
 export * from './geometry';

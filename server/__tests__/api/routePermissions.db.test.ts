@@ -27,6 +27,7 @@ const admitted = {
   'GET /photos/:id': STAFF,
   'PUT /photos/:id': STAFF,
   'GET /commands': MANAGER,
+  'GET /summary': MANAGER,
   'GET /basemap': MAP_READERS,
   'GET /basemap/style.json': MAP_READERS,
   'GET /basemap/tiles/:id/:z/:x/:y': MAP_READERS,

@@ -1,16 +1,20 @@
 import {
   commandStates,
-  coversAllZones,
-  fieldsOf,
-  fromStored,
+  historySorts,
   idInput,
   nameInput,
+  outcomes,
+  sortOrders,
   timeInput,
   zoneIdInput,
 } from '@waterops/domain';
-import type { Actor, HistoryPage } from '@waterops/domain';
+import type { Actor, Command, HistoryPage } from '@waterops/domain';
 import { z } from 'zod';
 import type { Reader } from '../store/types';
+import { groupsOf } from './groups';
+import { readInTimeOrder } from './inTimeOrder';
+import { reviewedZones } from './matching';
+import type { Scope } from './matching';
 
 const CURSOR = /^([\dT:.-]{23}Z)_([\da-f-]{36})$/;
 
@@ -29,59 +33,49 @@ export const historyQuerySchema = z.object({
   state: orBlank(z.enum(commandStates)),
   from: orBlank(timeOrDay('00:00:00.000')),
   to: orBlank(timeOrDay('23:59:59.999')),
+  sort: orBlank(z.enum(historySorts)),
+  order: orBlank(z.enum(sortOrders)),
   cursor: orBlank(z.string().regex(CURSOR)),
   limit: z.coerce.number().int().min(1).max(1_000).default(100),
 });
 
-/** Commands on assets that are now in the reviewer's zones, newest first. */
+/** Commands on assets that are now in the reviewer's zones. Among equals the newest comes first. */
 export async function readHistory(
   reader: Reader,
   reviewer: Actor,
   filter: z.infer<typeof historyQuerySchema>,
 ): Promise<HistoryPage> {
-  const [, beforeTime, beforeId] = CURSOR.exec(filter.cursor ?? '') ?? [];
-  let query = reader.db
-    .selectFrom('commands')
-    .select(fieldsOf('commands'))
-    .orderBy('issuedAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(filter.limit + 1);
-
-  const comparisons = [
-    ['assetId', '=', filter.assetId],
-    ['issuedBy', '=', filter.userId],
-    ['state', '=', filter.state],
-    ['issuedAt', '>=', filter.from],
-    ['issuedAt', '<=', filter.to],
-    ['issuedAt', '<=', beforeTime],
+  const [, issuedAt, id] = CURSOR.exec(filter.cursor ?? '') ?? [];
+  const [sort, order] = [
+    filter.sort || 'time',
+    filter.order || 'desc',
   ] as const;
-  for (const [column, operator, value] of comparisons) {
-    query = value ? query.where(column, operator, value) : query;
-  }
-  if (beforeId) {
-    query = query.where(eb =>
-      eb('issuedAt', '<', beforeTime).or('id', '<', beforeId),
-    );
-  }
-  const zoneLimits = [
-    ...(coversAllZones(reviewer) ? [] : [reviewer.zoneIds]),
-    ...(filter.zoneId ? [[filter.zoneId]] : []),
-  ];
-  for (const zoneIds of zoneLimits) {
-    query = query.where(({ exists, selectFrom }) =>
-      exists(
-        selectFrom('assets')
-          .select('assets.id')
-          .whereRef('assets.id', '=', 'commands.assetId')
-          .where(reader.isAnyOf('zoneId', zoneIds)),
-      ),
-    );
-  }
+  const scope: Scope = {
+    zoneId: await reviewedZones(reader, reviewer, filter.zoneId),
+    state: filter.state ? [filter.state] : outcomes,
+    assetId: filter.assetId,
+    issuedBy: filter.userId,
+    from: filter.from,
+    to: filter.to,
+  };
+  const groups = await groupsOf(reader, scope, sort, order, id);
 
-  const found = await query.execute();
-  const commands = found
-    .slice(0, filter.limit)
-    .map(row => fromStored('commands', row));
+  const found: Command[] = [];
+  let after = id ? { issuedAt, id } : undefined;
+  for await (const group of groups) {
+    found.push(
+      ...(await readInTimeOrder(reader, group, {
+        order: sort === 'time' ? order : 'desc',
+        limit: filter.limit + 1 - found.length,
+        after,
+      })),
+    );
+    after = undefined;
+    if (found.length > filter.limit) {
+      break;
+    }
+  }
+  const commands = found.slice(0, filter.limit);
   const last = commands.at(-1);
   return {
     commands,

@@ -1,8 +1,10 @@
-import { historyPageSchema } from '@waterops/domain';
+import { historyPageSchema, monthSummarySchema } from '@waterops/domain';
+import { isoTime } from '../clock';
 import type { Routes } from '../http/types';
 import { historyQuerySchema, readHistory } from './commandHistory';
+import { readSummary, summaryQuerySchema } from './summary';
 
-export const historyRoutes: Routes = async (app, { store }) => {
+export const historyRoutes: Routes = async (app, { store, clock }) => {
   app.get(
     '/commands',
     {
@@ -14,5 +16,21 @@ export const historyRoutes: Routes = async (app, { store }) => {
       },
     },
     ({ caller, query }) => readHistory(store, caller.user, query),
+  );
+
+  app.get(
+    '/summary',
+    {
+      config: { permission: 'reviewHistory' },
+      schema: {
+        summary: 'Sum up a month of work in your zones, as a manager',
+        querystring: summaryQuerySchema,
+        response: { 200: monthSummarySchema },
+      },
+    },
+    ({ caller, query }) =>
+      store.read(reader =>
+        readSummary(reader, caller.user, query, isoTime(clock())),
+      ),
   );
 };
