@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { button, sheet } from './support/assets';
+import { choose } from './support/desk';
 import { expect, goOffline, test } from './support/fixtures';
 import { historyRows, synced, tab } from './support/frame';
 
@@ -16,10 +17,13 @@ function command(asset, action, issuedAt) {
   };
 }
 
-async function choose(page, filter, choice) {
-  await button(page, filter).click();
-  await sheet(page).getByRole('radio', { name: choice }).click();
-  await expect(sheet(page)).toBeHidden();
+async function stepBackTo(calendar, month, year) {
+  const shown = calendar.getByTestId('shown-month');
+  for (const [unit, wanted] of Object.entries({ month, year })) {
+    while (!(await shown.textContent()).includes(wanted)) {
+      await button(calendar, `Previous ${unit}`).click();
+    }
+  }
 }
 
 test('each filter narrows the history, from the server and offline from the device', async ({
@@ -79,11 +83,10 @@ test('each filter narrows the history, from the server and offline from the devi
     await expect(rows).toHaveText([closed, superseded]);
 
     await button(page, 'Dates').click();
-    await sheet(page).getByLabel('First day').fill('2025-03-10');
-    await sheet(page).getByLabel('Last day').fill('2025-03-32');
-    await button(sheet(page), 'Apply').click();
-    await expect(sheet(page).getByRole('alert')).toContainText('Enter a date');
-    await sheet(page).getByLabel('Last day').fill('2025-03-10');
+    await stepBackTo(sheet(page), 'March', '2025');
+    await button(sheet(page), '12').click();
+    await button(sheet(page), '10').click();
+    await expect(sheet(page)).toContainText('10 Mar 2025 to 12 Mar 2025');
     await button(sheet(page), 'Apply').click();
     await expect(rows).toHaveText([superseded]);
     await button(page, 'Clear filters').click();

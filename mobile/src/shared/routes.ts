@@ -49,6 +49,7 @@ export type StackRoutes = {
   SwitchListForm: ({ listId?: string } & Resend) | undefined;
   ValveChecks: undefined;
   Alerts: undefined;
+  Summary: undefined;
   Password: undefined;
   SyncQueue: undefined;
   OfflineMaps: undefined;

@@ -15,6 +15,7 @@ import { SwitchListFormScreen, SwitchListScreen } from '../../features/lists';
 import { OfflineMapsScreen } from '../../features/offline-maps';
 import { SyncQueueScreen } from '../../features/queue';
 import { ReportDetailScreen, ReportFormScreen } from '../../features/reports';
+import { SummaryScreen } from '../../features/summary';
 import { joinFacts, useDirection, useTranslation } from '../../i18n';
 import { useDraftStore } from '../../services/drafts';
 import { selectSessionStatus, selectUser } from '../../services/session';
@@ -80,6 +81,9 @@ function SignedInScreens({ user }: { user: User }): ReactElement {
           <Stack.Screen name="SyncQueue" component={SyncQueueScreen} />
           <Stack.Screen name="OfflineMaps" component={OfflineMapsScreen} />
           <Stack.Screen name="Password" component={PasswordScreen} />
+          {can(user, 'reviewHistory') && (
+            <Stack.Screen name="Summary" component={SummaryScreen} />
+          )}
           {hasEditor && (
             <Stack.Screen name="AssetForm" component={AssetFormScreen} />
           )}

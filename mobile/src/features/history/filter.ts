@@ -1,5 +1,10 @@
-import { toLatinDigits } from '@waterops/domain';
-import { z } from 'zod';
+import type { HistorySort } from '@waterops/domain';
+import { endOfDay } from 'date-fns/endOfDay';
+import { isSameDay } from 'date-fns/isSameDay';
+import { max } from 'date-fns/max';
+import { min } from 'date-fns/min';
+import { startOfDay } from 'date-fns/startOfDay';
+import type { Sort } from '../desk';
 
 /** As `GET /commands` takes it. `from` and `to` are inclusive times. */
 export interface HistoryFilter {
@@ -11,44 +16,18 @@ export interface HistoryFilter {
   to?: string;
 }
 
-export const outcomes = ['accepted', 'rejected'] as const;
-
-const DAY = /^([1-9]\d{3})\D(\d{1,2})\D(\d{1,2})$/;
-
-/** The first or last moment of a typed day where the user is. Null if there is no such day. */
-function momentOf(typed: string, edge: 'start' | 'end'): string | null {
-  const [year, month, day] = (DAY.exec(toLatinDigits(typed)) ?? [])
-    .slice(1)
-    .map(Number);
-  const start = new Date(year, month - 1, day);
-  if (start.getMonth() !== month - 1) {
-    return null;
-  }
-  return (
-    edge === 'start'
-      ? start
-      : new Date(new Date(year, month - 1, day + 1).getTime() - 1)
-  ).toISOString();
-}
-
-/** Either day may be left empty, for a period that is open at that end. */
-export function periodSchema(problems: {
-  badDay: string;
-  backwards: string;
-}): z.ZodType<Period, TypedPeriod> {
-  const day = (edge: 'start' | 'end'): z.ZodType<string | undefined, string> =>
-    z
-      .string()
-      .trim()
-      .transform(typed => (typed === '' ? undefined : momentOf(typed, edge)))
-      .pipe(z.string(problems.badDay).optional());
-  return z
-    .object({ from: day('start'), to: day('end') })
-    .refine(({ from, to }) => !from || !to || from <= to, {
-      path: ['to'],
-      error: problems.backwards,
-    });
+export interface HistoryQuery {
+  filter: HistoryFilter;
+  sort: Sort<HistorySort>;
 }
 
 export type Period = Pick<HistoryFilter, 'from' | 'to'>;
-export type TypedPeriod = Required<Period>;
+
+/** A first pick is that whole day where the user is. A second stretches it, and a third starts again. */
+export function withPickedDay({ from, to }: Period, day: Date): Period {
+  const days = from && to && isSameDay(from, to) ? [from, day] : [day];
+  return {
+    from: startOfDay(min(days)).toISOString(),
+    to: endOfDay(max(days)).toISOString(),
+  };
+}

@@ -1,9 +1,15 @@
 import { coversAllZones, historyPageSchema } from '@waterops/domain';
-import type { Actor, Asset, Command, HistoryPage } from '@waterops/domain';
+import type {
+  Actor,
+  Asset,
+  Command,
+  HistoryPage,
+  HistorySort,
+} from '@waterops/domain';
 import type { ServerApi } from '../../services/api';
 import { LIST, queryList, readShown } from '../../services/database';
 import type { LocalDatabase } from '../../services/database';
-import type { HistoryFilter } from './filter';
+import type { HistoryFilter, HistoryQuery } from './filter';
 
 export interface HistoryEntry extends Command {
   /** Absent while the first sync has yet to bring it. */
@@ -16,6 +22,7 @@ export interface EntryPage {
 }
 
 const PAGE_SIZE = 50;
+const LARGEST_PAGE = 1_000;
 
 const conditions: Record<keyof HistoryFilter, string> = {
   assetId: 'assetId = ?',
@@ -26,15 +33,29 @@ const conditions: Record<keyof HistoryFilter, string> = {
   to: 'issuedAt <= ?',
 };
 
+const sortKeys: Record<HistorySort, string[]> = {
+  time: ['issuedAt', 'id'],
+  asset: ['(SELECT code FROM shownAssets WHERE id = assetId)'],
+  person: ['(SELECT lower(fullName) FROM users WHERE id = issuedBy)'],
+  zone: [
+    `(SELECT lower(name) FROM zones
+      WHERE zones.id = (SELECT zoneId FROM shownAssets WHERE id = assetId))`,
+  ],
+  state: ['state'],
+};
+
 export function fetchServerPage(
   api: ServerApi,
-  filter: HistoryFilter,
+  { filter, sort }: HistoryQuery,
   cursor: string | null,
+  limit = PAGE_SIZE,
 ): Promise<HistoryPage> {
   return api.get('/commands', historyPageSchema, {
     ...filter,
+    sort: sort.by,
+    order: sort.order,
     cursor,
-    limit: PAGE_SIZE,
+    limit,
   });
 }
 
@@ -42,7 +63,7 @@ export function fetchServerPage(
 export async function readDevicePage(
   db: LocalDatabase,
   reviewer: Actor,
-  filter: HistoryFilter,
+  { filter, sort }: HistoryQuery,
   cursor: string | null,
 ): Promise<HistoryPage> {
   const given = (
@@ -56,7 +77,8 @@ export async function readDevicePage(
     db,
     'commands',
     `WHERE ${[zoneScope, ...given.map(([field]) => conditions[field])].join(' AND ')}
-     ORDER BY issuedAt DESC, id DESC LIMIT ${PAGE_SIZE + 1} OFFSET ${offset}`,
+     ORDER BY ${sortKeys[sort.by].map(key => `${key} ${sort.order}`)},
+       issuedAt DESC, id DESC LIMIT ${PAGE_SIZE + 1} OFFSET ${offset}`,
     [...reviewer.zoneIds, ...given.map(([, value]) => value)],
   );
   return {
@@ -77,11 +99,28 @@ export async function withAssets(
     `SELECT id, code, type, zoneId FROM shownAssets WHERE id IN ${LIST}`,
     new Set(commands.map(command => command.assetId)),
   );
+  const assetsById = new Map(assets.map(asset => [asset.id, asset]));
   return {
     entries: commands.map(command => ({
       ...command,
-      asset: assets.find(asset => asset.id === command.assetId),
+      asset: assetsById.get(command.assetId),
     })),
     next: hasMore ? cursor : null,
   };
+}
+
+/** Every command on the server that matches, for as long as `take` returns true. */
+export async function fetchAllEntries(
+  db: LocalDatabase,
+  api: ServerApi,
+  query: HistoryQuery,
+  take: (entries: HistoryEntry[]) => boolean,
+): Promise<void> {
+  let page: EntryPage = { entries: [], next: null };
+  do {
+    page = await withAssets(
+      db,
+      await fetchServerPage(api, query, page.next, LARGEST_PAGE),
+    );
+  } while (take(page.entries) && page.next);
 }

@@ -1,11 +1,10 @@
 import { localApi } from '../../services/state';
-import type { HistoryFilter } from './filter';
+import type { HistoryQuery } from './filter';
 import { fetchServerPage, readDevicePage, withAssets } from './historyPages';
 import type { EntryPage } from './historyPages';
 
-interface HistoryRequest {
+interface HistoryRequest extends HistoryQuery {
   source: 'server' | 'device';
-  filter: HistoryFilter;
 }
 
 export const { useHistoryInfiniteQuery } = localApi.injectEndpoints({
@@ -16,13 +15,13 @@ export const { useHistoryInfiniteQuery } = localApi.injectEndpoints({
         getNextPageParam: page => page.next,
       },
       query:
-        ({ queryArg: { source, filter }, pageParam }) =>
+        ({ queryArg: { source, ...query }, pageParam }) =>
         async (db, { api, user }) =>
           withAssets(
             db,
             await (source === 'server'
-              ? fetchServerPage(api, filter, pageParam)
-              : readDevicePage(db, user, filter, pageParam)),
+              ? fetchServerPage(api, query, pageParam)
+              : readDevicePage(db, user, query, pageParam)),
           ),
       providesTags: ['commands', 'assets'],
     }),

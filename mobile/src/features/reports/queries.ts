@@ -2,7 +2,7 @@ import { readShown } from '../../services/database';
 import { searchAssets } from '../../services/database/map';
 import { localApi, localQuery } from '../../services/state';
 import { readOpenReports, readReportPage } from './reportRows';
-import type { Bookmark, ReportPage, ReportTab } from './reportRows';
+import type { ReportPage, ReportQuery } from './reportRows';
 import { readSubject } from './subjects';
 
 export const {
@@ -17,15 +17,15 @@ export const {
       (db, { text, withRetired }: { text: string; withRetired: boolean }) =>
         searchAssets(db, text, withRetired ? 'all' : 'inService'),
     ),
-    reportPages: build.infiniteQuery<ReportPage, ReportTab, Bookmark | null>({
+    reportPages: build.infiniteQuery<ReportPage, ReportQuery, number>({
       infiniteQueryOptions: {
-        initialPageParam: null,
+        initialPageParam: 0,
         getNextPageParam: page => page.next,
       },
       query:
         ({ queryArg, pageParam }) =>
-        (db, { user }) =>
-          readReportPage(db, queryArg, user.id, pageParam),
+        db =>
+          readReportPage(db, queryArg, pageParam),
       providesTags: ['reports', 'assets', 'waterLines'],
     }),
     reportDetail: localQuery(

@@ -1,1 +1,72 @@
-export const desk = {};
+export const desk = {
+  searchReports: 'ابحث بالرمز أو الموضوع',
+  noReportsMatch: {
+    title: 'لا بلاغات مطابقة',
+    hint: 'غيّر البحث أو عوامل التصفية، أو انظر في تبويب آخر.',
+  },
+  finishedAge: 'انتهى: {{age}}',
+  columns: {
+    code: 'الرمز',
+    title: 'الموضوع',
+    zone: 'المنطقة',
+    priority: 'الأولوية',
+    status: 'الحالة',
+    assignee: 'المكلَّف',
+    filed: 'وقت التقديم',
+    finished: 'وقت الانتهاء',
+    filedBy: 'مقدّم البلاغ',
+    description: 'الوصف',
+    lat: 'خط العرض',
+    lng: 'خط الطول',
+    unsent: 'المزامنة',
+    done: 'وقت التنفيذ',
+    received: 'وقت الاستلام',
+    action: 'الإجراء',
+    remarks: 'ملاحظات',
+    reason: 'السبب',
+    deviceTime: 'ساعة الجهاز إن كانت متقدمة',
+  },
+  csv: {
+    save: 'حفظ بصيغة CSV',
+    stop: 'إلغاء الحفظ ({{rows}})',
+    failed: 'تعذّرت قراءة بعض الصفوف فلم يُحفظ الملف. أعد المحاولة.',
+  },
+  months: {
+    previousYear: 'السنة السابقة',
+    previousMonth: 'الشهر السابق',
+    nextMonth: 'الشهر التالي',
+    nextYear: 'السنة التالية',
+  },
+  summary: {
+    title: 'الملخص الشهري',
+    reportsFiled: {
+      label: 'البلاغات المقدَّمة',
+      hint: 'على الأصول وخطوط المياه',
+    },
+    reportsResolved: {
+      label: 'البلاغات المحلولة',
+      hint: 'أو المغلقة، أيًا كان وقت تقديمها',
+    },
+    medianHoursToResolve: {
+      label: 'وسيط ساعات الحل',
+      hint: 'من وقت تقديم البلاغ',
+    },
+    isolations: {
+      label: 'عمليات العزل',
+      hint: 'انقطع فيها الماء في هذا الشهر',
+    },
+    isolationHours: {
+      label: 'ساعات انقطاع الماء',
+      hint: 'مجموعها في هذه العمليات',
+    },
+    valvesTurned: {
+      label: 'محابس فُتحت أو أُغلقت',
+      hint: 'يُحسب المحبس مرة واحدة',
+    },
+    valvesChecked: { label: 'محابس فُحصت', hint: 'يُحسب المحبس مرة واحدة' },
+    stillOff: 'عمليات عزل ما زال الماء مقطوعًا فيها، محسوبة حتى الآن: {{total}}',
+    unavailable: 'الملخص غير متاح',
+    offline: 'يأتي الملخص من الخادم، وسيظهر عند عودة الاتصال.',
+    serverFault: 'لم يرسله الخادم. أعد المحاولة.',
+  },
+};

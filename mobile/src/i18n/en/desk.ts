@@ -1,1 +1,64 @@
-export const desk = {};
+export const desk = {
+  searchReports: 'Search by code or title',
+  noReportsMatch: {
+    title: 'No reports match',
+    hint: 'Change the search or the filters, or look on another tab.',
+  },
+  finishedAge: 'Finished: {{age}}',
+  columns: {
+    code: 'Code',
+    title: 'Title',
+    zone: 'Zone',
+    priority: 'Priority',
+    status: 'Status',
+    assignee: 'Assignee',
+    filed: 'Filed',
+    finished: 'Finished',
+    filedBy: 'Filed by',
+    description: 'Description',
+    lat: 'Latitude',
+    lng: 'Longitude',
+    unsent: 'Sync',
+    done: 'Done',
+    received: 'Received',
+    action: 'Action',
+    remarks: 'Remarks',
+    reason: 'Reason',
+    deviceTime: 'Device’s clock, if ahead',
+  },
+  csv: {
+    save: 'Save as CSV',
+    stop: 'Cancel saving ({{rows}})',
+    failed: 'Not all rows could be read, so no file was saved. Try again.',
+  },
+  months: {
+    previousYear: 'Previous year',
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
+    nextYear: 'Next year',
+  },
+  summary: {
+    title: 'Monthly summary',
+    reportsFiled: { label: 'Reports filed', hint: 'On assets and lines' },
+    reportsResolved: {
+      label: 'Reports resolved',
+      hint: 'Or closed, whenever filed',
+    },
+    medianHoursToResolve: {
+      label: 'Median hours to resolve',
+      hint: 'From the time of filing',
+    },
+    isolations: { label: 'Isolations', hint: 'Water went off in this month' },
+    isolationHours: {
+      label: 'Hours without water',
+      hint: 'Of these isolations together',
+    },
+    valvesTurned: { label: 'Valves turned', hint: 'Each counted once' },
+    valvesChecked: { label: 'Valves checked', hint: 'Each counted once' },
+    stillOff:
+      'Isolations with the water still off, counted until now: {{total}}',
+    unavailable: 'The summary is not available',
+    offline: 'It comes from the server, and will appear when you are online.',
+    serverFault: 'The server did not send it. Try again.',
+  },
+};

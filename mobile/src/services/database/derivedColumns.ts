@@ -2,6 +2,7 @@ import type { Cell, Collection, RecordOf, Stored } from '@waterops/domain';
 import { linePlace, linePlaceColumns } from './map/bands';
 import { cellAt, pixelOf } from './map/grid';
 import { searchTextOf, traitsOf } from './map/traits';
+import { reportListCells } from './reportOrder';
 
 export interface DerivedColumns<C extends Collection> {
   names: readonly string[];
@@ -18,6 +19,7 @@ export const derivedColumns: { [C in Collection]?: DerivedColumns<C> } = {
       return [cellAt(y), cellAt(x), searchTextOf(row), traitsOf(row)];
     },
   },
+  reports: { names: ['listOrder', 'searchText'], compute: reportListCells },
   waterLines: {
     names: linePlaceColumns,
     compute: ({ points }) => linePlace(JSON.parse(points)),

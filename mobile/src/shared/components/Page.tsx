@@ -20,6 +20,8 @@ interface PageProps {
   footer?: ReactNode;
   /** False for a body that fills the page itself: a `RecordList` or a map. */
   scroll?: boolean;
+  /** The header spans a table's width. */
+  wide?: boolean;
   children: ReactNode;
 }
 
@@ -30,6 +32,8 @@ export const column = {
   alignSelf: 'center',
   paddingHorizontal: space.lg,
 } as const;
+
+export const wideColumn = { ...column, maxWidth: 1440 } as const;
 
 /** With less room than this for the title, the actions move below it. */
 const TITLE_WIDTH = 96;
@@ -42,6 +46,7 @@ export function Page({
   toolbar,
   footer,
   scroll = true,
+  wide,
   children,
 }: PageProps): ReactElement {
   const styles = useStyles();
@@ -61,7 +66,7 @@ export function Page({
   return (
     <View style={[styles.page, !footer && homeBar]}>
       <View style={styles.header}>
-        <View style={styles.titleRow}>
+        <View style={[styles.titleRow, wide && wideColumn]}>
           {isPushed && (
             <IconButton
               icon="arrow-back"
@@ -87,7 +92,9 @@ export function Page({
           </View>
           {actions}
         </View>
-        {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
+        {toolbar ? (
+          <View style={[styles.toolbar, wide && wideColumn]}>{toolbar}</View>
+        ) : null}
       </View>
       {scroll ? (
         <ScrollView

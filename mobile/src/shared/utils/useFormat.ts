@@ -15,6 +15,7 @@ type Time = string | number;
 export interface Formats {
   dateTime(time: Time): string;
   date(time: Time): string;
+  month(time: Time): string;
   time(time: Time): string;
   /** "5 minutes ago". */
   age(time: Time): string;
@@ -45,6 +46,7 @@ export function useFormat(): Formats {
     return {
       dateTime: time => format(time, dateTimePatterns[language], { locale }),
       date: time => format(time, datePatterns[language], { locale }),
+      month: time => format(time, 'LLLL yyyy', { locale }),
       time: time => format(time, 'HH:mm:ss'),
       age: time =>
         ageText(t, Math.max(minute, now()) - new Date(time).getTime()),

@@ -1,94 +1,60 @@
-import { coversZone } from '@waterops/domain';
+import { outcomes } from '@waterops/domain';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from '../../../i18n';
-import { selectUser } from '../../../services/session';
-import {
-  useAppSelector,
-  useAssetQuery,
-  useStaffQuery,
-  useZonesQuery,
-} from '../../../services/state';
-import {
-  Chip,
-  ChipStrip,
-  ChoiceSheet,
-  Sheet,
-} from '../../../shared/components';
-import type { Choice } from '../../../shared/components';
-import { useFormat } from '../../../shared/utils';
+import { useAssetQuery } from '../../../services/state';
+import { Chip, ChipStrip, Sheet } from '../../../shared/components';
+import { ChoiceFilter, useDirectoryChoices } from '../../desk';
 import { AssetPicker } from '../../reports';
-import { outcomes } from '../filter';
 import type { HistoryFilter } from '../filter';
-import { PeriodSheet } from './PeriodSheet';
+import { PeriodFilter } from './PeriodFilter';
 
 interface FilterBarProps {
   filter: HistoryFilter;
   onChange(filter: HistoryFilter): void;
 }
 
-const listFields = ['userId', 'zoneId', 'state'] as const;
-
-type ListField = (typeof listFields)[number];
-type Picker = ListField | 'assetId' | 'dates';
-
-function useChoices(): Record<ListField, Choice<string>[]> {
+export function FilterBar({ filter, onChange }: FilterBarProps): ReactElement {
   const { t } = useTranslation();
-  const user = useAppSelector(selectUser);
-  const { data: staff = [] } = useStaffQuery();
-  const { data: zones = [] } = useZonesQuery();
-  return {
-    userId: staff.map(({ id, fullName }) => ({ value: id, label: fullName })),
-    zoneId: zones
-      .filter(zone => user && coversZone(user, zone.id))
-      .map(({ id, name }) => ({ value: id, label: name })),
+  const { people, ownZones } = useDirectoryChoices();
+  const { currentData: asset } = useAssetQuery(filter.assetId ?? '');
+  const [picksAsset, setPicksAsset] = useState(false);
+  const choices = {
+    userId: people,
+    zoneId: ownZones,
     state: outcomes.map(value => ({
       value,
       label: t(`common.commandState.${value}`),
     })),
   };
-}
-
-export function FilterBar({ filter, onChange }: FilterBarProps): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const choices = useChoices();
-  const { currentData: asset } = useAssetQuery(filter.assetId ?? '');
-  const [picker, setPicker] = useState<Picker | null>(null);
-  const close = (): void => setPicker(null);
-
-  const { from, to } = filter;
-  const period = [
-    from && t('history.period.since', { day: format.date(from) }),
-    to && t('history.period.until', { day: format.date(to) }),
-  ];
-  const chip = (name: Picker, chosen: string | undefined): ReactElement => (
-    <Chip
-      key={name}
-      role="button"
-      label={chosen || t(`history.filter.${name}`)}
-      selected={Boolean(chosen)}
-      onPress={() => setPicker(name)}
-    />
-  );
 
   return (
     <>
       <ChipStrip bleed label={t('history.filter.label')}>
-        {chip('assetId', asset?.code)}
-        {listFields.map(field =>
-          chip(
-            field,
-            choices[field].find(choice => choice.value === filter[field])
-              ?.label,
-          ),
-        )}
-        {chip('dates', period.filter(Boolean).join(' '))}
+        <Chip
+          role="button"
+          label={asset?.code ?? t('history.filter.assetId')}
+          selected={Boolean(asset)}
+          onPress={() => setPicksAsset(true)}
+        />
+        {(['userId', 'zoneId', 'state'] as const).map(field => (
+          <ChoiceFilter
+            key={field}
+            label={t(`history.filter.${field}`)}
+            choices={choices[field]}
+            value={filter[field]}
+            onChange={value => onChange({ ...filter, [field]: value })}
+          />
+        ))}
+        <PeriodFilter
+          period={filter}
+          onChange={chosen => onChange({ ...filter, ...chosen })}
+        />
       </ChipStrip>
       <Sheet
-        visible={picker === 'assetId'}
+        visible={picksAsset}
         title={t('history.filter.byAsset')}
-        onClose={close}
+        onClose={() => setPicksAsset(false)}
       >
         <AssetPicker
           asset={asset}
@@ -96,29 +62,10 @@ export function FilterBar({ filter, onChange }: FilterBarProps): ReactElement {
           withRetired
           onChange={assetId => {
             onChange({ ...filter, assetId: assetId || undefined });
-            setPicker(assetId ? null : 'assetId');
+            setPicksAsset(!assetId);
           }}
         />
       </Sheet>
-      {listFields.map(field => (
-        <ChoiceSheet
-          key={field}
-          visible={picker === field}
-          title={t(`history.filter.${field}`)}
-          choices={[{ value: '', label: t('common.all') }, ...choices[field]]}
-          value={filter[field] ?? ''}
-          onChange={value =>
-            onChange({ ...filter, [field]: value || undefined })
-          }
-          onClose={close}
-        />
-      ))}
-      <PeriodSheet
-        visible={picker === 'dates'}
-        period={filter}
-        onChange={chosen => onChange({ ...filter, ...chosen })}
-        onClose={close}
-      />
     </>
   );
 }

@@ -17,21 +17,37 @@ const priorityIcons: Record<Priority, IconName> = {
   urgent: 'warning',
 };
 
-export function ReportBadges({ report }: ReportBadgesProps): ReactElement {
+export function PriorityBadge({
+  report: { priority },
+}: ReportBadgesProps): ReactElement {
   const { t } = useTranslation();
-  const { priority, status, unsent } = report;
+  return (
+    <Badge
+      label={t(`common.priority.${priority}`)}
+      tone={priorityTones[priority]}
+      icon={priorityIcons[priority]}
+    />
+  );
+}
+
+export function ReportStatusBadge({
+  report: { status },
+}: ReportBadgesProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Badge
+      label={t(`common.reportStatus.${status}`)}
+      tone={reportStatusTones[status]}
+    />
+  );
+}
+
+export function ReportBadges({ report }: ReportBadgesProps): ReactElement {
   return (
     <WrapRow testID="report-badges">
-      <Badge
-        label={t(`common.priority.${priority}`)}
-        tone={priorityTones[priority]}
-        icon={priorityIcons[priority]}
-      />
-      <Badge
-        label={t(`common.reportStatus.${status}`)}
-        tone={reportStatusTones[status]}
-      />
-      <UnsentBadge unsent={unsent} />
+      <PriorityBadge report={report} />
+      <ReportStatusBadge report={report} />
+      <UnsentBadge unsent={report.unsent} />
     </WrapRow>
   );
 }

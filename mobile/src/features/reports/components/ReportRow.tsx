@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { isOpenStatus } from '@waterops/domain';
 import type { Report } from '@waterops/domain';
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { joinFacts, useTranslation } from '../../../i18n';
 import type { Shown } from '../../../services/database';
+import { finishedAtOf } from '../../../services/database/reportOrder';
 import { ListRow } from '../../../shared/components';
 import { useFormat } from '../../../shared/utils';
 import { priorityTones } from '../../../theme';
@@ -23,7 +23,8 @@ export const ReportRow = memo(
     const navigation = useNavigation();
     const format = useFormat();
     const names = useNames();
-    const isOpen = isOpenStatus(report.status);
+    const finishedAt = finishedAtOf(report);
+    const isOpen = !finishedAt;
     return (
       <ListRow
         testID="report-row"
@@ -32,7 +33,9 @@ export const ReportRow = memo(
         title={report.title}
         meta={joinFacts(
           subjectCode,
-          format.age(report.createdAt),
+          isOpen
+            ? format.age(report.createdAt)
+            : t('desk.finishedAge', { age: format.age(finishedAt) }),
           report.assigneeId
             ? names.person(report.assigneeId)
             : t('reports.unassigned'),

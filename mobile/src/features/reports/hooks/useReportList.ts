@@ -1,8 +1,9 @@
-import { useMemo } from 'react';
+import { useNavigationState } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
 import { useAppDispatch, useAppSelector } from '../../../services/state';
 import { selectConnection, syncNow } from '../../../services/sync';
 import { useReportPagesInfiniteQuery } from '../queries';
-import type { ListedReport, ReportTab } from '../reportRows';
+import type { ListedReport, ReportQuery } from '../reportRows';
 
 interface ReportList {
   reports: ListedReport[];
@@ -12,25 +13,36 @@ interface ReportList {
   refresh(): void;
 }
 
-export function useReportList(tab: ReportTab): ReportList {
+export function useReportList(query: ReportQuery): ReportList {
   const dispatch = useAppDispatch();
   const hasSynced = useAppSelector(state => selectConnection(state).hasSynced);
-  const { currentData, isError, hasNextPage, fetchNextPage, refetch } =
-    useReportPagesInfiniteQuery(tab);
+  // A hidden tab stays mounted, and must not sort again at every change in the city.
+  // Beneath an opened report it does keep up, or going back would lose the place.
+  const isChosenTab = useNavigationState(
+    ({ routes, index }) => routes[index].name === 'Reports',
+  );
+  const [search, setSearch] = useState(query.search);
+  const { data, currentData, isError, isFetching, ...paging } =
+    useReportPagesInfiniteQuery({ ...query, search }, { skip: !isChosenTab });
+  // One search runs at a time, and the next takes all that was typed meanwhile.
+  if (!isFetching && search !== query.search) {
+    setSearch(query.search);
+  }
+  const pages = (isChosenTab ? currentData : data)?.pages;
   const reports = useMemo(() => {
     // A report that changes between the reading of two pages can be on both.
-    const listed = currentData?.pages.flatMap(page => page.reports) ?? [];
+    const listed = pages?.flatMap(page => page.reports) ?? [];
     return [...new Map(listed.map(report => [report.id, report])).values()];
-  }, [currentData]);
+  }, [pages]);
 
   return {
     reports,
-    isLoading: !isError && !(currentData && hasSynced),
+    isLoading: !isError && !(pages && hasSynced),
     isError,
-    loadMore: () => hasNextPage && fetchNextPage(),
+    loadMore: () => isChosenTab && paging.hasNextPage && paging.fetchNextPage(),
     refresh: () => {
       dispatch(syncNow());
-      refetch();
+      paging.refetch();
     },
   };
 }

@@ -8,6 +8,7 @@ import { overviewSchema } from './007-overview';
 import { draftsSchema } from './008-drafts';
 import { reportsSchema } from './009-reports';
 import { jobsSchema } from './010-jobs';
+import { deskSchema } from './011-desk';
 import type { Step } from './steps';
 
 /** A database's `user_version` counts those that it has run. Only ever append. */
@@ -22,4 +23,5 @@ export const migrations: readonly (readonly Step[])[] = [
   draftsSchema,
   reportsSchema,
   jobsSchema,
+  deskSchema,
 ];

@@ -1,0 +1,2 @@
+export { SummaryButton } from './components/SummaryButton';
+export { SummaryScreen } from './screens/SummaryScreen';

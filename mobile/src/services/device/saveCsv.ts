@@ -1,0 +1,4 @@
+type SaveCsv = (fileName: string, parts: string[]) => void;
+
+/** Only the browser saves files. */
+export const saveCsv: SaveCsv | undefined = undefined;
