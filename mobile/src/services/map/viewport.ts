@@ -34,6 +34,11 @@ export function metresPerPixel({ lat }: Point, zoom: number): number {
   return (EQUATOR_METRES * cosine(lat)) / worldPixels(zoom);
 }
 
+/** The zoom at which so many degrees of longitude take so many pixels. */
+export function zoomShowing(degrees: number, pixels: number): number {
+  return Math.log2((360 * pixels) / (degrees * WORLD_PIXELS_AT_ZOOM_0));
+}
+
 function middleOf([west, south, east, north]: Bbox): Point {
   return { lat: (south + north) / 2, lng: (west + east) / 2 };
 }

@@ -2,8 +2,12 @@ import { boundsOf, toPoint } from '@waterops/domain';
 import type { Bbox, OutlinedZone, Position } from '@waterops/domain';
 import type { Feature } from 'geojson';
 import { feature } from './geojson';
+import { zoomShowing } from './viewport';
 
 type Boundary = OutlinedZone['boundary'];
+
+/** A zone this wide on the screen has room for its name. */
+const LARGE_PIXELS = 100;
 
 export function outlineBounds(boundary: Boundary): Bbox {
   return boundsOf((boundary.flat(2) as Position[]).map(toPoint));
@@ -47,6 +51,10 @@ export function zoneFeatures(zones: readonly OutlinedZone[]): Feature[] {
 export function zoneNameFeatures(zones: readonly OutlinedZone[]): Feature[] {
   return zones.flatMap(({ name, boundary }) => {
     const coordinates = namePlace(boundary);
-    return coordinates ? feature({ type: 'Point', coordinates }, { name }) : [];
+    const [west, , east] = outlineBounds(boundary);
+    const largeFrom = zoomShowing(east - west, LARGE_PIXELS);
+    return coordinates
+      ? feature({ type: 'Point', coordinates }, { name, largeFrom })
+      : [];
   });
 }

@@ -74,7 +74,7 @@ function absorb(host: Group, guest: Group): void {
 
 /** A cluster's reach grows with its disc, and in a throng well beyond it. */
 function reachOf({ count }: Group, groupCount: number): number {
-  const perDoubling = 3 + 6 * Math.min(groupCount / THRONG, 1);
+  const perDoubling = 3 + 9 * Math.min(groupCount / THRONG, 1);
   return Math.min(
     TOUCHING_PIXELS + perDoubling * Math.log2(count),
     CELL_PIXELS,

@@ -36,7 +36,7 @@ export function networkLayers(
     ...groundLayers(theme),
     // Upper layers are placed first, so codes beneath the markers keep clear of them.
     codes(theme, labelFont),
-    zoneNames(theme, labelFont),
+    ...zoneNames(theme, labelFont),
     ...clusterLayers(theme),
     clusterCounts(theme, labelFont),
     ...markerLayers('assets', theme),

@@ -28,13 +28,14 @@ export function zoneOutlines({ colors }: Theme): LayerSpecification {
   };
 }
 
-/** A name steps aside from the markers, which are placed first. */
+/** A name steps aside from the markers. If it cannot, a small zone's is left out, and a large one's lies beneath them. */
 export function zoneNames(
   { colors }: Theme,
   font: string[],
-): LayerSpecification {
-  return {
-    id: 'zone-name',
+): LayerSpecification[] {
+  return [false, true].map(isLarge => ({
+    id: isLarge ? 'zone-name-large' : 'zone-name',
+    filter: [isLarge ? '>=' : '<', ['zoom'], ['get', 'largeFrom']],
     type: 'symbol',
     source: 'zoneNames',
     maxzoom: zooms.street,
@@ -55,11 +56,12 @@ export function zoneNames(
         'bottom-right',
       ],
       'text-radial-offset': 1,
+      'text-allow-overlap': isLarge,
     },
     paint: {
       'text-color': colors.zone,
       'text-halo-color': colors.surface,
       'text-halo-width': 2.5,
     },
-  };
+  }));
 }
