@@ -1,6 +1,6 @@
 import { button, sheet, statusCard } from './support/assets';
 import { CENTRE, expect, goOnline, test } from './support/fixtures';
-import { banner, closeOffline, heading, synced } from './support/frame';
+import { banner, closeOffline, heading, synced, tab } from './support/frame';
 import { drawnLine, moveMap, tapAsset, tapMap } from './support/map';
 
 const SMALL_PHONE = { viewport: { width: 375, height: 667 } };
@@ -40,7 +40,8 @@ test('the second half of a double tap on Sign out confirms nothing, but a tap or
   }
   const page = await openDevice('inspector', SMALL_PHONE);
   await closeOffline(page, valves);
-  await page.goto('/profile');
+  await button(page, 'Back').click();
+  await tab(page, 'Profile').press('Enter');
   const signOut = button(page.getByRole('main'), 'Sign out');
   const confirm = button(sheet(page), 'Sign out');
   await signOut.press('Enter');

@@ -1,8 +1,9 @@
 import type { GestureResponderEvent } from 'react-native';
 import type { TapSurface } from './tapTypes';
 
+// For a key press, React Native for Web passes the browser's own event.
 const clickOf = (event: GestureResponderEvent): MouseEvent =>
-  event.nativeEvent as unknown as MouseEvent;
+  (event.nativeEvent ?? event) as unknown as MouseEvent;
 const elementOf = (view: unknown): HTMLElement => view as HTMLElement;
 
 /** A place that would refuse a click also fails the hit test, so that software which drives the page knows to wait. */
