@@ -55,7 +55,7 @@ test('in Arabic and with location refused, the coordinates still copy as plain t
     permissions: ['clipboard-read', 'clipboard-write'],
   });
   await openAsset(page, valve);
-  await button(page, 'اعثر عليه').click();
+  await button(page, 'دلّني').click();
   await expect(sheet(page)).toContainText('إذن تحديد الموقع غير ممنوح');
   await button(page, 'نسخ').click();
   await expect(button(page, 'تم النسخ')).toBeVisible();

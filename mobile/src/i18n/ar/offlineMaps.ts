@@ -1,6 +1,6 @@
 export const offlineMaps = {
   title: 'الخرائط دون اتصال',
-  subtitle: 'الشوارع للعمل خارج التغطية',
+  subtitle: 'الشوارع للعمل دون تغطية',
   add: 'حفظ نطاق جديد',
   megabytes: '{{amount}} ميغابايت',
   gigabytes: '{{amount}} غيغابايت',
@@ -12,7 +12,7 @@ export const offlineMaps = {
   tiles_other: '{{amount}} مربع',
   storage: {
     title: 'التخزين',
-    used: 'المستخدم {{size}}',
+    used: 'المستهلك {{size}}',
     free: 'المتاح {{size}}',
   },
   empty: {
@@ -24,7 +24,7 @@ export const offlineMaps = {
     noBasemap:
       'لا توجد خريطة أساس على الخادم، فلا شوارع لحفظها. تظهر المحابس والآبار والخطوط دون اتصال رغم ذلك.',
     missingToken:
-      'يحتاج حفظ نطاق على الهاتف إلى رمز Mapbox. اطلب من إدارة النظام إضافته إلى الخادم.',
+      'يحتاج حفظ نطاق على الهاتف إلى رمز وصول من Mapbox. اطلب من إدارة النظام إضافته إلى الخادم.',
     noSpace: 'يتوقف التنزيل عندما يقل المتاح عن {{size}}. أفرغ بعض المساحة.',
   },
   state: {
@@ -33,13 +33,13 @@ export const offlineMaps = {
     waiting: 'بانتظار الاتصال',
     retrying: 'انقطع: ستُعاد المحاولة قريبًا',
     interrupted: 'انقطع التنزيل',
-    noSpace: 'متوقف: المساحة منخفضة',
+    noSpace: 'متوقف: المساحة لا تكفي',
     outdated: 'من خريطة أساس سابقة',
   },
   outdatedHint: 'لم يعد عرضه ممكنًا. احذفه واحفظ النطاق من جديد.',
   cause: 'السبب: {{cause}}',
   progress: 'تنزيل {{name}}',
-  resume: 'استئناف',
+  resume: 'متابعة',
   cancel: 'إلغاء تنزيل {{name}}',
   delete: 'حذف {{name}}',
   deleteFailed: 'تعذّر حذف النطاق. حاول مرة أخرى.',
@@ -60,7 +60,7 @@ export const offlineMaps = {
     secondCorner: 'والآن اضغط على الزاوية المقابلة.',
     adjust: 'اضغط على الخريطة لنقل أقرب زاوية.',
     useView: 'تحديد المعروض',
-    about: 'نحو {{size}}',
+    about: 'حوالي {{size}}',
     limit: 'التكبير من {{min}} إلى {{max}}، وحتى {{limit}} مربع للنطاق',
     tooLarge: 'يتسع النطاق حتى {{limit}} مربع. صغّره.',
     offBasemap: 'لا تغطي خريطة الأساس هذا النطاق.',
