@@ -1,7 +1,7 @@
 export const profile = {
   title: 'حسابي',
   zones: 'المناطق',
-  allZones: 'جميع المناطق',
+  allZones: 'كل المناطق',
   noZones: 'لا توجد: يمكنك عرض الشبكة دون تنفيذ إجراءات',
   lastSync: 'آخر مزامنة',
   neverSynced: 'لم تتم بعد',
@@ -22,11 +22,11 @@ export const profile = {
   loss: {
     unsent: {
       title_zero: 'لن يضيع أي إجراء',
-      title_one: 'سيضيع إجراء واحد منتظر',
-      title_two: 'سيضيع إجراءان منتظران',
-      title_few: 'ستضيع {{count}} إجراءات منتظرة',
-      title_many: 'سيضيع {{count}} إجراءً منتظرًا',
-      title_other: 'سيضيع {{count}} إجراء منتظر',
+      title_one: 'سيضيع إجراء واحد لم يُرسل',
+      title_two: 'سيضيع إجراءان لم يُرسلا',
+      title_few: 'ستضيع {{count}} إجراءات لم تُرسل',
+      title_many: 'سيضيع {{count}} إجراءً لم يُرسل',
+      title_other: 'سيضيع {{count}} إجراء لم يُرسل',
       message:
         'لم يُرسل هذا العمل بعد. تسجيل الخروج يحذفه من هذا الجهاز نهائيًا.',
     },
@@ -35,7 +35,7 @@ export const profile = {
       title_one: 'ستضيع صورة واحدة لم تُرسل',
       title_two: 'ستضيع صورتان لم تُرسلا',
       title_few: 'ستضيع {{count}} صور لم تُرسل',
-      title_many: 'ستضيع {{count}} صورةً لم تُرسل',
+      title_many: 'ستضيع {{count}} صورة لم تُرسل',
       title_other: 'ستضيع {{count}} صورة لم تُرسل',
       message: 'تبقى الصورة على هذا الجهاز حتى تصل إلى الخادم.',
     },
