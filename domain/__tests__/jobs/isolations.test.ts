@@ -96,6 +96,65 @@ test('the crew is also alerted by an Open from before the job that arrives late'
   ]);
 });
 
+test('a crew that has gone back to closing is alerted by an Open that it had not heard of', () => {
+  const { id } = town.isolate([A, B]);
+  [A, B].forEach(valve => town.turn('close', valve));
+  town.move(id, 'reopening');
+  const offline = town.copy();
+  offline.turn('open', A, colleague);
+  town.turn('open', B);
+  town.move(id, 'closing');
+  expect(brokenHolds(town.hear(offline).view(id))).toMatchObject([
+    { asset: { id: A }, by: 'colleague' },
+  ]);
+});
+
+test('a finished job comes back when its crew, unaware, has gone back to closing', () => {
+  const { id } = town.isolate([A]);
+  town.turn('close', A);
+  town.move(id, 'reopening');
+  const offline = town.copy();
+  town.turn('open', A, colleague);
+  town.move(id, 'finished', colleague);
+  offline.move(id, 'closing');
+  expect(brokenHolds(town.hear(offline).view(id))).toMatchObject([
+    { asset: { id: A }, by: 'colleague' },
+  ]);
+});
+
+describe('a command from before the job that the lock refused', () => {
+  const lock = () =>
+    town.act('report', { assetId: A, title: 'Leak', priority: 'urgent' });
+
+  test('leaves the valve to be closed, though the map says that it is', () => {
+    town.turn('close', A);
+    lock();
+    expect(town.turn('open', A, colleague).outcome).toBe('under_maintenance');
+    expect(town.states(town.isolate([A]).id)).toEqual({ A: 'due' });
+  });
+
+  test('alerts the crew if it arrives after they took the valve for shut', () => {
+    town.turn('close', A);
+    const offline = town.copy();
+    offline.turn('open', A, colleague);
+    lock();
+    const { id } = town.isolate([A]);
+    town.mark(id, 'stays', A);
+    expect(brokenHolds(town.hear(offline).view(id))).toMatchObject([
+      { by: 'colleague' },
+    ]);
+  });
+
+  test('is asked about if it was a Close, and raises no false alarm', () => {
+    lock();
+    town.turn('close', A);
+    const { id } = town.isolate([A]);
+    expect(town.states(id)).toEqual({ A: 'ask' });
+    town.mark(id, 'claimed', A);
+    expect(brokenHolds(town.view(id))).toEqual([]);
+  });
+});
+
 test('a refused or superseded Close is reopened, and a refused Open must be confirmed', () => {
   const { id } = town.isolate([A, SOUTH]);
   const offline = town.copy();

@@ -104,9 +104,15 @@ export class Town {
   }
 
   view(jobId) {
-    const { jobs, jobEvents, assets } = this.ledger;
+    const { jobs, jobEvents, assets, commands } = this.ledger;
     const events = [...jobEvents.values()].filter(one => one.jobId === jobId);
-    return viewJob(jobs.get(jobId), events, assets, this.openJobs());
+    return viewJob(
+      jobs.get(jobId),
+      events,
+      assets,
+      [...commands.values()],
+      this.openJobs(),
+    );
   }
 
   /** Such as `{ A: 'done', B: 'due' }`. */

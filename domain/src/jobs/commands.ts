@@ -14,6 +14,7 @@ import {
   withEvents,
 } from './events';
 import { jobLimits } from './limits';
+import { latestEventOf, timeInJob } from './order';
 import { oppositeStatus } from './record';
 
 /** One small read for a whole batch, however many jobs ended before it. */
@@ -51,19 +52,24 @@ function listings(
   return found;
 }
 
-/** The jobs that call for this command, as far as the device knows. */
-export function jobsServed(
+/** The jobs that call for this command, and how far they had got, as the device knows them. */
+export function commandContext(
   payload: CommandPayload,
   ledger: Ledger,
-): Pick<CommandPayload, 'jobIds'> | undefined {
-  const jobIds = listings(payload, ledger)
+): Pick<CommandPayload, 'jobIds' | 'follows'> | undefined {
+  const underWay = listings(payload, ledger).filter(({ job }) => !job.endedAt);
+  const following = latestEventOf(
+    underWay.map(({ job }) => job.id),
+    ledger,
+  );
+  const jobIds = underWay
     .filter(
       ({ job, step }) =>
-        !job.endedAt && wantedStatus(job, step) === statusAfter[payload.action],
+        wantedStatus(job, step) === statusAfter[payload.action],
     )
     .map(({ job }) => job.id)
     .slice(0, jobLimits.jobsOfCommand);
-  return jobIds.length > 0 ? { jobIds } : undefined;
+  return jobIds.length > 0 ? { jobIds, ...following } : following;
 }
 
 export function commandJobNeeds(
@@ -97,7 +103,12 @@ function countForJobs(
   ledger: Ledger,
   changes: Changes = {},
 ): Changes {
-  const { commands = [] } = changes;
+  const issuedAt = timeInJob(act, ledger);
+  const commands = (changes.commands ?? []).map(command =>
+    issuedAt === act.at
+      ? command
+      : { ...command, issuedAt, clampedFrom: act.item.payload.issuedAt },
+  );
   const counted = listings(act.item.payload, ledger).flatMap(
     ({ job, step }) => {
       const turns = turnsFor(job, step, commands);

@@ -5,6 +5,7 @@ import { findRows } from '../rules/ledger';
 import type { Ledger, Lookup, Need, RowKey } from '../rules/ledger';
 import { revise } from '../rules/revisions';
 import { upTo } from './record';
+import type { Turn } from './record';
 import { summarise } from './summary';
 
 export const eventsOfJob: Lookup<'jobEvents'> = {
@@ -49,6 +50,23 @@ export function turnId(commandId: string, jobId: string): string {
 }
 
 /** A job keeps its own copy of each command, since devices hold only an asset's last few. */
+export function turnOf(jobId: string, command: Command): Turn {
+  return {
+    id: turnId(command.id, jobId),
+    jobId,
+    assetId: command.assetId,
+    what: command.action,
+    note: command.note,
+    otherJobId: null,
+    refusal: command.rejectDetail,
+    outside: !command.jobIds.includes(jobId),
+    createdBy: command.issuedBy,
+    createdAt: command.issuedAt,
+    clampedFrom: command.clampedFrom,
+  };
+}
+
+/** Those of an asset's commands that count for the job. */
 export function turnsFor(
   { id, startedAt }: Job,
   { listedAt }: JobStep,
@@ -58,19 +76,7 @@ export function turnsFor(
     rejectDetail !== 'wrong_action' &&
     (jobIds.includes(id) ||
       (startedAt !== null && issuedAt >= startedAt && issuedAt >= listedAt));
-  return commands.filter(counts).map(command => ({
-    id: turnId(command.id, id),
-    jobId: id,
-    assetId: command.assetId,
-    what: command.action,
-    note: command.note,
-    otherJobId: null,
-    refusal: command.rejectDetail,
-    outside: !command.jobIds.includes(id),
-    createdBy: command.issuedBy,
-    createdAt: command.issuedAt,
-    clampedFrom: command.clampedFrom,
-  }));
+  return commands.filter(counts).map(command => turnOf(id, command));
 }
 
 /**

@@ -1,5 +1,5 @@
 export type { Mark } from '../kinds/jobUpdate';
-export * from './brokenHolds';
+export * from './holds';
 export * from './limits';
 export { listRefusal, reverseOf } from './lists';
 export * from './moves';

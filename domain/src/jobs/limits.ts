@@ -4,4 +4,5 @@ export const jobLimits = {
   /** A job names its latest workers. Its events name them all. */
   crew: 50,
   jobsOfCommand: 20,
+  eventIdLength: 80,
 } as const;

@@ -50,7 +50,7 @@ function orderKey({ createdAt, clampedFrom, id }: JobEvent): string {
   return createdAt + (clampedFrom ?? createdAt) + id;
 }
 
-export function inOrder(events: readonly JobEvent[]): JobEvent[] {
+export function inOrder<E extends JobEvent>(events: readonly E[]): E[] {
   return [...events].sort((a, b) => (orderKey(a) < orderKey(b) ? -1 : 1));
 }
 

@@ -11,6 +11,7 @@ import { eventOf, together, withEvents } from './events';
 import type { JobChanges } from './events';
 import { jobLimits } from './limits';
 import { assetsOf, stepsRefusal } from './lists';
+import { timeInJob } from './order';
 import { END_OF_TIME, summarise } from './summary';
 
 /** What one item says of a job. */
@@ -223,6 +224,7 @@ export const jobUpdateRule: Rule<JobUpdatePayload> = {
     const { jobId, stage, marks, note } = act.item.payload;
     const job = ledger.jobs.get(jobId);
     const what = stage ?? (marks.length === 0 ? 'joined' : undefined);
-    return job ? enter(job, { what, marks, note }, act, ledger) : {};
+    const timed = { ...act, at: timeInJob(act, ledger) };
+    return job ? enter(job, { what, marks, note }, timed, ledger) : {};
   },
 };

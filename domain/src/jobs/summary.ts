@@ -34,7 +34,7 @@ function reachOf(end: JobEvent, events: readonly JobEvent[]): string {
   return latest(end.createdAt, [work.pop()?.createdAt]);
 }
 
-/** An end has no effect if it would leave something shut and on no reopening list. */
+/** An end has no effect if a crew went on closing, or if it would leave something shut and on no reopening list. */
 function endStands(
   end: JobEvent,
   job: Listing,
@@ -46,8 +46,9 @@ function endStands(
   const later = events.slice(events.indexOf(end));
   const records = stepRecords(job, upTo(events, reachOf(end, events)));
   return (
-    !later.some(event => shuts(event) && !event.outside) &&
-    !records.some(record => record.isOwed)
+    !later.some(
+      one => one.what === 'closing' || (shuts(one) && !one.outside),
+    ) && !records.some(record => record.isOwed)
   );
 }
 

@@ -1,6 +1,7 @@
 import type {
   Asset,
   AssetStatus,
+  Command,
   CommandAction,
   Job,
   JobEvent,
@@ -8,8 +9,9 @@ import type {
 } from '../records';
 import { statusAfter } from '../rules/commands';
 import { stepOn, wantedStatus } from './commands';
+import { turnOf } from './events';
 import { inOrder, isShut, stepRecords, upTo } from './record';
-import type { StepRecord } from './record';
+import type { StepRecord, Turn } from './record';
 
 /** `ask`: it is shut, and no one has said whether for this job. `idle`: the job wants nothing of it. */
 export type StepState =
@@ -17,6 +19,7 @@ export type StepState =
 
 export interface StepView<A extends Asset = Asset> extends StepRecord {
   asset: A;
+  listedAt: string;
   /** How it stands on site: a refused command turned it all the same. */
   status: AssetStatus;
   /** What the job calls for at its present stage. */
@@ -49,10 +52,26 @@ export function jobsHolding(jobs: readonly Job[], assetId: string): Job[] {
   return jobs.filter(job => job.state === 'closing' && stepOn(job, assetId));
 }
 
+/** A refused command from before the job listed the asset, which the map's status leaves out. */
+function refusedEarlier(
+  job: Job,
+  { id, statusAt }: Asset,
+  commands: readonly Command[],
+): Turn | undefined {
+  const refused = commands.filter(
+    ({ assetId, rejectDetail, issuedAt }) =>
+      assetId === id &&
+      rejectDetail === 'under_maintenance' &&
+      issuedAt > (statusAt ?? '') &&
+      issuedAt <= job.countsUntil,
+  );
+  return inOrder(refused.map(command => turnOf(job.id, command))).pop();
+}
+
 function statusOnSite(
   job: Job,
   { status, statusAt }: Asset,
-  { lastTurn }: StepRecord,
+  lastTurn: Turn | undefined,
 ): AssetStatus {
   if (job.endedAt) {
     return lastTurn ? statusAfter[lastTurn.what] : 'unknown';
@@ -100,6 +119,7 @@ export function viewJob<A extends Asset>(
   job: Job,
   allEvents: readonly JobEvent[],
   assets: ReadonlyMap<string, A>,
+  commands: readonly Command[],
   openJobs: readonly Job[],
 ): JobView<A> {
   const events = upTo(inOrder(allEvents), job.countsUntil);
@@ -113,10 +133,13 @@ export function viewJob<A extends Asset>(
     if (!asset) {
       return [];
     }
+    const lastTurn = record.lastTurn ?? refusedEarlier(job, asset, commands);
     const facts = {
       ...record,
+      lastTurn,
       asset,
-      status: statusOnSite(job, asset, record),
+      listedAt: step.listedAt,
+      status: statusOnSite(job, asset, lastTurn),
       action: actionTo[wantedStatus(job, step)],
       heldBy: jobsHolding(others, asset.id),
     };

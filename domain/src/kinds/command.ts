@@ -8,14 +8,15 @@ import {
   versionInput,
 } from '../inputs';
 import {
+  commandContext,
   commandJobNeeds,
   commandJobRows,
   countedCommandRule,
-  jobsServed,
 } from '../jobs/commands';
 import { jobLimits } from '../jobs/limits';
 import { commandActions } from '../records';
 import type { KindEntry } from './entry';
+import { followsInput } from './jobUpdate';
 
 const payloadSchema = z.object({
   assetId: idInput,
@@ -25,6 +26,7 @@ const payloadSchema = z.object({
   baseVersion: versionInput,
   issuedBy: authorInput,
   jobIds: optional(z.array(idInput).max(jobLimits.jobsOfCommand)),
+  follows: followsInput,
 });
 
 export type CommandPayload = z.infer<typeof payloadSchema>;
@@ -43,6 +45,6 @@ export const command: KindEntry<CommandPayload> = {
     ...commandJobRows(item, ledger),
   ],
   basedOn: payload => ['assets', payload.assetId],
-  context: jobsServed,
+  context: commandContext,
   rule: countedCommandRule,
 };

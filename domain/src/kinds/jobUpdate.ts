@@ -5,10 +5,12 @@ import {
   noteInput,
   optional,
   orElse,
+  textInput,
   timeInput,
 } from '../inputs';
 import { commandsSince, jobNeeds, jobRows } from '../jobs/events';
 import { jobLimits } from '../jobs/limits';
+import { latestEventOf } from '../jobs/order';
 import { heirsOf, jobUpdateRule } from '../jobs/rules';
 import { jobStages, stepMarks } from '../records';
 import type { Need } from '../rules/ledger';
@@ -26,6 +28,10 @@ export type Mark = z.infer<typeof markInput>;
 
 export const marksInput = orElse(z.array(markInput).max(jobLimits.steps), []);
 
+export const followsInput = optional(
+  textInput(1, jobLimits.eventIdLength),
+).describe('The id of the latest job event that its author had seen.');
+
 const payloadSchema = z
   .object({
     jobId: idInput,
@@ -34,6 +40,7 @@ const payloadSchema = z
     note: optional(noteInput),
     createdAt: timeInput,
     createdBy: authorInput,
+    follows: followsInput,
   })
   .refine(
     ({ marks, note }) => note || marks.every(one => one.mark !== 'left'),
@@ -73,5 +80,6 @@ export const jobUpdate: KindEntry<JobUpdatePayload> = {
   ],
   touches: ({ payload }, ledger) =>
     jobIdsOf(payload).flatMap(id => jobRows(id, ledger)),
+  context: (payload, ledger) => latestEventOf(jobIdsOf(payload), ledger),
   rule: jobUpdateRule,
 };

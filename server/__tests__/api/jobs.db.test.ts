@@ -71,6 +71,19 @@ test('a Close that names a cancelled job brings it back, in the answer and live'
   await live.hears({ type: 'job.event', event: changed.jobEvents[0] });
 });
 
+test('an item counts after the event that it follows, whatever time it states', async () => {
+  const job = isolation();
+  const close = turn('close', -50);
+  const reopening = move(job, 'reopening', -90);
+  reopening.payload.follows = `${close.id}/${job.id}`;
+  await owner.send(job, close);
+  await owner.send(reopening);
+  expect(await owner.current(job)).toMatchObject({
+    state: 'reopening',
+    startedAt: at(-60),
+  });
+});
+
 test('nothing is left without a note, or passed to a job that does not list it', async () => {
   const [job, other] = [isolation(), isolation({ marks: [] })];
   const marking = mark =>

@@ -1,7 +1,7 @@
 import { marksToMove } from '@waterops/domain';
 import { readBrokenHolds, readJob } from '../../../src/services/jobs/records';
 import { LINE, lineFields, OPEN_VALVE } from '../support/town';
-import { MINUTE } from '../support/virtualTime';
+import { HOUR, MINUTE } from '../support/virtualTime';
 import { worldForEachTest } from '../support/world';
 
 const world = worldForEachTest();
@@ -113,4 +113,45 @@ test('a broken hold concerns the crew and those who joined it', async () => {
     ]);
   }
   expect(await readBrokenHolds(other.disk, 'supervisor')).toEqual([]);
+});
+
+test.each([
+  ['falls a day behind', 0, -24 * HOUR],
+  ['was five days ahead and is put right', 5 * 24 * HOUR, 0],
+])(
+  'the next shift can carry a job on when the server’s clock %s',
+  async (_, before, after) => {
+    world.server.clockError = before;
+    const day = await world.signedIn('inspector');
+    const jobId = await isolate(day);
+    await turn(day, 'close');
+    world.server.clockError = after;
+    const night = await world.signedIn('nightInspector');
+    await move(night, jobId, 'reopening');
+    await turn(night, 'open');
+    expect(await readJob(night.disk, jobId)).toMatchObject({
+      job: { state: 'reopening' },
+      steps: [{ state: 'done' }],
+    });
+    await move(night, jobId, 'finished');
+    expect((await story(night, jobId))[0]).toBe('finished');
+  },
+);
+
+test('a job keeps its crew’s order when the server corrects only the later of their times', async () => {
+  const crew = await world.signedIn('inspector');
+  const jobId = await isolate(crew);
+  await turn(crew, 'close');
+  crew.setAttached(false);
+  crew.clockError = 8 * MINUTE;
+  await move(crew, jobId, 'reopening');
+  await turn(crew, 'open');
+  crew.clockError = 3 * HOUR;
+  await move(crew, jobId, 'closing');
+  await turn(crew, 'close');
+  await returns(crew);
+  expect(await readJob(crew.disk, jobId)).toMatchObject({
+    job: { state: 'closing', unsent: null },
+    steps: [{ state: 'done', isOwed: true }],
+  });
 });

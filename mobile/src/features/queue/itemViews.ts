@@ -32,7 +32,7 @@ interface ItemView {
 type ViewMaker<K extends ItemKind> = (
   t: TFunction,
   item: ItemOf<K>,
-  labels: { code: string; title: string | null },
+  labels: { code: string; title: string | null; isRejected: boolean },
 ) => ItemView;
 
 function photoCount(
@@ -84,10 +84,13 @@ const views: { [K in ItemKind]: ViewMaker<K> } = {
     ],
     form: { name: 'AssetForm', params: { resend: id } },
   }),
-  job: (t, { payload }, { title }) => ({
+  job: (t, { payload }, { title, isRejected }) => ({
     icon: 'list-outline',
     action: t(`jobs.queue.${payload.type}`, { title: title ?? '' }),
-    content: () => [payload.note],
+    content: () => [
+      payload.note,
+      isRejected && payload.type === 'isolation' && t('jobs.queue.rejected'),
+    ],
   }),
   jobUpdate: (t, { payload }, { title }) => ({
     icon: 'list-outline',
@@ -112,7 +115,8 @@ export function viewOf<K extends ItemKind>(
   entry: Omit<QueueEntry, 'item'> & { item: ItemOf<K> },
 ): ItemView {
   const { item, subjectCode: code, reportTitle: title } = entry;
-  return views[item.kind](t, item, { code, title });
+  const isRejected = entry.state === 'rejected';
+  return views[item.kind](t, item, { code, title, isRejected });
 }
 
 export function describeAction(t: TFunction, entry: QueueEntry): string {

@@ -15,6 +15,7 @@ export const alerts = {
     urgent: 'عاجل: {{label}}',
     hold: 'فُتح {{label}} أثناء العزل الذي تعمل عليه',
     heldWell: 'تم تشغيل {{label}} أثناء العزل الذي تعمل عليه',
+    released: 'يجري إنهاء عزل {{label}}. ابتعد عن الخط.',
   },
   empty: {
     title: 'لا توجد تنبيهات',

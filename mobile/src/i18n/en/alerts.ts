@@ -11,6 +11,7 @@ export const alerts = {
     urgent: 'Urgent: {{label}}',
     hold: '{{label}} was opened during your isolation',
     heldWell: '{{label}} was started during your isolation',
+    released: 'The isolation of {{label}} is ending. Keep clear of the pipe.',
   },
   empty: {
     title: 'No alerts',

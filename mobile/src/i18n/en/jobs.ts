@@ -155,6 +155,11 @@ export const jobs = {
   },
   revived:
     'This job was ended, but work from another device shows that something is still shut for it.',
+  notOnCrew: {
+    message:
+      'Working on this pipe? Join, so that the others know and you get the alerts.',
+    action: 'Join the crew',
+  },
   outdated: 'The map now calls for more to be closed:',
   waterOff: 'Water off',
   waterBack: 'Water back',
@@ -216,6 +221,8 @@ export const jobs = {
     isolation: 'Isolate {{title}}',
     list: 'Run {{title}}',
     update: 'Update the job {{title}}',
+    rejected:
+      'This job holds nothing, and what you shut for it is on no reopening list. Tell a supervisor now.',
     saveList: 'Save the list {{title}}',
     deleteList: 'Delete the list {{title}}',
   },

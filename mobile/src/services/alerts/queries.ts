@@ -7,7 +7,7 @@ import type { Alert, AlertState } from './types';
 
 export interface ListedAlert extends Alert {
   state: AlertState;
-  /** The report's title, or the held asset's code. */
+  /** The report's or job's title, or the held asset's code. */
   label: string;
   assetType: AssetType | null;
   /** Of the update that caused it, if one did. */
@@ -27,8 +27,8 @@ export const alertQueries = localApi.injectEndpoints({
       (db, _, { user }) =>
         db.query(
           `SELECT alerts.id, alerts.kind, aboutId, alerts.assetId, actorId, at, state,
-            COALESCE(title, code) AS label, type AS assetType,
-            text, statusChange, reopened
+            COALESCE(title, code, (SELECT title FROM jobs WHERE id = aboutId)) AS label,
+            type AS assetType, text, statusChange, reopened
           FROM alerts
           LEFT JOIN reports ON reports.id = aboutId
           LEFT JOIN assets ON assets.id = alerts.assetId

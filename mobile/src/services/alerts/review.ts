@@ -1,23 +1,42 @@
 import { limits } from '@waterops/domain';
 import type { Actor } from '@waterops/domain';
 import { LIST, queryList } from '../database/statements';
-import { readBrokenHolds } from '../jobs/records';
+import { readBrokenHolds, readReleases } from '../jobs/records';
 import { tablesChanged } from '../state/localApi';
 import type { Transaction } from '../state/types';
 import { storedPosition } from '../sync/position';
 import { reportAlerts } from './reportAlerts';
 import type { Alert, AlertState, Marks } from './types';
 
-async function holdAlerts(tx: Transaction, user: Actor): Promise<Alert[]> {
+/** No one is still in the trench of a job that ended this long ago. */
+const RELEASE_MATTERS_MS = 24 * 3_600_000;
+
+async function jobAlerts(
+  tx: Transaction,
+  user: Actor,
+  now: number,
+): Promise<Alert[]> {
+  const since = new Date(now - RELEASE_MATTERS_MS).toISOString();
   const holds = await readBrokenHolds(tx, user.id);
-  return holds.map(({ id, job, asset, by, at }) => ({
-    id: `${job.id}/${id}`,
-    kind: 'hold',
-    aboutId: job.id,
-    assetId: asset.id,
-    actorId: by,
-    at,
-  }));
+  const releases = await readReleases(tx, user.id, since);
+  return [
+    ...holds.map(({ id, job, asset, by, at }): Alert => ({
+      id: `${job.id}/${id}`,
+      kind: 'hold',
+      aboutId: job.id,
+      assetId: asset.id,
+      actorId: by,
+      at,
+    })),
+    ...releases.map(({ id, jobId, createdBy, createdAt }): Alert => ({
+      id,
+      kind: 'released',
+      aboutId: jobId,
+      assetId: null,
+      actorId: createdBy,
+      at: createdAt,
+    })),
+  ];
 }
 
 async function storeAlerts(
@@ -72,7 +91,7 @@ async function moveMarks(
 
 /**
  * Raises an alert for whatever has arrived that concerns the user. They have no
- * marks until their first sync, or the one after a reset, has ended: that raises none.
+ * marks until their first sync has ended: that raises none.
  */
 export async function reviewArrivals(
   tx: Transaction,
@@ -89,11 +108,11 @@ export async function reviewArrivals(
   if (marks) {
     const alerts = [
       ...(await reportAlerts(tx, user, marks)),
-      ...(await holdAlerts(tx, user)),
+      ...(await jobAlerts(tx, user, now)),
     ];
     await storeAlerts(tx, user, alerts, 'new', now);
   } else if (isWhole) {
-    await storeAlerts(tx, user, await holdAlerts(tx, user), 'muted', now);
+    await storeAlerts(tx, user, await jobAlerts(tx, user, now), 'muted', now);
   }
   if (isWhole) {
     await moveMarks(tx, user, marks);

@@ -1,16 +1,20 @@
-export type AlertKind = 'assigned' | 'news' | 'urgent' | 'hold';
+export type AlertKind = 'assigned' | 'news' | 'urgent' | 'hold' | 'released';
 
 /** Something that someone else did, and that the user should hear of. */
 export interface Alert {
   /** Of the record that caused it, so that nothing is raised twice. */
   id: string;
   kind: AlertKind;
-  /** The report, or for a hold the job. */
+  /** The report or the job. */
   aboutId: string;
   /** The held valve or well. */
   assetId: string | null;
   actorId: string;
   at: string;
+}
+
+export function isAboutJob({ kind }: Alert): boolean {
+  return kind === 'hold' || kind === 'released';
 }
 
 /**

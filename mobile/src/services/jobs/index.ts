@@ -1,4 +1,3 @@
 export * from './queries';
-export { jobTags, readBrokenHolds } from './records';
-export type { BrokenHold, ShownJob } from './records';
+export type { ShownJob } from './records';
 export * from './sections';

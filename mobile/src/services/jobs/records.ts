@@ -1,5 +1,10 @@
-import { brokenHolds, END_OF_TIME, viewJob } from '@waterops/domain';
-import type { Asset, Job, JobView, Opening } from '@waterops/domain';
+import {
+  brokenHolds,
+  END_OF_TIME,
+  holdRelease,
+  viewJob,
+} from '@waterops/domain';
+import type { Asset, Job, JobEvent, JobView, Opening } from '@waterops/domain';
 import { readShown } from '../database';
 import type { Shown, SqlRunner } from '../database';
 
@@ -7,10 +12,10 @@ type Reader = Pick<SqlRunner, 'query'>;
 
 export type ShownJob = JobView<Shown<Asset>> & { job: Shown<Job> };
 
-export type BrokenHold = Opening & { job: Job };
+type BrokenHold = Opening & { job: Job };
 
 /** The tables that a `ShownJob` is read from. */
-export const jobTags = ['jobs', 'jobEvents', 'assets'] as const;
+export const jobTags = ['jobs', 'jobEvents', 'assets', 'commands'] as const;
 
 /** Those that are planned or under way, oldest first. */
 export function readOpenJobs(db: Reader): Promise<Shown<Job>[]> {
@@ -25,17 +30,19 @@ async function withSteps(
   openJobs: readonly Job[],
 ): Promise<ShownJob> {
   const assetIds = job.steps.map(step => step.assetId);
-  const [events, assets] = await Promise.all([
+  const listed = `(${assetIds.map(() => '?')})`;
+  const [events, assets, refused] = await Promise.all([
     readShown(db, 'jobEvents', 'WHERE jobId = ?', [job.id]),
+    readShown(db, 'assets', `WHERE id IN ${listed}`, assetIds),
     readShown(
       db,
-      'assets',
-      `WHERE id IN (${assetIds.map(() => '?')})`,
+      'commands',
+      `WHERE assetId IN ${listed} AND rejectDetail IS NOT NULL`,
       assetIds,
     ),
   ]);
   const byId = new Map(assets.map(asset => [asset.id, asset]));
-  return { ...viewJob(job, events, byId, openJobs), job };
+  return { ...viewJob(job, events, byId, refused, openJobs), job };
 }
 
 export async function readOpenViews(
@@ -73,4 +80,21 @@ export async function readBrokenHolds(
       .filter(({ by }) => by !== userId)
       .map(opening => ({ ...opening, job: view.job })),
   );
+}
+
+/** How others have ended the holds of this user's jobs, leaving out jobs that were over before `since`. */
+export async function readReleases(
+  db: Reader,
+  userId: string,
+  since: string,
+): Promise<JobEvent[]> {
+  const jobs = await readShown(
+    db,
+    'jobs',
+    "WHERE countsUntil >= ? AND type = 'isolation' AND state <> 'closing'",
+    [since],
+  );
+  const own = jobs.filter(job => job.crew.includes(userId));
+  const views = await Promise.all(own.map(job => withSteps(db, job, [])));
+  return views.flatMap(view => holdRelease(view, userId) ?? []);
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from '../../../i18n';
-import { useNewAlerts } from '../../../services/alerts';
+import { isAboutJob, useNewAlerts } from '../../../services/alerts';
 import { ButtonRow, Notice, PushButton } from '../../../shared/components';
 import { useAlertView } from '../hooks/useAlertView';
 
@@ -9,7 +9,7 @@ export function AlertNotice(): ReactElement | null {
   const { t } = useTranslation();
   const viewOf = useAlertView();
   const { alerts, markSeen } = useNewAlerts();
-  const alert = alerts.find(({ kind }) => kind === 'hold');
+  const alert = alerts.find(isAboutJob);
   if (!alert) {
     return null;
   }

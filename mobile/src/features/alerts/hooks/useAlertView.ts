@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { joinFacts, useTranslation } from '../../../i18n';
-import { useNewAlerts } from '../../../services/alerts';
+import { isAboutJob, useNewAlerts } from '../../../services/alerts';
 import type { AlertKind, ListedAlert } from '../../../services/alerts';
 import type { IconName } from '../../../shared/components';
 import { useFormat } from '../../../shared/utils';
@@ -20,6 +20,7 @@ const looks: Record<AlertKind, Pick<AlertView, 'icon' | 'tone'>> = {
   news: { icon: 'chatbox-outline', tone: 'brand' },
   urgent: { icon: 'warning', tone: 'danger' },
   hold: { icon: 'lock-open', tone: 'danger' },
+  released: { icon: 'lock-open', tone: 'warning' },
 };
 
 /** How an alert reads, and where it leads. */
@@ -46,7 +47,7 @@ export function useAlertView(): (alert: ListedAlert) => AlertView {
       ),
       onPress: () => {
         markSeen(aboutId);
-        if (kind === 'hold') {
+        if (isAboutJob(alert)) {
           navigation.navigate('Job', { jobId: aboutId });
         } else {
           navigation.navigate('ReportDetail', { reportId: aboutId });

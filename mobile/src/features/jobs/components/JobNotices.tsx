@@ -2,6 +2,7 @@ import { brokenHolds } from '@waterops/domain';
 import type { ReactElement } from 'react';
 import { joinFacts, useTranslation } from '../../../i18n';
 import type { Section } from '../../../services/jobs';
+import { useUser } from '../../../services/state';
 import { Notice, PushButton } from '../../../shared/components';
 import { useFormat } from '../../../shared/utils';
 import { useNames } from '../../reports';
@@ -20,6 +21,7 @@ export function JobNotices({
   const { t } = useTranslation();
   const format = useFormat();
   const names = useNames();
+  const user = useUser();
   const { job, steps, events } = model.view;
   const unlisted =
     trace.outcome === 'traced' && job.state === 'closing'
@@ -30,6 +32,8 @@ export function JobNotices({
   const wasEnded = events.some(
     ({ what }) => what === 'finished' || what === 'cancelled',
   );
+  const mayJoin =
+    job.state === 'closing' && !job.crew.includes(user.id) && !model.refusal();
   return (
     <>
       {brokenHolds(model.view).map(({ id, asset, by, at, note }) => (
@@ -57,6 +61,15 @@ export function JobNotices({
       )}
       {wasEnded && steps.some(step => step.isOwed) && (
         <Notice tone="warning" message={t('jobs.revived')} />
+      )}
+      {mayJoin && (
+        <Notice message={t('jobs.notOnCrew.message')}>
+          <PushButton
+            variant="tinted"
+            label={t('jobs.notOnCrew.action')}
+            onPress={() => model.ask({ what: 'joined' })}
+          />
+        </Notice>
       )}
     </>
   );

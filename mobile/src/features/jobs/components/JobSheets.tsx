@@ -1,22 +1,26 @@
 import { limits, noteInput, textInput } from '@waterops/domain';
 import type { ReactElement } from 'react';
 import { joinFacts, useTranslation } from '../../../i18n';
+import { useUser } from '../../../services/state';
 import { AppText, NoteSheet, Notice } from '../../../shared/components';
 import { CommandSheet } from '../../assets';
 import { CheckSheet } from '../../checks';
-import { jobTitle } from '../../job-links';
+import { HoldWarning, jobTitle } from '../../job-links';
 import type { JobModel } from '../hooks/useJob';
 
 const reasonInput = textInput(1, limits.noteMax);
 
 function UpdateSheet({ model }: { model: JobModel }): ReactElement | null {
   const { t } = useTranslation();
+  const user = useUser();
   const { request, problem, isSaving, cancel } = model.sheet;
   if (!request) {
     return null;
   }
   const { loose, view } = model;
-  const { what, asset } = request;
+  const { what, asset, stage } = request;
+  const others = view.job.crew.filter(id => id !== user.id);
+  const endsHold = view.job.state === 'closing' && stage && stage !== 'closing';
   const leaves = what === 'left' || loose.length > 0;
   return (
     <NoteSheet
@@ -39,6 +43,9 @@ function UpdateSheet({ model }: { model: JobModel }): ReactElement | null {
       onClose={cancel}
     >
       <AppText tone="muted">{t(`jobs.update.${what}.message`)}</AppText>
+      {endsHold && others.length > 0 && (
+        <HoldWarning jobs={[{ ...view.job, crew: others }]} />
+      )}
       {loose.length > 0 && (
         <Notice
           tone="danger"

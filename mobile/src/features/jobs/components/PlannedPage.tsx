@@ -31,10 +31,14 @@ export function PlannedPage({
       dry={dry}
       lead={<ShareSummary view={view} section={section} dry={dry} />}
       footer={
-        <PushButton
-          label={t('jobs.update.start.action')}
-          onPress={() => model.ask({ what: 'start', stage: 'closing', marks })}
-        />
+        trace.outcome === 'traced' && (
+          <PushButton
+            label={t('jobs.update.start.action')}
+            onPress={() =>
+              model.ask({ what: 'start', stage: 'closing', marks })
+            }
+          />
+        )
       }
     >
       <TraceFindings trace={trace} dry={dry} />
