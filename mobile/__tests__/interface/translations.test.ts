@@ -58,6 +58,13 @@ test('no English sentence stands in for an Arabic one', () => {
   expect(untranslated).toEqual([]);
 });
 
+test('no Arabic needs a vowel mark to tell "was closed" from the order "close"', () => {
+  const passiveBeforeValue = /(^|\s)(أُغلق|فُتح|شُغّل|أُوقف)\s(المحبس\s)?{{/;
+  expect(
+    [...texts.ar].filter(([, text]) => passiveBeforeValue.test(text)),
+  ).toEqual([]);
+});
+
 test('Arabic keeps six plural forms on an engine without Intl.PluralRules', () => {
   const { PluralRules } = Intl;
   delete Intl.PluralRules;
