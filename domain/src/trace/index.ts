@@ -1,3 +1,4 @@
+export { connectionsOf } from './connections';
 export { findFaults } from './faults/findFaults';
 export { faultKinds } from './faults/types';
 export type { Fault, FaultKind } from './faults/types';
