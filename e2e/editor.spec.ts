@@ -9,9 +9,19 @@ import {
   statusCard,
   toast,
 } from './support/assets';
-import { CENTRE, expect, goOffline, goOnline, test } from './support/fixtures';
+import {
+  accounts,
+  CENTRE,
+  expect,
+  goOffline,
+  goOnline,
+  signIn,
+  test,
+} from './support/fixtures';
+import { banner, queueRows } from './support/frame';
 import {
   cameraOf,
+  doubleTapMap,
   drawnAsset,
   drawnLine,
   longPressMap,
@@ -22,11 +32,21 @@ import {
 const field = (page, name) => page.getByRole('textbox', { name });
 const choose = (page, name) =>
   page.getByRole('radio', { name, exact: true }).click();
-const synced = server => server.call('manager', '/sync');
+const synced = server => server.call('supervisor', '/sync');
 const offset = (north, east) => ({
   lat: CENTRE.lat + north / 111_000,
   lng: CENTRE.lng + east / 94_500,
 });
+
+async function typePlace(page, { lat, lng }) {
+  await field(page, 'Latitude').fill(String(lat));
+  await field(page, 'Longitude').fill(String(lng));
+}
+
+const assetOn = (server, code) =>
+  expect.poll(async () =>
+    (await synced(server)).assets.find(asset => asset.code === code),
+  );
 
 async function beginAdding(page, type, code) {
   await button(page, 'Add asset').first().click();
@@ -80,10 +100,23 @@ test('a line snaps to assets and lines, and takes undo, typed points and a diame
   await expect(page.getByText(/^2 points.*joined to L-1/)).toBeVisible();
   await button(page, 'Clear').click();
   await button(page, 'Undo').click();
-  await field(page, 'Latitude').fill('31,951');
-  await field(page, 'Longitude').fill('35,909');
+  await expect(page.getByText('Joins L-1, V-1')).toBeVisible();
+  await doubleTapMap(page, offset(-20, -20));
+  await expect.poll(async () => (await cameraOf(page)).zoom).toBe(18);
+
+  await typePlace(page, { lat: '35,909', lng: '31,951' });
   await button(page, 'Add this point').click();
+  await button(sheet(page), 'Swap them').click();
+  // It now runs on across L-1, which a trace does not take for a joint.
+  await expect(page.getByText('Joins V-1')).toBeVisible();
+  await typePlace(page, offset(42, -50));
+  await button(page, 'Add this point').click();
+  await button(page, 'Move onto L-1').click();
+  await expect(page.getByText('Joins L-1, V-1')).toBeVisible();
+  await choose(page, 'Yes');
+  await typePlace(page, offset(0, -50));
   await button(page, 'Save').click();
+  await button(sheet(page), 'Add and save').click();
 
   await expect
     .poll(async () =>
@@ -91,10 +124,13 @@ test('a line snaps to assets and lines, and takes undo, typed points and a diame
     )
     .toMatchObject({
       diameterMm: 200,
+      inlet: true,
       points: [
         { lat: valve.lat, lng: valve.lng },
         { lat: expect.closeTo(offset(40, 0).lat, 8) },
         { lat: 31.951, lng: 35.909 },
+        { lat: expect.closeTo(offset(40, 0).lat, 8) },
+        offset(0, -50),
       ],
     });
 });
@@ -108,11 +144,14 @@ test('a line is shortened, moved to one of many zones, and retired', async ({
   }
   const points = [offset(0, -40), CENTRE, offset(30, 0)];
   const line = await server.addLine('L-1', points);
+  await server.addAsset('V-1', points[2]);
+  await server.addReport('inspector', {}, { lineId: line.id, ...CENTRE });
   const page = await openDevice('manager');
   const address = `/edit?target=waterLine&id=${line.id}`;
   await page.goto(address);
   await expect(page.getByText('3 points · 70 m')).toBeVisible();
   await button(page, 'Undo').click();
+  await expect(page.getByText('No longer joins V-1')).toBeVisible();
   await button(page, 'North').click();
   await choose(page, 'Old town');
   await button(page, 'Save').click();
@@ -124,6 +163,7 @@ test('a line is shortened, moved to one of many zones, and retired', async ({
 
   await page.goto(address);
   await button(page, 'Retire').click();
+  await expect(sheet(page)).toContainText('Leaking gland');
   await button(sheet(page), 'Retire').click();
   await expect
     .poll(async () => (await synced(server)).waterLines)
@@ -170,7 +210,7 @@ test('coordinates are typed in any spelling, and a duplicate code is caught offl
     await button(page, 'Save').click();
     await expect(statusCard(page)).toBeVisible();
   }
-  await expect(page.getByTestId('connection-banner')).toContainText('1 queued');
+  await expect(banner(page)).toContainText('1 queued');
 });
 
 test('an asset is created, operated, reported, assigned and resolved wholly offline', async ({
@@ -197,11 +237,10 @@ test('an asset is created, operated, reported, assigned and resolved wholly offl
   await page.getByRole('radio', { name: 'Day Inspector' }).click();
   await expect(sheet(page)).toBeHidden();
   await operate(page, 'Resolve');
-  const banner = page.getByTestId('connection-banner');
-  await expect(banner).toContainText('5 queued');
+  await expect(banner(page)).toContainText('5 queued');
 
   await goOnline(page);
-  await expect(banner).toContainText('All synced');
+  await expect(banner(page)).toContainText('All synced');
   expect(await synced(server)).toMatchObject({
     assets: [{ code: 'W-1', status: 'running', underMaintenance: false }],
     reports: [{ status: 'resolved', assigneeId: expect.any(String) }],
@@ -245,4 +284,151 @@ test('an edit sends only what changed, leaving asks first, and retiring is confi
   await page.goto(`/edit?id=${valve.id}`);
   await expect(page.getByText('This asset is retired')).toBeVisible();
   await expect(button(page, 'Save')).toHaveCount(0);
+});
+
+test('a valve pressed beside a main lands on it, and its facts outlive the session', async ({
+  server,
+  openDevice,
+}) => {
+  await server.addLine('L-1', [offset(0, -60), offset(0, 60)]);
+  await server.addAsset('V-1', offset(0, 60));
+  const page = await openDevice('manager');
+  await expect(banner(page)).toContainText('All synced');
+  await moveMap(page, CENTRE);
+  await longPressMap(page, offset(6, 0));
+  await expect(page.getByText('On line L-1')).toBeVisible();
+  await longPressMap(page, offset(45, 0));
+  await expect(page.getByText('Not on any water line')).toBeVisible();
+
+  await field(page, 'Code').fill('V-2');
+  await field(page, 'Name').fill('Pharmacy');
+  await choose(page, 'North');
+  await field(page, 'word for it').fill('Gate');
+  await choose(page, 'Normally closed');
+  await field(page, 'Turns').fill('١٩');
+  await choose(page, 'Anticlockwise');
+  await field(page, 'Location note').fill('2 m from the door');
+  await field(page, 'Diameter').fill('1,000');
+  await server.cli('user', 'sign-out', accounts.manager.email);
+  await signIn(page, accounts.manager.email);
+  await page.getByTestId('draft-notice').getByRole('button').first().click();
+  await expect(page.getByTestId('form-error')).toContainText('two ways');
+  await button(page, '1000').click();
+
+  await typePlace(page, { lat: -31.95, lng: 35.91 });
+  await button(page, 'Save').click();
+  await expect(sheet(page)).toContainText('Far from the network');
+  await button(sheet(page), 'Cancel').click();
+  const beside = offset(2, 10);
+  await typePlace(page, { lat: beside.lng, lng: beside.lat });
+  await button(page, 'Save').click();
+  await button(sheet(page), 'Swap them').click();
+  await expect(page.getByText('2.0 m from line L-1')).toBeVisible();
+  await button(page, 'Move onto L-1').click();
+  await button(page, 'Save').click();
+  await assetOn(server, 'V-2').toMatchObject({
+    kind: 'shutoff',
+    kindLabel: 'Gate',
+    normalStatus: 'closed',
+    diameterMm: 1000,
+    turns: 19,
+    closes: 'anticlockwise',
+    locationNote: '2 m from the door',
+  });
+  const trace = await server.cli('trace', '--at', '31.95,35.91', '--json');
+  expect(JSON.parse(trace).valves).toEqual(['V-2']);
+
+  await button(page, 'Edit').click();
+  await choose(page, 'Air valve');
+  await expect(page.getByText('“Gate” was removed')).toBeVisible();
+  await button(page, 'Save').click();
+  await assetOn(server, 'V-2').toMatchObject({ kind: 'air', kindLabel: null });
+});
+
+test('rezoning and retiring name the open reports, and the assignee who loses one', async ({
+  server,
+  openDevice,
+}) => {
+  const valve = await server.addAsset('V-1');
+  const report = await server.addReport('inspector', valve);
+  await server.send('supervisor', 'reportUpdate', {
+    reportId: report.id,
+    text: '',
+    statusChange: 'assigned',
+    assigneeId: report.createdBy,
+    createdAt: new Date().toISOString(),
+  });
+  const page = await openDevice('manager');
+  await page.goto(`/edit?id=${valve.id}`);
+  await choose(page, 'South');
+  await expect(page.getByRole('alert')).toContainText(
+    'Leaking gland · Assigned to Day Inspector, who does not cover South',
+  );
+  await button(page, 'Retire').click();
+  await expect(sheet(page)).toContainText(/They stay open.*Leaking gland/);
+});
+
+test('an offline edit that agrees with a later command stands, and rejected ones are corrected and resent', async ({
+  server,
+  openDevice,
+}) => {
+  const agreed = await server.addAsset('V-1');
+  const contested = await server.addAsset('V-2');
+  const old = await server.addAsset('V-3', { zoneId: 'south' });
+  const page = await openDevice('manager');
+  const setZones = zones =>
+    server.cli('user', 'set', accounts.manager.email, '--zones', zones);
+  const resend = async text => {
+    await page.goto('/queue');
+    await button(
+      queueRows(page).filter({ hasText: text }),
+      'Edit and resend',
+    ).click();
+  };
+  await expect(banner(page)).toContainText('All synced');
+  await goOffline(page);
+  await beginAdding(page, 'Valve', 'V-4');
+  await field(page, 'Name').fill('New valve');
+  await typePlace(page, CENTRE);
+  await button(page, 'Save').click();
+  await expect(toast(page, 'V-4 saved')).toBeVisible();
+  for (const { id, code } of [agreed, contested]) {
+    await page.goto(`/edit?id=${id}`);
+    await field(page, 'Name').fill('Renamed');
+    await choose(page, 'Closed');
+    await button(page, 'Save').click();
+    await expect(toast(page, `${code} saved`)).toBeVisible();
+  }
+  await page.goto(`/edit?id=${old.id}`);
+  await button(page, 'Retire').click();
+  await button(sheet(page), 'Retire').click();
+  await expect(banner(page)).toContainText('4 queued');
+
+  await server.operate('inspector', agreed, 'close');
+  await server.operate('inspector', contested, 'open');
+  await server.addAsset('V-4');
+  await setZones('north');
+  await goOnline(page);
+  await assetOn(server, 'V-1').toMatchObject({
+    name: 'Renamed',
+    status: 'closed',
+  });
+  await expect(banner(page)).toContainText('3');
+  await setZones('all');
+
+  await resend('V-2');
+  await expect(page.getByText('Someone set the status to Open')).toBeVisible();
+  await button(page, 'Save').click();
+  await assetOn(server, 'V-2').toMatchObject({
+    name: 'Renamed',
+    status: 'open',
+  });
+  await resend('V-4');
+  await field(page, 'Code').fill('V-5');
+  await button(page, 'Save').click();
+  await assetOn(server, 'V-5').toMatchObject({ name: 'New valve', ...CENTRE });
+  await resend('V-3');
+  await button(sheet(page), 'Retire').click();
+  await assetOn(server, 'V-3').toMatchObject({ retired: true });
+  await expect(banner(page)).toContainText('All synced');
 });

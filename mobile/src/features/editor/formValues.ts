@@ -2,19 +2,32 @@ import {
   assetFieldsSchema,
   assetTypes,
   changedFields,
-  diameterInput,
+  closingDirections,
+  knownStatuses,
   latitudeInput,
+  limits,
   lineFieldsSchema,
   longitudeInput,
+  noteInput,
   parseCoordinate,
-  parseDecimal,
+  parseDiameter,
+  parseTurns,
+  textInput,
+  valveKinds,
 } from '@waterops/domain';
 import type {
   Asset,
+  AssetFields,
   AssetStatus,
   AssetType,
+  ClosingDirection,
   EditTarget,
+  InputProblem,
+  KnownStatus,
+  LineFields,
   Point,
+  Quantity,
+  ValveKind,
   WaterLine,
 } from '@waterops/domain';
 import { z } from 'zod';
@@ -31,8 +44,15 @@ export interface FormValues {
   status: AssetStatus;
   lat: string;
   lng: string;
+  kind: ValveKind;
+  kindLabel: string;
+  normalStatus: KnownStatus | '';
   diameterMm: string;
+  turns: string;
+  closes: ClosingDirection | '';
+  locationNote: string;
   points: Point[];
+  inlet: 'yes' | 'no';
 }
 
 // About 10 cm.
@@ -49,20 +69,52 @@ export const typedPointSchema = z.object({
     .pipe(longitudeInput),
 });
 
-const typedDiameter = z
-  .string()
-  .transform(text => (text.trim() ? parseDecimal(text) : null))
-  .pipe(diameterInput);
+function typedQuantity(
+  parse: (typed: string) => Quantity,
+  error: InputProblem,
+): z.ZodType<number | null, string> {
+  return z
+    .string()
+    .transform(text => parse(text).value)
+    .pipe(z.number({ error }).nullable());
+}
+
+function blankAsNull<Value extends string>(
+  input: z.ZodType<Value | ''>,
+): z.ZodType<Value | null> {
+  return input.transform(value => value || null);
+}
+
+const typedDiameter = typedQuantity(parseDiameter, 'badDiameter');
+
+const anyAsset = {
+  ...assetFieldsSchema.pick({
+    code: true,
+    name: true,
+    zoneId: true,
+    status: true,
+  }).shape,
+  ...typedPointSchema.shape,
+  normalStatus: blankAsNull<KnownStatus>(z.enum(['', ...knownStatuses])),
+  diameterMm: typedDiameter,
+  locationNote: blankAsNull(noteInput),
+};
 
 const fieldsByType = z.discriminatedUnion('type', [
   z.object({
-    ...assetFieldsSchema.omit({ diameterMm: true }).shape,
-    ...typedPointSchema.shape,
+    type: z.literal('valve'),
+    ...anyAsset,
+    kind: z.enum(valveKinds),
+    kindLabel: blankAsNull(textInput(0, limits.nameMax)),
+    turns: typedQuantity(parseTurns, 'badTurns'),
+    closes: blankAsNull<ClosingDirection>(z.enum(['', ...closingDirections])),
   }),
+  z.object({ type: z.literal('well'), ...anyAsset }),
   z.object({
-    ...lineFieldsSchema.shape,
     type: z.literal('waterLine'),
+    ...lineFieldsSchema.shape,
     diameterMm: typedDiameter,
+    inlet: z.stringbool(),
   }),
 ]);
 
@@ -76,16 +128,16 @@ export type CheckedValues = z.output<typeof formSchema>;
 
 export const formTypes = [...assetTypes, 'waterLine'] as const;
 
-export const blankValues: FormValues = {
-  type: 'valve',
-  code: '',
-  name: '',
-  zoneId: '',
-  status: 'unknown',
-  lat: '',
-  lng: '',
-  diameterMm: '',
-  points: [],
+/** A new record's edit leaves these out, so that an older server can take it. */
+const unstated = {
+  kind: 'shutoff',
+  kindLabel: null,
+  normalStatus: null,
+  diameterMm: null,
+  turns: null,
+  closes: null,
+  locationNote: null,
+  inlet: false,
 };
 
 export function typedPoint({ lat, lng }: Point): Pick<FormValues, keyof Point> {
@@ -97,29 +149,46 @@ export function targetOf(record: EditedRecord): EditTarget {
 }
 
 /** Coordinates keep every digit, so that a position nobody touched is not sent as a move. */
-export function valuesOf(record: EditedRecord): FormValues {
-  const common = { ...blankValues, code: record.code, zoneId: record.zoneId };
-  if ('points' in record) {
-    const { points, diameterMm } = record;
-    return {
-      ...common,
-      type: 'waterLine',
-      points,
-      diameterMm: String(diameterMm ?? ''),
-    };
-  }
-  const { type, name, status, lat, lng } = record;
-  return { ...common, type, name, status, lat: `${lat}`, lng: `${lng}` };
+export function valuesOf(
+  target: EditTarget,
+  known: Partial<AssetFields & LineFields>,
+): FormValues {
+  return {
+    type: target === 'waterLine' ? target : (known.type ?? 'valve'),
+    code: known.code ?? '',
+    name: known.name ?? '',
+    zoneId: known.zoneId ?? '',
+    status: known.status ?? 'unknown',
+    lat: String(known.lat ?? ''),
+    lng: String(known.lng ?? ''),
+    kind: known.kind ?? 'shutoff',
+    kindLabel: known.kindLabel ?? '',
+    normalStatus: known.normalStatus ?? '',
+    diameterMm: String(known.diameterMm ?? ''),
+    turns: String(known.turns ?? ''),
+    closes: known.closes ?? '',
+    locationNote: known.locationNote ?? '',
+    points: known.points ?? [],
+    inlet: known.inlet ? 'yes' : 'no',
+  };
 }
 
-/** What saving must send: all of a new record, only what differs in an old one, and nothing if nothing does. */
+/** The record as the form would read it back untouched. */
+function asRead(record: EditedRecord): object {
+  return (
+    formSchema.safeParse(valuesOf(targetOf(record), record)).data ?? record
+  );
+}
+
+/** What saving must send: what is stated of a new record, what differs in an old one, and nothing if nothing does. */
 export function editOf(
   values: CheckedValues,
   targetId: string,
   opened: EditedRecord | undefined,
 ): Draft | undefined {
+  const before = opened ? asRead(opened) : unstated;
   const differing = <Fields extends object>(fields: Fields): Partial<Fields> =>
-    opened ? changedFields<Fields>(opened as Fields, fields) : fields;
+    changedFields<Fields>(before as Fields, fields);
   let payload;
   if (values.type === 'waterLine') {
     const { type: target, ...fields } = values;

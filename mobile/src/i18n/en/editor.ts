@@ -18,6 +18,7 @@ export const editor = {
     latitude: 'Latitude',
     longitude: 'Longitude',
     hint: 'Such as {{example}}',
+    swap: 'Swap latitude and longitude',
   },
   route: {
     title: 'Route',
@@ -31,7 +32,81 @@ export const editor = {
     clear: 'Clear',
     addTyped: 'Add this point',
   },
+  fitting: {
+    title: 'On site',
+    kind: 'Kind of valve',
+    kindHint: 'Isolation closes only shut-off valves.',
+    kindLabel: 'Your utility’s word for it (optional)',
+    kindLabelHint: 'Such as Gate or Butterfly',
+    kindLabelRemoved: '“{{label}}” was removed, because the kind has changed.',
+    normalStatus: 'How it normally stands',
+    normally: {
+      open: 'Normally open',
+      closed: 'Normally closed',
+      running: 'Normally running',
+      stopped: 'Normally stopped',
+    },
+    notSet: 'Not set',
+    usually: 'Unless set, this kind is {{normally}}.',
+    turns: 'Turns to close (optional)',
+    closes: 'Closing direction',
+    clockwise: 'Clockwise',
+    anticlockwise: 'Anticlockwise',
+    locationNote: 'Location note (optional)',
+    locationNoteHint: 'What helps a crew to find it',
+    inletHint: 'Whether water enters the network by this line',
+    yes: 'Yes',
+    no: 'No',
+    ambiguous: 'This can be read in two ways. Which do you mean?',
+  },
+  joins: {
+    onLine: 'On line {{code}}',
+    noLine: 'Not on any water line, so isolation will not see it.',
+    offLine: '{{metres}} m from line {{code}}, so isolation will not see it.',
+    endOffLine:
+      'An end is {{metres}} m from line {{code}}, and does not join it.',
+    moveOnto: 'Move onto {{code}}',
+    some: 'Joins {{codes}}',
+    none: 'Joins no other line or asset.',
+    lost: 'No longer joins {{codes}}',
+  },
+  question: {
+    swapped: {
+      title: 'Are latitude and longitude swapped?',
+      message:
+        'As typed, this place is not near the network. The other way round, it fits.',
+      yes: 'Swap them',
+      no: 'Keep as typed',
+    },
+    far: {
+      title: 'Far from the network',
+      message:
+        'No asset or line is within {{kilometres}} km of this place. Check the coordinates.',
+      yes: 'Use this place',
+    },
+    unadded: {
+      title: 'Add the typed point?',
+      message:
+        'Its coordinates are not part of the line yet. It would become the last point.',
+      yes: 'Add and save',
+      no: 'Save without it',
+    },
+  },
+  reports: {
+    rezoned: 'They move to the new zone with it.',
+    retired: 'They stay open until someone resolves or closes them.',
+    stranded:
+      'Assigned to {{person}}, who does not cover {{zone}} and could no longer work on it',
+    more: 'Others not shown: {{number}}',
+  },
+  resend: {
+    title: 'Correcting a rejected change',
+    message: 'What you save here takes its place in the Sync Queue.',
+    laterStatus:
+      'Someone set the status to {{status}} after you, so the form shows theirs. The rest is as you entered it.',
+  },
   saved: '{{code}} saved',
+  unchanged: 'Nothing has changed',
   retire: {
     action: 'Retire',
     title: 'Retire {{code}}?',

@@ -2,31 +2,34 @@ import type { Zone } from '@waterops/domain';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from '../../../i18n';
-import type { Focus } from '../../../services/map';
-import { Dialog, FormPage, PushButton } from '../../../shared/components';
-import type { EditedRecord, FormValues } from '../formValues';
+import {
+  Dialog,
+  FormPage,
+  Notice,
+  PushButton,
+} from '../../../shared/components';
 import { useAssetForm } from '../hooks/useAssetForm';
+import type { Opening } from '../opening';
 import { DetailsSection } from './DetailsSection';
+import { FittingSection } from './FittingSection';
+import { OpenReports } from './OpenReports';
 import { PlaceSection } from './PlaceSection';
+import { QuestionDialog } from './QuestionDialog';
 
 interface AssetFormPageProps {
-  /** As it was when the form opened. Absent when creating. */
-  record: EditedRecord | undefined;
-  values: FormValues;
-  opening: Focus | undefined;
+  opening: Opening;
   /** Those that the manager covers. */
   zones: readonly Zone[];
 }
 
 export function AssetFormPage({
-  record,
-  values,
   opening,
   zones,
 }: AssetFormPageProps): ReactElement {
   const { t } = useTranslation();
-  const form = useAssetForm(values, record);
-  const [isRetiring, setRetiring] = useState(false);
+  const { record, values, resent } = opening;
+  const form = useAssetForm(opening);
+  const [isRetiring, setRetiring] = useState(resent?.retires === true);
   const { fields } = form;
   const code = record?.code;
 
@@ -37,12 +40,20 @@ export function AssetFormPage({
       saveLabel={t('common.save')}
       form={form}
     >
-      <DetailsSection fields={fields} zones={zones} isNew={!record} />
-      <PlaceSection
-        fields={fields}
-        targetId={form.targetId}
-        opening={opening}
-      />
+      {resent && (
+        <Notice
+          title={t('editor.resend.title')}
+          message={t(
+            resent.hasLaterStatus
+              ? 'editor.resend.laterStatus'
+              : 'editor.resend.message',
+            { status: t(`common.status.${values.status}`) },
+          )}
+        />
+      )}
+      <DetailsSection fields={fields} zones={zones} record={record} />
+      <PlaceSection form={form} opening={opening} />
+      <FittingSection fields={fields} record={record} />
       {record && (
         <PushButton
           variant="tinted"
@@ -66,7 +77,10 @@ export function AssetFormPage({
           },
         }}
         onClose={() => setRetiring(false)}
-      />
+      >
+        {record && <OpenReports record={record} />}
+      </Dialog>
+      <QuestionDialog {...form.asking} />
     </FormPage>
   );
 }

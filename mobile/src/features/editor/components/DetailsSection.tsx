@@ -11,37 +11,47 @@ import {
   Section,
 } from '../../../shared/components';
 import { formTypes } from '../formValues';
-import type { FormValues } from '../formValues';
+import type { EditedRecord, FormValues } from '../formValues';
 import type { Fields } from '../hooks/useAssetForm';
+import { OpenReports } from './OpenReports';
 import { ZoneField } from './ZoneField';
 
 interface DetailsSectionProps {
   fields: Fields;
   zones: readonly Zone[];
-  /** A record's type never changes once it is saved. */
-  isNew: boolean;
+  /** Absent when creating, which is the only time that the type can change. */
+  record: EditedRecord | undefined;
 }
 
 export function DetailsSection({
   fields,
   zones,
-  isNew,
+  record,
 }: DetailsSectionProps): ReactElement {
   const { t } = useTranslation();
   const { control } = fields;
-  const [type, status] = useWatch({ control, name: ['type', 'status'] });
+  const [type, status, normalStatus, zoneId] = useWatch({
+    control,
+    name: ['type', 'status', 'normalStatus', 'zoneId'],
+  });
 
   const changeType = (next: FormValues['type']): void => {
     fields.setValue('type', next);
     fields.clearErrors();
-    if (next !== 'waterLine' && !statusesOf(next).includes(status)) {
+    if (next === 'waterLine') {
+      return;
+    }
+    if (!statusesOf(next).includes(status)) {
       fields.setValue('status', 'unknown');
+    }
+    if (normalStatus && !statusesOf(next).includes(normalStatus)) {
+      fields.setValue('normalStatus', '');
     }
   };
 
   return (
     <Section title={t('editor.details')}>
-      {isNew && (
+      {!record && (
         <ChoiceField
           label={t('editor.type')}
           choices={formTypes.map(value => ({
@@ -64,18 +74,8 @@ export function DetailsSection({
         autoCorrect={false}
         ltr
       />
-      {type === 'waterLine' ? (
+      {type !== 'waterLine' && (
         <FormTextField
-          key="diameter"
-          control={control}
-          name="diameterMm"
-          label={t('editor.diameter')}
-          inputMode="numeric"
-          ltr
-        />
-      ) : (
-        <FormTextField
-          key="name"
           control={control}
           name="name"
           label={t('editor.name')}
@@ -84,6 +84,9 @@ export function DetailsSection({
         />
       )}
       <ZoneField fields={fields} zones={zones} />
+      {record && zoneId !== record.zoneId && (
+        <OpenReports record={record} newZoneId={zoneId} />
+      )}
       {type !== 'waterLine' && (
         <FormChoiceField
           control={control}

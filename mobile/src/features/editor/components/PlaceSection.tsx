@@ -1,4 +1,4 @@
-import { lengthInMetres, toPosition } from '@waterops/domain';
+import { boundsOf, lengthInMetres, toPosition } from '@waterops/domain';
 import type { Point } from '@waterops/domain';
 import { useCallback, useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
@@ -17,16 +17,25 @@ import {
 import { problemText, useFormat, useWideLayout } from '../../../shared/utils';
 import { NetworkMap } from '../../map';
 import { typedPointSchema } from '../formValues';
-import type { Fields } from '../hooks/useAssetForm';
-import { useLineDrawing } from '../hooks/useLineDrawing';
+import type { FormValues } from '../formValues';
+import type { AssetForm } from '../hooks/useAssetForm';
 import { usePosition } from '../hooks/usePosition';
+import type { Opening } from '../opening';
 import { snap } from '../snapping';
 import { CoordinateFields } from './CoordinateFields';
+import { LineJoins, LineUnderAsset } from './Joins';
 
 interface PlaceSectionProps {
-  fields: Fields;
-  targetId: string;
-  opening: Focus | undefined;
+  form: AssetForm;
+  opening: Opening;
+}
+
+function focusOn(values: FormValues): Focus | undefined {
+  if (values.points.length > 0) {
+    return { bounds: boundsOf(values.points) };
+  }
+  const centre = typedPointSchema.safeParse(values).data;
+  return centre && { centre, zoom: zooms.asset };
 }
 
 function draftOverlay(points: readonly Point[]): Overlay {
@@ -49,40 +58,25 @@ function draftOverlay(points: readonly Point[]): Overlay {
 
 /** Where an asset stands or a line runs. One map serves both, so changing the type keeps the view. */
 export function PlaceSection({
-  fields,
-  targetId,
-  opening,
+  form: { fields, targetId, line, addTypedPoint },
+  opening: { record, values },
 }: PlaceSectionProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const isWide = useWideLayout();
   const isLine =
     useWatch({ control: fields.control, name: 'type' }) === 'waterLine';
-  const [focus, setFocus] = useState(opening);
+  const [focus, setFocus] = useState(() => focusOn(values));
   const position = usePosition(
     fields,
     useCallback(centre => setFocus({ centre, zoom: zooms.asset }), []),
   );
-  const line = useLineDrawing(fields);
   const { points } = line;
   const overlay = useMemo(
     () =>
       draftOverlay(isLine ? points : position.point ? [position.point] : []),
     [isLine, points, position.point],
   );
-
-  const addTypedPoint = (): void => {
-    const { data: point, error } = typedPointSchema.safeParse(
-      fields.getValues(),
-    );
-    fields.clearErrors(['lat', 'lng']);
-    for (const { path, message } of error?.issues ?? []) {
-      fields.setError(path[0] as keyof Point, { message });
-    }
-    if (point) {
-      line.add({ point });
-    }
-  };
 
   const drawn =
     points.length === 0
@@ -115,6 +109,16 @@ export function PlaceSection({
           />
         </Panel>
       </Field>
+      {!isLine && position.point && (
+        <LineUnderAsset point={position.point} onMove={position.place} />
+      )}
+      {isLine && points.length > 1 && (
+        <LineJoins
+          id={targetId}
+          line={line}
+          saved={record && 'points' in record ? record.points : undefined}
+        />
+      )}
       {isLine && (
         <ButtonRow>
           <PushButton

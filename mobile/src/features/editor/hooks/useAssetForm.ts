@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
-import { can, coversZone } from '@waterops/domain';
+import { can, changedFields, coversZone } from '@waterops/domain';
 import type { Actor, Refusal } from '@waterops/domain';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -14,15 +14,23 @@ import type { Draft } from '../../../services/sync';
 import { useToast } from '../../../shared/components';
 import type { SavableForm } from '../../../shared/components';
 import type { StackRoutes } from '../../../shared/routes';
-import { useLeaveGuard } from '../../../shared/utils';
+import { useKeptForm } from '../../../shared/utils';
 import { editOf, formSchema, targetOf } from '../formValues';
 import type { CheckedValues, EditedRecord, FormValues } from '../formValues';
+import type { Opening } from '../opening';
+import { useLineDrawing } from './useLineDrawing';
+import type { LineDrawing } from './useLineDrawing';
+import { usePlaceQuestions } from './usePlaceQuestions';
+import type { Asking } from './usePlaceQuestions';
 
 export type Fields = UseFormReturn<FormValues, unknown, CheckedValues>;
 
-interface AssetForm extends SavableForm {
+export interface AssetForm extends SavableForm {
   fields: Fields;
   targetId: string;
+  line: LineDrawing;
+  asking: Asking;
+  addTypedPoint(): void;
   retire(): void;
 }
 
@@ -36,25 +44,39 @@ function refusalToSave(
   return zoneIds.some(id => id && !coversZone(user, id)) ? 'zone' : undefined;
 }
 
-export function useAssetForm(
-  defaultValues: FormValues,
-  opened: EditedRecord | undefined,
-): AssetForm {
+export function useAssetForm(opening: Opening): AssetForm {
+  const { record: opened, values: defaultValues, resent } = opening;
   const { t } = useTranslation();
   const navigation = useNavigation<NativeStackNavigationProp<StackRoutes>>();
   const toast = useToast();
   const { submit, isSaving, problem, forgetProblem } = useSubmit();
-  const [targetId] = useState(() => opened?.id ?? newId());
+  const [targetId] = useState(() => opening.targetId ?? newId());
   const fields = useForm({ resolver: zodResolver(formSchema), defaultValues });
-  const guard = useLeaveGuard(fields.formState.isDirty);
+  const line = useLineDrawing(fields);
+  const { settlePlace, ...questions } = usePlaceQuestions(
+    fields,
+    line,
+    targetId,
+    defaultValues,
+  );
+
+  // Only what was entered is kept, so that it does not undo what others change meanwhile.
+  const current = useWatch({ control: fields.control });
+  const entered = changedFields<object>(defaultValues, current);
+  const guard = useKeptForm(
+    `asset/${opening.draftKey}`,
+    Object.keys(entered).length > 0 ? entered : null,
+    kept => fields.reset({ ...defaultValues, ...kept }),
+  );
   // Administration may change the user's role or zones while the form is open.
   const user = useUser();
-  const chosenZoneId = useWatch({ control: fields.control, name: 'zoneId' });
-  const refusal = refusalToSave(user, [opened?.zoneId, chosenZoneId]);
+  const refusal = refusalToSave(user, [opened?.zoneId, current.zoneId]);
 
   const send = async (draft: Draft, news: string): Promise<boolean> => {
     // The form can still be tapped while it slides away.
-    const submission = navigation.isFocused() ? await submit(draft) : undefined;
+    const submission = navigation.isFocused()
+      ? await submit({ ...draft, replaces: resent?.id })
+      : undefined;
     if (submission?.ok) {
       toast(news, 'success');
       guard.release();
@@ -72,6 +94,7 @@ export function useAssetForm(
   const save = async (values: CheckedValues): Promise<void> => {
     const draft = editOf(values, targetId, opened);
     if (!draft) {
+      toast(t('editor.unchanged'), 'neutral');
       guard.release();
       navigation.goBack();
     } else if (await send(draft, t('editor.saved', { code: values.code }))) {
@@ -100,12 +123,18 @@ export function useAssetForm(
   return {
     fields,
     targetId,
+    line,
+    ...questions,
     failure: refusal
       ? t('auth.access.cannotSave', { reason: t(`common.block.${refusal}`) })
       : problem && t(`common.block.${problem}`),
     isSaving,
     guard,
-    save: fields.handleSubmit(save),
+    save: async () => {
+      if (await settlePlace()) {
+        await fields.handleSubmit(save)();
+      }
+    },
     retire: () => opened && retire(opened),
   };
 }

@@ -16,6 +16,7 @@ export interface LineDrawing {
   error: string | undefined;
   canUndo: boolean;
   add(snap: Snap): void;
+  move(index: number, to: Point): void;
   undo(): void;
   clear(): void;
 }
@@ -43,6 +44,8 @@ export function useLineDrawing({ control }: Fields): LineDrawing {
         draw([...points, point], joins);
       }
     },
+    move: (index, to) =>
+      draw(points.map((point, at) => (at === index ? to : point))),
     // With nothing of its own to take back, it shortens the line that was opened.
     undo: () => {
       setStrokes(strokes.slice(0, -1));

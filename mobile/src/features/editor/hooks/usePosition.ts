@@ -13,12 +13,29 @@ interface Position {
 
 const TYPING_PAUSE_MS = 600;
 
+export function setCoordinates(
+  { setValue, clearErrors }: Fields,
+  { lat, lng }: Record<keyof Point, string>,
+): void {
+  setValue('lat', lat);
+  setValue('lng', lng);
+  clearErrors(['lat', 'lng']);
+}
+
+export function swapCoordinates(fields: Fields): void {
+  const { lat, lng } = fields.getValues();
+  setCoordinates(fields, { lat: lng, lng: lat });
+}
+
 /** The place in the coordinate fields. `onTyped` hears of a new one once the typing pauses. */
 export function usePosition(
-  { control, setValue, formState }: Fields,
+  fields: Fields,
   onTyped: (point: Point) => void,
 ): Position {
-  const [lat, lng] = useWatch({ control, name: ['lat', 'lng'] });
+  const [lat, lng] = useWatch({
+    control: fields.control,
+    name: ['lat', 'lng'],
+  });
   const point = useMemo(
     () => typedPointSchema.safeParse({ lat, lng }).data,
     [lat, lng],
@@ -40,12 +57,7 @@ export function usePosition(
     point,
     place: pressed => {
       inView.current = typedPoint(pressed);
-      for (const axis of ['lat', 'lng'] as const) {
-        setValue(axis, inView.current[axis], {
-          shouldDirty: true,
-          shouldValidate: formState.isSubmitted,
-        });
-      }
+      setCoordinates(fields, inView.current);
     },
   };
 }

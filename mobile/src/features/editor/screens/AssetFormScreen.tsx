@@ -1,19 +1,19 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useRoute } from '@react-navigation/native';
 import type { RouteProp } from '@react-navigation/native';
-import { boundsOf, can, coversZone, pointsInput } from '@waterops/domain';
-import type { Actor, Point, Refusal, WaterLine } from '@waterops/domain';
+import { can, coversZone } from '@waterops/domain';
+import type { Actor, Refusal } from '@waterops/domain';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from '../../../i18n';
-import { zooms } from '../../../services/map';
-import type { Focus } from '../../../services/map';
 import { useUser, useZonesQuery } from '../../../services/state';
+import { useRejectedItem } from '../../../services/sync';
 import { EmptyView, Page, RecordFallback } from '../../../shared/components';
 import type { StackRoutes } from '../../../shared/routes';
 import { AssetFormPage } from '../components/AssetFormPage';
-import { blankValues, typedPoint, valuesOf } from '../formValues';
 import type { EditedRecord } from '../formValues';
+import { openingOf, reopeningOf } from '../opening';
+import type { Opening } from '../opening';
 import { useEditedRecordQuery } from '../queries';
 
 function refusalToOpen(
@@ -29,37 +29,40 @@ function refusalToOpen(
   return record && !coversZone(user, record.zoneId) ? 'zone' : undefined;
 }
 
-function focusOn(place: Point | WaterLine): Focus {
-  return 'points' in place
-    ? { bounds: boundsOf(place.points) }
-    : { centre: { lat: place.lat, lng: place.lng }, zoom: zooms.asset };
-}
-
 export function AssetFormScreen(): ReactElement {
   const { t } = useTranslation();
   const { params = {} } = useRoute<RouteProp<StackRoutes, 'AssetForm'>>();
-  const { target = 'asset', id } = params;
+  const rejected = useRejectedItem('assetEdit', params.resend);
+  const target = rejected?.payload.target ?? params.target ?? 'asset';
+  const id = rejected?.payload.targetId ?? params.id;
   const user = useUser();
   const zonesQuery = useZonesQuery();
   const recordQuery = useEditedRecordQuery(id ? { target, id } : skipToken);
   const record = recordQuery.currentData ?? undefined;
   const refusal = refusalToOpen(user, record);
   const zones = zonesQuery.data?.filter(zone => coversZone(user, zone.id));
+  const isNew = params.resend
+    ? rejected?.payload.baseVersion === 0 && recordQuery.currentData === null
+    : !id;
 
   // The form keeps the record as it was on opening: what arrives later takes away
   // no typed text, and is not undone by a save.
-  const [opened, setOpened] = useState<{ record?: EditedRecord }>();
-  if (!opened && zones && (record || !id) && !refusal) {
-    setOpened({ record });
+  const [opening, setOpening] = useState<Opening>();
+  if (!opening && zones && (record || isNew) && !refusal) {
+    setOpening(
+      rejected
+        ? reopeningOf(rejected, record)
+        : openingOf({ ...params, target }, record, zones),
+    );
   }
 
-  if (!opened || !zones) {
+  if (!opening || !zones) {
     return (
-      <Page title={t(id ? 'editor.title' : 'editor.addTitle')}>
-        {refusal ? (
+      <Page title={t(isNew ? 'editor.addTitle' : 'editor.title')}>
+        {refusal || (params.resend && rejected === null) ? (
           <EmptyView
             icon="lock-closed-outline"
-            title={t(`common.block.${refusal}`)}
+            title={t(`common.block.${refusal ?? 'not_found'}`)}
           />
         ) : (
           <RecordFallback
@@ -70,23 +73,5 @@ export function AssetFormScreen(): ReactElement {
       </Page>
     );
   }
-  const pressed = pointsInput.element.safeParse(params).data;
-  const place = opened.record ?? pressed;
-  return (
-    <AssetFormPage
-      record={opened.record}
-      zones={zones}
-      opening={place && focusOn(place)}
-      values={
-        opened.record
-          ? valuesOf(opened.record)
-          : {
-              ...blankValues,
-              ...(pressed && typedPoint(pressed)),
-              type: target === 'waterLine' ? target : 'valve',
-              zoneId: zones.length === 1 ? zones[0].id : '',
-            }
-      }
-    />
-  );
+  return <AssetFormPage opening={opening} zones={zones} />;
 }

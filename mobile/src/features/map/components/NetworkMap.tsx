@@ -1,3 +1,4 @@
+import { decodePoints, nearestPointOnLine } from '@waterops/domain';
 import type { Point } from '@waterops/domain';
 import { useMemo, useRef, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
@@ -13,7 +14,7 @@ import {
   networkLayers,
   withinZoomLimit,
 } from '../../../services/map';
-import type { Focus, Viewport } from '../../../services/map';
+import type { Focus, Hits, Viewport } from '../../../services/map';
 import { EmptyView } from '../../../shared/components';
 import { themedStyles, useTheme } from '../../../theme';
 import { NONE_HIDDEN } from '../hooks/useFilters';
@@ -35,6 +36,7 @@ interface NetworkMapProps extends Extras, PressHandlers {
   /** Beside the zoom buttons, along the bottom edge. */
   footer?: ReactNode;
   zoomButtons?: boolean;
+  /** A press within a thumb's reach of a line gives the place on that line. */
   onLongPress?(point: Point): void;
   onViewportChange?(viewport: Viewport): void;
 }
@@ -86,19 +88,25 @@ export function NetworkMap({
       setMove({ asked, target: { centre, zoom: Math.round(zoom) + step } });
     }
   };
+  const hitsOf = (point: Point): Hits | undefined =>
+    viewport.current &&
+    hitsAt(point, viewport.current.zoom, {
+      ...network.assets,
+      lines: network.lines.lines,
+      selected: [extras.selected ?? []].flat(),
+      pins: extras.pins ?? [],
+    });
   const press = (point: Point): void => {
-    if (viewport.current) {
-      const { zoom } = viewport.current;
-      presses.press(
-        point,
-        hitsAt(point, zoom, {
-          ...network.assets,
-          lines: network.lines.lines,
-          selected: [extras.selected ?? []].flat(),
-          pins: extras.pins ?? [],
-        }),
-      );
+    const hits = hitsOf(point);
+    if (hits) {
+      presses.press(point, hits);
     }
+  };
+  const hold = (point: Point): void => {
+    const line = hitsOf(point)?.lines[0];
+    onLongPress?.(
+      line ? nearestPointOnLine(decodePoints(line.points), point) : point,
+    );
   };
   const settle = (settled: Viewport): void => {
     viewport.current = settled;
@@ -134,7 +142,7 @@ export function NetworkMap({
             focus={move.target}
             label={t('map.canvas')}
             onPress={press}
-            onLongPress={point => onLongPress?.(point)}
+            onLongPress={hold}
             onZoomGesture={presses.dropWaiting}
             onPan={network.follow}
             onSettle={settle}
