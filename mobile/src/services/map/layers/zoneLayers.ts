@@ -43,7 +43,7 @@ export function zoneNames(
       'text-field': ['get', 'name'],
       'text-font': font,
       'text-size': 14,
-      'text-max-width': 6,
+      'text-max-width': 9,
       'text-variable-anchor': [
         'center',
         'top',
