@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import axe from 'axe-core';
 import { sheet, shown } from './support/assets';
 import {
@@ -90,15 +91,32 @@ for (const [name, options] of settings) {
     openDevice,
     server,
   }) => {
+    test.slow();
     const valve = await server.addAsset('V-1');
     await server.operate('inspector', valve, 'close');
     const report = await server.addReport('inspector', valve, {
       priority: 'urgent',
     });
-    await server.addLine('L-1', [
+    const line = await server.addLine('L-1', [
       metresFromCentre(-100, 0),
       metresFromCentre(100, 0),
     ]);
+    const createdAt = new Date().toISOString();
+    const { jobs } = await server.send('supervisor', 'job', {
+      type: 'isolation',
+      lineId: line.id,
+      ...line.points[0],
+      marks: [{ assetId: valve.id, mark: 'listed' }],
+      createdAt,
+    });
+    const listId = randomUUID();
+    await server.send('supervisor', 'switchList', {
+      listId,
+      name: 'Hill by night',
+      steps: [{ assetId: valve.id, status: 'open' }],
+      baseVersion: 0,
+      createdAt,
+    });
     const page = await openDevice(undefined, options);
     await page.evaluate(axe.source);
     const check = async screen => {
@@ -128,6 +146,15 @@ for (const [name, options] of settings) {
       `/reports/${report.id}`,
       '/new-report',
       '/history',
+      '/summary',
+      '/jobs',
+      `/jobs/${jobs[0].id}`,
+      `/lists/${listId}`,
+      '/edit-list',
+      '/checks',
+      '/alerts',
+      '/map?list=now',
+      '/password',
       '/queue',
       '/offline-maps',
       '/profile',

@@ -48,7 +48,7 @@ async function openDemo(server, openDevice, role, options) {
     await page.request.post('/auth/login', { data: { email, password } })
   ).json();
   const town = await (
-    await page.request.get('/sync', {
+    await page.request.get('/sync?limit=20000', {
       headers: { authorization: `Bearer ${accessToken}` },
     })
   ).json();
@@ -56,6 +56,8 @@ async function openDemo(server, openDevice, role, options) {
     asset =>
       asset.zoneId === 'centre' &&
       asset.status === 'open' &&
+      asset.locationNote &&
+      asset.turns &&
       !asset.underMaintenance,
   );
   return { page, town, valve };
@@ -68,7 +70,7 @@ test('inspector', async ({ server, openDevice }) => {
     'inspector',
     PHONE,
   );
-  await moveMap(page, valve, 16.2);
+  await mapIdle(page);
   await save(page, 'map');
   await goOffline(page);
   await openAsset(page, valve);
@@ -130,7 +132,12 @@ test('manager', async ({ server, openDevice }) => {
 
 test('Arabic at night', async ({ server, openDevice }) => {
   const options = { ...PHONE, ...ARABIC, colorScheme: 'dark' };
-  const { page } = await openDemo(server, openDevice, 'inspector', options);
-  await mapIdle(page);
+  const { page, valve } = await openDemo(
+    server,
+    openDevice,
+    'inspector',
+    options,
+  );
+  await moveMap(page, valve, 16.2);
   await save(page, 'arabic-night');
 });
