@@ -3,17 +3,17 @@ import { View } from 'react-native';
 import {
   Panel,
   RecordList,
-  Touchable,
   wideColumn,
   ListSkeleton,
 } from '../../../shared/components';
 import { space, themedStyles } from '../../../theme';
 import type { Column, Sort } from '../columns';
-import { CellText } from './CellText';
 import { ColumnHeading } from './ColumnHeading';
+import { TableRow, useRowStyles } from './TableRow';
 
 interface DeskTableProps<Row, Key extends string> {
   label: string;
+  /** Rows are drawn again when this or `onOpen` changes. */
   columns: readonly Column<Row, Key>[];
   /** Already in order: whoever holds all of the rows sorts them. */
   data: readonly Row[];
@@ -40,21 +40,11 @@ export function DeskTable<Row extends { id: string }, Key extends string>({
   ...list
 }: DeskTableProps<Row, Key>): ReactElement {
   const styles = useStyles();
+  const rowStyles = useRowStyles();
   const shown = columns.filter(column => column.share);
   const hasRows = list.data.length > 0;
   const renderRow = ({ item }: { item: Row }): ReactElement => (
-    <Touchable
-      role="row"
-      testID={rowTestID}
-      style={styles.row}
-      onPress={() => onOpen(item)}
-    >
-      {shown.map(({ title, share, cell, text }) => (
-        <View key={title} role="cell" style={[styles.cell, { flex: share }]}>
-          {cell ? cell(item) : <CellText>{text(item)}</CellText>}
-        </View>
-      ))}
-    </Touchable>
+    <TableRow row={item} columns={columns} testID={rowTestID} onOpen={onOpen} />
   );
 
   return (
@@ -62,7 +52,7 @@ export function DeskTable<Row extends { id: string }, Key extends string>({
       {notice}
       <Panel flush style={styles.panel}>
         <View role="table" aria-label={label} style={hasRows && styles.fill}>
-          <View role="row" style={[styles.row, styles.headings]}>
+          <View role="row" style={[rowStyles.row, styles.headings]}>
             {shown.map(column => (
               <ColumnHeading
                 key={column.title}
@@ -97,15 +87,6 @@ const useStyles = themedStyles(({ colors }) => ({
   frame: { ...wideColumn, flex: 1, gap: space.sm, paddingVertical: space.lg },
   panel: { flex: 1, overflow: 'hidden' },
   fill: { flex: 1 },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingHorizontal: space.lg,
-    borderBottomWidth: 1,
-    borderColor: colors.rule,
-  },
   headings: { backgroundColor: colors.page },
-  cell: { gap: space.xs, paddingVertical: space.sm },
   blank: { flex: 1, padding: space.lg },
 }));

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { limits } from '@waterops/domain';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from '../../../i18n';
 import {
@@ -36,8 +36,11 @@ export function HistoryScreen(): ReactElement {
   const { fallback, ...history } = useHistory(query);
   const isFiltered = Object.values(filter).some(Boolean);
   const emptiness = isFiltered ? 'noMatch' : 'empty';
-  const open = ({ assetId }: HistoryEntry): void =>
-    navigation.navigate('AssetDetail', { assetId });
+  const open = useCallback(
+    ({ assetId }: HistoryEntry) =>
+      navigation.navigate('AssetDetail', { assetId }),
+    [navigation],
+  );
 
   const notice = fallback ? (
     <Notice

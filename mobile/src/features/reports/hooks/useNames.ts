@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useStaffQuery, useZonesQuery } from '../../../services/state';
 import { useFormat } from '../../../shared/utils';
 
@@ -11,11 +12,15 @@ export function useNames(): Names {
   const format = useFormat();
   const { data: staff } = useStaffQuery();
   const { data: zones } = useZonesQuery();
-  return {
-    person: id =>
-      staff
-        ? format.person(id, staff.find(member => member.id === id)?.fullName)
-        : '',
-    zone: id => (zones ? (zones.find(zone => zone.id === id)?.name ?? id) : ''),
-  };
+  return useMemo(
+    () => ({
+      person: id =>
+        staff
+          ? format.person(id, staff.find(member => member.id === id)?.fullName)
+          : '',
+      zone: id =>
+        zones ? (zones.find(zone => zone.id === id)?.name ?? id) : '',
+    }),
+    [format, staff, zones],
+  );
 }

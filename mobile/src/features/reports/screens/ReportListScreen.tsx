@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslation } from '../../../i18n';
@@ -23,13 +23,17 @@ import { ReportRow } from '../components/ReportRow';
 import { useReportColumns } from '../hooks/useReportColumns';
 import { useReportList } from '../hooks/useReportList';
 import { readAllReports, reportTabs } from '../reportRows';
-import type { ReportFilter, ReportQuery, ReportTab } from '../reportRows';
+import type {
+  ListedReport,
+  ReportFilter,
+  ReportQuery,
+  ReportTab,
+} from '../reportRows';
 
 export function ReportListScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isWide = useWideLayout();
-  const columns = useReportColumns();
   const [tab, setTab] = useState<ReportTab>('open');
   const [search, setSearch] = useState('');
   const [filter, setFilter] = useState<ReportFilter>({});
@@ -41,6 +45,12 @@ export function ReportListScreen(): ReactElement {
     ...(isWide && { filter, sort }),
   };
   const list = useReportList(query);
+  const columns = useReportColumns(tab);
+  const open = useCallback(
+    ({ id }: ListedReport) =>
+      navigation.navigate('ReportDetail', { reportId: id }),
+    [navigation],
+  );
 
   const isNarrowed = search || Object.values(query.filter ?? {}).some(Boolean);
   const rows = {
@@ -130,14 +140,10 @@ export function ReportListScreen(): ReactElement {
           {...rows}
           label={t('reports.title')}
           rowTestID="report-row"
-          columns={columns.filter(
-            column => tab !== 'open' || column.sort?.by !== 'finished',
-          )}
+          columns={columns}
           sort={sort}
           onSort={setSort}
-          onOpen={({ id }) =>
-            navigation.navigate('ReportDetail', { reportId: id })
-          }
+          onOpen={open}
         />
       ) : (
         <RecordList
