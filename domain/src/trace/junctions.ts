@@ -4,16 +4,28 @@ import { distance } from './plane';
 import { traceLimits } from './types';
 
 const { joinMetres, samePlaceMetres } = traceLimits;
+const ROUNDING_METRES = 1e-6;
 
 function join(one: Place, other: Place): void {
   one.pipe.joins.push({ at: one.at, other });
   other.pipe.joins.push({ at: other.at, other: one });
 }
 
+/** Two ends that meet each find the other, and one join serves both. */
+function areJoined(end: Place, { pipe, at }: Place): boolean {
+  return end.pipe.joins.some(
+    made =>
+      made.other.pipe === pipe &&
+      Math.abs(made.at - end.at) + Math.abs(made.other.at - at) <
+        ROUNDING_METRES,
+  );
+}
+
 export function joinEnd(end: Vertex, segments: readonly Segment[]): void {
   for (const pass of passesThrough(segments, end.xy, joinMetres)) {
     // A pipe may also join itself, as a ring does.
-    if (pass.pipe !== end.pipe || !covers(pass, end.at)) {
+    const isOwnEnd = pass.pipe === end.pipe && covers(pass, end.at);
+    if (!isOwnEnd && !areJoined(end, pass)) {
       join(end, pass);
     }
   }

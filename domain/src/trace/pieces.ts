@@ -32,15 +32,24 @@ export function wellsIn(piece: Piece): Cut[] {
 }
 
 function pieceAt(pieces: readonly Piece[], at: number): Piece {
-  const [first, second] = pieces.filter(piece => covers(piece, at));
-  return second && isGate(second) ? second : first;
+  const first = pieces.find(piece => covers(piece, at))!;
+  const { next } = first;
+  return next && covers(next, at) && isGate(next) ? next : first;
 }
 
 function divide(pipe: Pipe, stops: Stops): Piece[] {
   const pieces: Piece[] = [];
   const add = (from: number, to: number, cuts: Cut[]): void => {
     const previous = pieces[pieces.length - 1];
-    const piece = { pipe, from, to, cuts, joins: [], previous };
+    const piece = {
+      pipe,
+      from,
+      to,
+      cuts,
+      joins: [],
+      previous,
+      next: undefined,
+    };
     if (previous) {
       previous.next = piece;
     }
@@ -78,8 +87,11 @@ export class Division {
   constructor(private readonly stops: Stops) {}
 
   piecesOf(pipe: Pipe): Piece[] {
-    const pieces = this.divided.get(pipe) ?? divide(pipe, this.stops);
-    this.divided.set(pipe, pieces);
+    let pieces = this.divided.get(pipe);
+    if (!pieces) {
+      pieces = divide(pipe, this.stops);
+      this.divided.set(pipe, pieces);
+    }
     return pieces;
   }
 

@@ -21,7 +21,7 @@ interface Search {
 /** The places still to visit, giving first the one nearest to a target. */
 class Frontier {
   /** Nearest last. */
-  private readonly places: Vertex[] = [];
+  private readonly places: (Vertex & { metres: number })[] = [];
   private turn = 0;
   private nearest = Infinity;
   private fruitlessSteps = 0;
@@ -29,35 +29,36 @@ class Frontier {
   constructor(private readonly targets: readonly Xy[]) {}
 
   add({ pipe, at }: Place): void {
-    const place = { pipe, at, xy: xyAt(pipe, at) };
-    const metres = this.metresLeft(place);
+    const xy = xyAt(pipe, at);
+    const metres = this.metresLeft(xy);
     let [low, high] = [0, this.places.length];
     while (low < high) {
       const middle = Math.floor((low + high) / 2);
-      if (this.metresLeft(this.places[middle]) < metres) {
+      if (this.places[middle].metres < metres) {
         high = middle;
       } else {
         low = middle + 1;
       }
     }
-    this.places.splice(low, 0, place);
+    this.places.splice(low, 0, { pipe, at, xy, metres });
   }
 
   take(): Place | undefined {
-    if (++this.fruitlessSteps > PATIENCE) {
+    if (++this.fruitlessSteps > PATIENCE && this.targets.length > 1) {
       this.turn++;
       this.nearest = Infinity;
-      this.places.sort((a, b) => this.metresLeft(b) - this.metresLeft(a));
+      this.places.forEach(place => (place.metres = this.metresLeft(place.xy)));
+      this.places.sort((a, b) => b.metres - a.metres);
     }
     const place = this.places.pop();
-    if (place && this.metresLeft(place) < this.nearest) {
-      this.nearest = this.metresLeft(place);
+    if (place && place.metres < this.nearest) {
+      this.nearest = place.metres;
       this.fruitlessSteps = 0;
     }
     return place;
   }
 
-  private metresLeft({ xy }: Vertex): number {
+  private metresLeft(xy: Xy): number {
     return distance(xy, this.targets[this.turn % this.targets.length] ?? xy);
   }
 }
@@ -77,13 +78,21 @@ export async function search(
     [...targets].sort((a, b) => distance(a, origin) - distance(b, origin)),
   );
   const reached = new Set<Piece>();
+  const isWanted = (piece: Piece): boolean =>
+    !reached.has(piece) && mayEnter(piece);
+  // A pipe cannot be divided into pieces until it is complete.
+  const isSpent = (place: Place): boolean =>
+    survey.isComplete(place.pipe) && !isWanted(division.pieceAt(place));
   frontier.add(middleOf(start));
   for (let place = frontier.take(); place; place = frontier.take()) {
+    if (isSpent(place)) {
+      continue;
+    }
     if (!(await survey.extendAlong([place.pipe]))) {
       return undefined;
     }
     const piece = division.pieceAt(place);
-    if (reached.has(piece) || !mayEnter(piece)) {
+    if (!isWanted(piece)) {
       continue;
     }
     reached.add(piece);
@@ -91,11 +100,15 @@ export async function search(
       return { found: true, reached };
     }
     for (const beside of [piece.previous, piece.next]) {
-      if (beside && mayEnter(beside)) {
+      if (beside && isWanted(beside)) {
         frontier.add(middleOf(beside));
       }
     }
-    piece.joins.forEach(({ other }) => frontier.add(other));
+    for (const { other } of piece.joins) {
+      if (!isSpent(other)) {
+        frontier.add(other);
+      }
+    }
   }
   return { found: false, reached };
 }

@@ -9,6 +9,8 @@ const { squareMetres } = traceLimits;
 /** Everything this close to a surveyed pipe is known, which is as far as a doubt looks. */
 export const MARGIN_METRES = 10;
 const REACH_METRES = squareMetres / 2 + MARGIN_METRES;
+/** More than go round the earth. */
+const SQUARES_A_COLUMN = 2 ** 18;
 
 /** An end or an asset belongs to one square. Segments reach a margin beyond it. */
 export interface Square<A> {
@@ -22,8 +24,8 @@ function squareNumber(metres: number): number {
   return Math.floor(metres / squareMetres + 0.5);
 }
 
-export function keyOf([x, y]: Xy): string {
-  return `${squareNumber(x)},${squareNumber(y)}`;
+export function keyOf([x, y]: Xy): number {
+  return squareNumber(x) * SQUARES_A_COLUMN + squareNumber(y);
 }
 
 /** A point in each square that the pipe comes within the margin of, many of them repeated. */

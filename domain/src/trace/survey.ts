@@ -32,7 +32,7 @@ interface Block<A> {
 /** The part of the network that a trace has read so far, with its connections worked out. */
 export class Survey<A extends TraceAsset> {
   readonly plane: Plane;
-  readonly squares = new Map<string, Square<A>>();
+  readonly squares = new Map<number, Square<A>>();
   /** Every asset read, with where it stands on pipes. */
   readonly assets = new Map<string, { asset: A; on: Pass[] }>();
   private readonly pipes = new Map<string, Pipe>();
@@ -59,17 +59,23 @@ export class Survey<A extends TraceAsset> {
     );
   }
 
+  isComplete(pipe: Pipe): boolean {
+    return this.surveyed.has(pipe);
+  }
+
   /** Completes every pipe that joins one of these pieces. */
   extendAround(pieces: readonly { joins: Join[] }[]): Promise<boolean> {
-    return this.extendAlong(
-      pieces.flatMap(({ joins }) => joins.map(({ other }) => other.pipe)),
-    );
+    const pipes: Pipe[] = [];
+    for (const { joins } of pieces) {
+      joins.forEach(({ other }) => pipes.push(other.pipe));
+    }
+    return this.extendAlong(pipes);
   }
 
   /** Completes the cuts, wells and joins of these pipes. False if they cross too many squares. */
   async extendAlong(pipes: Iterable<Pipe>): Promise<boolean> {
     await this.step();
-    const wanted = new Map<string, Xy>();
+    const wanted = new Map<number, Xy>();
     for (const pipe of pipes) {
       if (this.surveyed.has(pipe)) {
         continue;
@@ -85,7 +91,9 @@ export class Survey<A extends TraceAsset> {
         }
       }
     }
-    await Promise.all([...wanted.values()].map(place => this.read(place)));
+    if (wanted.size > 0) {
+      await Promise.all([...wanted.values()].map(place => this.read(place)));
+    }
     return true;
   }
 
@@ -112,8 +120,9 @@ export class Survey<A extends TraceAsset> {
   private async read(place: Xy): Promise<Square<A>> {
     const side = this.squares.size < WIDE_SURVEY_SQUARES ? 1 : BLOCK_SIDE;
     const bbox = blockAround(place, side, this.plane);
-    const block = this.blocks.get(String(bbox)) ?? this.readBlock(bbox);
-    this.blocks.set(String(bbox), block);
+    const name = String(bbox);
+    const block = this.blocks.get(name) ?? this.readBlock(bbox);
+    this.blocks.set(name, block);
     const { pipes, assets } = await block;
     const square = squareFrom(place, pipes, assets);
     square.ends.forEach(end => joinEnd(end, square.segments));

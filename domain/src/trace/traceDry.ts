@@ -29,7 +29,8 @@ export async function traceDry(
   network: SuppliedNetwork<TraceAsset>,
   request: DryRequest,
 ): Promise<DryTrace> {
-  const isolated = await isolate(network, request);
+  const assetsIn = network.bareAssetsIn ?? network.assetsIn;
+  const isolated = await isolate({ ...network, assetsIn }, request);
   if (isolated.outcome !== 'traced') {
     return isolated;
   }

@@ -48,6 +48,8 @@ export interface SuppliedNetwork<
 > extends NetworkSource<A> {
   /** A point of each inlet line and each well that is not stopped, leaving out the retired. */
   sources(): Promise<readonly Point[]>;
+  /** A cheaper `assetsIn`, for work that shows no asset. */
+  bareAssetsIn?(bbox: Bbox): Promise<readonly TraceAsset[]>;
 }
 
 export interface TraceRequest {
