@@ -39,6 +39,7 @@ jest.setTimeout(60_000);
     test.each([
       'cpg-88596.zip',
       'table-in-description.kml',
+      'unzipped',
       'unzipped/valves.shp',
       'valves.esri.json',
       'valves.gdb.zip',

@@ -1,5 +1,5 @@
 import { createWriteStream } from 'node:fs';
-import { mkdir, readdir } from 'node:fs/promises';
+import { mkdir, readdir, stat } from 'node:fs/promises';
 import { basename, dirname, join, parse } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { importLimits } from '../options';
@@ -37,11 +37,23 @@ export function datasetsAmong(parts: readonly Part[]): Dataset[] {
   });
 }
 
-/** The file with those that belong beside it, or the files in a geodatabase's folder. */
+async function partsInFolder(folder: string): Promise<Part[]> {
+  return Promise.all(
+    (await readdir(folder))
+      .filter(file => gdalFormats.some(({ parts }) => parts.test(file)))
+      .map(file => partAt(join(folder, file))),
+  );
+}
+
+/** The file with those that belong beside it, or the files of the datasets in a folder. */
 export async function partsOnDisk(path: string): Promise<Part[]> {
+  const isGeodatabase = /\.gdb$/i.test(path);
+  if (!isGeodatabase && (await stat(path)).isDirectory()) {
+    return partsInFolder(path);
+  }
   const { dir, name, ext } = parse(path);
   const format = gdalFormats.find(one => one.extension === ext.toLowerCase());
-  const names = /\.gdb$/i.test(path)
+  const names = isGeodatabase
     ? (await readdir(path)).map(file => `${basename(path)}/${file}`)
     : await readdir(dir);
   const isOwn = (file: string): boolean =>

@@ -1,4 +1,4 @@
-import { realpath } from 'node:fs/promises';
+import { realpath, stat } from 'node:fs/promises';
 import { extname } from 'node:path';
 import { readGisArchive, readGisFile } from '../gdal/readDataset';
 import { readCsv } from './csv';
@@ -34,7 +34,9 @@ export async function readSource(
   options: ReadOptions,
   readersByExtension = allReaders,
 ): Promise<Source> {
-  const read = readersByExtension[extname(path).toLowerCase()];
+  // A folder is searched for datasets, as a shapefile's neighbours are.
+  const ending = (await stat(path)).isDirectory() ? '.shp' : extname(path);
+  const read = readersByExtension[ending.toLowerCase()];
   if (!read) {
     throw new Error(
       `The name of the file must end in ${Object.keys(readersByExtension).join(', ')}. Save it again in one of those formats.`,
