@@ -22,7 +22,8 @@ function convert(
   source: object,
   direction: keyof Codec,
 ): unknown {
-  const converted: Record<string, unknown> = { ...source };
+  // V8 is slow to add a column to a copy that was made by spreading.
+  const converted = Object.assign({}, source) as Record<string, unknown>;
   const { codecs } = collectionEntry(collection);
   for (const field in codecs) {
     converted[field] = codecs[field][direction](converted[field] as Cell);

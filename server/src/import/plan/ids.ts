@@ -1,16 +1,18 @@
 import { hash } from 'node:crypto';
 import type { Reader } from '../../store/types';
 import type { ImportedRow } from '../../store/importedRow';
+import { remembering } from '../rows/words';
 
 type Unnamed = Pick<ImportedRow, 'type' | 'key' | 'code'> & { id?: string };
 
 const LAST_NUMBER = /\d{0,8}$/;
+const stemHash = remembering(stem => hash('sha1', stem));
 
 /** Numbered names give rising ids. Those sit together in every index, where random ones would rewrite all of its pages. */
 function idOf({ type, code, key }: Unnamed, attempt: number): string {
   const name = `${attempt} ${type} ${code ? `code ${code}` : `key ${key}`}`;
   const stemLength = name.search(LAST_NUMBER);
-  const stem = hash('sha1', name.slice(0, stemLength));
+  const stem = stemHash(name.slice(0, stemLength));
   const number = Number(name.slice(stemLength)).toString(16).padStart(7, '0');
   const whole = hash('sha1', name);
   return `${stem.slice(0, 8)}-${number.slice(0, 4)}-5${number.slice(4)}-8${whole.slice(0, 3)}-${whole.slice(3, 15)}`;
