@@ -53,12 +53,26 @@ describe('after a manager has corrected a valve', () => {
     expect(outcomes(await city.import('a.csv', newer))).toContain(
       'V-0 position clash',
     );
-    await city.import('a.csv', newer, { overwrite: true });
+    expect(
+      outcomes(await city.import('a.csv', newer, { overwrite: true })),
+    ).toContain('V-0 position overwritten');
     expect(await first()).toMatchObject({
       ...CORRECTION,
       lat: 31.94,
       lng: 35.91,
     });
+  });
+
+  test('an edited export undoes the correction, but only with --overwrite', async () => {
+    const undone = (await city.export('assets', 'csv')).replace(
+      '31.9501,35.9101',
+      '31.95,35.91',
+    );
+    expect(outcomes(await city.import('b.csv', undone))).toEqual([
+      'V-0 position clash',
+    ]);
+    await city.import('b.csv', undone, { overwrite: true });
+    expect(await first()).toMatchObject({ kind: 'air', lat: 31.95 });
   });
 
   test('once the file has caught up, its next change is taken', async () => {
@@ -121,6 +135,30 @@ describe('after a manager has corrected a valve', () => {
     ];
     expect(pick(runs, 'absent')).toEqual([[[]], [[]]]);
   });
+});
+
+test('corrections made in an export outlast the same GIS file, and can be corrected again', async () => {
+  const city = await emptyCity();
+  await city.import('a.csv', FILE);
+  const exported = await city.export('assets', 'csv');
+  for (const [name, lat, material] of [
+    ['Souk', 31.97, 'brass'],
+    ['Bazaar', 31.98, 'steel'],
+    ['Market', 31.95, 'iron'],
+  ]) {
+    await city.import(
+      'b.csv',
+      exported
+        .replace('Market,north,31.95', `${name},north,${lat}`)
+        .replace('iron', material),
+    );
+    await city.import('a.csv', FILE);
+    expect((await city.assets())[0]).toMatchObject({
+      name,
+      lat,
+      attributes: { material },
+    });
+  }
 });
 
 test("a crew's work finds its valve when the file is imported again after a restore", async () => {

@@ -68,7 +68,7 @@ function describeDifference({
   if (field === 'retired') {
     return subject;
   }
-  return outcome === 'changed'
+  return outcome === 'changed' || outcome === 'overwritten'
     ? `${subject} from ${shown(held)} to ${shown(offered)}`
     : `${subject} is ${shown(held)} in the app and ${shown(offered)} in the file`;
 }
@@ -96,7 +96,13 @@ export function describeSummary(
     ...section('Would add:', options.dryRun ? inLines(summary.additions) : []),
     ...section('Would change:', differing('changed')),
     ...section(
-      'Changed in the app since the last import, and kept:',
+      'Set in the app, and replaced under --overwrite:',
+      differing('overwritten'),
+    ),
+    ...section(
+      options.overwrite
+        ? 'Changed in the app only, and kept. --overwrite takes only what the file has changed:'
+        : 'Changed in the app since the last import, and kept:',
       differing('corrected'),
     ),
     ...section(

@@ -3,8 +3,11 @@ import type { InvalidRow } from './problems';
 
 /** One field in which a file and a record disagree. */
 export interface Difference {
-  /** `changed` takes the file's value. The app's stands if only the app has changed it (`corrected`), or both have (`clash`). */
-  outcome: 'changed' | 'corrected' | 'clash';
+  /**
+   * `changed` takes the file's value, and `overwritten` takes it in place of one set in the app.
+   * The app's stands if only the app has changed it (`corrected`), or both have (`clash`).
+   */
+  outcome: 'changed' | 'overwritten' | 'corrected' | 'clash';
   row?: number;
   code: string;
   field: string;

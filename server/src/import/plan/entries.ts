@@ -92,7 +92,7 @@ export function planStanding(
     });
   }
   const key = entry.key ?? imported?.key ?? null;
-  const code = (isExport ? changes.code : entry.code) ?? imported?.code ?? null;
+  const code = (isExport ? null : entry.code) ?? imported?.code ?? null;
   const isNoted = imported
     ? key === imported.key &&
       code === imported.code &&

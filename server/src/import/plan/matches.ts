@@ -16,8 +16,8 @@ export interface Match {
   /** None for a record that only the app has touched. */
   imported?: ImportedRow;
   brought: Fields;
-  /** The fields that were set after the record was created. */
-  editedFields: string[];
+  /** Who last set each field that was set after the record was created. */
+  stamps: Partial<Record<string, { userId: string }>>;
 }
 
 /** How far a row may lie from the record that it is only presumed to be. */
@@ -101,7 +101,7 @@ async function candidatesFor(
     record,
     imported: importedById.get(record.id),
     brought: broughtBy(importedById.get(record.id)),
-    editedFields: Object.keys(JSON.parse(stampsById.get(record.id) ?? '{}')),
+    stamps: JSON.parse(stampsById.get(record.id) ?? '{}'),
   }));
 }
 

@@ -1,4 +1,4 @@
-import { metresBetween } from '@waterops/domain';
+import { metresBetween, SYSTEM_USER_ID } from '@waterops/domain';
 import type { Point } from '@waterops/domain';
 import { tidyText } from '../readers/source';
 import type { Fields } from '../rows/interpret';
@@ -20,7 +20,7 @@ const PLAIN_FIELDS = [
 
 export interface MergeRules {
   overwrite?: boolean;
-  /** An export only repeats the app's values, so they must not pass for what the GIS has. */
+  /** An export holds the app's values and corrections to them, which must not pass for what the GIS has. */
   isExport: boolean;
   /** The zone was worked out from the file's position. */
   isZoneDerived: boolean;
@@ -55,13 +55,32 @@ function isSame(one: unknown, other: unknown): boolean {
   );
 }
 
+/** The record's own fields that hold a compared one. */
+function partsOf(field: string): string[] {
+  return field === 'position' ? ['lat', 'lng', 'points'] : field.split('.', 1);
+}
+
+function outcomeOf(
+  isFilesOwn: boolean,
+  isAppsOwn: boolean,
+  { overwrite }: MergeRules,
+): Difference['outcome'] {
+  if (!isFilesOwn) {
+    return 'corrected';
+  }
+  if (!isAppsOwn) {
+    return 'changed';
+  }
+  return overwrite ? 'overwritten' : 'clash';
+}
+
 /**
  * A field changes only if the file's value differs from what the last import brought.
  * If the app has changed it too, the app's value stands, and the clash is reported until it is settled.
  */
 export function mergeRow(
   file: Fields,
-  { record, brought: before, editedFields }: Match,
+  { record, brought: before, stamps }: Match,
   rules: MergeRules,
 ): Merged {
   const app: Fields = record;
@@ -76,6 +95,16 @@ export function mergeRow(
     before.code,
   ];
 
+  function isAppsOwn(field: string, held: unknown, last: unknown): boolean {
+    const authors = partsOf(field).flatMap(part => stamps[part]?.userId ?? []);
+    if (rules.isExport && authors.length > 0) {
+      return !isSame(held, last) && authors.some(id => id !== SYSTEM_USER_ID);
+    }
+    return last === undefined
+      ? field in stamps || !defaults.includes(held)
+      : !isSame(held, last);
+  }
+
   /** `put` copies the field from one set of fields into another. Returns whether the file's value now holds. */
   function settle(
     field: string,
@@ -87,23 +116,19 @@ export function mergeRow(
       return true;
     }
     if (isSame(offered, held)) {
-      if (!rules.isExport) {
-        put(brought, app);
-      }
+      put(brought, app);
       return true;
     }
-    const isAppsOwn =
-      last === undefined
-        ? editedFields.includes(field) || !defaults.includes(held)
-        : !isSame(held, last);
-    const clash = isAppsOwn && !rules.overwrite ? 'clash' : 'changed';
-    const outcome = isSame(offered, last) ? 'corrected' : clash;
+    // An export began with the app's value, so even the GIS's old one is a change there.
+    const isFilesOwn = rules.isExport || !isSame(offered, last);
+    const outcome = outcomeOf(isFilesOwn, isAppsOwn(field, held, last), rules);
     differences.push({ outcome, code: record.code, field, held, offered });
-    if (outcome === 'changed') {
+    const isTaken = outcome === 'changed' || outcome === 'overwritten';
+    if (isTaken) {
       put(changes, file);
       put(brought, file);
     }
-    return outcome === 'changed';
+    return isTaken;
   }
 
   const settleField = (field: keyof Fields): boolean =>
@@ -140,5 +165,5 @@ export function mergeRow(
       },
     );
   }
-  return { changes, brought, differences };
+  return { changes, brought: rules.isExport ? before : brought, differences };
 }
