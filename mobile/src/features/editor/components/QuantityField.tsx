@@ -2,7 +2,11 @@ import { parseDiameter, parseTurns } from '@waterops/domain';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from '../../../i18n';
-import { Chip, FormTextField, WrapRow } from '../../../shared/components';
+import {
+  ButtonRow,
+  FormTextField,
+  PushButton,
+} from '../../../shared/components';
 import type { Fields } from '../hooks/useAssetForm';
 
 const parsers = { diameterMm: parseDiameter, turns: parseTurns };
@@ -33,19 +37,19 @@ export function QuantityField({
         {...(isAmbiguous && { error: t('editor.fitting.ambiguous') })}
       />
       {isAmbiguous && (
-        <WrapRow>
+        <ButtonRow>
           {reading.candidates.map(String).map(candidate => (
-            <Chip
+            <PushButton
               key={candidate}
-              role="button"
+              grow
+              variant="tinted"
               label={candidate}
-              selected={false}
               onPress={() =>
                 setValue(name, candidate, { shouldValidate: true })
               }
             />
           ))}
-        </WrapRow>
+        </ButtonRow>
       )}
     </>
   );
