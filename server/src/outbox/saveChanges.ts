@@ -71,6 +71,9 @@ async function saveCollection(
       { seq: writer.nextSeq(collection) },
       stamps && { stamps: JSON.stringify(stamps.get(record.id) ?? {}) },
       recent && { recent: Number(reachesDevices(collection, record)) },
+      collection === 'commands' && {
+        zoneId: ledger.assets.get(String(record.assetId))?.zoneId ?? null,
+      },
       Array.isArray(record.points) && lineExtent(record.points),
     ),
   );
