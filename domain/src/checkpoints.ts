@@ -11,20 +11,31 @@ export interface Checkpoint {
    * changed later, so even an early one is right only in the history it was read from.
    */
   reached?: number;
+  /** The pages up to this number leave history out. */
+  horizon?: number;
 }
 
 export function writeCheckpoint({
   mark,
   seq,
   reached = seq,
+  horizon = 0,
 }: Checkpoint): string {
+  if (reached < horizon) {
+    return `${mark}.${seq}.${reached}.${horizon}`;
+  }
   return reached === seq ? `${mark}.${seq}` : `${mark}.${seq}.${reached}`;
 }
 
-export function readCheckpoint(text: string): Checkpoint | undefined {
-  const [, mark, seq, reached = seq] =
-    /^([\w-]+)\.(\d{1,15})(?:\.(\d{1,15}))?$/.exec(text) ?? [];
-  return mark && Number(reached) <= Number(seq)
-    ? { mark, seq: Number(seq), reached: Number(reached) }
+export function readCheckpoint(text: string): Required<Checkpoint> | undefined {
+  const [, mark, seq, reached = seq, horizon = 0] =
+    /^([\w-]+)\.(\d{1,15})(?:\.(\d{1,15}))?(?:\.(\d{1,15}))?$/.exec(text) ?? [];
+  return mark && Math.max(Number(reached), Number(horizon)) <= Number(seq)
+    ? {
+        mark,
+        seq: Number(seq),
+        reached: Number(reached),
+        horizon: Number(horizon),
+      }
     : undefined;
 }

@@ -2,8 +2,11 @@ import { z } from 'zod';
 import type { Cell } from './codecs';
 import { byCollection, collectionEntry, collections } from './collections';
 import type { RecordSet, RowEvent } from './collections';
+import { packedRowsSchema, unpackRows } from './packedRows';
 import { commandSchema, refusals, rejectReasons, userSchema } from './records';
 import { inOwnTerms } from './releases/foreignRows';
+
+export { packRows } from './packedRows';
 
 export const problemSchema = z.object({
   code: z.string(),
@@ -50,6 +53,10 @@ const pageHeaderSchema = z.object({
     .string()
     .optional()
     .describe("The id of the server's vocabulary, which changes with it."),
+  deferred: z
+    .array(z.string())
+    .optional()
+    .describe('The collections whose history this page leaves out.'),
 });
 
 export const syncPageSchema = pageHeaderSchema.extend(recordSetSchema.shape);
@@ -60,10 +67,19 @@ const denseTableSchema = z.object({
   rows: z.custom<Cell[][]>(Array.isArray),
 });
 
+const packableTableSchema = denseTableSchema
+  .extend({
+    packed: packedRowsSchema.optional().describe('In place of `rows`.'),
+  })
+  .overwrite(({ fields, rows, packed }) => ({
+    fields,
+    rows: packed ? unpackRows(packed) : rows,
+  }));
+
 /** What `encoding=dense` asks for: rows of stored values in place of records. */
 const denseTablesSchema = z.object(
   byCollection(name =>
-    denseTableSchema
+    packableTableSchema
       .overwrite(table => inOwnTerms(name, table))
       .default({ fields: [], rows: [] }),
   ),

@@ -1,11 +1,15 @@
 import { readCheckpoint, writeCheckpoint } from '@waterops/domain';
+import type { Checkpoint } from '@waterops/domain';
 import type { Counter, Reader } from './types';
+
+/** Where a run of pages stands. */
+export type Place = Pick<Required<Checkpoint>, 'reached' | 'horizon'>;
 
 export function latestCheckpoint(
   { head, mark }: Counter,
-  reached = head,
+  place?: Place,
 ): string {
-  return writeCheckpoint({ mark, seq: head, reached });
+  return writeCheckpoint({ mark, seq: head, ...place });
 }
 
 async function markAt({ db }: Reader, seq: number): Promise<string | null> {
@@ -19,14 +23,14 @@ async function markAt({ db }: Reader, seq: number): Promise<string | null> {
   return commit?.mark ?? null;
 }
 
-/** How far a cursor has reached, or none if it is from another database or from a history that this one has lost. */
+/** Where a cursor stands, or nowhere if it is from another database or from a history that this one has lost. */
 export async function placeOf(
   reader: Reader,
   checkpoint: string,
-): Promise<number | undefined> {
+): Promise<Place | undefined> {
   const point = readCheckpoint(checkpoint);
   return point && point.mark === (await markAt(reader, point.seq))
-    ? point.reached
+    ? point
     : undefined;
 }
 

@@ -6,11 +6,13 @@ import { changedSince } from '../store/counter';
 import { fromCollection } from '../store/records';
 import type { CollectionQuery } from '../store/records';
 import type { Counter, Reader } from '../store/types';
+import { openWork } from './openWork';
 
 /** A stretch of the change counter: above `after`, up to and including `through`. */
 export interface Span {
   after: number;
   through: number;
+  withoutHistory?: boolean;
 }
 
 const PAGE_TEXT_BYTES = 2 * 1024 * 1024;
@@ -37,7 +39,9 @@ export function syncedRows(
   collection: Collection,
   span: Span,
 ): CollectionQuery {
-  const rows = within(fromCollection(reader, collection), span);
+  const all = within(fromCollection(reader, collection), span);
+  const isOpen = span.withoutHistory && openWork[collection];
+  const rows = isOpen ? all.where(isOpen) : all;
   // A literal, because a partial index does not serve a bound value.
   return collectionEntry(collection).recent
     ? rows.where('recent', '=', sql.lit(1))

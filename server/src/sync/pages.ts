@@ -1,13 +1,18 @@
-import { collections, fieldsOf } from '@waterops/domain';
+import { collections, fieldsOf, packRows } from '@waterops/domain';
 import type { Collection, SyncPage } from '@waterops/domain';
 import { hasLost, latestCheckpoint, placeOf } from '../store/checkpoints';
+import type { Place } from '../store/checkpoints';
 import { readCounter } from '../store/counter';
 import { recordsOf } from '../store/records';
 import type { CollectionQuery } from '../store/records';
 import type { Reader, Store } from '../store/types';
 import { collectionsChanged, nextSpan, syncedRows } from './changes';
+import { openWork } from './openWork';
 import { RecentRows } from './recentRows';
 import { spokenVocabulary } from './vocabulary';
+
+/** Shorter rows than these fit in a packet or two as they are. */
+const WORTH_PACKING_CHARACTERS = 8_000;
 
 interface Encoding {
   defaultRows: number;
@@ -17,7 +22,7 @@ interface Encoding {
     name: Collection,
     query: CollectionQuery,
   ): Promise<string>;
-  table(name: Collection, rows: string): string;
+  table(name: Collection, rows: string, request: PageRequest): string;
 }
 
 const encodings = {
@@ -38,8 +43,16 @@ const encodings = {
       );
       return String(text);
     },
-    table: (name, rows) =>
-      `{"fields":${JSON.stringify(fieldsOf(name))},"rows":${rows}}`,
+    table(name, rows, { packed }) {
+      const fields = fieldsOf(name);
+      return packed && rows.length >= WORTH_PACKING_CHARACTERS
+        ? JSON.stringify({
+            fields,
+            rows: [],
+            packed: packRows(name, JSON.parse(rows)),
+          })
+        : `{"fields":${JSON.stringify(fields)},"rows":${rows}}`;
+    },
   },
 } satisfies Record<string, Encoding>;
 
@@ -47,21 +60,25 @@ type Personal = Pick<SyncPage, 'me' | 'serverTime'>;
 
 export interface PageRequest {
   since?: string;
+  until?: string;
   seen?: string | null;
   only?: string;
   encoding: keyof typeof encodings;
   limit?: number;
+  packed?: boolean;
+  deferHistory?: boolean;
 }
 
 /** None if the caller holds anything that this database does not. */
 async function startOf(
   reader: Reader,
   { since, seen }: PageRequest,
-): Promise<number | undefined> {
+  beginning: Place,
+): Promise<Place | undefined> {
   if (await hasLost(reader, seen)) {
     return undefined;
   }
-  return since ? placeOf(reader, since) : 0;
+  return since ? placeOf(reader, since) : beginning;
 }
 
 async function pageMembers(
@@ -71,21 +88,34 @@ async function pageMembers(
 ): Promise<string[]> {
   const encoding: Encoding = encodings[request.encoding];
   const counter = await readCounter(reader);
-  const place = await startOf(reader, request);
   const limit = request.limit ?? encoding.defaultRows;
-  const rest = { after: place ?? 0, through: counter.head };
-  const names = collectionsChanged(counter, rest.after).filter(
+  // The horizon is fixed at the first page, so work that ends during the sync is seen to end.
+  const beginning = {
+    reached: 0,
+    horizon: request.deferHistory ? counter.head - limit : 0,
+  };
+  const place = await startOf(reader, request, beginning);
+  const { reached: after, horizon } = place ?? beginning;
+  const withoutHistory = after < horizon;
+  const end =
+    (await placeOf(reader, request.until ?? ''))?.reached ?? counter.head;
+  const through = withoutHistory ? horizon : Math.max(after, end);
+  const rest = { after, through, withoutHistory };
+  const names = collectionsChanged(counter, after).filter(
     name => request.only?.split(',').includes(name) ?? true,
   );
   const span = await nextSpan(reader, names, rest, limit);
 
-  const hasMore = span.through < counter.head;
+  const hasMore = span.through < end;
   const header: Omit<SyncPage, Collection | keyof Personal> = {
-    cursor: latestCheckpoint(counter, span.through),
+    cursor: latestCheckpoint(counter, { reached: span.through, horizon }),
     hasMore,
     reset: place === undefined,
-    progress: hasMore ? span.through / counter.head : 1,
+    progress: hasMore ? span.through / end : 1,
     speaks: spokenVocabulary.id,
+    deferred: withoutHistory
+      ? names.filter(name => name in openWork)
+      : undefined,
   };
   const members = [JSON.stringify(header).slice(1, -1)];
   const rowsOf = (name: Collection): Promise<string> =>
@@ -98,7 +128,7 @@ async function pageMembers(
         );
   for (const name of collections) {
     const rows = names.includes(name) ? await rowsOf(name) : '[]';
-    members.push(`"${name}":${encoding.table(name, rows)}`);
+    members.push(`"${name}":${encoding.table(name, rows, request)}`);
   }
   return members;
 }

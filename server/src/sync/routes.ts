@@ -17,6 +17,11 @@ import { spokenVocabulary } from './vocabulary';
 
 const querySchema = z.object({
   since: z.string().optional().describe("The last page's cursor."),
+  until: z
+    .string()
+    .max(100)
+    .optional()
+    .describe('A cursor at which the pages are to end.'),
   seen: seenSchema,
   only: z
     .string()
@@ -31,6 +36,16 @@ const querySchema = z.object({
     .max(20_000)
     .optional()
     .describe('The most rows that the page may hold.'),
+  packed: z
+    .stringbool()
+    .optional()
+    .describe('Lets a dense page give its long tables by column.'),
+  deferHistory: z
+    .stringbool()
+    .optional()
+    .describe(
+      'Lets a sync from the beginning leave history out. Read the `deferred` collections afterwards, with `only`.',
+    ),
 });
 
 const response = { 200: z.union([syncPageSchema, densePageSchema]) };
@@ -38,7 +53,8 @@ const response = { 200: z.union([syncPageSchema, densePageSchema]) };
 export const syncRoutes: Routes = async (app, { store, clock }) => {
   const readBeginning = createPageReader(store);
   const gzipPage = createSharedPages(store, readBeginning, {
-    pack: gzipBeginning,
+    // A whole network is worth more effort than the few changes that every device asks for all day.
+    pack: (text, { packed }) => gzipBeginning(text, packed ? 4 : 1),
     keptPages: 64,
   });
   const plainPage = createSharedPages(store, readBeginning, {

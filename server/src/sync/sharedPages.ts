@@ -9,7 +9,7 @@ import type { PageReader, PageRequest } from './pages';
 export type SharedPage = (ending: string) => [shared: Buffer, own: Buffer];
 
 interface Packing {
-  pack(beginning: string): Promise<SharedPage>;
+  pack(beginning: string, request: PageRequest): Promise<SharedPage>;
   keptPages: number;
 }
 
@@ -38,7 +38,11 @@ export function createSharedPages(
     const key = JSON.stringify([mark, head, { ...request, seen }]);
     let page = pages.get(key);
     if (!page) {
-      page = inTurn(() => nextTurn(request).then(readBeginning).then(pack));
+      page = inTurn(() =>
+        nextTurn(request)
+          .then(readBeginning)
+          .then(text => pack(text, request)),
+      );
       page.catch(() => pages.delete(key));
       pages.set(key, page);
     }

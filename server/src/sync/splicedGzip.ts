@@ -3,14 +3,16 @@ import { constants, crc32, deflateRaw, deflateRawSync } from 'node:zlib';
 import type { SharedPage } from './sharedPages';
 
 const GZIP_HEADER = Buffer.from([0x1f, 0x8b, 8, 0, 0, 0, 0, 0, 0, 0xff]);
-const level = constants.Z_BEST_SPEED;
 
 /**
  * Compresses a long beginning once, for many answers that differ only in their
  * last few bytes. A flushed deflate stream can be continued by another; two
  * whole gzip members would be simpler, but browsers read only the first.
  */
-export async function gzipBeginning(text: string): Promise<SharedPage> {
+export async function gzipBeginning(
+  text: string,
+  level: number,
+): Promise<SharedPage> {
   const beginning = Buffer.from(text);
   const { length } = beginning;
   const checksum = crc32(beginning);

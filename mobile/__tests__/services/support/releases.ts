@@ -38,7 +38,7 @@ export function ageServer(link, isOld) {
 /** Leaves a stopped device's rows as an upgrade from the first release finds them. */
 export async function forgetNewerFields({ disk }) {
   const statements = [
-    "DELETE FROM meta WHERE key IN ('vocabulary', 'heldTerms', 'refill')",
+    "DELETE FROM meta WHERE key IN ('vocabulary', 'heldTerms')",
   ];
   for (const name of collections) {
     const columns = await disk.query(`PRAGMA table_info(${name})`);

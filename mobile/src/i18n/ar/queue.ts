@@ -18,6 +18,7 @@ export const queue = {
     upgrade_app: 'حدّث التطبيق',
     upgrade_server: 'الخادم يحتاج إلى تحديث',
     firstSync: 'تجري مزامنة الشبكة: {{percent}}٪',
+    refill: 'يجري تحميل السجلات الأقدم: {{percent}}٪',
     queued_zero: 'لا شيء في الانتظار',
     queued_one: 'إجراء واحد في الانتظار',
     queued_two: 'إجراءان في الانتظار',

@@ -18,6 +18,7 @@ export const queue = {
     upgrade_app: 'Upgrade the app',
     upgrade_server: 'The server needs an upgrade',
     firstSync: 'Syncing the network: {{percent}}%',
+    refill: 'Loading older records: {{percent}}%',
     queued_one: '{{count}} queued',
     queued_other: '{{count}} queued',
     errors_one: '{{count}} sync error',

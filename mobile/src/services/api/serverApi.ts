@@ -29,9 +29,12 @@ interface Envelope {
 
 export interface PageQuery {
   since: string | null;
+  until?: string | null;
   seen?: string | null;
   only?: string;
   limit: number;
+  packed?: boolean;
+  deferHistory?: boolean;
 }
 
 /** The calls that need a sign-in. */

@@ -63,7 +63,10 @@ async function copyTable(
         [rowid + 1, limit],
       )
       .catch(() => null);
-  let [after, limit, isWhole] = [0, 1, true];
+  // History that a sync brought late has rowids of 0 and below.
+  const lowest = await read(-LAST_ROWID, 1);
+  let after = Math.min(lowest?.[0]?.rowid ?? 1, 1) - 1;
+  let [limit, isWhole] = [1, lowest !== null];
   while (after < LAST_ROWID) {
     const rows = await read(after, limit);
     const last = rows?.at(-1);

@@ -1,5 +1,6 @@
 import { createAction, createSelector, createSlice } from '@reduxjs/toolkit';
 import type { PayloadAction } from '@reduxjs/toolkit';
+import type { Collection } from '@waterops/domain';
 import type { FailureKind, Mismatch } from '../api/failure';
 import { sessionEnded } from './sessionSlice';
 
@@ -12,15 +13,23 @@ export interface QueueCounts {
   unacknowledged: number;
 }
 
+/** A second pass over some collections, for what the first pass dropped or was not sent. */
+export interface Refill {
+  collections: Collection[];
+  cursor: string | null;
+  progress: number;
+}
+
 /** How far this device has followed the server's changes. */
 export interface Position {
   cursor: string | null;
   /** The latest checkpoint that an answer or event brought, which can be past the cursor. */
   seen?: string;
-  /** Whether it holds the whole network. False again after a reset. */
+  /** Whether it holds the whole network and the open work. False again after a reset. */
   complete: boolean;
   progress: number;
   lastSyncAt: string | null;
+  refill?: Refill;
 }
 
 export type PullOutcome = 'succeeded' | 'storage' | FailureKind;
@@ -50,6 +59,8 @@ export interface Connection extends QueueCounts {
   mismatch: Mismatch | null;
   /** From 0 to 1 until the device holds the whole network, and then null. */
   firstSyncProgress: number | null;
+  /** From 0 to 1 while older records are still to come, and otherwise null. */
+  refillProgress: number | null;
   lastSyncAt: string | null;
   errors: number;
   storageFault: boolean;
@@ -92,6 +103,7 @@ function describe(state: SyncState): Connection {
         ? lastPull
         : null,
     firstSyncProgress: position.complete ? null : position.progress,
+    refillProgress: position.refill?.progress ?? null,
     lastSyncAt: position.lastSyncAt,
     errors: counts.failed + counts.rejected,
     storageFault,

@@ -7,13 +7,18 @@ import type {
 } from '@waterops/domain';
 import { insertRows, layoutOf, updateRow } from '../database/rowWrites';
 import type { NamedCells } from '../database/rowWrites';
-import { forList, LIST, queryList } from '../database/statements';
+import {
+  forList,
+  LIST,
+  MAX_VARIABLES,
+  queryList,
+} from '../database/statements';
 import type { Statement } from '../database/types';
 import { tablesChanged } from '../state/localApi';
 import type { Transaction } from '../state/types';
 
-/** Which stored rows give way: only older ones, or also those that the arriving row repeats. */
-type Replacing = 'older' | 'same';
+/** Changes replace only older rows. The other two also replace those that they repeat. */
+type Source = 'changes' | 'firstSync' | 'refill';
 
 /**
  * What is read of a stored row. An update leaves out the columns that it finds unchanged,
@@ -50,11 +55,27 @@ function trimToRecent(collection: Collection, added: DenseTable): Statement[] {
     : [];
 }
 
+/** Alerts take a row with a rowid above their mark for news, so a refill's rows go below all others. */
+async function asOldest(
+  tx: Transaction,
+  collection: Collection,
+  { fields, rows }: DenseTable,
+): Promise<DenseTable> {
+  const [{ lowest }] = await tx.query<{ lowest: number | null }>(
+    `SELECT MIN(rowid) AS lowest FROM ${collection}`,
+  );
+  const first = Math.min(lowest ?? 1, 1) - rows.length;
+  return {
+    fields: [...fields, 'rowid'],
+    rows: rows.map((row, at) => row.concat(first + at)),
+  };
+}
+
 /** Many fields are empty in a whole page, and each one that is left out saves a bound value in every row. */
 function insertNew(collection: Collection, table: DenseTable): Statement[] {
-  const filled = fieldsOf(collection).filter(field => {
+  const filled = [...fieldsOf(collection), 'rowid'].filter(field => {
     const at = table.fields.indexOf(field);
-    return table.rows.some(row => row[at] !== null);
+    return at >= 0 && table.rows.some(row => row[at] !== null);
   });
   const layout = layoutOf(collection, table, filled);
   return filled.length > 0
@@ -67,7 +88,7 @@ async function storeTable(
   tx: Transaction,
   collection: Collection,
   table: DenseTable,
-  replacing: Replacing,
+  source: Source,
 ): Promise<DenseTable> {
   const { fields, rows } = table;
   const { nature } = collectionEntry(collection);
@@ -81,7 +102,7 @@ async function storeTable(
   );
   const storedById = new Map(stored.map(row => [row.id, row]));
   // A directory's rows have no version, but come only in pages, which arrive in order.
-  const leastGain = replacing === 'same' || nature === 'directory' ? 0 : 1;
+  const leastGain = source !== 'changes' || nature === 'directory' ? 0 : 1;
   const added: DenseTable = { fields, rows: [] };
   const updates = new Map<Cell[], Statement>();
   for (const row of rows) {
@@ -99,7 +120,10 @@ async function storeTable(
     }
   }
   await tx.execute([
-    ...insertNew(collection, added),
+    ...insertNew(
+      collection,
+      source === 'refill' ? await asOldest(tx, collection, added) : added,
+    ),
     ...updates.values(),
     ...trimToRecent(collection, added),
   ]);
@@ -110,21 +134,26 @@ async function storeTable(
 export async function storeTables(
   tx: Transaction,
   tables: DenseTables,
-  replacing: Replacing = 'older',
+  source: Source = 'changes',
 ): Promise<string[]> {
-  const changed: Collection[] = [];
+  const changed = new Set<Collection>();
   const subjects: Cell[][] = [];
-  for (const name of collections.filter(one => tables[one].rows.length > 0)) {
-    const written = await storeTable(tx, name, tables[name], replacing);
-    if (written.rows.length > 0) {
-      changed.push(name);
-      for (const field of collectionEntry(name).subject) {
-        subjects.push(column(written, field));
+  for (const name of collections) {
+    const { fields, rows } = tables[name];
+    // A slice at a time, so that the screen gets its turn while SQLite stores each.
+    for (let start = 0; start < rows.length; start += MAX_VARIABLES) {
+      const slice = { fields, rows: rows.slice(start, start + MAX_VARIABLES) };
+      const written = await storeTable(tx, name, slice, source);
+      if (written.rows.length > 0) {
+        changed.add(name);
+        for (const field of collectionEntry(name).subject) {
+          subjects.push(column(written, field));
+        }
       }
     }
   }
-  if (changed.length > 0) {
-    tx.publish(tablesChanged(changed));
+  if (changed.size > 0) {
+    tx.publish(tablesChanged([...changed]));
   }
   return subjects.flat() as string[];
 }

@@ -10,22 +10,22 @@ import { tablesChanged } from '../state/localApi';
 import type { Services, Transaction } from '../state/types';
 import { storeTables } from './incoming';
 import { rebuildOverlay, refreshUnsentAmong } from './overlay';
-import { itemsRetried, positionChanged } from '../state/syncSlice';
+import { itemsRetried } from '../state/syncSlice';
 import type { Position } from '../state/syncSlice';
 import { requeueKeptItems } from './keptItems';
 import { publishQueue } from './outbox';
-import { noteSeen, storedPosition } from './position';
-import { storedRefill } from './vocabulary';
+import { moveTo, noteSeen, storedPosition, withRefillOf } from './position';
 
 function positionAfter(page: DensePage, before: Position | null): Position {
-  const wasComplete = !page.reset && before !== null && before.complete;
-  return {
+  const standing = page.reset ? null : before;
+  const position = {
+    ...standing,
     cursor: page.cursor,
-    seen: page.reset ? undefined : before?.seen,
-    complete: wasComplete || !page.hasMore,
+    complete: standing?.complete || !page.hasMore,
     progress: page.progress,
     lastSyncAt: page.hasMore ? (before?.lastSyncAt ?? null) : page.serverTime,
   };
+  return withRefillOf(position, page.deferred);
 }
 
 /** A page and its cursor are stored together or not at all. */
@@ -44,9 +44,12 @@ export async function storePage(
   if (page.reset) {
     await tx.execute([
       ...collections.map(name => ({ sql: `DELETE FROM ${name}` })),
-      { sql: 'DELETE FROM alertMarks' },
+      // The reports that come again are no news, but a broken hold still is.
+      {
+        sql: 'UPDATE alertMarks SET reports = ?, reportUpdates = ?',
+        params: [Number.MAX_SAFE_INTEGER, Number.MAX_SAFE_INTEGER],
+      },
       ...requeueKeptItems(services),
-      storedRefill.write(null),
     ]);
     tx.publish(tablesChanged(collections));
   }
@@ -54,7 +57,7 @@ export async function storePage(
   const changed = await storeTables(
     tx,
     page,
-    before?.complete ? 'older' : 'same',
+    before?.complete ? 'changes' : 'firstSync',
   );
   if (position.complete && !before?.complete) {
     await restoreNetworkIndexes(tx);
@@ -63,11 +66,8 @@ export async function storePage(
     ? rebuildOverlay(tx, me)
     : refreshUnsentAmong(tx, me, changed));
 
-  await tx.execute([
-    storedPosition.write(position),
-    services.serverClock.save(),
-  ]);
-  tx.publish(positionChanged(position));
+  await tx.execute([services.serverClock.save()]);
+  await moveTo(tx, position);
   if (page.reset) {
     await publishQueue(tx, me.id);
     tx.publish(itemsRetried());
@@ -85,12 +85,15 @@ export async function storeRefillPage(
   tx: Transaction,
   page: DensePage,
 ): Promise<void> {
-  const refill = await storedRefill.read(tx);
+  const position = await storedPosition.read(tx);
   // A reset is left to the main sync, which meets it too.
-  if (refill && !page.reset) {
-    await refreshUnsentAmong(tx, page.me, await storeTables(tx, page, 'same'));
-    await noteSeen(tx, page.cursor);
-    const rest = page.hasMore ? { ...refill, cursor: page.cursor } : null;
-    await tx.execute([storedRefill.write(rest)]);
+  if (position?.refill && !page.reset) {
+    const { cursor, progress, hasMore, me } = page;
+    await refreshUnsentAmong(tx, me, await storeTables(tx, page, 'refill'));
+    const refill = hasMore
+      ? { ...position.refill, cursor, progress }
+      : undefined;
+    await moveTo(tx, { ...position, refill });
+    await noteSeen(tx, cursor);
   }
 }

@@ -1,4 +1,4 @@
-import { readCheckpoint } from '@waterops/domain';
+import { collections, readCheckpoint } from '@waterops/domain';
 import { metaEntry } from '../database/meta';
 import { firstPosition, positionChanged } from '../state/syncSlice';
 import type { Position } from '../state/syncSlice';
@@ -18,14 +18,31 @@ export function latestSeen({ cursor, seen }: Position): string | null {
   return seen && seqOf(seen) > seqOf(cursor) ? seen : cursor;
 }
 
+/** Starts the refill afresh, with these collections added. */
+export function withRefillOf(
+  position: Position,
+  lacking: readonly string[] = [],
+): Position {
+  const wanted = [...(position.refill?.collections ?? []), ...lacking];
+  const refill = {
+    collections: collections.filter(name => wanted.includes(name)),
+    cursor: null,
+    progress: 0,
+  };
+  return lacking.length > 0 ? { ...position, refill } : position;
+}
+
+export function moveTo(tx: Transaction, position: Position): Promise<void> {
+  tx.publish(positionChanged(position));
+  return tx.execute([storedPosition.write(position)]);
+}
+
 export async function noteSeen(
   tx: Transaction,
   checkpoint: string | undefined,
 ): Promise<void> {
   const before = (await storedPosition.read(tx)) ?? firstPosition;
   if (seqOf(checkpoint) > seqOf(latestSeen(before))) {
-    const position = { ...before, seen: checkpoint };
-    await tx.execute([storedPosition.write(position)]);
-    tx.publish(positionChanged(position));
+    await moveTo(tx, { ...before, seen: checkpoint });
   }
 }

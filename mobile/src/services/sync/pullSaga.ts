@@ -30,13 +30,14 @@ import {
   syncNow,
   timerFired,
 } from '../state/syncSlice';
-import type { PullOutcome } from '../state/syncSlice';
-import { adoptVocabulary, storedRefill, storedVocabulary } from './vocabulary';
+import { adoptVocabulary, storedVocabulary } from './vocabulary';
 
 const YIELD_TO_BATCH_MS = 500;
 const FEWEST_ROWS = 250;
 const USUAL_ROWS = 5_000;
 const MOST_ROWS = 20_000;
+/** The app is in use during a refill, and each of its reads and writes waits for the page being stored. */
+const REFILL_ROWS = 2_000;
 const QUICK_PAGE_MS = 500;
 
 interface Pull {
@@ -52,8 +53,10 @@ interface Pull {
 function requestPage(
   pull: Pull,
   query: Omit<PageQuery, 'limit'>,
+  mostRows = MOST_ROWS,
 ): Promise<DensePage> {
-  const { services, signal, pageRows: limit } = pull;
+  const { services, signal, pageRows } = pull;
+  const limit = Math.min(pageRows, mostRows);
   const request = services.api.syncPage({ ...query, limit }, signal);
   request.catch(error => {
     if (failureKind(error) === 'timeout') {
@@ -91,6 +94,8 @@ function* pullPages(pull: Pull): Saga {
   let request = requestPage(pull, {
     since: position.cursor,
     seen: position.seen,
+    packed: !position.complete,
+    deferHistory: true,
   });
   while (true) {
     const page = yield* call(() => request);
@@ -104,6 +109,8 @@ function* pullPages(pull: Pull): Saga {
       request = requestPage(pull, {
         since: page.cursor,
         seen: page.reset ? null : seen,
+        packed: true,
+        deferHistory: true,
       });
       yield* put(pullingChanged(true));
       yield* sleep(services, 0);
@@ -121,13 +128,17 @@ function* pullPages(pull: Pull): Saga {
 /** One page at a time, so that new changes need not wait for all of it. */
 function* refillOnce(pull: Pull): Saga {
   const { services, user } = pull;
-  const refill = yield* call(() => storedRefill.read(services.database));
-  if (refill) {
-    const page = yield* call(requestPage, pull, {
-      since: refill.cursor,
-      seen: latestSeen(yield* select(selectPosition)),
-      only: refill.collections.join(),
-    });
+  const position = yield* select(selectPosition);
+  if (position.refill) {
+    const query = {
+      since: position.refill.cursor,
+      // What is newer is news, and comes with the main sync.
+      until: position.cursor,
+      seen: latestSeen(position),
+      only: position.refill.collections.join(),
+      packed: true,
+    };
+    const page = yield* call(requestPage, pull, query, REFILL_ROWS);
     yield* call(() =>
       services.commitAs(user.id, tx => storeRefillPage(tx, page)),
     );
@@ -135,14 +146,17 @@ function* refillOnce(pull: Pull): Saga {
   }
 }
 
-function* syncOnce(pull: Pull): Saga<PullOutcome> {
+/** True if it succeeded. */
+function* syncOnce(pull: Pull): Saga<boolean> {
   try {
     yield* pullPages(pull);
+    yield* put(pullEnded('succeeded'));
     yield* refillOnce(pull);
-    return 'succeeded';
+    return true;
   } catch (error) {
     // The committer has reported what the disk refused.
-    return failureKind(error) ?? 'storage';
+    yield* put(pullEnded(failureKind(error) ?? 'storage'));
+    return false;
   }
 }
 
@@ -167,9 +181,7 @@ export function* pullChanges(
       // Its answer brings the same rows, and is cheaper to store first.
       yield* race([take(sendingChanged), sleep(services, YIELD_TO_BATCH_MS)]);
     }
-    const outcome = yield* syncOnce(pull);
-    yield* put(pullEnded(outcome));
-    const pulled = outcome === 'succeeded';
+    const pulled = yield* syncOnce(pull);
     failures = pulled ? 0 : failures + 1;
     yield* pulled
       ? take(wakes)

@@ -8,30 +8,19 @@ import {
   sharedTerms,
   understands,
 } from '@waterops/domain';
-import type {
-  Collection,
-  Item,
-  RecordTerms,
-  SpokenVocabulary,
-} from '@waterops/domain';
+import type { Item, RecordTerms, SpokenVocabulary } from '@waterops/domain';
 import { metaEntry } from '../database/meta';
 import { itemsRetried } from '../state/syncSlice';
 import type { Transaction } from '../state/types';
 import { itemOf, publishQueue } from './outbox';
 import type { OutboxRow } from './outbox';
-import { storedPosition } from './position';
+import { moveTo, storedPosition, withRefillOf } from './position';
 
 /** What the server spoke at the last sync. */
 export const storedVocabulary = metaEntry<SpokenVocabulary>('vocabulary');
 
 /** What both sides knew of each collection while its rows were stored. */
 const storedTerms = metaEntry<RecordTerms>('heldTerms');
-
-/** A second pass over some collections, for what the first pass dropped or was not sent. */
-export const storedRefill = metaEntry<{
-  collections: Collection[];
-  cursor: string | null;
-}>('refill');
 
 /** Plans a refill if an upgrade, of either side, has added to what both know. */
 export async function adoptVocabulary(
@@ -46,10 +35,9 @@ export async function adoptVocabulary(
   if (before?.id === vocabulary.id && lacking.length === 0) {
     return;
   }
-  if (lacking.length > 0 && (await storedPosition.read(tx))?.cursor) {
-    const unfinished = (await storedRefill.read(tx))?.collections ?? [];
-    const collections = [...new Set([...unfinished, ...lacking])];
-    await tx.execute([storedRefill.write({ collections, cursor: null })]);
+  const position = await storedPosition.read(tx);
+  if (position?.cursor) {
+    await moveTo(tx, withRefillOf(position, lacking));
   }
   await tx.execute([
     storedVocabulary.write(vocabulary),

@@ -4,7 +4,7 @@ import { initialSchema } from './001-initial';
 import { checkpointsSchema } from './002-checkpoints';
 import { valvesSchema } from './003-valves';
 import { importsSchema } from './004-imports';
-import { accountsSchema } from './005-accounts';
+import { openWorkSchema } from './005-open-work';
 import { reportsSchema } from './006-reports';
 import { jobsSchema } from './007-jobs';
 import { historySchema } from './008-history';
@@ -15,7 +15,7 @@ const migrations: ((dialect: Dialect) => string[])[] = [
   checkpointsSchema,
   valvesSchema,
   importsSchema,
-  accountsSchema,
+  openWorkSchema,
   reportsSchema,
   jobsSchema,
   historySchema,

@@ -72,6 +72,14 @@ function lookOf(
       icon: 'cloud-upload-outline',
     };
   }
+  if (connection.refillProgress !== null) {
+    return {
+      word: t('queue.banner.refill', {
+        percent: Math.floor(connection.refillProgress * 100),
+      }),
+      icon: 'cloud-download',
+    };
+  }
   return queued + errors > 0 || !connection.isCurrent
     ? { word: t('queue.banner.online'), icon: 'cloud-outline' }
     : { word: t('queue.banner.synced'), icon: 'cloud-done-outline' };
