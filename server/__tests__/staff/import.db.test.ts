@@ -186,6 +186,12 @@ test('every faulty row is named, and nothing is imported', async () => {
   expect(await stored()).toEqual([]);
 });
 
+test('a name that would send commands to a terminal is refused', async () => {
+  await expect(
+    load(csv(HEADER, 'a@example.org,\u001b[32mCrew,inspector,north')),
+  ).rejects.toThrow('Row 2: the name " [32mCrew" holds control characters');
+});
+
 test('a list whose zones column is not found is refused, as it would give a manager all zones', async () => {
   await expect(load(csv('email,name,role,patch', ROWS[1]))).rejects.toThrow(
     /No column for zones.*"patch"/,

@@ -2,7 +2,7 @@ import { limits, nameInput, roles, searchForm } from '@waterops/domain';
 import type { Role, User, Zone } from '@waterops/domain';
 import { emailInput } from '../accounts/users';
 import { missingColumn } from '../import/headings';
-import { quoted, RowProblem, tryRow } from '../import/problems';
+import { printable, quoted, RowProblem, tryRow } from '../import/problems';
 import type { InvalidRow } from '../import/problems';
 import { readTable } from '../import/readTable';
 import { zoneCellReader } from './zoneCell';
@@ -74,6 +74,9 @@ function userIn(
   const fullName =
     nameInput.safeParse(cells.name.normalize().replace(/\s+/g, ' ')).data ??
     refuse(`a name needs 1 to ${limits.nameMax} characters`);
+  if (printable(fullName) !== fullName) {
+    refuse(`the name ${quoted(fullName)} holds control characters`);
+  }
   const role =
     meaningOf(cells.role, roleWords) ??
     refuse(`the role ${quoted(cells.role)} is none of ${roles.join(', ')}`);
