@@ -9,6 +9,8 @@ interface ReportList {
   reports: ListedReport[];
   isLoading: boolean;
   isError: boolean;
+  /** False while a first sync is still bringing older reports. */
+  isComplete: boolean;
   loadMore(): void;
   refresh(): void;
 }
@@ -16,6 +18,9 @@ interface ReportList {
 export function useReportList(query: ReportQuery): ReportList {
   const dispatch = useAppDispatch();
   const hasSynced = useAppSelector(state => selectConnection(state).hasSynced);
+  const isRefilling = useAppSelector(
+    state => selectConnection(state).refillProgress !== null,
+  );
   // A hidden tab stays mounted, and must not sort again at every change in the city.
   // Beneath an opened report it does keep up, or going back would lose the place.
   const isChosenTab = useNavigationState(
@@ -39,6 +44,7 @@ export function useReportList(query: ReportQuery): ReportList {
     reports,
     isLoading: !isError && !(pages && hasSynced),
     isError,
+    isComplete: hasSynced && !isRefilling,
     loadMore: () => isChosenTab && paging.hasNextPage && paging.fetchNextPage(),
     refresh: () => {
       dispatch(syncNow());

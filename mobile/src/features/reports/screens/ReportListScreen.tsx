@@ -103,7 +103,7 @@ export function ReportListScreen(): ReactElement {
             <CsvButton
               name="reports"
               columns={columns}
-              disabled={list.isLoading}
+              disabled={!list.isComplete}
               readAll={({ database }, take) =>
                 readAllReports(database, query, take)
               }
