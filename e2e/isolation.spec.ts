@@ -90,7 +90,10 @@ test('two bursts share a valve across two phones and a change of shift', async (
   await goOffline(first);
   await first.goto('/jobs');
   await jobRows(first).filter({ hasText: 'L-MAIN' }).click();
-  await pressAndConfirm(first, 'Reopen');
+  await pressAndConfirm(first, 'Join the crew');
+  await button(first, 'Reopen').click();
+  await expect(sheet(first)).toContainText(/Ask them first:Day Inspector/);
+  await button(sheet(first), 'Confirm').click();
   await expect(heading(first, '0 of 1 put back')).toBeVisible();
   await expect(row(first, 'V-SHARED')).toContainText(
     'Held for Burst on L-BRANCH',
@@ -101,6 +104,7 @@ test('two bursts share a valve across two phones and a change of shift', async (
   await goOnline(first);
   await synced(first);
 
+  await expect(row(second, 'V-SHARED')).not.toContainText('Also listed');
   await pressAndConfirm(second, 'Reopen');
   await expect(heading(second, '0 of 2 put back')).toBeVisible();
   await pressAndConfirm(second, 'Open · V-SHARED');

@@ -1,4 +1,4 @@
-import { brokenHolds, jobsHolding, reverseOf } from '../../src';
+import { brokenHolds, holdRelease, jobsHolding, reverseOf } from '../../src';
 import { inspector, manager, minute, supervisor, uuid } from '../network';
 import { A, B, C, SOUTH, Town, WELL } from './town';
 
@@ -58,6 +58,19 @@ test('when two crews each pass a valve to the other, one job comes back with it'
   expect(town.hear(offline).openViews()).toMatchObject([
     { job: { id: first }, steps: [{ isOwed: true }] },
   ]);
+});
+
+test('a valve passed to a crew that had finished is due again, unless they leave it shut', () => {
+  const first = town.isolate([A]).id;
+  town.turn('close', A);
+  const second = town.isolate([A]).id;
+  const offline = town.copy();
+  town.move(first, 'reopening');
+  town.move(first, 'finished');
+  offline.move(second, 'reopening');
+  expect(town.hear(offline).states(second)).toEqual({ A: 'due' });
+  town.mark(first, 'left', A);
+  expect(town.states(second)).toEqual({ A: 'passed' });
 });
 
 test('of valves that are closed already, only those closed for the job are reopened', () => {
@@ -204,6 +217,8 @@ test('a cancelled job comes back when its crew, unaware, has shut a valve', () =
   expect(town.openJobs()).toEqual([]);
   offline.turn('close', A);
   expect(jobsHolding(town.hear(offline).openJobs(), A)).toMatchObject([{ id }]);
+  town.move(id, 'reopening', colleague);
+  expect(holdRelease(town.view(id), 'inspector').createdBy).toBe('colleague');
 });
 
 test('an inspector may cancel their own job', () => {

@@ -1,4 +1,3 @@
-import { jobStages } from '../records';
 import type { Asset, JobEvent } from '../records';
 import { isShut, shuts } from './record';
 import type { JobView, StepView } from './view';
@@ -47,12 +46,15 @@ export function brokenHolds({ job, steps, events }: JobView): Opening[] {
 
 /** The move by which someone else ended the hold of a job that this user was working on. */
 export function holdRelease(
-  { events }: JobView,
+  { job, events }: JobView,
   userId: string,
 ): JobEvent | undefined {
   const began = holdBegan(events);
   const since = began ? events.slice(events.indexOf(began) + 1) : [];
-  const release = since.find(({ what }) => jobStages.some(one => one === what));
+  const release = since.find(
+    ({ what, createdAt }) =>
+      what === 'reopening' || (what === job.state && createdAt === job.endedAt),
+  );
   const joined = events.find(one => one.createdBy === userId && !one.outside);
   return release &&
     release.createdBy !== userId &&

@@ -5,6 +5,7 @@ import type {
   CommandAction,
   Job,
   JobEvent,
+  JobStep,
   KnownStatus,
 } from '../records';
 import { statusAfter } from '../rules/commands';
@@ -114,7 +115,23 @@ function decidedState(decision: JobEvent | undefined): StepState | undefined {
     : undefined;
 }
 
-/** A job as its crew sees it. A step whose asset has not arrived yet is left out. */
+/** Passed to a job that has since let go of it. That crew may have gone home, so either may open it. */
+function awaitsHeir(
+  step: JobStep,
+  { decision, heldBy }: Facts,
+  allEvents: readonly JobEvent[],
+): boolean {
+  if (decision?.what !== 'passed' || heldBy.length > 0) {
+    return false;
+  }
+  const events = allEvents.filter(({ jobId }) => jobId === decision.otherJobId);
+  return stepRecords({ steps: [step] }, inOrder(events))[0].isOwed;
+}
+
+/**
+ * A job as its crew sees it. A step whose asset has not arrived yet is left out.
+ * `allEvents` also has those of the reopening jobs that share an asset with it.
+ */
 export function viewJob<A extends Asset>(
   job: Job,
   allEvents: readonly JobEvent[],
@@ -122,7 +139,8 @@ export function viewJob<A extends Asset>(
   commands: readonly Command[],
   openJobs: readonly Job[],
 ): JobView<A> {
-  const events = upTo(inOrder(allEvents), job.countsUntil);
+  const own = allEvents.filter(({ jobId }) => jobId === job.id);
+  const events = upTo(inOrder(own), job.countsUntil);
   const others = job.endedAt ? [] : openJobs.filter(({ id }) => id !== job.id);
   const isClosing = job.state === 'closing';
   const stateInIsolation = isClosing ? stateInClosing : stateInReopening;
@@ -143,7 +161,10 @@ export function viewJob<A extends Asset>(
       action: actionTo[wantedStatus(job, step)],
       heldBy: jobsHolding(others, asset.id),
     };
-    return { ...facts, state: stateOf(facts, job) };
+    const isDueAgain =
+      job.state === 'reopening' && awaitsHeir(step, facts, allEvents);
+    const state: StepState = isDueAgain ? 'due' : stateOf(facts, job);
+    return { ...facts, state };
   });
   const counted = steps.filter(({ need, state }) =>
     isClosing ? need === 'listed' : state === 'due' || state === 'done',

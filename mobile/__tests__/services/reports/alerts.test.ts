@@ -26,6 +26,13 @@ const update = (device, reportId, fields) =>
 const assign = (device, reportId, assigneeId) =>
   update(device, reportId, { statusChange: 'assigned', assigneeId });
 
+async function isolate(device) {
+  const marks = [{ assetId: OPEN_VALVE, mark: 'listed' }];
+  const id = await does(device, 'job', { type: 'isolation', ...onLine, marks });
+  await does(device, 'command', { assetId: OPEN_VALVE, action: 'close' });
+  return id;
+}
+
 async function listed(device) {
   const options = { subscribe: false, forceRefetch: true };
   const query = alertQueries.endpoints.alerts.initiate(undefined, options);
@@ -130,13 +137,7 @@ test('a first sync, a refill, a reset and another user’s first sign-in raise n
 test('a job’s crew hears once when its held valve is opened, though not on a first sync', async () => {
   const crew = await world.signedIn('inspector');
   const other = await world.signedIn('nightInspector');
-  const marks = [{ assetId: OPEN_VALVE, mark: 'listed' }];
-  const jobId = await does(crew, 'job', {
-    type: 'isolation',
-    ...onLine,
-    marks,
-  });
-  await does(crew, 'command', { assetId: OPEN_VALVE, action: 'close' });
+  const jobId = await isolate(crew);
   await does(other, 'command', { assetId: OPEN_VALVE, action: 'open' });
   const alerts = [
     { kind: 'hold', label: 'V-1', aboutId: jobId, actorId: 'nightInspector' },
@@ -148,3 +149,42 @@ test('a job’s crew hears once when its held valve is opened, though not on a f
   expect(await listed(crew)).toMatchObject(alerts);
   expect([await listed(other), await listed(spare)]).toEqual([[], []]);
 });
+
+test('a held valve that was opened around a restore still alerts the crew', async () => {
+  const crew = await world.signedIn('inspector');
+  const other = await world.signedIn('nightInspector');
+  await isolate(crew);
+  world.server.backUp();
+  await file(crew, 'Lost', 'low');
+  crew.setAttached(false);
+  await world.time.wait(world.server.restore({ announced: false }));
+  await world.time.pass(2 * MINUTE);
+  await does(other, 'command', { assetId: OPEN_VALVE, action: 'open' });
+  crew.setAttached(true);
+  await world.time.pass(MINUTE);
+  expect(await unread(crew)).toEqual(['hold: V-1']);
+});
+
+test.each([
+  ['reopening', []],
+  ['cancelled', [{ assetId: OPEN_VALVE, mark: 'left' }]],
+])(
+  'a crew hears once when someone else ends its hold: %s',
+  async (stage, marks) => {
+    const crew = await world.signedIn('inspector');
+    const desk = await world.signedIn('supervisor');
+    const relief = await world.signedIn('nightInspector');
+    const jobId = await isolate(crew);
+    await does(desk, 'jobUpdate', { jobId, stage, marks, note: 'Why' });
+    const alerts = [
+      { kind: 'released', label: 'L-1', aboutId: jobId, actorId: 'supervisor' },
+    ];
+    expect(await listed(crew)).toMatchObject(alerts);
+
+    await does(relief, 'command', { assetId: OPEN_VALVE, action: 'open' });
+    await does(relief, 'jobUpdate', { jobId, stage: 'finished' });
+    await world.time.pass(2 * MINUTE);
+    expect(await listed(crew)).toMatchObject(alerts);
+    expect([await listed(desk), await listed(relief)]).toEqual([[], []]);
+  },
+);

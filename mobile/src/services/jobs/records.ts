@@ -31,8 +31,19 @@ async function withSteps(
 ): Promise<ShownJob> {
   const assetIds = job.steps.map(step => step.assetId);
   const listed = `(${assetIds.map(() => '?')})`;
+  const sharing = openJobs.filter(
+    ({ state, steps }) =>
+      state === 'reopening' &&
+      steps.some(step => assetIds.includes(step.assetId)),
+  );
+  const jobIds = [job, ...sharing].map(({ id }) => id);
   const [events, assets, refused] = await Promise.all([
-    readShown(db, 'jobEvents', 'WHERE jobId = ?', [job.id]),
+    readShown(
+      db,
+      'jobEvents',
+      `WHERE jobId IN (${jobIds.map(() => '?')})`,
+      jobIds,
+    ),
     readShown(db, 'assets', `WHERE id IN ${listed}`, assetIds),
     readShown(
       db,
