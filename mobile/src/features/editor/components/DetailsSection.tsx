@@ -1,8 +1,9 @@
-import { limits, statusesOf } from '@waterops/domain';
+import { isShut, limits, statusesOf } from '@waterops/domain';
 import type { Zone } from '@waterops/domain';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from '../../../i18n';
+import { useHolds } from '../../../services/jobs';
 import {
   assetIcons,
   ChoiceField,
@@ -10,6 +11,7 @@ import {
   FormTextField,
   Section,
 } from '../../../shared/components';
+import { HoldWarning } from '../../job-links';
 import { formTypes } from '../formValues';
 import type { EditedRecord, FormValues } from '../formValues';
 import type { Fields } from '../hooks/useAssetForm';
@@ -34,6 +36,9 @@ export function DetailsSection({
     control,
     name: ['type', 'status', 'normalStatus', 'zoneId'],
   });
+  const holds = useHolds(record?.id ?? '', 'open');
+  const unshuts =
+    record && 'status' in record && isShut(record.status) && !isShut(status);
 
   const changeType = (next: FormValues['type']): void => {
     fields.setValue('type', next);
@@ -98,6 +103,7 @@ export function DetailsSection({
           }))}
         />
       )}
+      {unshuts && holds && <HoldWarning jobs={holds} />}
     </Section>
   );
 }
