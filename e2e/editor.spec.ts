@@ -432,3 +432,23 @@ test('an offline edit that agrees with a later command stands, and rejected ones
   await assetOn(server, 'V-3').toMatchObject({ retired: true });
   await expect(banner(page)).toContainText('All synced');
 });
+
+test('setting a held valve to open names the job’s crew', async ({
+  server,
+  openDevice,
+}) => {
+  const valve = await server.addAsset('V-1', { status: 'open' });
+  const line = await server.addLine('L-1', [offset(0, -60), CENTRE]);
+  await server.send('inspector', 'job', {
+    type: 'isolation',
+    lineId: line.id,
+    ...line.points[0],
+    marks: [{ assetId: valve.id, mark: 'listed' }],
+    createdAt: new Date().toISOString(),
+  });
+  await server.operate('inspector', valve, 'close');
+  const page = await openDevice('manager');
+  await page.goto(`/edit?id=${valve.id}`);
+  await choose(page, 'Open');
+  await expect(page.getByTestId('hold-warning')).toContainText('Day Inspector');
+});
