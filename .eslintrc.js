@@ -22,7 +22,7 @@ const layers = {
     ['store'],
     ['http'],
     ['accounts', 'basemap', 'history', 'sync'],
-    ['cli', 'live', 'outbox', 'photos', 'summary'],
+    ['cli', 'live', 'outbox', 'photos'],
     ['backup', 'export', 'serve', 'trace'],
     ['check', 'import'],
     ['demo', 'staff'],

@@ -146,7 +146,7 @@ for (const [name, options] of settings) {
       `/reports/${report.id}`,
       '/new-report',
       '/history',
-      '/summary',
+      '/monthly-summary',
       '/jobs',
       `/jobs/${jobs[0].id}`,
       `/lists/${listId}`,

@@ -24,7 +24,7 @@ export const linking: LinkingOptions<StackRoutes> = {
       ReportForm: { path: 'new-report', parse },
       ValveChecks: 'checks',
       Alerts: 'alerts',
-      Summary: 'summary',
+      Summary: 'monthly-summary',
       Trace: { path: 'trace', parse },
       Job: 'jobs/:jobId',
       Jobs: 'jobs',
