@@ -1,4 +1,5 @@
 import { selectUser } from '../../../src/services/session';
+import { signInRefused } from '../../../src/services/state/sessionSlice';
 import { retryItems } from '../../../src/services/sync';
 import { DAY, MINUTE, SECOND } from '../support/virtualTime';
 import { checkDevicesEqualServer, outboxOf } from './checks';
@@ -14,6 +15,8 @@ async function emptyQueue(device) {
     signedIn ??
     device.userId;
   if (userId !== signedIn) {
+    // The app offers a sign-in only once the last has ended.
+    await device.run(signInRefused('refused'));
     await device.signIn(userId);
   }
   for (const { id } of unsent.filter(row => row.state === 'failed')) {
