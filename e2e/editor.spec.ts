@@ -433,7 +433,7 @@ test('an offline edit that agrees with a later command stands, and rejected ones
   await expect(banner(page)).toContainText('All synced');
 });
 
-test('setting a held valve to open names the job’s crew', async ({
+test('setting a held valve to open names the job’s crew, and is not saved', async ({
   server,
   openDevice,
 }) => {
@@ -451,4 +451,7 @@ test('setting a held valve to open names the job’s crew', async ({
   await page.goto(`/edit?id=${valve.id}`);
   await choose(page, 'Open');
   await expect(page.getByTestId('hold-warning')).toContainText('Day Inspector');
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await expect(page.getByText(/^A job holds it/)).toBeVisible();
+  await expect(page).toHaveURL(/edit/);
 });

@@ -106,6 +106,7 @@ export const editor = {
       'Someone set the status to {{status}} after you, so the form shows theirs. The rest is as you entered it.',
   },
   saved: '{{code}} saved',
+  held: 'A job holds it. Change its status from its own page, with a note, so that the crew is told.',
   unchanged: 'Nothing has changed',
   retire: {
     action: 'Retire',

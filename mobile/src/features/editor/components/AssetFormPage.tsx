@@ -51,7 +51,12 @@ export function AssetFormPage({
           )}
         />
       )}
-      <DetailsSection fields={fields} zones={zones} record={record} />
+      <DetailsSection
+        fields={fields}
+        zones={zones}
+        record={record}
+        holds={form.holds}
+      />
       <PlaceSection form={form} opening={opening} />
       <FittingSection fields={fields} record={record} />
       {record && (

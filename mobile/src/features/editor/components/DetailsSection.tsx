@@ -1,9 +1,8 @@
-import { isShut, limits, statusesOf } from '@waterops/domain';
-import type { Zone } from '@waterops/domain';
+import { limits, statusesOf } from '@waterops/domain';
+import type { Job, Zone } from '@waterops/domain';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from '../../../i18n';
-import { useHolds } from '../../../services/jobs';
 import {
   assetIcons,
   ChoiceField,
@@ -23,12 +22,15 @@ interface DetailsSectionProps {
   zones: readonly Zone[];
   /** Absent when creating, which is the only time that the type can change. */
   record: EditedRecord | undefined;
+  /** The jobs that the chosen status goes against. */
+  holds: Job[];
 }
 
 export function DetailsSection({
   fields,
   zones,
   record,
+  holds,
 }: DetailsSectionProps): ReactElement {
   const { t } = useTranslation();
   const { control } = fields;
@@ -36,9 +38,6 @@ export function DetailsSection({
     control,
     name: ['type', 'status', 'normalStatus', 'zoneId'],
   });
-  const holds = useHolds(record?.id ?? '', 'open');
-  const unshuts =
-    record && 'status' in record && isShut(record.status) && !isShut(status);
 
   const changeType = (next: FormValues['type']): void => {
     fields.setValue('type', next);
@@ -103,7 +102,7 @@ export function DetailsSection({
           }))}
         />
       )}
-      {unshuts && holds && <HoldWarning jobs={holds} />}
+      {holds.length > 0 && <HoldWarning jobs={holds} />}
     </Section>
   );
 }

@@ -1,13 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
-import { can, changedFields, coversZone } from '@waterops/domain';
-import type { Actor, Refusal } from '@waterops/domain';
+import { can, changedFields, coversZone, isShut } from '@waterops/domain';
+import type { Actor, Job, Refusal } from '@waterops/domain';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from '../../../i18n';
 import { newId } from '../../../services/device';
+import { useHolds } from '../../../services/jobs';
 import { useUser } from '../../../services/state';
 import { useSubmit } from '../../../services/sync';
 import type { Draft } from '../../../services/sync';
@@ -30,6 +31,7 @@ export interface AssetForm extends SavableForm {
   targetId: string;
   line: LineDrawing;
   asking: Asking;
+  holds: Job[];
   addTypedPoint(): void;
   retire(): void;
 }
@@ -71,6 +73,12 @@ export function useAssetForm(opening: Opening): AssetForm {
   // Administration may change the user's role or zones while the form is open.
   const user = useUser();
   const refusal = refusalToSave(user, [opened?.zoneId, current.zoneId]);
+
+  // An edit has no note and alerts no crew, so it may not open what a job holds.
+  const holding = useHolds(targetId, 'open') ?? [];
+  const wasShut = opened && 'status' in opened && isShut(opened.status);
+  const holds = wasShut && !isShut(current.status ?? 'closed') ? holding : [];
+  const saveFailure = problem && t(`common.block.${problem}`);
 
   const send = async (draft: Draft, news: string): Promise<boolean> => {
     // The form can still be tapped while it slides away.
@@ -127,11 +135,12 @@ export function useAssetForm(opening: Opening): AssetForm {
     ...questions,
     failure: refusal
       ? t('auth.access.cannotSave', { reason: t(`common.block.${refusal}`) })
-      : problem && t(`common.block.${problem}`),
+      : (holds.length > 0 && t('editor.held')) || saveFailure,
+    holds,
     isSaving,
     guard,
     save: async () => {
-      if (await settlePlace()) {
+      if (holds.length === 0 && (await settlePlace())) {
         await fields.handleSubmit(save)();
       }
     },
