@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { fieldsOf } from '../src';
-import { packedRowsSchema, packRows, unpackRows } from '../src/packedRows';
+import { packedRowsSchema, packRows, slicesOf } from '../src/packedRows';
 
 const overTheWire = value => JSON.parse(JSON.stringify(value));
 
@@ -37,8 +37,26 @@ test('any rows come out of their packing as they went in', () => {
   fc.assert(
     fc.property(rowsOfLines, rows => {
       const sent = overTheWire(packRows('waterLines', rows));
-      expect(unpackRows(packedRowsSchema.parse(sent))).toEqual(rows);
+      const table = {
+        fields: fieldsOf('waterLines'),
+        rows: [],
+        packed: packedRowsSchema.parse(sent),
+      };
+      const slices = [...slicesOf('waterLines', table, 7)];
+      expect(slices.flatMap(slice => slice.rows)).toEqual(rows);
     }),
     { seed: 1 },
   );
+});
+
+test('a later release’s words in packed rows are put in our terms', () => {
+  const fields = fieldsOf('assets');
+  const rowOf = asset => fields.map(field => asset[field] ?? null);
+  const packed = packRows('assets', [
+    rowOf({ type: 'hydrant', status: 'open' }),
+    rowOf({ type: 'valve', status: 'throttled' }),
+  ]);
+  expect([...slicesOf('assets', { fields, rows: [], packed }, 9)]).toEqual([
+    { fields, rows: [rowOf({ type: 'valve', status: 'unknown' })] },
+  ]);
 });

@@ -3,6 +3,8 @@ import { positions } from './codecs';
 import type { Cell } from './codecs';
 import { collectionEntry, fieldsOf } from './collections';
 import type { Collection } from './collections';
+import type { DenseTable } from './protocol';
+import { inOwnTerms } from './releases/foreignRows';
 
 /** Most coordinates have seven decimals, which is a centimetre. */
 const SCALE = 1e7;
@@ -99,7 +101,10 @@ function asEndings(cells: readonly Cell[]): Column | undefined {
     const before = at > 0 ? cells[at - 1] : '';
     const most = Math.min(text.length, before.length);
     let length = 0;
-    while (length < most && text[length] === before[length]) {
+    while (
+      length < most &&
+      text.charCodeAt(length) === before.charCodeAt(length)
+    ) {
       length += 1;
     }
     return length;
@@ -159,17 +164,38 @@ function readerOf(
   return row => column.cells[row];
 }
 
-export function unpackRows({ count, columns }: PackedRows): Cell[][] {
-  // Copying the cells that all rows share is far quicker than setting each, without a JIT.
+/** Gives the rows `size` at a time, and does the work for each slice only when it is asked for. */
+function* unpackRows(
+  { count, columns }: PackedRows,
+  size: number,
+): Generator<Cell[][]> {
+  // Without a JIT, copying the cells that all rows share is far quicker than setting each.
   const shared = columns.map(column => ('same' in column ? column.same : null));
-  const rows = Array.from({ length: count }, () => shared.slice());
-  columns.forEach((column, at) => {
-    if (!('same' in column)) {
-      const read = readerOf(column);
-      for (let row = 0; row < count; row++) {
-        rows[row][at] = read(row);
+  const varying = columns.flatMap((column, at) =>
+    'same' in column ? [] : { at, read: readerOf(column) },
+  );
+  for (let start = 0; start < count; start += size) {
+    const length = Math.min(size, count - start);
+    const rows = Array.from({ length }, () => shared.slice());
+    for (const { at, read } of varying) {
+      for (let row = 0; row < length; row++) {
+        rows[row][at] = read(start + row);
       }
     }
-  });
-  return rows;
+    yield rows;
+  }
+}
+
+/** A table's rows in this release's terms, `size` at a time, whether or not they came packed. */
+export function* slicesOf(
+  collection: Collection,
+  { fields, rows, packed }: DenseTable,
+  size: number,
+): Generator<DenseTable> {
+  for (let start = 0; start < rows.length; start += size) {
+    yield { fields, rows: rows.slice(start, start + size) };
+  }
+  for (const slice of packed ? unpackRows(packed, size) : []) {
+    yield inOwnTerms(collection, { fields, rows: slice });
+  }
 }

@@ -2,11 +2,11 @@ import { z } from 'zod';
 import type { Cell } from './codecs';
 import { byCollection, collectionEntry, collections } from './collections';
 import type { RecordSet, RowEvent } from './collections';
-import { packedRowsSchema, unpackRows } from './packedRows';
+import { packedRowsSchema } from './packedRows';
 import { commandSchema, refusals, rejectReasons, userSchema } from './records';
 import { inOwnTerms } from './releases/foreignRows';
 
-export { packRows } from './packedRows';
+export { packRows, slicesOf } from './packedRows';
 
 export const problemSchema = z.object({
   code: z.string(),
@@ -65,21 +65,15 @@ const denseTableSchema = z.object({
   fields: z.array(z.string()),
   // Checking every cell would cost more than storing it; the table's constraints do that.
   rows: z.custom<Cell[][]>(Array.isArray),
+  packed: packedRowsSchema
+    .optional()
+    .describe('In place of `rows`, on request.'),
 });
-
-const packableTableSchema = denseTableSchema
-  .extend({
-    packed: packedRowsSchema.optional().describe('In place of `rows`.'),
-  })
-  .overwrite(({ fields, rows, packed }) => ({
-    fields,
-    rows: packed ? unpackRows(packed) : rows,
-  }));
 
 /** What `encoding=dense` asks for: rows of stored values in place of records. */
 const denseTablesSchema = z.object(
   byCollection(name =>
-    packableTableSchema
+    denseTableSchema
       .overwrite(table => inOwnTerms(name, table))
       .default({ fields: [], rows: [] }),
   ),

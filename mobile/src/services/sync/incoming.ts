@@ -1,4 +1,9 @@
-import { collectionEntry, collections, fieldsOf } from '@waterops/domain';
+import {
+  collectionEntry,
+  collections,
+  fieldsOf,
+  slicesOf,
+} from '@waterops/domain';
 import type {
   Cell,
   Collection,
@@ -139,10 +144,8 @@ export async function storeTables(
   const changed = new Set<Collection>();
   const subjects: Cell[][] = [];
   for (const name of collections) {
-    const { fields, rows } = tables[name];
     // A slice at a time, so that the screen gets its turn while SQLite stores each.
-    for (let start = 0; start < rows.length; start += MAX_VARIABLES) {
-      const slice = { fields, rows: rows.slice(start, start + MAX_VARIABLES) };
+    for (const slice of slicesOf(name, tables[name], MAX_VARIABLES)) {
       const written = await storeTable(tx, name, slice, source);
       if (written.rows.length > 0) {
         changed.add(name);

@@ -38,7 +38,8 @@ const USUAL_ROWS = 5_000;
 const MOST_ROWS = 20_000;
 /** The app is in use during a refill, and each of its reads and writes waits for the page being stored. */
 const REFILL_ROWS = 2_000;
-const QUICK_PAGE_MS = 500;
+/** Each page costs a round trip, so pages grow while a lost one would waste only seconds. */
+const QUICK_PAGE_MS = 4_000;
 
 interface Pull {
   services: Services;
