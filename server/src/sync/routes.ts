@@ -53,8 +53,7 @@ const response = { 200: z.union([syncPageSchema, densePageSchema]) };
 export const syncRoutes: Routes = async (app, { store, clock }) => {
   const readBeginning = createPageReader(store);
   const gzipPage = createSharedPages(store, readBeginning, {
-    // A whole network is worth more effort than the few changes that every device asks for all day.
-    pack: (text, { packed }) => gzipBeginning(text, packed ? 4 : 1),
+    pack: gzipBeginning,
     keptPages: 64,
   });
   const plainPage = createSharedPages(store, readBeginning, {

@@ -1,8 +1,13 @@
 import { promisify } from 'node:util';
 import { constants, crc32, deflateRaw, deflateRawSync } from 'node:zlib';
+import type { PageRequest } from './pages';
 import type { SharedPage } from './sharedPages';
 
 const GZIP_HEADER = Buffer.from([0x1f, 0x8b, 8, 0, 0, 0, 0, 0, 0, 0xff]);
+/** For the few changes that every device asks for all day. */
+const QUICK = { level: constants.Z_BEST_SPEED };
+/** For a whole network. Short matches among its digits cost more than they save, so they are filtered out. */
+const THOROUGH = { level: 4, strategy: constants.Z_FILTERED };
 
 /**
  * Compresses a long beginning once, for many answers that differ only in their
@@ -11,13 +16,14 @@ const GZIP_HEADER = Buffer.from([0x1f, 0x8b, 8, 0, 0, 0, 0, 0, 0, 0xff]);
  */
 export async function gzipBeginning(
   text: string,
-  level: number,
+  { packed }: PageRequest,
 ): Promise<SharedPage> {
+  const effort = packed ? THOROUGH : QUICK;
   const beginning = Buffer.from(text);
   const { length } = beginning;
   const checksum = crc32(beginning);
   const deflated = await promisify(deflateRaw)(beginning, {
-    level,
+    ...effort,
     finishFlush: constants.Z_SYNC_FLUSH,
     chunkSize: Math.max(constants.Z_MIN_CHUNK, length >> 2),
   });
@@ -27,7 +33,7 @@ export async function gzipBeginning(
     const trailer = Buffer.alloc(8);
     trailer.writeUInt32LE(crc32(ending, checksum), 0);
     trailer.writeUInt32LE(length + Buffer.byteLength(ending), 4);
-    const rest = deflateRawSync(ending, { level });
+    const rest = deflateRawSync(ending, effort);
     return [shared, Buffer.concat([rest, trailer])];
   };
 }
