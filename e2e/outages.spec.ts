@@ -72,6 +72,8 @@ test('reopening spends no attempts, an hour does, and Retry all sends what faile
     attempt = Number(/\d+/.exec(await why.textContent()));
     if (attempt === 6) {
       await Promise.all([page.waitForResponse('**/outbox*'), page.reload()]);
+      // Its notice moves the rows.
+      await expect(banner(page)).toContainText('Syncing fails');
       await Promise.all([
         page.waitForResponse('**/outbox*'),
         button(page, 'Retry').click(),

@@ -47,7 +47,7 @@ export function StatusCard({ asset }: StatusCardProps): ReactElement {
             <UnsentBadge unsent={asset.unsent} />
           </View>
           {isOffNormal(asset) && !asset.retired && (
-            <View>
+            <View style={styles.badge}>
               <Badge
                 tone="warning"
                 icon="swap-horizontal"
@@ -75,5 +75,6 @@ const styles = StyleSheet.create({
     borderWidth: 5,
   },
   text: { flex: 1 },
+  badge: { maxWidth: '100%' },
   word: { fontSize: 28, lineHeight: 42 },
 });

@@ -114,6 +114,7 @@ export function SectionPage({
           {!isWide && hasMap && map}
           <ScrollView
             ref={scroller}
+            style={styles.list}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
           >
@@ -134,9 +135,13 @@ const useStyles = themedStyles(({ colors }) => ({
   panel: { width: PANEL_WIDTH, borderEndWidth: 1, borderColor: colors.rule },
   actions: { flexDirection: 'row', alignItems: 'center' },
   map: { flexDirection: 'row', backgroundColor: colors.surface },
+  // With large text the map gives way, so that the list keeps some room.
+  list: { flexBasis: 96, flexGrow: 12, flexShrink: 0, maxHeight: '100%' },
   strip: {
-    height: '32%',
-    minHeight: 170,
+    flexBasis: 170,
+    flexGrow: 1,
+    flexShrink: 1,
+    overflow: 'hidden',
     borderBottomWidth: 1,
     borderColor: colors.rule,
   },
