@@ -1,5 +1,5 @@
 import { firstVocabulary, limits } from '@waterops/domain';
-import type { User } from '@waterops/domain';
+import type { SpokenVocabulary, User } from '@waterops/domain';
 import { buffers } from 'redux-saga';
 import {
   actionChannel,
@@ -42,6 +42,8 @@ export const hasPulled = (action: unknown): boolean =>
 interface Drain extends Sender {
   /** Whether the server has come back since the last attempt. */
   regained: boolean;
+  /** Read again on each hurried round, as a change of vocabulary starts one. */
+  vocabulary?: SpokenVocabulary | null;
 }
 
 function* unsettledRows(drain: Drain): Saga<BatchRow[]> {
@@ -67,6 +69,9 @@ function withoutBackOff(row: BatchRow, now: number): BatchRow {
 function* sendDue(drain: Drain, isHurried: boolean): Saga<number | null> {
   const { services, user } = drain;
   const tried = new Set<number>();
+  if (isHurried) {
+    drain.vocabulary = null;
+  }
   while (true) {
     const stored = yield* unsettledRows(drain);
     const now = services.serverClock.now();
@@ -81,8 +86,10 @@ function* sendDue(drain: Drain, isHurried: boolean): Saga<number | null> {
       return waitMs;
     }
 
-    const server = yield* call(() => storedVocabulary.read(services.database));
-    const beyond = itemsBeyond(server ?? firstVocabulary, rows);
+    drain.vocabulary ??= yield* call(() =>
+      storedVocabulary.read(services.database),
+    );
+    const beyond = itemsBeyond(drain.vocabulary ?? firstVocabulary, rows);
     const waiting = due.filter(row => beyond.has(row));
     if (waiting.length > 0) {
       yield* call(() =>
