@@ -17,8 +17,10 @@ async function jobAlerts(
   now: number,
 ): Promise<Alert[]> {
   const since = new Date(now - RELEASE_MATTERS_MS).toISOString();
-  const holds = await readBrokenHolds(tx, user.id);
-  const releases = await readReleases(tx, user.id, since);
+  const [holds, releases] = await Promise.all([
+    readBrokenHolds(tx, user.id),
+    readReleases(tx, user.id, since),
+  ]);
   return [
     ...holds.map(({ id, job, asset, by, at }): Alert => ({
       id: `${job.id}/${id}`,
@@ -106,11 +108,11 @@ export async function reviewArrivals(
   // In mid-sync an update may be here before its report, and must be looked at again.
   const isWhole = hasPulled && (await storedPosition.read(tx))?.progress === 1;
   if (marks) {
-    const alerts = [
-      ...(await reportAlerts(tx, user, marks)),
-      ...(await jobAlerts(tx, user, now)),
-    ];
-    await storeAlerts(tx, user, alerts, 'new', now);
+    const alerts = await Promise.all([
+      reportAlerts(tx, user, marks),
+      jobAlerts(tx, user, now),
+    ]);
+    await storeAlerts(tx, user, alerts.flat(), 'new', now);
   } else if (isWhole) {
     await storeAlerts(tx, user, await jobAlerts(tx, user, now), 'muted', now);
   }

@@ -39,6 +39,9 @@ function bitmapOf(name: MarkerImage): Promise<ImageBitmap> {
   return bitmap;
 }
 
+// All are fetched now: markers wait for theirs, and the first pending mark is often needed just after the signal has gone.
+(Object.keys(markerImages) as MarkerImage[]).forEach(bitmapOf);
+
 export function createWebMap(container: HTMLElement, focus: Focus): WebMap {
   const map = new WebMap({
     container,
@@ -66,10 +69,6 @@ export function createWebMap(container: HTMLElement, focus: Focus): WebMap {
       map.addImage(name, bitmap, { pixelRatio: bitmap.width / IMAGE_PIXELS });
     }
   });
-  // The first pending mark is often needed just after the signal has gone.
-  void map.once('idle', () =>
-    (Object.keys(markerImages) as MarkerImage[]).forEach(bitmapOf),
-  );
   const setCursor = (cursor: string) => () => {
     map.getCanvas().style.cursor = cursor;
   };
