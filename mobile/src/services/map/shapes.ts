@@ -62,10 +62,14 @@ export function assetFeatures({ markers, clusters }: DrawnAssets): Feature[] {
   ];
 }
 
+export function codeFeature(marker: Marker): Feature {
+  return pointFeature(marker, { code: marker.code });
+}
+
 /** Text has a source of its own, so that a font that fails to load holds up no marker. */
 export function labelFeatures({ markers, clusters }: DrawnAssets): Feature[] {
   return [
-    ...markers.map(marker => pointFeature(marker, { code: marker.code })),
+    ...markers.map(codeFeature),
     ...clusters.map(cluster => pointFeature(cluster, { count: cluster.count })),
   ];
 }

@@ -1,5 +1,5 @@
 export { useAppDispatch, useAppSelector } from './hooks';
-export { localApi, localQuery, tablesChanged } from './localApi';
+export { answerOnly, localApi, localQuery, tablesChanged } from './localApi';
 export type { AppThunk } from './types';
 export {
   readAsset,

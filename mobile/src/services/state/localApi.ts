@@ -73,4 +73,19 @@ export function localQuery<Result, Arg = void>(
   });
 }
 
+interface Answer<Data> {
+  data?: Data;
+  currentData?: Data;
+  isError: boolean;
+}
+
+/** A `selectFromResult` for a query high in a screen, which would otherwise redraw all of it as each read starts and ends. */
+export function answerOnly<Data>({
+  data,
+  currentData,
+  isError,
+}: Answer<Data>): Answer<Data> {
+  return { data, currentData, isError };
+}
+
 export const tablesChanged = localApi.util.invalidateTags;

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useTranslation } from '../../../i18n';
+import { answerOnly } from '../../../services/state';
 import { IconButton, Page, RecordFallback } from '../../../shared/components';
 import { CheckSheet, useChecking } from '../../checks';
 import type { Checking } from '../../checks';
@@ -53,7 +54,7 @@ export function AssetDetailPanel({
 
 function Content({ assetId, onClose, ...sheets }: ContentProps): ReactElement {
   const { t } = useTranslation();
-  const query = useAssetDetailQuery(assetId);
+  const query = useAssetDetailQuery(assetId, { selectFromResult: answerOnly });
   const closeButton = onClose && (
     <IconButton icon="close" label={t('assets.closePanel')} onPress={onClose} />
   );

@@ -7,7 +7,7 @@ import {
 import type { ReactElement } from 'react';
 import { joinFacts, useTranslation } from '../../../i18n';
 import { useHolds } from '../../../services/jobs';
-import { useAssetQuery, useUser } from '../../../services/state';
+import { answerOnly, useAssetQuery, useUser } from '../../../services/state';
 import {
   AppText,
   ChoiceField,
@@ -43,7 +43,9 @@ function RequestSheet({ operation, request }: RequestProps): ReactElement {
   const { problem } = operation;
   const turning = useValveFacts().turning(asset);
   // A colleague may change the status again while the sheet is open.
-  const { status } = useAssetQuery(asset.id).currentData ?? asset;
+  const { status } =
+    useAssetQuery(asset.id, { selectFromResult: answerOnly }).currentData ??
+    asset;
   const target = action && statusAfter[action];
   const already = request.wasBlocked &&
     action &&

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from '../../../i18n';
 import { useOpenViewsQuery } from '../../../services/jobs';
-import { useUser } from '../../../services/state';
+import { answerOnly, useUser } from '../../../services/state';
 import { PushButton } from '../../../shared/components';
 import { useFormat } from '../../../shared/utils';
 import { jobFacts, jobTitle } from '../../job-links';
@@ -14,7 +14,9 @@ export function useJobsOnMap(): MapAddOn {
   const format = useFormat();
   const navigation = useNavigation();
   const user = useUser();
-  const { data: views } = useOpenViewsQuery();
+  const { data: views } = useOpenViewsQuery(undefined, {
+    selectFromResult: answerOnly,
+  });
   const pins = useMemo(
     () =>
       views?.map((view): Pin => {

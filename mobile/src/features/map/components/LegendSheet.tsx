@@ -38,6 +38,16 @@ export function LegendSheet({
   children,
   ...sheet
 }: LegendSheetProps): ReactElement {
+  return (
+    <Sheet {...sheet}>
+      {children}
+      <Legend />
+    </Sheet>
+  );
+}
+
+/** Apart from the sheet, so that it is built only while the sheet is open. */
+function Legend(): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const lineLabels = [
@@ -47,8 +57,7 @@ export function LegendSheet({
   ];
 
   return (
-    <Sheet {...sheet}>
-      {children}
+    <>
       <View style={styles.columns}>
         {assetTypes.map(type => (
           <View key={type} style={styles.column}>
@@ -127,7 +136,7 @@ export function LegendSheet({
           ))}
         </Entry>
       </Section>
-    </Sheet>
+    </>
   );
 }
 

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../../i18n';
@@ -23,6 +24,7 @@ import { NowCause } from './NowCause';
 import { PinRow } from './PlaceRows';
 
 interface NowListProps {
+  isOpen: boolean;
   now: NowListModel;
   actions: LineAction[];
   onAsset(assetId: string): void;
@@ -30,7 +32,7 @@ interface NowListProps {
   onClose(): void;
 }
 
-export function NowList({
+function List({
   now,
   actions,
   onAsset,
@@ -131,6 +133,9 @@ export function NowList({
     </View>
   );
 }
+
+/** While closed it stays as it was, and costs the map nothing. */
+export const NowList = memo(List, (_, next) => !next.isOpen);
 
 const useStyles = themedStyles(({ colors }) => ({
   list: { flex: 1, backgroundColor: colors.page },

@@ -5,7 +5,7 @@ import { concerns } from '../../../services/database/map';
 import type { Concern, NowEntry } from '../../../services/database/map';
 import type { Pin } from '../../../services/map';
 import { selectUser } from '../../../services/session';
-import { useAppSelector } from '../../../services/state';
+import { answerOnly, useAppSelector } from '../../../services/state';
 import { selectConnection } from '../../../services/sync';
 import { useNowCountsQuery, useNowEntriesQuery } from '../queries';
 import { useChoice } from './useRemembered';
@@ -45,9 +45,12 @@ export function useNowList(allPins: Pin[], isOpen: boolean): NowListModel {
   const zoneIds = scope === 'mine' && own ? own : null;
 
   const isWanted = useIsFocused() && hasSynced && chosen !== null;
-  const counted = useNowCountsQuery(isWanted ? zoneIds : skipToken);
+  const counted = useNowCountsQuery(isWanted ? zoneIds : skipToken, {
+    selectFromResult: answerOnly,
+  });
   const listed = useNowEntriesQuery(
     isWanted && isOpen ? { zoneIds, limits } : skipToken,
+    { selectFromResult: answerOnly },
   );
   const { data: counts } = counted;
   const { data: entries } = listed;

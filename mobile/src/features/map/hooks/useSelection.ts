@@ -4,7 +4,7 @@ import type { Asset, Point } from '@waterops/domain';
 import { useMemo } from 'react';
 import type { Shown } from '../../../services/database';
 import type { DrawnLine } from '../../../services/database/map';
-import { useAssetQuery } from '../../../services/state';
+import { answerOnly, useAssetQuery } from '../../../services/state';
 import type { TabRoutes } from '../../../shared/routes';
 import { useMapLineQuery } from '../queries';
 
@@ -21,7 +21,9 @@ export function useSelection({
   lat = NaN,
   lng = NaN,
 }: TabRoutes['Map'] = {}): Selection {
-  const { currentData: asset } = useAssetQuery(assetId ?? skipToken);
+  const { currentData: asset } = useAssetQuery(assetId ?? skipToken, {
+    selectFromResult: answerOnly,
+  });
   const { currentData: line } = useMapLineQuery(lineId ?? skipToken);
   return {
     asset: asset && !asset.retired ? asset : undefined,

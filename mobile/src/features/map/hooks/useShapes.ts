@@ -5,6 +5,7 @@ import type { Basemap } from '../../../services/basemap';
 import type { DrawnLine, Marker } from '../../../services/database/map';
 import {
   assetFeatures,
+  codeFeature,
   collectionOf,
   dotFeatures,
   labelFeatures,
@@ -54,6 +55,8 @@ function useUnlessEqual<Value>(value: Value): Value {
 
 const markerFeatures = (markers: Marker | Marker[]): Feature[] =>
   [markers].flat().map(markerFeature);
+const codeFeatures = (markers: Marker | Marker[]): Feature[] =>
+  [markers].flat().map(codeFeature);
 const itself = <Value>(value: Value): Value => value;
 
 export function useShapes(
@@ -61,7 +64,6 @@ export function useShapes(
   basemapMask: Basemap['mask'] | undefined,
   extras: Extras,
 ): Shapes {
-  const selectedAsset = useCollection(extras.selected, markerFeatures);
   return useSameMembers({
     mask: useCollection(basemapMask, itself),
     zones: useCollection(network.zones, zoneFeatures),
@@ -73,9 +75,9 @@ export function useShapes(
     dots: useCollection(network.assets.dots, dotFeatures),
     assets: useCollection(network.assets, assetFeatures),
     pins: useCollection(extras.pins, pinFeatures),
-    selectedAsset,
+    selectedAsset: useCollection(extras.selected, markerFeatures),
     // Text is the dearest thing to lay out, and a change of status alters none.
     labels: useUnlessEqual(useCollection(network.assets, labelFeatures)),
-    selectedLabel: selectedAsset,
+    selectedLabel: useUnlessEqual(useCollection(extras.selected, codeFeatures)),
   });
 }

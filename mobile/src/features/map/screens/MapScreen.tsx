@@ -2,6 +2,7 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../../i18n';
+import { answerOnly } from '../../../services/state';
 import { IconButton } from '../../../shared/components';
 import { space, themedStyles } from '../../../theme';
 import { AssetDetailPanel } from '../../assets';
@@ -36,7 +37,9 @@ export function MapScreen({ addOns }: MapScreenProps): ReactElement {
   const inSheet = taps.isSheetOpen && taps.line ? taps : undefined;
   const { pins, overlay } = useAddOns(addOns, inSheet?.at ?? selection.place);
   const now = useNowList(pins, isNowOpen);
-  const { data: hasAssets } = useHasAssetsQuery();
+  const { data: hasAssets } = useHasAssetsQuery(undefined, {
+    selectFromResult: answerOnly,
+  });
 
   // Once opened the list stays mounted, so that Back returns to the same row.
   const [hasOpenedNow, setOpenedNow] = useState(false);
@@ -71,6 +74,7 @@ export function MapScreen({ addOns }: MapScreenProps): ReactElement {
           ]}
         >
           <NowList
+            isOpen={isNowOpen}
             now={now}
             actions={addOns.flatMap(addOn => addOn.nowAction ?? [])}
             onAsset={assetId => screen.select({ assetId })}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { coversZone } from '@waterops/domain';
 import { useMemo } from 'react';
 import { joinFacts, useTranslation } from '../../../i18n';
-import { useUser } from '../../../services/state';
+import { answerOnly, useUser } from '../../../services/state';
 import { useToast } from '../../../shared/components';
 import type { MapAddOn, Pin } from '../../map';
 import { usePinnedReportsQuery } from '../placeQueries';
@@ -13,7 +13,9 @@ export function useReportsOnMap(): MapAddOn {
   const navigation = useNavigation();
   const toast = useToast();
   const user = useUser();
-  const { data: reports } = usePinnedReportsQuery();
+  const { data: reports } = usePinnedReportsQuery(undefined, {
+    selectFromResult: answerOnly,
+  });
   const pins = useMemo(
     () =>
       reports?.map(({ id, title, lat, lng, zoneId, ...facts }): Pin => ({
