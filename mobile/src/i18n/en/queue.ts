@@ -84,7 +84,7 @@ export const queue = {
     refusedUnexplained:
       'The server refused this, for a reason that this app does not know.',
     resending: 'The server lost this in a restore, so it is being sent again.',
-    superseded: 'Superseded: someone else changed it first.',
+    superseded: 'Superseded: someone else changed it later.',
     supersededBy: 'Superseded: {{person}} changed it on {{time}}.',
   },
   rejected: {
