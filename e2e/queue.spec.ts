@@ -64,6 +64,8 @@ test('acceptance 11: a command delivered twice has one history entry', async ({
   const page = await openDevice('manager', { serviceWorkers: 'block' });
   await synced(page);
   const deliveries = [];
+  // Or the app might learn the verdict by asking, and not send it again.
+  await page.route('**/verdicts*', route => route.abort());
   await page.route('**/outbox*', async route => {
     deliveries.push(route.request().postDataJSON().items[0].id);
     const response = await route.fetch();

@@ -24,7 +24,7 @@ let lastTap: (Tap & { control: Control; label?: string }) | undefined;
 let lastPressAt = -Infinity;
 
 function isStray(tap: Tap, control: Control, label?: string): boolean {
-  if (tap.at < control.heldUntil) {
+  if (performance.now() < control.heldUntil) {
     return true;
   }
   return (
@@ -60,7 +60,11 @@ export function useTapGuard(label?: string): TapGuard {
       }
       if (tap) {
         lastTap = { ...tap, control, label };
-        tapSurface.shield(event, DOUBLE_TAP_REACH, tap.at + DOUBLE_TAP_MS);
+        tapSurface.shield(
+          event,
+          DOUBLE_TAP_REACH,
+          performance.now() + DOUBLE_TAP_MS,
+        );
       }
       lastPressAt = performance.now();
       return true;

@@ -3,7 +3,7 @@ import type { GestureResponderEvent, View } from 'react-native';
 export interface Tap {
   x: number;
   y: number;
-  /** By `performance.now()`. */
+  /** In milliseconds, for comparing with other taps only. */
   at: number;
 }
 
