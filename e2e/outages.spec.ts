@@ -72,10 +72,11 @@ test('reopening spends no attempts, an hour does, and Retry all sends what faile
     attempt = Number(/\d+/.exec(await why.textContent()));
     if (attempt === 6) {
       await Promise.all([page.waitForResponse('**/outbox*'), page.reload()]);
-      // By key, because the notice that syncing fails moves the button, which then takes no tap for a moment.
+      // Its notice moves the rows.
+      await expect(banner(page)).toContainText('Syncing fails');
       await Promise.all([
         page.waitForResponse('**/outbox*'),
-        button(page, 'Retry').press('Enter'),
+        button(page, 'Retry').click(),
       ]);
       await expect(why).toContainText('Attempt 6 of 10');
     }

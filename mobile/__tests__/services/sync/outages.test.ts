@@ -45,6 +45,20 @@ test('reopening the app during an outage tries at once, and spends no attempts',
   expect(await crew.entries()).toEqual([]);
 });
 
+test('Retry sends at once when it is the first thing done after a start', async () => {
+  const crew = await world.signedIn('inspector');
+  crew.link.spoil('/outbox', fault);
+  crew.link.spoil('/sync', fault);
+  await crew.command(OPEN_VALVE, 'close');
+  await world.time.pass(MINUTE);
+  await crew.restart();
+  await world.time.pass(300);
+  const tries = crew.link.calls('/outbox').length;
+  await crew.run(retryItems());
+  await world.time.pass(100);
+  expect(crew.link.calls('/outbox')).toHaveLength(tries + 1);
+});
+
 test.each(['replyLate', 'replyLost'])(
   'items of every kind settle though each answer is %s',
   async fate => {

@@ -10,11 +10,12 @@ import { reviewArrivals } from './review';
 
 /** Looks for news at the start, and after each sync and live event. */
 export function* raiseAlerts(services: Services): Saga {
+  // Opened first, so that it has the action by the time the loop wakes.
+  const pulls = yield* actionChannel(hasPulled, buffers.sliding(1));
   const arrivals = yield* actionChannel(
     [hasPulled, cursorFellBehind],
     buffers.sliding(1),
   );
-  const pulls = yield* actionChannel(hasPulled, buffers.sliding(1));
   while (true) {
     const pulled = (yield* flush(pulls)).length > 0;
     // Read each time, as the role and zones can change.

@@ -140,12 +140,13 @@ export function* drainOutbox(
   yield* takeEvery(serverRegained, () => {
     drain.regained = true;
   });
+  // Channels get an action in the order that they were opened, and these must have it before the loop wakes.
+  const hurryings = yield* actionChannel(hurries, buffers.sliding(1));
+  const pulls = yield* actionChannel(hasPulled, buffers.sliding(1));
   const wakes = yield* actionChannel(
     [itemQueued, timerFired, serverRegained, hasPulled, ...hurries],
     buffers.sliding(1),
   );
-  const hurryings = yield* actionChannel(hurries, buffers.sliding(1));
-  const pulls = yield* actionChannel(hasPulled, buffers.sliding(1));
   let failures = 0;
   while (true) {
     const isHurried = (yield* flush(hurryings)).length > 0 || drain.regained;
