@@ -93,7 +93,6 @@ export const switchListSchema = z.object({
 
 export type JobStage = (typeof jobStages)[number];
 export type JobState = (typeof jobStates)[number];
-export type StepMark = (typeof stepMarks)[number];
 export type Job = z.infer<typeof jobSchema>;
 export type JobStep = Job['steps'][number];
 export type JobEvent = z.infer<typeof jobEventSchema>;

@@ -38,8 +38,3 @@ export function boxOf([west, south, east, north]: Bbox): PixelBox {
 export function cellAt(pixels: number): number {
   return Math.floor(pixels / CELL_PIXELS);
 }
-
-/** The north-west corner of a cell. Pixels are rounded, so it lies half of one out. */
-export function cornerOf(cell: number, band: number): Position {
-  return positionOf([cell * CELL_PIXELS - 0.5, band * CELL_PIXELS - 0.5]);
-}
