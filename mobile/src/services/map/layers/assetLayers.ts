@@ -6,6 +6,7 @@ import type {
 import type { Theme } from '../../../theme/palette';
 import type { SourceId } from '../types';
 import { zooms } from '../viewport';
+import { byZoom } from './byZoom';
 
 /** The side of each marker image. */
 export const IMAGE_PIXELS = 96;
@@ -38,17 +39,7 @@ function markerScale(atFullSize: number): ExpressionSpecification {
     atFullSize * exception,
     atFullSize * usual,
   ];
-  return [
-    'interpolate',
-    ['linear'],
-    ['zoom'],
-    zooms.town,
-    scaled(0.62, 0.4),
-    zooms.street,
-    scaled(0.76, 0.46),
-    zooms.asset,
-    atFullSize,
-  ];
+  return byZoom(scaled(0.62, 0.4), scaled(0.76, 0.46), atFullSize);
 }
 
 function clusterRadius(extra: number): ExpressionSpecification {

@@ -3,7 +3,7 @@ import type {
   LayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
 import type { Theme } from '../../../theme/palette';
-import { zooms } from '../viewport';
+import { byZoom } from './byZoom';
 
 /** Widths at street zoom, each from its diameter upwards. An unknown diameter counts as 0. */
 export const lineClasses = [
@@ -28,17 +28,7 @@ function lineWidth(extra: number): ExpressionSpecification {
     wide.fromMm,
     wide.width * scale + extra,
   ];
-  return [
-    'interpolate',
-    ['linear'],
-    ['zoom'],
-    zooms.town,
-    scaled(0.3),
-    zooms.street,
-    scaled(0.7),
-    zooms.asset,
-    scaled(1.1),
-  ];
+  return byZoom(scaled(0.3), scaled(0.7), scaled(1.1));
 }
 
 export function lineLayers({ colors, tones }: Theme): LayerSpecification[] {
