@@ -8,6 +8,7 @@ import { unsentPhotoIds } from '../../../src/services/photos/records';
 import { submitWithPhotos } from '../../../src/services/photos/submit';
 import { keepPhoto } from '../../../src/services/photos/thunks';
 import { signOut } from '../../../src/services/session';
+import { localApi } from '../../../src/services/state';
 import { discardItem } from '../../../src/services/sync';
 import { ageServer } from '../support/releases';
 import { LINE, OPEN_VALVE, SOUTH_VALVE } from '../support/town';
@@ -282,4 +283,21 @@ test('a colleague fetches a photo on looking at it, into a cache that is bounded
   ]);
   expect(await look(office, second)).toBe(jpegs[1]);
   expect(await held(office)).toEqual([second]);
+});
+
+test('a photo that hangs on a weak signal keeps no change off the screen', async () => {
+  const crew = await world.signedIn('inspector');
+  const supervisor = await world.signedIn('supervisor');
+  const [id] = await fileWith(crew, jpegOf());
+  const { asset } = localApi.endpoints;
+  await supervisor.run(asset.initiate(OPEN_VALVE));
+  supervisor.link.spoil(`/photos/${id}`, 'swallowed');
+  supervisor.app.engine.store.dispatch(
+    photoQueries.endpoints.photoUri.initiate(id),
+  );
+
+  await crew.command(OPEN_VALVE, 'close');
+  await world.time.pass(SECOND);
+  expect(supervisor.link.calls(`/photos/${id}`)).toHaveLength(1);
+  expect(asset.select(OPEN_VALVE)(supervisor.state).data.status).toBe('closed');
 });

@@ -129,7 +129,7 @@ export const sectionsApi = localApi.injectEndpoints({
 
 export const { useTracedJobQuery, useTracedSpotQuery } = sectionsApi;
 
-/** Not a cached query, because a slow one holds back the refresh of all the others. */
+/** Too slow in a large city to be a query that runs again at every change. */
 export function findDry(
   request: DryRequest,
 ): AppThunk<Promise<DryTrace | { outcome: 'unreadable' }>> {

@@ -58,6 +58,8 @@ export const localApi = createApi({
   reducerPath: 'local',
   baseQuery,
   tagTypes,
+  // By default no query is refreshed until all have ended, a photo on a weak signal too.
+  invalidationBehavior: 'immediately',
   endpoints: () => ({}),
 });
 
