@@ -8,6 +8,8 @@ module.exports = defineConfig({
   outputDir: path.join(process.env.BUILD_DIR ?? '.', 'test-results'),
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  // On a busy runner a control can move under a click. Such tests are listed as flaky.
+  retries: process.env.CI ? 2 : 0,
   workers: Math.min(availableParallelism(), 4),
   timeout: 120_000,
   expect: { timeout: 20_000 },

@@ -81,6 +81,8 @@ test('each filter narrows the history, from the server and offline from the devi
       .getByRole('button', { name: /V-1.*Retired/ })
       .click();
     await expect(rows).toHaveText([closed, superseded]);
+    // The strip scrolls back as the focus returns, and would carry the next chip away.
+    await expect(button(page, 'V-1')).toBeFocused();
 
     await button(page, 'Dates').click();
     await stepBackTo(sheet(page), 'March', '2025');

@@ -132,6 +132,7 @@ test('no link shows local data while signed out, and one is followed after signi
   await signOut(page);
 
   await page.goBack();
+  await expect(page).toHaveURL(`/assets/${valve.id}`);
   await expect(button(page, 'Sign in')).toBeVisible();
   for (const address of ['/queue', `/assets/${valve.id}`]) {
     await page.goto(address);

@@ -27,9 +27,10 @@ export async function isolateAt(page, point) {
   await expect(sheet(page)).toBeHidden();
 }
 
-/** The two taps of a step, or of any other change to a job. */
+/** The two taps of a step, or of any other change to a job. Ends once the page shows the change. */
 export async function pressAndConfirm(page, name) {
   await button(page, name).click();
   await button(sheet(page), 'Confirm').click();
   await expect(sheet(page)).toBeHidden();
+  await expect(button(page, name)).toBeHidden();
 }

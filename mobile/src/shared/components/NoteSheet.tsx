@@ -52,10 +52,11 @@ export function NoteSheet({
   const keyboardIsUp = useKeyboardIsUp();
   const [isAsking, setAsking] = useState(false);
   const { initial = '' } = note;
-  const { control, handleSubmit, reset, setValue, formState } = useForm({
-    resolver: zodResolver(z.object({ text: note.input })),
-    defaultValues: { text: '' },
-  });
+  const { control, handleSubmit, reset, setValue, clearErrors, formState } =
+    useForm({
+      resolver: zodResolver(z.object({ text: note.input })),
+      defaultValues: { text: '' },
+    });
   const typed = useWatch({ control, name: 'text' });
   const hasText = typed.trim() !== '' && typed !== initial;
   const isUnsaved = hasText || Boolean(attached?.isUnsaved);
@@ -69,6 +70,8 @@ export function NoteSheet({
       setAsking(false);
     }
   }, [sheet.visible, initial, reset]);
+  // A colleague's work can make a required note optional while the sheet is open.
+  useEffect(() => clearErrors(), [note.input.minLength, clearErrors]);
   useSheetDraft(
     sheet.visible ? draftKey : undefined,
     hasText ? typed : null,

@@ -3,7 +3,12 @@ import { KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, themedStyles } from '../../theme';
-import { useBackToClose, useShiftGuard, useTapGuard } from '../utils';
+import {
+  useBackToClose,
+  useReducedMotion,
+  useShiftGuard,
+  useTapGuard,
+} from '../utils';
 import { tapSurface } from '../utils/tapSurface';
 
 interface OverlayProps {
@@ -15,6 +20,8 @@ interface OverlayProps {
 }
 
 const FADE_MS = 180;
+/** The library takes 0 for its default of a second. */
+const AT_ONCE_MS = 1;
 
 /** The stock backdrop is an unnamed control, and would take the keyboard's focus. */
 function Scrim({ onPress }: { onPress(): void }): ReactElement {
@@ -46,6 +53,7 @@ export function Overlay({
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const isAtBottom = placement === 'bottom';
+  const fadeMs = useReducedMotion() ? AT_ONCE_MS : FADE_MS;
   useBackToClose(visible, onClose);
   return (
     <Modal
@@ -54,10 +62,10 @@ export function Overlay({
       onBackButtonPress={onClose}
       animationIn={isAtBottom ? 'slideInUp' : 'fadeIn'}
       animationOut={isAtBottom ? 'slideOutDown' : 'fadeOut'}
-      animationInTiming={FADE_MS}
-      animationOutTiming={FADE_MS}
-      backdropTransitionInTiming={FADE_MS}
-      backdropTransitionOutTiming={FADE_MS}
+      animationInTiming={fadeMs}
+      animationOutTiming={fadeMs}
+      backdropTransitionInTiming={fadeMs}
+      backdropTransitionOutTiming={fadeMs}
       backdropOpacity={1}
       customBackdrop={<Scrim onPress={onClose} />}
       deviceWidth={width}

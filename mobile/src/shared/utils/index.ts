@@ -6,4 +6,5 @@ export * from './useFormat';
 export * from './useKeyboardIsUp';
 export * from './useLeaveGuard';
 export * from './useNow';
+export * from './useReducedMotion';
 export * from './useWideLayout';

@@ -36,6 +36,11 @@ export const tapSurface: TapSurface = {
     requestAnimationFrame(follow);
   },
   hold: (view, ms) => {
-    elementOf(view).animate({ pointerEvents: ['none', 'none'] }, ms);
+    const deafness = elementOf(view).animate(
+      { pointerEvents: ['none', 'none'] },
+      { fill: 'both' },
+    );
+    // Animations count from the last frame, so on a busy page they end early.
+    setTimeout(() => deafness.cancel(), ms);
   },
 };
