@@ -31,7 +31,8 @@ function watchVerdicts(run, device) {
       const item = items[index];
       const action = run.attempts.get(item.id);
       const { userId } = action;
-      action.waited ||= deviceId.includes('/');
+      // The device goes by another id only if it heard that the item must wait.
+      action.waited ||= deviceId.includes('/') || Boolean(result.waitsFor);
       const sender = {
         user: run.users[userId],
         origin: `${deviceId} ${userId}`,
