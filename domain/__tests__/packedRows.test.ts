@@ -4,9 +4,10 @@ import { packedRowsSchema, packRows, slicesOf } from '../src/packedRows';
 
 const overTheWire = value => JSON.parse(JSON.stringify(value));
 
-const rounded = fc.integer({ min: -18e8, max: 18e8 }).map(n => n / 1e7);
+const roundedTo = scale => fc.integer().map(n => n / scale);
 const number = fc.oneof(
-  rounded,
+  roundedTo(1e7),
+  roundedTo(1e8),
   fc.maxSafeInteger(),
   fc.double({ noNaN: true, noDefaultInfinity: true }),
 );
@@ -17,6 +18,7 @@ const text = fc.string({
 const line = fc.array(fc.tuple(number, number)).map(one => JSON.stringify(one));
 const cells = [
   number,
+  roundedTo(1e6),
   text,
   fc.constant(null),
   fc.constantFrom(null, 1, '1'),
@@ -60,3 +62,23 @@ test('a later release’s words in packed rows are put in our terms', () => {
     { fields, rows: [rowOf({ type: 'valve', status: 'unknown' })] },
   ]);
 });
+
+test.each([6, 7, 8])(
+  'coordinates of %i decimals travel as small steps, though one was placed by hand',
+  decimals => {
+    const fields = fieldsOf('assets');
+    const lats = Array.from({ length: 50 }, (_, at) =>
+      Number((31.95 + (3 * at) / 10 ** decimals).toFixed(decimals)),
+    );
+    const { columns } = packRows(
+      'assets',
+      [...lats, 31.951234567891].map(lat =>
+        fields.map(field => (field === 'lat' ? lat : null)),
+      ),
+    );
+    expect(columns[fields.indexOf('lat')].steps.slice(1)).toEqual([
+      ...Array(49).fill(3),
+      '31.951234567891',
+    ]);
+  },
+);

@@ -6,18 +6,22 @@ import type { Collection } from './collections';
 import type { DenseTable } from './protocol';
 import { inOwnTerms } from './releases/foreignRows';
 
-/** Most coordinates have seven decimals, which is a centimetre. */
-const SCALE = 1e7;
+/** An import keeps eight decimals of a degree, and many files have fewer. */
+const SCALES = [1e5, 1e6, 1e7, 1e8];
+/** A number sent as text costs about as much as one more digit in this many others. */
+const STEPS_FOR_EACH_TEXT = 10;
 /** Up to here, scaled numbers and their differences are exact. */
-const LARGEST_SCALED = 1e8;
+const LARGEST_SCALED = 1e7;
 const ROWS_FOR_EACH_CHOICE = 4;
 
-/** Ten-millionths to add to a sum that starts at 0, or the text of a number that they cannot give exactly. */
+/** Added to a sum that starts at 0 and is divided by the scale. Text is a number that no step gives exactly. */
 type Step = number | string;
 
 // Checking every value would cost more than storing it.
 const listOf = <Value>(): z.ZodType<Value[], Value[]> =>
   z.custom<Value[]>(Array.isArray);
+
+const scaleSchema = z.number().positive();
 
 const columnSchema = z.union([
   z.object({ same: z.union([z.string(), z.number(), z.null()]) }),
@@ -28,14 +32,18 @@ const columnSchema = z.union([
     .object({ kept: listOf<number>(), endings: listOf<string>() })
     .describe('The UTF-16 units kept of the text before, and what follows.'),
   z
-    .object({ lengths: listOf<number>(), moves: listOf<Step>() })
+    .object({
+      lengths: listOf<number>(),
+      moves: listOf<Step>(),
+      scale: scaleSchema,
+    })
     .describe(
       "Each line's number of points, and each point's longitude and latitude as steps.",
     ),
   z
-    .object({ steps: listOf<Step>() })
+    .object({ steps: listOf<Step>(), scale: scaleSchema })
     .describe(
-      'Ten-millionths to add to a running sum. Text is the number itself.',
+      'Add each to a running sum, and divide that by the scale. Text is the number itself.',
     ),
   z.object({ cells: listOf<Cell>() }),
 ]);
@@ -49,33 +57,48 @@ export const packedRowsSchema = z.object({
 type Column = z.infer<typeof columnSchema>;
 export type PackedRows = z.infer<typeof packedRowsSchema>;
 
-function stepWriter(): (value: number) => Step {
+function fitsScale(value: number, scale: number): boolean {
+  return (
+    Math.round(value * scale) / scale === value &&
+    Math.abs(value) <= LARGEST_SCALED
+  );
+}
+
+/** The coarsest that gives nearly all of the values. */
+function scaleFor(values: readonly number[]): number {
+  const suits = (scale: number): boolean =>
+    values.filter(value => !fitsScale(value, scale)).length <=
+    values.length / STEPS_FOR_EACH_TEXT;
+  return SCALES.find(suits) ?? Math.max(...SCALES);
+}
+
+function stepWriter(scale: number): (value: number) => Step {
   let sum = 0;
   return value => {
-    const scaled = Math.round(value * SCALE);
-    if (scaled / SCALE !== value || Math.abs(value) > LARGEST_SCALED) {
+    if (!fitsScale(value, scale)) {
       return String(value);
     }
-    const step = scaled - sum;
-    sum = scaled;
+    const step = Math.round(value * scale) - sum;
+    sum += step;
     return step;
   };
 }
 
-function stepReader(): (step: Step) => number {
+function stepReader(scale: number): (step: Step) => number {
   let sum = 0;
   return step =>
-    typeof step === 'string' ? Number(step) : (sum += step) / SCALE;
+    typeof step === 'string' ? Number(step) : (sum += step) / scale;
 }
 
 function asLines(cells: readonly Cell[]): Column {
   const lines: number[][][] = JSON.parse(`[${cells}]`);
-  const [lng, lat] = [stepWriter(), stepWriter()];
+  const scale = scaleFor(lines.map(line => line[0]?.[0] ?? 0));
+  const [lng, lat] = [stepWriter(scale), stepWriter(scale)];
   const moves: Step[] = [];
   for (const line of lines) {
     line.forEach(point => moves.push(lng(point[0]), lat(point[1])));
   }
-  return { lengths: lines.map(line => line.length), moves };
+  return { lengths: lines.map(line => line.length), moves, scale };
 }
 
 function asChoices(cells: readonly Cell[]): Column | undefined {
@@ -113,9 +136,11 @@ function asEndings(cells: readonly Cell[]): Column | undefined {
 }
 
 function asSteps(cells: readonly Cell[]): Column | undefined {
-  return cells.every(cell => typeof cell === 'number')
-    ? { steps: cells.map(stepWriter()) }
-    : undefined;
+  if (!cells.every(cell => typeof cell === 'number')) {
+    return undefined;
+  }
+  const scale = scaleFor(cells);
+  return { steps: cells.map(stepWriter(scale)), scale };
 }
 
 /** Each row holds the collection's fields, in order. */
@@ -146,12 +171,12 @@ function readerOf(
       (text = text.slice(0, column.kept[row]) + column.endings[row]);
   }
   if ('steps' in column) {
-    const read = stepReader();
+    const read = stepReader(column.scale);
     return row => read(column.steps[row]);
   }
   if ('moves' in column) {
-    const { lengths, moves } = column;
-    const [lng, lat] = [stepReader(), stepReader()];
+    const { lengths, moves, scale } = column;
+    const [lng, lat] = [stepReader(scale), stepReader(scale)];
     let next = 0;
     return row => {
       const line: number[][] = [];

@@ -7,7 +7,7 @@ const GZIP_HEADER = Buffer.from([0x1f, 0x8b, 8, 0, 0, 0, 0, 0, 0, 0xff]);
 /** For the few changes that every device asks for all day. */
 const QUICK = { level: constants.Z_BEST_SPEED };
 /** For a whole network. Short matches among its digits cost more than they save, so they are filtered out. */
-const THOROUGH = { level: 4, strategy: constants.Z_FILTERED };
+const THOROUGH = { level: 6, strategy: constants.Z_FILTERED };
 
 /**
  * Compresses a long beginning once, for many answers that differ only in their
