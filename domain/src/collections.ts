@@ -187,6 +187,10 @@ export function emptyRecordSet(): RecordSet {
   return byCollection<never[]>(() => []);
 }
 
-export function fieldsOf<C extends Collection>(name: C): Field<RecordOf<C>>[] {
-  return Object.keys(table[name].schema.shape) as Field<RecordOf<C>>[];
+const fieldNames = byCollection(name => Object.keys(table[name].schema.shape));
+
+export function fieldsOf<C extends Collection>(
+  name: C,
+): readonly Field<RecordOf<C>>[] {
+  return fieldNames[name] as Field<RecordOf<C>>[];
 }

@@ -72,7 +72,7 @@ function referencesOf({
   people,
   joined,
 }: Dataset): Record<string, string[]> {
-  const fields: string[] = fieldsOf(collection);
+  const fields: readonly string[] = fieldsOf(collection);
   const references: Record<string, string[]> = {};
   for (const field of fields) {
     const stem = field.replace(/Id$/, '');

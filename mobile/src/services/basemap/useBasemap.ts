@@ -1,6 +1,8 @@
 import { blankColours } from '@waterops/domain';
 import type { BasemapLook } from '@waterops/domain';
 import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useAppSelector } from '../state';
+import { selectConnection } from '../sync';
 import { everywhereBut } from './rectangles';
 import { renderer } from './renderer';
 import type { Basemap, TileSource } from './types';
@@ -15,10 +17,14 @@ export function useBasemap({
   const [isAbandoned, setAbandoned] = useState(false);
   const abandon = useCallback(() => setAbandoned(true), []);
   useEffect(() => setAbandoned(false), [isOnline]);
+  // On a weak signal, tiles would take the link from a new device's network.
+  const isFirstSync = useAppSelector(root => {
+    const { syncing, lastSyncAt } = selectConnection(root);
+    return syncing && lastSyncAt === null;
+  });
   // With nothing saved, a Mapbox style would never load, and markers wait for the style.
-  const drawn =
-    (!isAbandoned && (isOnline || state?.saved.length) ? state?.offer : null) ??
-    NO_OFFER;
+  const canLoad = !isAbandoned && (isOnline || state?.saved.length);
+  const drawn = (canLoad && !isFirstSync ? state?.offer : null) ?? NO_OFFER;
   const styled = useMemo(
     () => renderer.styleOf(drawn, { scheme, language }, isOnline),
     [drawn, scheme, language, isOnline],

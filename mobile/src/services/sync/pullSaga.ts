@@ -3,6 +3,7 @@ import type { DensePage, User } from '@waterops/domain';
 import { buffers } from 'redux-saga';
 import {
   actionChannel,
+  all,
   call,
   put,
   race,
@@ -98,25 +99,31 @@ function* pullPages(pull: Pull): Saga {
     packed: !position.complete,
     deferHistory: true,
   });
+  /** The next page travels while this one is stored. */
+  function* requestAfter(page: DensePage): Saga {
+    if (!page.hasMore) {
+      return;
+    }
+    if (services.clock.uptime() - requestedAt < QUICK_PAGE_MS) {
+      pull.pageRows = Math.min(pull.pageRows * 2, MOST_ROWS);
+    }
+    yield* put(pullingChanged(true));
+    // Each pause lets a request leave. This page may need the vocabulary, so that goes first.
+    yield* sleep(services, 0);
+    requestedAt = services.clock.uptime();
+    const { seen } = yield* select(selectPosition);
+    request = requestPage(pull, {
+      since: page.cursor,
+      seen: page.reset ? null : seen,
+      packed: true,
+      deferHistory: true,
+    });
+    yield* sleep(services, 0);
+  }
+
   while (true) {
     const page = yield* call(() => request);
-    if (page.hasMore) {
-      if (services.clock.uptime() - requestedAt < QUICK_PAGE_MS) {
-        pull.pageRows = Math.min(pull.pageRows * 2, MOST_ROWS);
-      }
-      // The next page travels while this one is stored. The pause lets the request leave.
-      requestedAt = services.clock.uptime();
-      const { seen } = yield* select(selectPosition);
-      request = requestPage(pull, {
-        since: page.cursor,
-        seen: page.reset ? null : seen,
-        packed: true,
-        deferHistory: true,
-      });
-      yield* put(pullingChanged(true));
-      yield* sleep(services, 0);
-    }
-    yield* call(learnVocabulary, pull, page);
+    yield* all([call(learnVocabulary, pull, page), call(requestAfter, page)]);
     yield* call(() =>
       services.commitAs(user.id, tx => storePage(tx, services, page)),
     );

@@ -34,6 +34,8 @@ export interface Sender {
   batchItems: number;
   /** The latest point in the server's history that the device had seen before it read the outbox. */
   seen: string | null;
+  /** Kept, as a read would wait behind those of the screen. */
+  deviceId?: string | null;
 }
 
 /** As many from the front as can travel together. */
@@ -51,10 +53,13 @@ export function firstBatch(
 }
 
 async function deliver(
-  { services, signal, seen }: Sender,
+  sender: Sender,
   batch: readonly BatchRow[],
 ): Promise<DenseAnswer | FailureKind> {
-  const ownId = await storedDeviceId.read(services.database);
+  const { services, signal, seen } = sender;
+  const ownId = (sender.deviceId ??= await storedDeviceId.read(
+    services.database,
+  ));
   // The server takes one device's items as being in order. Late ones may not be, so
   // they go as from another device, and the time at which they were made decides.
   const deviceId = batch[0].late ? `${ownId}/${batch[0].seq}` : ownId;
