@@ -104,7 +104,7 @@ test('news counts from its arrival: written offline before a first sync, or spre
   expect(await unread(supervisor)).toEqual(['urgent: Old', 'assigned: Paged']);
 });
 
-test('a first sync, a refill, a reset and another user’s first sign-in raise none', async () => {
+test('a first sync, a refill and another user’s first sign-in raise none, and a reset only what is new', async () => {
   const manager = await world.signedIn('manager');
   await assign(manager, await file(manager, 'Burst'), 'supervisor');
   const phone = await world.signedIn('supervisor');
@@ -126,7 +126,7 @@ test('a first sync, a refill, a reset and another user’s first sign-in raise n
   await world.time.pass(MINUTE);
   expect(await phone.stored('reports')).toHaveLength(2);
   await file(manager, 'Later');
-  expect(await unread(phone)).toEqual(['urgent: Later']);
+  expect(await unread(phone)).toEqual(['urgent: Meanwhile', 'urgent: Later']);
 
   await phone.run(signOut());
   await phone.signIn('deputy');

@@ -31,7 +31,8 @@ const HAPPENINGS = `SELECT happening.*, priority, reports.status, createdBy, ass
   ) AS happening
   CROSS JOIN reports ON reports.id = aboutId
   LEFT JOIN assets ON assets.id = reports.assetId
-  LEFT JOIN waterLines ON waterLines.id = reports.lineId`;
+  LEFT JOIN waterLines ON waterLines.id = reports.lineId
+  WHERE at > ?`;
 
 function kindFor(user: Actor, happening: Happening): AlertKind | undefined {
   const { actorId, assignedTo, opened, priority, status, zoneId } = happening;
@@ -67,6 +68,7 @@ export async function reportAlerts(
   const happenings = await db.query<Happening>(HAPPENINGS, [
     marks.reports,
     marks.reportUpdates,
+    marks.madeAfter ?? '',
   ]);
   return happenings.flatMap(happening => {
     const { id, aboutId, actorId, at } = happening;

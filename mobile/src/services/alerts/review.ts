@@ -81,7 +81,11 @@ async function moveMarks(
     `SELECT (SELECT COALESCE(MAX(rowid), 0) FROM reports) AS reports,
       (SELECT COALESCE(MAX(rowid), 0) FROM reportUpdates) AS reportUpdates`,
   );
-  if (reports !== from?.reports || reportUpdates !== from.reportUpdates) {
+  if (
+    reports !== from?.reports ||
+    reportUpdates !== from.reportUpdates ||
+    from.madeAfter
+  ) {
     await tx.execute([
       {
         sql: 'INSERT OR REPLACE INTO alertMarks (userId, reports, reportUpdates) VALUES (?, ?, ?)',
@@ -102,7 +106,7 @@ export async function reviewArrivals(
   hasPulled: boolean,
 ): Promise<void> {
   const [marks] = await tx.query<Marks | undefined>(
-    'SELECT reports, reportUpdates FROM alertMarks WHERE userId = ?',
+    'SELECT reports, reportUpdates, madeAfter FROM alertMarks WHERE userId = ?',
     [user.id],
   );
   // In mid-sync an update may be here before its report, and must be looked at again.

@@ -24,6 +24,8 @@ export function isAboutJob({ kind }: Alert): boolean {
 export interface Marks {
   reports: number;
   reportUpdates: number;
+  /** Set during the sync after a restore, when the device last synced before it. */
+  madeAfter: string | null;
 }
 
 /** `muted`: it stood already at the first sync, and is kept only so as not to be raised later. */

@@ -44,10 +44,11 @@ export async function storePage(
   if (page.reset) {
     await tx.execute([
       ...collections.map(name => ({ sql: `DELETE FROM ${name}` })),
-      // The reports that come again are no news, but a broken hold still is.
+      // Every report comes again, so only its time can tell whether it is news.
       {
-        sql: 'UPDATE alertMarks SET reports = ?, reportUpdates = ?',
-        params: [Number.MAX_SAFE_INTEGER, Number.MAX_SAFE_INTEGER],
+        sql: `UPDATE alertMarks SET reports = 0, reportUpdates = 0,
+          madeAfter = COALESCE(madeAfter, ?)`,
+        params: [before?.lastSyncAt ?? page.serverTime],
       },
       ...requeueKeptItems(services),
     ]);

@@ -22,5 +22,5 @@ export const reportsSchema: readonly Step[] = [
     actorId TEXT NOT NULL, at TEXT NOT NULL, state TEXT NOT NULL,
     raisedAt INTEGER NOT NULL, PRIMARY KEY (userId, id))`,
   `CREATE TABLE alertMarks (userId TEXT NOT NULL PRIMARY KEY,
-    reports INTEGER NOT NULL, reportUpdates INTEGER NOT NULL)`,
+    reports INTEGER NOT NULL, reportUpdates INTEGER NOT NULL, madeAfter TEXT)`,
 ];
