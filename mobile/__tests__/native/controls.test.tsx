@@ -2,6 +2,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Modal } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import PeriodCalendar from '../../src/features/history/components/PeriodCalendar';
 import {
   AppText,
   Dialog,
@@ -91,4 +92,20 @@ test('a note that starts with a code reaches native text and fields with a mark,
   expect(field.props.value).toBe(`\u200f${NOTE}`);
   fireEvent.changeText(field, `${field.props.value}!`);
   expect(onChangeText).toHaveBeenCalledWith(`${NOTE}!`);
+});
+
+test('the calendar picks a day without spelling out dates, which Hermes cannot read back', () => {
+  const spelling = jest.spyOn(
+    Object.getPrototypeOf(new Date()),
+    'toLocaleString',
+  );
+  const onChange = jest.fn();
+  const to = new Date(2025, 2, 20).toISOString();
+  render(<PeriodCalendar period={{ to }} onChange={onChange} />);
+  fireEvent.press(screen.getByRole('button', { name: '12' }));
+
+  const [change] = onChange.mock.lastCall;
+  expect(change({}).from).toBe(new Date(2025, 2, 12).toISOString());
+  expect(spelling).not.toHaveBeenCalled();
+  spelling.mockRestore();
 });

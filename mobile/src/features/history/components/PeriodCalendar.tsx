@@ -13,6 +13,7 @@ import { corners, sizes, themedStyles } from '../../../theme';
 import { MonthStepper } from '../../desk';
 import { withPickedDay } from '../filter';
 import type { Period } from '../filter';
+import { keepDaysLocal } from '../localDays';
 
 interface PeriodCalendarProps {
   period: Period;
@@ -22,6 +23,8 @@ interface PeriodCalendarProps {
 /** Monday and Saturday. */
 const firstWeekdays = { en: 1, ar: 6 };
 const WEEKDAYS_HEIGHT = 24;
+
+keepDaysLocal();
 
 function renderWeekday({ name }: CalendarWeek): ReactElement {
   return (
