@@ -67,15 +67,13 @@ test('a pocketed phone sends on reaching signal, though it still says "none", an
 
   network.attachUnannounced();
   network.brokenPath = '/outbox';
-  const firstRun = scheduler.run(FIRST_TRY, { hasScreen: true });
+  const firstRun = scheduler.run(FIRST_TRY);
   await until(() => expect(network.batchSizes).toEqual([1]));
   scheduler.timeOut(FIRST_TRY);
   await firstRun;
 
   network.brokenPath = null;
-  await Promise.all(
-    [SECOND_TRY, PERIODIC].map(id => scheduler.run(id, { hasScreen: true })),
-  );
+  await Promise.all([SECOND_TRY, PERIODIC].map(id => scheduler.run(id)));
   expect(await status()).toBe('closed');
   expect(network.batchSizes).toEqual([1, 1]);
   await see(/All synced/);
@@ -88,11 +86,11 @@ test('with no screen it sends too, and a locked keychain signs no one out', asyn
   network.switchTo('cellular');
 
   keychain.isLocked = true;
-  await scheduler.run(FIRST_TRY, { hasScreen: false });
+  await scheduler.run(FIRST_TRY);
   keychain.isLocked = false;
   expect(await status()).toBe('open');
 
-  await scheduler.run(SECOND_TRY, { hasScreen: false });
+  await scheduler.run(SECOND_TRY);
   expect(await status()).toBe('closed');
   await until(() => expect(sqlite.isOpen()).toBe(false));
   launch();
@@ -105,7 +103,7 @@ test('opening the app during a background run joins its engine', async () => {
   await quit();
   network.switchTo('cellular');
 
-  const run = scheduler.run(PERIODIC, { hasScreen: false });
+  const run = scheduler.run(PERIODIC);
   await until(() => expect(sqlite.isOpen()).toBe(true), 1);
   launch();
   await run;
@@ -123,7 +121,7 @@ test('a link too slow for a batch gets half of it', async () => {
   act(() => network.switchTo('cellular'));
   await until(() => expect(network.batchSizes[0]).toBe(3));
   await pocket();
-  await scheduler.run(FIRST_TRY, { hasScreen: true });
+  await scheduler.run(FIRST_TRY);
   expect(network.batchSizes).toEqual([3, 2, 1]);
   expect(await status()).toBe('closed');
 });

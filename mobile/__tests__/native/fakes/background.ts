@@ -21,7 +21,7 @@ function schedule(taskId, config) {
 export const scheduler = {
   tasks: new Map(),
   /** Runs a task, and resolves when the app says that it has finished. */
-  run(taskId, { hasScreen }) {
+  run(taskId) {
     const config = scheduler.tasks.get(taskId);
     expect(config).toBeDefined();
     if (taskId !== PERIODIC) {
@@ -29,7 +29,7 @@ export const scheduler = {
     }
     const finished = new Promise(resolve => running.set(taskId, resolve));
     const event = { taskId, timeout: false };
-    if (hasScreen || platform() === 'ios') {
+    if (platform() === 'ios') {
       emit('fetch', event);
     } else {
       expect(config).toMatchObject({

@@ -51,7 +51,7 @@ test('a run ends early with no signal or no user, and in time when the server fa
   expect(await wake(spare)).toBeLessThan(SECOND);
 });
 
-test('a run lasts until a report’s photo has gone too', async () => {
+test('a run lasts until a report’s photo has gone too, or asks for another', async () => {
   const crew = await crewWithClosure();
   const { id } = await crew.run(keepPhoto('/9j/'.padEnd(4_000, 'A')));
   const payload = {
@@ -62,6 +62,10 @@ test('a run lasts until a report’s photo has gone too', async () => {
   };
   await crew.run(submitWithPhotos({ kind: 'report', payload }));
   crew.link.state = 'up';
+  crew.link.spoil(`/photos/${id}`, { status: 500, data: {} });
+  expect(await world.time.wait(crew.app.engine.sendQueued())).toBe(false);
+
+  crew.link.mend();
   await world.time.wait(crew.app.engine.sendQueued().then(() => crew.kill()));
 
   expect(await crew.disk.query('SELECT state FROM photos')).toEqual([

@@ -1,6 +1,4 @@
 import { vault } from '../../services/device';
-import { selectUser } from '../../services/session';
-import { selectConnection } from '../../services/sync';
 import { holdApp } from './holdApp';
 
 function isKeystoreLocked(): Promise<boolean> {
@@ -19,12 +17,7 @@ export async function sendInBackground(): Promise<boolean> {
   const { starting, release } = holdApp();
   try {
     const app = await starting;
-    if (!app.ok) {
-      return false;
-    }
-    await app.sendQueued();
-    const state = app.store.getState();
-    return !selectUser(state) || selectConnection(state).queued === 0;
+    return app.ok && (await app.sendQueued());
   } finally {
     release();
   }

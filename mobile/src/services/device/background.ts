@@ -59,7 +59,8 @@ export function runInBackground(work: () => Promise<boolean>): void {
     // Asking for runs here would end the one for which Android has just started the app.
     BackgroundFetch.registerHeadlessTask(answer);
   } else {
-    void askForRuns();
+    // After a launch, the library delivers a task only once it has been scheduled again.
+    void askForRuns().then(() => schedule(secondTry));
   }
   AppState.addEventListener('change', state => {
     if (state === 'background') {

@@ -17,8 +17,8 @@ export interface Engine {
   store: Store<RootState> & { dispatch: AppDispatch };
   /** The time by the server's clock, as well as the device can tell it. */
   now(): number;
-  /** For a background run: syncs at once, and ends when all is sent or its time is up. */
-  sendQueued(): Promise<void>;
+  /** For a background run: syncs at once, and ends when all is sent or its time is up. False if work remains. */
+  sendQueued(): Promise<boolean>;
   /** Ends every loop, call and timer. The database stays open. */
   stop(): void;
 }

@@ -44,14 +44,15 @@ function* untilAllIsSent({ database }: Services, userId: string): Saga {
   }
 }
 
-function* syncOnce(services: Services): Saga {
+/** True if nothing is left to send. */
+function* syncOnce(services: Services): Saga<boolean> {
   const { phase } = yield* select((state: EngineState) => state.session);
   if (phase === 'restoring') {
     yield* take([sessionStarted, sessionEnded]);
   }
   const user = yield* select(selectUser);
   if (!user) {
-    return;
+    return true;
   }
   // In the background, the platform's "no network" is often out of date.
   if (
@@ -63,13 +64,23 @@ function* syncOnce(services: Services): Saga {
     yield* all([take(pullEnded), put(wake())]);
     yield* untilAllIsSent(services, user.id);
   }
+  const { queued } = yield* select(selectConnection);
+  return (
+    queued + (yield* call(countSendablePhotos, services.database, user.id)) ===
+    0
+  );
 }
 
 /** Sends nothing itself: it wakes the engine's own loops and waits for them, so no item travels twice. */
-export function* sendQueued(services: Services): Saga {
-  yield* race([
-    succeeds(() => syncOnce(services)),
-    take(sessionEnded),
-    sleep(services, TIME_ALLOWED_MS),
-  ]);
+export function* sendQueued(services: Services): Saga<boolean> {
+  try {
+    const { isDone, signedOut } = yield* race({
+      isDone: call(syncOnce, services),
+      signedOut: take(sessionEnded),
+      outOfTime: sleep(services, TIME_ALLOWED_MS),
+    });
+    return Boolean(isDone || signedOut);
+  } catch {
+    return false;
+  }
 }
