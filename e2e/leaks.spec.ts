@@ -1,6 +1,6 @@
 import { button, operate, reportRows, sheet, toast } from './support/assets';
 import { CENTRE, expect, goOffline, goOnline, test } from './support/fixtures';
-import { banner, queueRows, synced } from './support/frame';
+import { banner, heading, queueRows, synced } from './support/frame';
 import { drawnIn, drawnLine, moveMap, tapMap } from './support/map';
 
 const along = metres => ({ ...CENTRE, lng: CENTRE.lng + metres / 94_500 });
@@ -189,7 +189,7 @@ test('a leak and its isolation lead to each other, and the crew is told of a hel
   await page.goto(`/reports/${leak.id}`);
   await button(page, 'Isolate here').click();
   await button(page, 'Start isolation').click();
-  await button(page, 'Open its report').click();
+  await button(page, /^Open its report/).click();
   await expect(page).toHaveURL(`/reports/${leak.id}`);
   await expect(button(page, /Burst on .?L-1/)).toBeVisible();
 
@@ -199,6 +199,14 @@ test('a leak and its isolation lead to each other, and the crew is told of a hel
   const notice = page.getByTestId('alert-notice');
   await expect(notice).toContainText(/V-1.* was opened.*Night Inspector/);
   await button(notice, 'View job').click();
-  await expect(button(page, 'Open its report')).toBeVisible();
   await expect(notice).toBeHidden();
+
+  await server.addReport(
+    'colleague',
+    {},
+    { lineId: line.id, ...along(60), title: 'Second crack' },
+  );
+  await button(page, /^Open its report.*Second crack/).click();
+  await expect(heading(page, 'Second crack')).toBeVisible();
+  await expect(button(page, /Burst on .?L-1/)).toBeVisible();
 });

@@ -1,4 +1,10 @@
-import { brokenHolds, holdRelease, jobsHolding, reverseOf } from '../../src';
+import {
+  brokenHolds,
+  holdRelease,
+  jobsHolding,
+  openingsByOthers,
+  reverseOf,
+} from '../../src';
 import { inspector, manager, minute, supervisor, uuid } from '../network';
 import { A, B, C, SOUTH, Town, WELL } from './town';
 
@@ -90,11 +96,11 @@ test('a valve that was to stay closed is due again once a colleague opens it', (
   expect(town.turn('open', A, colleague).outcome).toBe('accepted');
   expect(town.states(id)).toEqual({ A: 'due' });
   expect(town.view(id).job.crew).toEqual(['inspector']);
-  expect(brokenHolds(town.view(id))).toMatchObject([
+  expect(brokenHolds(town.view(id), 'inspector')).toMatchObject([
     { asset: { id: A }, by: 'colleague' },
   ]);
   town.turn('close', A);
-  expect(brokenHolds(town.view(id))).toEqual([]);
+  expect(brokenHolds(town.view(id), 'inspector')).toEqual([]);
 });
 
 test('the crew is also alerted by an Open from before the job that arrives late', () => {
@@ -104,7 +110,7 @@ test('the crew is also alerted by an Open from before the job that arrives late'
   const { id } = town.isolate([A, B]);
   town.mark(id, 'stays', A);
   expect(town.hear(offline).states(id)).toEqual({ A: 'due', B: 'due' });
-  expect(brokenHolds(town.view(id))).toMatchObject([
+  expect(brokenHolds(town.view(id), 'inspector')).toMatchObject([
     { asset: { id: A }, by: 'colleague' },
   ]);
 });
@@ -117,7 +123,7 @@ test('a crew that has gone back to closing is alerted by an Open that it had not
   offline.turn('open', A, colleague);
   town.turn('open', B);
   town.move(id, 'closing');
-  expect(brokenHolds(town.hear(offline).view(id))).toMatchObject([
+  expect(brokenHolds(town.hear(offline).view(id), 'inspector')).toMatchObject([
     { asset: { id: A }, by: 'colleague' },
   ]);
 });
@@ -130,9 +136,63 @@ test('a finished job comes back when its crew, unaware, has gone back to closing
   town.turn('open', A, colleague);
   town.move(id, 'finished', colleague);
   offline.move(id, 'closing');
-  expect(brokenHolds(town.hear(offline).view(id))).toMatchObject([
+  expect(brokenHolds(town.hear(offline).view(id), 'inspector')).toMatchObject([
     { asset: { id: A }, by: 'colleague' },
   ]);
+});
+
+test('a crew is told of a valve that was opened and shut again, unless it had itself begun reopening', () => {
+  const { id } = town.isolate([A]);
+  town.turn('close', A);
+  town.move(id, 'reopening');
+  ['open', 'close'].forEach(action => town.turn(action, A, colleague));
+  town.move(id, 'closing');
+  expect(openingsByOthers(town.view(id), 'inspector')).toEqual([]);
+
+  const { time } = town.turn('open', A, colleague);
+  const whileOpen = openingsByOthers(town.view(id), 'inspector');
+  town.turn('close', A, colleague);
+  expect(whileOpen).toMatchObject([{ at: time }]);
+  expect(openingsByOthers(town.view(id), 'inspector')).toMatchObject([
+    { id: whileOpen[0].id },
+  ]);
+});
+
+test('going back to closing hides an open valve only from the one who opened it', () => {
+  const { id } = town.isolate([A]);
+  town.turn('close', A, colleague);
+  town.move(id, 'reopening');
+  town.turn('open', A);
+  town.move(id, 'closing');
+  expect(brokenHolds(town.view(id), 'inspector')).toEqual([]);
+  expect(brokenHolds(town.view(id), 'colleague')).toMatchObject([
+    { by: 'inspector' },
+  ]);
+});
+
+test('a shift that joins before a release has reached it is told of the release', () => {
+  const { id } = town.isolate([A]);
+  town.turn('close', A);
+  const offline = town.copy();
+  offline.move(id, 'reopening');
+  town.act('jobUpdate', { jobId: id }, colleague);
+  expect(holdRelease(town.hear(offline).view(id), 'colleague').what).toBe(
+    'reopening',
+  );
+});
+
+test('a job that ends with everything shut does not say that the water is back, and takes late notes', () => {
+  const { id } = town.isolate([A]);
+  const { time } = town.turn('close', A);
+  town.move(id, 'cancelled');
+  town.act('jobUpdate', { jobId: id, note: 'The gland leaks' }, colleague);
+  const { job, events } = town.view(id);
+  expect(job).toMatchObject({
+    state: 'cancelled',
+    waterOffAt: time,
+    waterBackAt: null,
+  });
+  expect(events.at(-1).note).toBe('The gland leaks');
 });
 
 describe('a command from before the job that the lock refused', () => {
@@ -153,9 +213,9 @@ describe('a command from before the job that the lock refused', () => {
     lock();
     const { id } = town.isolate([A]);
     town.mark(id, 'stays', A);
-    expect(brokenHolds(town.hear(offline).view(id))).toMatchObject([
-      { by: 'colleague' },
-    ]);
+    expect(brokenHolds(town.hear(offline).view(id), 'inspector')).toMatchObject(
+      [{ by: 'colleague' }],
+    );
   });
 
   test('is asked about if it was a Close, and raises no false alarm', () => {
@@ -164,7 +224,7 @@ describe('a command from before the job that the lock refused', () => {
     const { id } = town.isolate([A]);
     expect(town.states(id)).toEqual({ A: 'ask' });
     town.mark(id, 'claimed', A);
-    expect(brokenHolds(town.view(id))).toEqual([]);
+    expect(brokenHolds(town.view(id), 'inspector')).toEqual([]);
   });
 });
 

@@ -32,7 +32,7 @@ export function isShut(status: AssetStatus): boolean {
   return status === 'closed' || status === 'stopped';
 }
 
-function isTurn(event: JobEvent): event is Turn {
+export function isTurn(event: JobEvent): event is Turn {
   return commandActions.some(action => action === event.what);
 }
 

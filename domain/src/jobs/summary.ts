@@ -74,12 +74,15 @@ function outageOf(
       .map(record => record.firstShutAt)
       .filter(at => at && at <= (reopeningAt ?? END_OF_TIME)),
   );
-  if (state === 'closing' || shut.some(record => record.isOwed)) {
+  const opened = shut.map(record => record.lastTurn).filter(putsBack);
+  if (
+    state === 'closing' ||
+    opened.length === 0 ||
+    shut.some(record => record.isOwed)
+  ) {
     return { waterOffAt, waterBackAt: null };
   }
-  const opened = shut.map(record => record.lastTurn).filter(putsBack);
-  const last = opened.length > 0 ? opened : shut.map(one => one.decision);
-  const times = last.map(event => event?.createdAt);
+  const times = opened.map(turn => turn.createdAt);
   return { waterOffAt, waterBackAt: latest(waterOffAt, times) };
 }
 

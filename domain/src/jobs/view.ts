@@ -33,7 +33,7 @@ export interface StepView<A extends Asset = Asset> extends StepRecord {
 export interface JobView<A extends Asset = Asset> {
   job: Job;
   steps: StepView<A>[];
-  /** Those that count, oldest first. */
+  /** Those that count, and notes that came after its end. Oldest first. */
   events: JobEvent[];
   /** Of the steps of its present stage. */
   done: number;
@@ -139,8 +139,11 @@ export function viewJob<A extends Asset>(
   commands: readonly Command[],
   openJobs: readonly Job[],
 ): JobView<A> {
-  const own = allEvents.filter(({ jobId }) => jobId === job.id);
-  const events = upTo(inOrder(own), job.countsUntil);
+  const own = inOrder(allEvents.filter(({ jobId }) => jobId === job.id));
+  const events = upTo(own, job.countsUntil);
+  const lateNotes = own
+    .slice(events.length)
+    .filter(({ note, outside }) => note && !outside);
   const others = job.endedAt ? [] : openJobs.filter(({ id }) => id !== job.id);
   const isClosing = job.state === 'closing';
   const stateInIsolation = isClosing ? stateInClosing : stateInReopening;
@@ -173,7 +176,7 @@ export function viewJob<A extends Asset>(
   return {
     job,
     steps,
-    events,
+    events: [...events, ...lateNotes],
     done: counted.filter(step => step.state !== 'due').length,
     total: counted.length + missing,
   };

@@ -4,8 +4,8 @@ import type { ListedAlert } from './queries';
 
 interface NewAlerts {
   alerts: ListedAlert[];
-  /** Marks those about one report or job as seen, or with no id all of them. */
-  markSeen(aboutId?: string): void;
+  /** Marks as seen one alert, those about one report or job, or with no id all of them. */
+  markSeen(id?: string): void;
 }
 
 export function useNewAlerts(): NewAlerts {
@@ -14,9 +14,11 @@ export function useNewAlerts(): NewAlerts {
   const alerts = data.filter(({ state }) => state === 'new');
   return {
     alerts,
-    markSeen: aboutId => {
+    markSeen: named => {
       const ids = alerts
-        .filter(alert => !aboutId || alert.aboutId === aboutId)
+        .filter(
+          ({ id, aboutId }) => !named || named === id || named === aboutId,
+        )
         .map(({ id }) => id);
       if (ids.length > 0) {
         dispatch(markAlertsSeen(ids));

@@ -9,6 +9,7 @@ import { readShown } from '../database';
 import { assetsById } from '../database/map';
 import { localApi, localQuery } from '../state';
 import { jobTags, readOpenJobs, readOpenViews } from './records';
+import { readJobsOfReport, readReportsOfJob } from './reportLinks';
 
 export const {
   useEndedJobsQuery,
@@ -18,6 +19,7 @@ export const {
   useListedAssetsQuery,
   useOpenJobsQuery,
   useOpenViewsQuery,
+  useReportsOfJobQuery,
   useSwitchListQuery,
   useSwitchListsQuery,
 } = localApi.injectEndpoints({
@@ -27,11 +29,8 @@ export const {
     jobsOfAsset: localQuery(build, jobTags, (db, assetId: string) =>
       readOpenViews(db, job => job.steps.some(one => one.assetId === assetId)),
     ),
-    jobsOfReport: localQuery(build, ['jobs'], (db, reportId: string) =>
-      readShown(db, 'jobs', 'WHERE reportId = ? ORDER BY createdAt', [
-        reportId,
-      ]),
-    ),
+    jobsOfReport: localQuery(build, ['jobs', 'reports'], readJobsOfReport),
+    reportsOfJob: localQuery(build, ['jobs', 'reports'], readReportsOfJob),
     endedJobs: localQuery(build, ['jobs'], (db, count: number) =>
       readShown(
         db,

@@ -1,7 +1,7 @@
 import {
-  brokenHolds,
   END_OF_TIME,
   holdRelease,
+  openingsByOthers,
   viewJob,
 } from '@waterops/domain';
 import type { Asset, Job, JobEvent, JobView, Opening } from '@waterops/domain';
@@ -87,9 +87,10 @@ export async function readBrokenHolds(
     job => job.state === 'closing' && job.crew.includes(userId),
   );
   return own.flatMap(view =>
-    brokenHolds(view)
-      .filter(({ by }) => by !== userId)
-      .map(opening => ({ ...opening, job: view.job })),
+    openingsByOthers(view, userId).map(opening => ({
+      ...opening,
+      job: view.job,
+    })),
   );
 }
 

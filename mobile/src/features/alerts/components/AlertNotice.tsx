@@ -28,7 +28,7 @@ export function AlertNotice(): ReactElement | null {
           variant="outline"
           tone="neutral"
           label={t('common.dismiss')}
-          onPress={() => markSeen(alert.aboutId)}
+          onPress={() => markSeen(alert.id)}
         />
       </ButtonRow>
     </Notice>

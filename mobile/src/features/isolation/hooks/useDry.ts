@@ -8,12 +8,13 @@ import { selectConnection } from '../../../services/sync';
 
 export type Dry = DryTrace | { outcome: 'unreadable' | 'pending' };
 
-/** Who else loses water. It is worked out again when the section changes, and after each sync. */
+/** Who else loses water. It is worked out again when the section or what was shut for it changes, and after each sync. */
 export function useDry({ request, trace }: Section, shut?: string[]): Dry {
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
   const syncedAt = useAppSelector(state => selectConnection(state).lastSyncAt);
   const shape = trace.outcome === 'traced' ? trace.stretches : trace;
+  const shutKey = shut?.join();
   const [found, setFound] = useState<{ shape: unknown; dry: Dry }>();
   const find = useEffectEvent(() => dispatch(findDry({ ...request, shut })));
 
@@ -25,7 +26,7 @@ export function useDry({ request, trace }: Section, shut?: string[]): Dry {
     return () => {
       isWanted = false;
     };
-  }, [shape, syncedAt, isFocused]);
+  }, [shape, shutKey, syncedAt, isFocused]);
 
   return found?.shape === shape ? found.dry : { outcome: 'pending' };
 }

@@ -36,7 +36,7 @@ export function JobNotices({
     job.state === 'closing' && !job.crew.includes(user.id) && !model.refusal();
   return (
     <>
-      {brokenHolds(model.view).map(({ id, asset, by, at, note }) => (
+      {brokenHolds(model.view, user.id).map(({ id, asset, by, at, note }) => (
         <Notice
           key={id}
           tone="danger"

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import type { ReactElement } from 'react';
 import { joinFacts, useTranslation } from '../../../i18n';
+import { useReportsOfJobQuery } from '../../../services/jobs';
 import {
   AppText,
   FactRow,
@@ -22,13 +23,17 @@ export function JobRecord({ model }: { model: JobModel }): ReactElement {
   const now = useNow();
   const names = useNames();
   const { job, steps, events } = model.view;
-  const { waterOffAt, waterBackAt, reportId } = job;
+  const { waterOffAt, waterBackAt, endedAt } = job;
+  const { currentData: reports = [] } = useReportsOfJobQuery(job.id);
   const codes = new Map(steps.map(({ asset }) => [asset.id, asset.code]));
   const told = events.filter(
     ({ what, createdAt }) => what !== 'listed' || createdAt !== job.startedAt,
   );
   const off = waterOffAt
-    ? Math.max(0, differenceInMinutes(waterBackAt ?? now(), waterOffAt))
+    ? Math.max(
+        0,
+        differenceInMinutes(waterBackAt ?? endedAt ?? now(), waterOffAt),
+      )
     : 0;
   return (
     <>
@@ -54,13 +59,15 @@ export function JobRecord({ model }: { model: JobModel }): ReactElement {
           )}
         </Panel>
       )}
-      {reportId && (
+      {reports.map(({ id: reportId, title }) => (
         <ListRow
+          key={reportId}
           icon="clipboard-outline"
           title={t('jobs.report')}
+          meta={title}
           onPress={() => navigation.navigate('ReportDetail', { reportId })}
         />
-      )}
+      ))}
       <Section title={t('jobs.groups.history')}>
         <Panel flush>
           {told.map(event => (

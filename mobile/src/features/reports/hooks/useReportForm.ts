@@ -71,7 +71,8 @@ export function useReportForm(preset: Preset, replaces?: string): ReportForm {
   const hasInput =
     values.title.trim() || values.description.trim() || photos.ids.length > 0;
   const guard = useKeptForm(
-    `report/${replaces ?? presetId}`,
+    // One line can have two leaks.
+    `report/${replaces ?? [presetId, preset.lat, preset.lng].join()}`,
     hasInput ? { values, photoIds: photos.ids } : null,
     kept => {
       reset(kept.values);

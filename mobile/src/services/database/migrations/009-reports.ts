@@ -11,6 +11,7 @@ export const reportsSchema: readonly Step[] = [
     ['reopened INTEGER NOT NULL DEFAULT 0', 'photoIds TEXT'],
   ),
   'CREATE INDEX reportsOnLines ON reports (status, lat, lng) WHERE lineId IS NOT NULL',
+  'CREATE INDEX reportsByLine ON reports (lineId) WHERE lineId IS NOT NULL',
 
   `CREATE TABLE photos (${ID}, state TEXT NOT NULL, userId TEXT, itemId TEXT,
     size INTEGER NOT NULL, keptAt INTEGER NOT NULL)`,
