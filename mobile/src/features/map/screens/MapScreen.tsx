@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useTranslation } from '../../../i18n';
 import { answerOnly } from '../../../services/state';
 import { IconButton } from '../../../shared/components';
@@ -46,6 +46,12 @@ export function MapScreen({ addOns }: MapScreenProps): ReactElement {
   if (isNowOpen && !hasOpenedNow) {
     setOpenedNow(true);
   }
+  // A resized map is slow to draw, so the list shows over it first.
+  const isListed = useDeferredValue(isNowOpen && now.items !== undefined);
+  const leavesRoom =
+    isWide &&
+    isNowOpen &&
+    (isListed || now.count === undefined || now.hasFailed);
 
   const onAdd =
     addAsset && hasAssets ? () => addAsset(selection.place) : undefined;
@@ -69,7 +75,8 @@ export function MapScreen({ addOns }: MapScreenProps): ReactElement {
       {hasOpenedNow && (
         <View
           style={[
-            isWide ? styles.nowBeside : styles.nowOver,
+            styles.now,
+            isWide && styles.nowBeside,
             !isNowOpen && styles.away,
           ]}
         >
@@ -83,7 +90,10 @@ export function MapScreen({ addOns }: MapScreenProps): ReactElement {
           />
         </View>
       )}
-      <View style={styles.stage} {...(isNowOpen && !isWide && covered)}>
+      <View
+        style={[styles.stage, leavesRoom && styles.pastNow]}
+        {...(isNowOpen && !isWide && covered)}
+      >
         <MapHeader screen={screen} />
         <View style={styles.row}>
           <View style={styles.stage}>
@@ -142,7 +152,15 @@ const useStyles = themedStyles(({ colors }) => ({
   },
   resultsColumn: { width: PANEL_WIDTH },
   panel: { width: PANEL_WIDTH, borderStartWidth: 1, borderColor: colors.rule },
+  now: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    start: 0,
+    width: '100%',
+    zIndex: 1,
+  },
   nowBeside: { width: NOW_WIDTH, borderEndWidth: 1, borderColor: colors.rule },
-  nowOver: { ...StyleSheet.absoluteFill, zIndex: 1 },
+  pastNow: { marginStart: NOW_WIDTH },
   away: { display: 'none' },
 }));
