@@ -1,7 +1,7 @@
 import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { test as base, expect } from '@playwright/test';
+import { expect, test as base } from '@playwright/test';
 import {
   accounts,
   addZonesAndAccounts,
@@ -38,8 +38,18 @@ export async function signIn(page, email, password = PASSWORD) {
   ).toBeHidden();
 }
 
+/** Storing the app takes a browser seconds, so it waits for a test that goes offline. */
+function deferServiceWorker() {
+  const { serviceWorker = {} } = navigator;
+  const { register } = serviceWorker;
+  serviceWorker.register = async script => {
+    window.storeApp = () => register.call(serviceWorker, script);
+  };
+}
+
 /** Cuts the connection, once the app has stored what it needs to reload without one. */
 export async function goOffline(page) {
+  await page.waitForFunction(() => window.storeApp?.());
   await page.waitForFunction(
     () => navigator.serviceWorker.controller?.state === 'activated',
   );
@@ -86,6 +96,7 @@ export const test = base.extend({
       contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', error => uncaught.push(error.stack));
+      await page.addInitScript(deferServiceWorker);
       await page.goto('/');
       if (account) {
         await signIn(page, accounts[account].email);
