@@ -57,7 +57,7 @@ export function parseCoordinate(typed: string, axis: Axis): number {
   return sign * Number(magnitude.toFixed(9));
 }
 
-export const diameterUnits = ['mm', 'in'] as const;
+export const diameterUnits = ['mm', 'cm', 'in'] as const;
 export type DiameterUnit = (typeof diameterUnits)[number];
 
 /** A typed quantity: its value (null if none was given), or why it has none. */
@@ -67,7 +67,7 @@ export type Quantity =
   /** Such as "1,000", which is a thousand in some countries and one in others. */
   | { value?: undefined; problem: 'ambiguous'; candidates: number[] };
 
-const MILLIMETRES: Record<DiameterUnit, number> = { mm: 1, in: 25.4 };
+const MILLIMETRES: Record<DiameterUnit, number> = { mm: 1, cm: 10, in: 25.4 };
 const LONGEST_QUANTITY = 30;
 const DIAMETER =
   /^(?:(?<nominal>dn|od)|[ø⌀φ])?\s*(?<amount>.*?)\s*(?:(?<mm>mm|مم|ملم)|(?<inches>["”“]|′′|''|in\.?|inch|inches|بوصه|انش))?$/s;

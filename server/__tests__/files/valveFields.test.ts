@@ -84,6 +84,25 @@ describe('the kind', () => {
     expect(await read('kind')).toEqual([['washout'], ['shutoff']]);
   });
 
+  test('is asked for where its use only hints at another kind', async () => {
+    const file = [
+      'valve_type;function',
+      'Gate;Wash out to river',
+      'Gate;Vidange',
+      'Gate;Other',
+    ];
+    expect(causes(await load(file))).toEqual([
+      expect.stringMatching(/^2: .*Wash out to river/),
+    ]);
+    const value = ['wash out to river', 'vidange'].map(text => [
+      'kind',
+      text,
+      'washout',
+    ]);
+    await load(file, { value });
+    expect(await read('kind')).toEqual([['washout'], ['washout'], ['shutoff']]);
+  });
+
   test('is asked for, with counts, where the word is unknown', async () => {
     const file = ['type', 'X7', 'Unknown', 'X7', 'Gate'];
     const { invalid } = await load(file);
@@ -146,3 +165,11 @@ test('a diameter that reads two ways is asked about', async () => {
   await load(file, { value: [['diameter', '1,000', '1000']] });
   expect(await read('diameterMm')).toEqual([[1000]]);
 });
+
+test.each(['Diameter (cm)', 'DIA_CM', 'القطر (سم)'])(
+  'sizes under %s are centimetres',
+  async heading => {
+    await load([heading, '15', '7,5', 'DN80'], { map: { diameter: heading } });
+    expect(await read('diameterMm')).toEqual([[150], [75], [80]]);
+  },
+);

@@ -192,6 +192,12 @@ test('a name that would send commands to a terminal is refused', async () => {
   ).rejects.toThrow('Row 2: the name " [32mCrew" holds control characters');
 });
 
+test('a name whose Arabic letters Excel has lost is refused', async () => {
+  await expect(
+    load(csv(HEADER, 'a@example.org,???? ???,inspector,north')),
+  ).rejects.toThrow(/Row 2: .*CSV UTF-8/);
+});
+
 test('a list whose zones column is not found is refused, as it would give a manager all zones', async () => {
   await expect(load(csv('email,name,role,patch', ROWS[1]))).rejects.toThrow(
     /No column for zones.*"patch"/,

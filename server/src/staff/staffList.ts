@@ -5,6 +5,7 @@ import { missingColumn } from '../import/headings';
 import { printable, quoted, RowProblem, tryRow } from '../import/problems';
 import type { InvalidRow } from '../import/problems';
 import { readTable } from '../import/readTable';
+import { checkLettersKept } from '../import/rows/fields';
 import { zoneCellReader } from './zoneCell';
 
 /** Without `active`, a new account is active and an old one stays as it is. */
@@ -74,6 +75,7 @@ function userIn(
   const fullName =
     nameInput.safeParse(cells.name.normalize().replace(/\s+/g, ' ')).data ??
     refuse(`a name needs 1 to ${limits.nameMax} characters`);
+  checkLettersKept(fullName, 'the name');
   if (printable(fullName) !== fullName) {
     refuse(`the name ${quoted(fullName)} holds control characters`);
   }

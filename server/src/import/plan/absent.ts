@@ -1,7 +1,7 @@
 import { codeInput } from '@waterops/domain';
 import type { Reader } from '../../store/types';
 import type { Identity } from '../rows/interpret';
-import type { NetworkCollection } from './matches';
+import type { NetworkCollection } from './candidates';
 
 interface Seen {
   /** The earlier imports that this file continues. */

@@ -1,7 +1,8 @@
+import { headingKey } from '../headings';
 import type { Entry, Fields } from '../rows/interpret';
 import type { Difference } from '../summary';
 import type { PlannedRecord } from './edits';
-import type { Match } from './matches';
+import type { Match } from './candidates';
 import { mergeRow } from './merge';
 import type { Job } from './plan';
 
@@ -60,6 +61,7 @@ export function planStanding(
     {
       overwrite: options.overwrite,
       isExport,
+      omitted: options.omit?.map(headingKey) ?? [],
       isZoneDerived: !entry.zone && !options.zone,
     },
   );

@@ -1,24 +1,12 @@
 import { metresBetween } from '@waterops/domain';
-import type { Asset, WaterLine } from '@waterops/domain';
-import type { ImportedRow } from '../../store/importedRow';
-import { findRecords } from '../../store/records';
+import type { Point } from '@waterops/domain';
 import type { Reader } from '../../store/types';
 import { quoted, RowProblem } from '../problems';
-import type { Entry, Fields, Interpreter } from '../rows/interpret';
+import type { Entry, Interpreter } from '../rows/interpret';
+import { candidatesFor } from './candidates';
+import type { Match, NetworkCollection } from './candidates';
 import { keyAsCode } from './codes';
 import { placeOf } from './merge';
-
-export type NetworkCollection = 'assets' | 'waterLines';
-
-/** A record that a row may be about, with its past. */
-export interface Match {
-  record: Asset | WaterLine;
-  /** None for a record that only the app has touched. */
-  imported?: ImportedRow;
-  brought: Fields;
-  /** Who last set each field that was set after the record was created. */
-  stamps: Partial<Record<string, { userId: string }>>;
-}
 
 /** How far a row may lie from the record that it is only presumed to be. */
 const PRESUMED_METRES = 50;
@@ -26,83 +14,33 @@ const PRESUMED_METRES = 50;
 const typeOf = ({ record }: Match): Entry['type'] =>
   'type' in record ? record.type : 'line';
 
+/** Lines that share a junction differ at their other end. Either may be drawn backwards. */
+function metresApart(one: readonly Point[], other: readonly Point[]): number {
+  const [[a, b], [c, d]] = [one, other].map(all => [
+    all[0],
+    all[all.length - 1],
+  ]);
+  return Math.min(
+    Math.max(metresBetween(a, c), metresBetween(b, d)),
+    Math.max(metresBetween(a, d), metresBetween(b, c)),
+  );
+}
+
 /** From where the record is, or where the last import put it if that is nearer. */
 function metresFrom({ record, brought }: Match, { points }: Entry): number {
-  const places = [record, brought].flatMap(one => placeOf(one)?.[0] ?? []);
-  return Math.min(...places.map(place => metresBetween(place, points[0])));
+  return Math.min(
+    ...[record, brought]
+      .map(placeOf)
+      .map(place => (place ? metresApart(place, points) : Infinity)),
+  );
 }
 
-type Imported = ImportedRow & { creation: string | null };
-
-function broughtBy({ fields, creation }: Partial<Imported> = {}): Fields {
-  return fields
-    ? JSON.parse(fields)
-    : (JSON.parse(creation ?? '{}').changes ?? {});
-}
-
-async function candidatesFor(
-  reader: Reader,
-  collection: NetworkCollection,
-  entries: readonly Entry[],
-): Promise<Match[]> {
-  const importedRows = (
-    column: keyof ImportedRow,
-    values: string[],
-  ): Promise<Imported[]> =>
-    reader.db
-      .selectFrom('importedRows as own')
-      .leftJoin('judgedItems', 'judgedItems.id', 'own.id')
-      .selectAll('own')
-      .select('content as creation')
-      .where(`own.${column}`, 'is not', null)
-      .where(reader.isAnyOf(`own.${column}`, values))
-      .execute();
-  const codes = entries.flatMap(
-    ({ code, key }) => code ?? keyAsCode(key!) ?? [],
-  );
-  const known = [
-    ...(await importedRows(
-      'key',
-      entries.flatMap(({ key }) => key ?? []),
-    )),
-    ...(await importedRows('code', codes)),
-  ];
-  const records = await findRecords(reader, collection, 'code', codes);
-  const [knownIds, foundIds] = [known, records].map(
-    rows => new Set(rows.map(({ id }) => id)),
-  );
-  records.push(
-    ...(await findRecords(
-      reader,
-      collection,
-      'id',
-      [...knownIds].filter(id => !foundIds.has(id)),
-    )),
-  );
-  known.push(
-    ...(await importedRows(
-      'id',
-      [...foundIds].filter(id => !knownIds.has(id)),
-    )),
-  );
-  const edited = await reader.db
-    .selectFrom(collection)
-    .select(['id', 'stamps'])
-    .where(
-      reader.isAnyOf(
-        'id',
-        records.flatMap(({ id, version }) => (version > 1 ? id : [])),
-      ),
-    )
-    .execute();
-  const importedById = new Map(known.map(row => [row.id, row]));
-  const stampsById = new Map(edited.map(({ id, stamps }) => [id, stamps]));
-  return records.map(record => ({
-    record,
-    imported: importedById.get(record.id),
-    brought: broughtBy(importedById.get(record.id)),
-    stamps: JSON.parse(stampsById.get(record.id) ?? '{}'),
-  }));
+function ifNear(match: Match | undefined, entry: Entry): Match | undefined {
+  return match &&
+    typeOf(match) === entry.type &&
+    metresFrom(match, entry) <= PRESUMED_METRES
+    ? match
+    : undefined;
 }
 
 /** Returns a way to find the record that each of these entries is about. */
@@ -111,13 +49,22 @@ export async function matcherFor(
   collection: NetworkCollection,
   entries: readonly Entry[],
   { isExport, isKeyGuessed }: Interpreter,
+  idsByNewKey: ReadonlyMap<string, string>,
 ): Promise<(entry: Entry) => Match | undefined> {
-  const candidates = await candidatesFor(reader, collection, entries);
+  const likelyId = ({ exportedId, key = '' }: Entry): string | undefined =>
+    exportedId ?? idsByNewKey.get(key);
+  const candidates = await candidatesFor(
+    reader,
+    collection,
+    entries,
+    entries.flatMap(entry => likelyId(entry) ?? []),
+  );
   const indexBy = (keyOf: (match: Match) => unknown): Map<unknown, Match> =>
     new Map(candidates.map(match => [keyOf(match) ?? null, match]));
   const byKey = indexBy(
     ({ imported }) => imported?.key && imported.type + imported.key,
   );
+  const byId = indexBy(({ record }) => record.id);
   const byCode = indexBy(({ record }) => record.code);
   const byFilesCode = indexBy(({ imported }) => imported?.code);
 
@@ -132,18 +79,25 @@ export async function matcherFor(
   /** The same id may have been imported as a code before. */
   function withKeyAsCode(entry: Entry): Match | undefined {
     const match = withCode(keyAsCode(entry.key!));
-    const isSame =
-      match &&
-      !match.imported?.key &&
-      typeOf(match) === entry.type &&
-      metresFrom(match, entry) <= PRESUMED_METRES;
-    return isSame ? match : undefined;
+    return match?.imported?.key ? undefined : ifNear(match, entry);
+  }
+
+  /** A part's code is made up, and another line may have it by right. */
+  function isAnothersCode(match: Match, entry: Entry): boolean {
+    const first = withCode(entry.partOf)?.imported;
+    return (
+      !ifNear(match, entry) &&
+      (!first || first.source !== match.imported?.source)
+    );
   }
 
   return entry => {
     const { type, key, code } = entry;
     const keyed = key ? byKey.get(type + key) : undefined;
-    const match = keyed ?? (code ? withCode(code) : withKeyAsCode(entry));
+    const match =
+      keyed ??
+      (code ? withCode(code) : withKeyAsCode(entry)) ??
+      ifNear(byId.get(likelyId(entry)), entry);
     if (!match) {
       return undefined;
     }
@@ -151,6 +105,11 @@ export async function matcherFor(
     if (typeOf(match) !== type) {
       throw new RowProblem(
         `code ${code} already belongs to a ${typeOf(match)}`,
+      );
+    }
+    if (!keyed && entry.partOf && isAnothersCode(match, entry)) {
+      throw new RowProblem(
+        `one of its parts needs the code ${code}, which another line has. Give the file a --code-prefix`,
       );
     }
     if (
@@ -166,7 +125,7 @@ export async function matcherFor(
     const isPresumed = keyed ? isKeyGuessed : isCodeMadeUp && !isExport;
     if (isPresumed && metresFrom(match, entry) > PRESUMED_METRES) {
       throw new RowProblem(
-        `would move ${record.code} (key ${quoted(imported!.key!)}) by ${Math.round(metresFrom(match, entry))} m. If it is that ${type}, name its key with --map key=COLUMN. If this is another file, give it a --code-prefix of its own`,
+        `would move ${record.code} (key ${quoted(imported!.key!)}) by ${Math.round(metresFrom(match, entry))} m. Name a column of lasting ids with --map key=COLUMN. If this is another file, give it a --code-prefix of its own`,
       );
     }
     return match;

@@ -1,9 +1,10 @@
 import { metresBetween, SYSTEM_USER_ID } from '@waterops/domain';
 import type { Point } from '@waterops/domain';
+import { headingKey } from '../headings';
 import { tidyText } from '../readers/source';
 import type { Fields } from '../rows/interpret';
 import type { Difference } from '../summary';
-import type { Match } from './matches';
+import type { Match } from './candidates';
 
 /** Saving in Excel or another format trims digits. That is not a move. */
 const SAME_PLACE_METRES = 0.1;
@@ -24,6 +25,8 @@ export interface MergeRules {
   isExport: boolean;
   /** The zone was worked out from the file's position. */
   isZoneDerived: boolean;
+  /** As `headingKey` gives them. */
+  omitted: readonly string[];
 }
 
 export interface Merged {
@@ -58,6 +61,15 @@ function isSame(one: unknown, other: unknown): boolean {
 /** The record's own fields that hold a compared one. */
 function partsOf(field: string): string[] {
   return field === 'position' ? ['lat', 'lng', 'points'] : field.split('.', 1);
+}
+
+function without(
+  heading: string,
+  attributes: Fields['attributes'] = {},
+): Fields['attributes'] {
+  return Object.fromEntries(
+    Object.entries(attributes).filter(([name]) => name !== heading),
+  );
 }
 
 function outcomeOf(
@@ -151,6 +163,9 @@ export function mergeRow(
   if (settleField('kind')) {
     settleField('kindLabel');
   }
+  if (rules.isExport && changes.kind && app.kindLabel) {
+    changes.kindLabel ??= null;
+  }
   for (const heading in file.attributes) {
     settle(
       `attributes.${heading}`,
@@ -164,6 +179,23 @@ export function mergeRow(
         }
       },
     );
+  }
+  for (const [heading, held] of Object.entries(record.attributes)) {
+    if (rules.omitted.some(name => name === headingKey(heading))) {
+      changes.attributes = without(
+        heading,
+        changes.attributes ?? app.attributes,
+      );
+      brought.attributes = without(heading, brought.attributes);
+      const field = `attributes.${heading}`;
+      differences.push({
+        outcome: 'changed',
+        code: record.code,
+        field,
+        held,
+        offered: null,
+      });
+    }
   }
   return { changes, brought: rules.isExport ? before : brought, differences };
 }

@@ -12,8 +12,9 @@ import { hasChanges, writeRecords } from './edits';
 import type { PlannedRecord } from './edits';
 import { planNew, planStanding } from './entries';
 import type { EntryPlan } from './entries';
+import { idsByNewKey } from './formerKeys';
 import { matcherFor } from './matches';
-import type { Match, NetworkCollection } from './matches';
+import type { Match, NetworkCollection } from './candidates';
 import type { Job, Plan } from './plan';
 import { zoneChooser } from './zoneChooser';
 import { ZoneFinder } from './zoneFinder';
@@ -56,6 +57,7 @@ export async function planRecords(job: Job, kind: RecordKind): Promise<Plan> {
     zones,
     row => kind.entriesOf(row)[0].points,
   );
+  const rekeyed = await idsByNewKey(store, collection, options);
   const [rowsByCode, rowsByKey, rowsByRecord] = [1, 2, 3].map(
     () => new Map<string, number>(),
   );
@@ -115,6 +117,7 @@ export async function planRecords(job: Job, kind: RecordKind): Promise<Plan> {
       collection,
       [...entriesByRow.values()].flat(),
       interpreter,
+      rekeyed,
     );
     for (const [row, entries] of entriesByRow) {
       tryRow(row.number, invalid, () => {

@@ -9,7 +9,7 @@ import {
 } from '../spellings';
 import type { Cells } from './cells';
 import { readName, readNote } from './fields';
-import { kindMeant } from './kindWords';
+import { hintsAtOtherKind, kindMeant } from './kindWords';
 import {
   readCloses,
   readKind,
@@ -17,7 +17,7 @@ import {
   readStatus,
   readTurns,
 } from './values';
-import { remembering } from './words';
+import { explainedBy, remembering } from './words';
 
 type Kinded = Pick<AssetFields, 'kind' | 'kindLabel'>;
 
@@ -42,10 +42,20 @@ function kindReader(cells: Cells): (row: SourceRow) => Kinded {
       ? column
       : [],
   );
+  const explained = explainedBy(cells.options, 'kind');
+  const purposeOf = remembering(text => {
+    const meaning = explained(text);
+    if (meaning !== undefined) {
+      return text && meaning ? readKind(meaning) : undefined;
+    }
+    const kind = hintsAtOtherKind(text) ? readKind(text) : kindMeant(text);
+    // A gate valve whose use is "Other" still shuts off.
+    return kind === 'other' ? undefined : kind;
+  });
   return row => {
     let [kind, word] = [kindOf(row), cells.text(row, 'kind')];
     for (const column of others) {
-      const purpose = kindMeant(row.cells[column] ?? '');
+      const purpose = purposeOf(row.cells[column] ?? '');
       if (purpose && purpose !== kind && (kind ?? 'shutoff') === 'shutoff') {
         [kind, word] = [purpose, row.cells[column]];
       }

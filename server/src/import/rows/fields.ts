@@ -47,17 +47,21 @@ export function plainKey(text: string): string {
   return FORMATTED_NUMBER.exec(key)?.[1].replace(/\D/g, '') ?? key;
 }
 
+export function checkLettersKept(text: string, field: string): void {
+  if (LOST_LETTERS.test(text) && !LETTER.test(text)) {
+    throw new RowProblem(
+      `${field} ${quoted(text)} has lost its letters. Save the file again as "CSV UTF-8" or .xlsx`,
+    );
+  }
+}
+
 function textReader(
   input: z.ZodString,
   longest: number,
 ): (text: string, field: string) => string | undefined {
   const rule = `plain text of at most ${longest} characters`;
   return (text, field) => {
-    if (LOST_LETTERS.test(text) && !LETTER.test(text)) {
-      throw new RowProblem(
-        `${field} ${quoted(text)} has lost its letters. Save the file again as "CSV UTF-8" or .xlsx`,
-      );
-    }
+    checkLettersKept(text, field);
     return text ? checked(input, text, field, rule) : undefined;
   };
 }

@@ -44,6 +44,10 @@ export interface Entry extends Identity {
   fields: Fields;
   /** The stretch of pipe that a valve was drawn as. */
   link?: Point[];
+  /** The record that an export wrote this row from. */
+  exportedId?: string;
+  /** The row's own code, where this is one of its later parts. */
+  partOf?: string;
 }
 
 export interface ZoneEntry {
@@ -154,6 +158,7 @@ export class Interpreter {
       points,
       fields,
       link,
+      exportedId: this.exportedId(row),
     };
   }
 
@@ -172,6 +177,7 @@ export class Interpreter {
       retired: this.isRetired(row),
       points: readLinePoints(points),
       fields,
+      ...(part > 0 ? { partOf: code } : { exportedId: this.exportedId(row) }),
     }));
   }
 
@@ -185,6 +191,10 @@ export class Interpreter {
       boundary,
       points,
     };
+  }
+
+  private exportedId({ cells }: SourceRow): string | undefined {
+    return this.isExport ? cells[this.cells.headings.indexOf('id')] : undefined;
   }
 
   private shapeOf(row: SourceRow): Shape {

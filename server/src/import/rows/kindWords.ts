@@ -61,3 +61,12 @@ export const kindMeant = remembering((text): ValveKind | undefined => {
     ? [...kinds][0]
     : undefined;
 });
+
+/** Whether some of its words name a kind that stops no water, as in "Washout to river". */
+export function hintsAtOtherKind(text: string): boolean {
+  const words = text.slice(0, LONGEST_LABEL).split(/[^\p{L}\p{M}]+/u);
+  return words
+    .flatMap((word, at) => [word, `${word} ${words[at + 1] ?? ''}`])
+    .map(phrase => kindMeant(phrase))
+    .some(kind => kind && kind !== 'shutoff' && kind !== 'other');
+}

@@ -22,6 +22,8 @@ import { directionMeant, flagMeant, normalMeant, statusMeant } from './words';
 
 const INCH_HEADING =
   /([^a-z]in|^(dia|diam|diameter|size)_?in?|inch|inches|بوصه|انش)[.)\]]*$/;
+const CENTIMETRE_HEADING =
+  /(\P{L}(cm|سم)|^(dia|diam|diameter|size)cm)[.)\]]*$/u;
 /** Such as `closed`, `is_open` or `NORMALLYOP`, as a shapefile cuts it. */
 const YES_OR_NO_HEADINGS: [RegExp, yes: KnownStatus, no: KnownStatus][] = [
   [
@@ -132,7 +134,9 @@ function amountOf(
 
 /** The unit that a heading such as `Diameter (in)` gives its bare numbers. */
 export function unitOfColumn(heading: string): DiameterUnit {
-  return INCH_HEADING.test(foldForSearch(heading)) ? 'in' : 'mm';
+  const folded = foldForSearch(heading);
+  const metric = CENTIMETRE_HEADING.test(folded) ? 'cm' : 'mm';
+  return INCH_HEADING.test(folded) ? 'in' : metric;
 }
 
 export function readDiameter(
