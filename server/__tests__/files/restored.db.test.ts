@@ -8,6 +8,8 @@ import {
   openStore,
   startSignIn,
 } from '../../src';
+import { replacePassword } from '../../src/accounts/signIns';
+import { recordFailure } from '../../src/accounts/throttle';
 import { Client, outcome } from '../support/client';
 import {
   onPostgres,
@@ -80,6 +82,27 @@ async function accountsIn({ location }) {
     users.map(user => [user.fullName, { ...user, seq: 0 }]),
   );
 }
+
+test('a lock-out that a new password lifted does not come back with the backup', async () => {
+  const database = await staffed();
+  await write(database, async writer => {
+    for (const address of ['leaver', 'mover']) {
+      await recordFailure(
+        writer,
+        { email: `${address}@example.org`, address },
+        NOON,
+      );
+    }
+  });
+  const file = await backUp(database);
+  await write(database, writer =>
+    replacePassword(writer, 'mover@example.org', 'another hash'),
+  );
+  await restore(database, file);
+  expect((await everyRow(database.location)).signInFailures).toMatchObject([
+    { address: 'leaver' },
+  ]);
+});
 
 test('after a restore, devices sign in again and are told to start over', async () => {
   const before = await startTestServer();

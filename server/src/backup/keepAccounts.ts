@@ -1,3 +1,4 @@
+import { forgetFailures } from '../accounts/throttle';
 import type { AccountEventRow, Tables } from '../store/tables';
 import type { Writer } from '../store/types';
 import { readAccountChanges } from './readAccounts';
@@ -95,6 +96,9 @@ export async function keepAccounts(
     if (!isBackupNewer(known, changes)) {
       const now = { ...user, id };
       kept.push(now);
+      if (now.passwordHash !== inBackup?.passwordHash) {
+        await forgetFailures(writer, user.email);
+      }
       byEmail.set(user.email, { now, inBackup, isKept: true });
       changes
         .filter(change => !holds(known, change))

@@ -60,7 +60,6 @@ export async function markAsRestored(
 ): Promise<void> {
   await writer.db.deleteFrom('commits').execute();
   await writer.db.deleteFrom('signIns').execute();
-  await writer.db.deleteFrom('signInFailures').execute();
   writer.counter.restoredAt = isoTime(now);
   writer.nextSeq('signIns');
 }
