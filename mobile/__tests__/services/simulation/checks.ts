@@ -129,7 +129,7 @@ export async function checkLatestPermittedWins({ server, actions, model }) {
       return (
         write?.id === asset.id &&
         write.changes.status &&
-        ['accepted', 'superseded'].includes(model.judged.get(id).verdict)
+        ['accepted', 'superseded'].includes(model.judged.get(id)?.verdict)
       );
     });
     const expected = latest ? writeOf(latest.draft).changes : asset;
