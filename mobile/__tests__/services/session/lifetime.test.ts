@@ -272,3 +272,18 @@ describe('a change to the account', () => {
     },
   );
 });
+
+test('a start whose tokens go while it waits for the server asks for a sign-in, and keeps the queue', async () => {
+  const crew = await offlineCrew();
+  crew.kill();
+  world.sleep(8 * DAY);
+  crew.setAttached(true);
+  crew.link.spoil('/auth/refresh', 'swallowed');
+  await crew.start();
+  crew.diskFails = () => true;
+  expect(await crew.signIn('inspector')).toMatchObject({ problem: 'storage' });
+  crew.diskFails = () => false;
+  await world.time.pass(MINUTE);
+  expect(selectEnding(crew.state)).toBe('refused');
+  expect(crew.connection.queued).toBe(1);
+});

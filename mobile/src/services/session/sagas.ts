@@ -133,8 +133,13 @@ function* restore(services: Services): Saga {
     // A migration may have queued items that are not laid over yet.
     yield* succeeds(() => services.commit(tx => refreshOverlay(tx, user, [])));
     const knownAccess = yield* call(knownAccessOf, database, user);
-    const { mapToken } = credentials.tokens;
-    yield* put(sessionStarted({ user, knownAccess, mapToken }));
+    // Read again, since asking the server may have taken a while.
+    const { tokens } = credentials;
+    yield* put(
+      tokens
+        ? sessionStarted({ user, knownAccess, mapToken: tokens.mapToken })
+        : sessionEnded({ user, ending: 'refused' }),
+    );
   }
 }
 
