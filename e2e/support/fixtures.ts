@@ -49,7 +49,9 @@ function deferServiceWorker() {
 
 /** Cuts the connection, once the app has stored what it needs to reload without one. */
 export async function goOffline(page) {
-  await page.waitForFunction(() => window.storeApp?.());
+  await page.waitForFunction(
+    () => navigator.serviceWorker.controller ?? window.storeApp?.(),
+  );
   await page.waitForFunction(
     () => navigator.serviceWorker.controller?.state === 'activated',
   );
