@@ -23,7 +23,9 @@ test('a phone asks to be reopened for a new direction, and remembers the languag
   expect(allowRTL).toHaveBeenLastCalledWith(true);
   expect(forceRTL).toHaveBeenLastCalledWith(true);
   await tap('English', 'radio');
-  await until(() => expect(screen.queryByText(/Reopen|أعد فتح/)).toBeNull());
+  await until(() =>
+    expect(screen.queryAllByText(/Reopen|أعد فتح/).length).toBe(0),
+  );
   await tap('العربية', 'radio');
 
   screen.unmount();

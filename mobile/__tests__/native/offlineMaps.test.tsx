@@ -72,7 +72,7 @@ async function drawRectangle(sw, ne) {
   const maps = () => screen.UNSAFE_getAllByType(MapView);
   const press = coordinates =>
     act(() => maps()[1].props.onPress({ geometry: { coordinates } }));
-  await until(() => expect(maps()).toHaveLength(2));
+  await until(() => expect(maps().length).toBe(2));
   const properties = { center: sw, zoom: 13, bounds: { sw, ne } };
   act(() => maps()[1].props.onCameraChanged({ properties, gestures: {} }));
   // A map takes no taps until its camera has come to rest.

@@ -40,7 +40,8 @@ export async function see(text) {
 }
 
 export async function tap(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }, PATIENCE));
+  const usable = { name, disabled: false };
+  fireEvent.press(await screen.findByRole(role, usable, PATIENCE));
 }
 
 export async function type(label, text) {
