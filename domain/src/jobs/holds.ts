@@ -84,10 +84,12 @@ export function openingsByOthers(view: JobView, userId: string): Opening[] {
   const { job, steps, events } = view;
   const joined = firstWorkOf(userId, events);
   const openings = brokenHolds(view, userId);
+  const sinceJoining =
+    job.state === 'closing' && joined
+      ? events.slice(events.indexOf(joined))
+      : [];
   let isExpected = false;
-  for (const event of job.state === 'closing' && joined
-    ? events.slice(events.indexOf(joined))
-    : []) {
+  for (const event of sinceJoining) {
     if (event.what === 'closing' || event.what === 'reopening') {
       isExpected = event.what === 'reopening' && event.createdBy === userId;
     }
