@@ -2,11 +2,8 @@ import { z } from 'zod';
 import type { Cell } from './codecs';
 import { byCollection, collectionEntry, collections } from './collections';
 import type { RecordSet, RowEvent } from './collections';
-import { packedRowsSchema } from './packedRows';
+import { packedRowsSchema } from './packing/format';
 import { commandSchema, refusals, rejectReasons, userSchema } from './records';
-import { inOwnTerms } from './releases/foreignRows';
-
-export { packRows, slicesOf } from './packedRows';
 
 export const problemSchema = z.object({
   code: z.string(),
@@ -72,11 +69,7 @@ const denseTableSchema = z.object({
 
 /** What `encoding=dense` asks for: rows of stored values in place of records. */
 const denseTablesSchema = z.object(
-  byCollection(name =>
-    denseTableSchema
-      .overwrite(table => inOwnTerms(name, table))
-      .default({ fields: [], rows: [] }),
-  ),
+  byCollection(() => denseTableSchema.default({ fields: [], rows: [] })),
 );
 
 export const encodingSchema = z.enum(['records', 'dense']).default('records');

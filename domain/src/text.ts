@@ -5,7 +5,8 @@ const UNSPOKEN_MARKS =
 const DASHES = /[\u2010-\u2015\u2212]/g;
 // Arabic letters in their joined shapes, as text copied from a PDF has them.
 const JOINED_FORMS = /[\ufb50-\ufefc]+/g;
-const PRINTABLE_ASCII = /^[ -~]*$/;
+// Printable ASCII, and the Arabic letters that have only one spelling.
+const NOTHING_TO_FOLD = /^[ -~\u0627\u0628\u062a-\u063a\u0641-\u0648\u064a]*$/;
 
 export function toLatinDigits(text: string): string {
   // Both Unicode runs of digits begin at a multiple of 16.
@@ -17,7 +18,7 @@ export function toLatinDigits(text: string): string {
 /** Reduces the ways of spelling one word to a single form, for matching only. */
 export function foldForSearch(text: string): string {
   const lower = text.trim().toLowerCase();
-  if (PRINTABLE_ASCII.test(lower)) {
+  if (NOTHING_TO_FOLD.test(lower)) {
     return lower;
   }
   return toLatinDigits(lower)
@@ -33,7 +34,7 @@ export function foldForSearch(text: string): string {
  * letter that carries it, and with no spaces or hyphens.
  */
 export function searchForm(text: string): string {
-  const folded = PRINTABLE_ASCII.test(text)
+  const folded = NOTHING_TO_FOLD.test(text)
     ? text.toLowerCase()
     : foldForSearch(text.replace(JOINED_FORMS, run => run.normalize('NFKC')))
         // Before a waw it is written in three ways: مسؤول, مسئول, مسءول.

@@ -1,9 +1,12 @@
 import type { z } from 'zod';
 import type { Cell } from '../codecs';
-import { collectionEntry, fieldsOf } from '../collections';
+import { byCollection, collectionEntry, fieldsOf } from '../collections';
 import type { Collection } from '../collections';
-import type { DenseTable } from '../protocol';
+import { rowsAt } from '../columns';
+import type { Columns } from '../columns';
 import { ownVocabulary } from './vocabulary';
+
+let wordsByCollection: Record<Collection, Map<string, Set<Cell>>> | undefined;
 
 /** The words that each of the collection's fields may hold, for those that hold words. */
 function wordsByField(collection: Collection): Map<string, Set<Cell>> {
@@ -30,48 +33,38 @@ function standIn(
     : (data as Cell | undefined);
 }
 
-function withMissingFields(
-  collection: Collection,
-  table: DenseTable,
-): DenseTable {
-  const missing = fieldsOf(collection).filter(
-    field => !table.fields.includes(field),
-  );
-  const defaults = missing.map(field => standIn(collection, field) ?? null);
-  return missing.length === 0
-    ? table
-    : {
-        fields: [...table.fields, ...missing],
-        rows: table.rows.map(row => row.concat(defaults)),
-      };
-}
-
 /**
  * Does for dense rows from any release what the record's schema does for one record,
- * at a fraction of the cost. Fields that we do not know stay, and are never read.
+ * at a fraction of the cost. It changes the columns that it is given.
  */
-export function inOwnTerms(
-  collection: Collection,
-  table: DenseTable,
-): DenseTable {
-  if (table.rows.length === 0) {
-    return table;
-  }
-  const { fields, rows } = withMissingFields(collection, table);
-  const unreadable = new Set<Cell[]>();
-  for (const [field, words] of wordsByField(collection)) {
-    const at = fields.indexOf(field);
-    for (const row of rows.filter(cells => !words.has(cells[at]))) {
-      const cell = standIn(collection, field, row[at]);
-      if (cell === undefined) {
-        unreadable.add(row);
-      } else {
-        row[at] = cell;
+export function inOwnTerms(collection: Collection, sent: Columns): Columns {
+  const { length } = sent.id;
+  const columns = Object.fromEntries(
+    fieldsOf(collection).map(field => [
+      field as string,
+      sent[field] ??
+        new Array<Cell>(length).fill(standIn(collection, field) ?? null),
+    ]),
+  );
+  const unreadable = new Set<number>();
+  wordsByCollection ??= byCollection(wordsByField);
+  wordsByCollection[collection].forEach((words, field) => {
+    const cells = columns[field];
+    for (let at = 0; at < length; at++) {
+      if (!words.has(cells[at])) {
+        const cell = standIn(collection, field, cells[at]);
+        if (cell === undefined) {
+          unreadable.add(at);
+        } else {
+          cells[at] = cell;
+        }
       }
     }
-  }
-  return {
-    fields,
-    rows: unreadable.size > 0 ? rows.filter(row => !unreadable.has(row)) : rows,
-  };
+  });
+  return unreadable.size > 0
+    ? rowsAt(
+        columns,
+        [...columns.id.keys()].filter(at => !unreadable.has(at)),
+      )
+    : columns;
 }

@@ -48,12 +48,34 @@ test('rows are packed only on request, and are the same rows', async () => {
     densePageSchema.parse(
       (await manager.call(`/sync?encoding=dense${query}`)).body,
     );
-  const [plain, packed] = [await page(''), await page('&packed=true')];
+  const slices = tables =>
+    collections.map(name => [...slicesOf(name, tables[name], 30)]);
+  const plain = await page('');
+  expect(plain.assets.rows).toHaveLength(100);
 
-  expect(packed.assets.packed.count).toBe(100);
-  expect(packed.waterLines.packed.count).toBe(100);
-  for (const name of collections) {
-    const slices = [...slicesOf(name, packed[name], 30)];
-    expect(slices.flatMap(({ rows }) => rows)).toEqual(plain[name].rows);
+  for (const joins of [false, true]) {
+    const packed = await page(`&packed=true&joins=${joins}`);
+    const { count, columns } = packed.waterLines.packed;
+    expect([packed.assets.packed.count, count]).toEqual([100, 100]);
+    expect(columns.some(column => column.joins)).toBe(joins);
+    expect(slices(packed)).toEqual(slices(plain));
   }
+});
+
+test('a page that was read ahead is not served once the city has changed', async () => {
+  const valves = [];
+  for (const asset of times(6, () => newAsset())) {
+    valves.push(await manager.save(asset));
+  }
+  const page = async query =>
+    (await manager.call(`/sync?limit=4${query}`)).body;
+  const { cursor } = await page('&nextLimit=4');
+  await page(`&since=${cursor}`);
+  await manager.save(command(valves.at(-1), 'close'));
+
+  const rest = await manager.sync(cursor, '&limit=4&nextLimit=4');
+  expect(rest.assets.at(-1)).toMatchObject({
+    id: valves.at(-1).id,
+    status: 'closed',
+  });
 });

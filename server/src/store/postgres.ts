@@ -26,6 +26,8 @@ function sessionOn(db: Kysely<Tables>): Transaction {
     isAnyOf: (column, values) => sql`${sql.ref(column)} = any(${[...values]})`,
     cellsAsJson: columns =>
       sql`coalesce(json_agg(json_build_array(${sql.raw(columnList(columns))}))::text, '[]')`,
+    columnAsJson: column =>
+      sql`coalesce(json_agg(${sql.ref(column)})::text, '[]')`,
     async selectCells(query) {
       const { rows } = await db.executeQuery(query.compile());
       return rows.map(Object.values);

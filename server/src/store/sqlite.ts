@@ -54,6 +54,7 @@ function sessionOn(connection: Database.Database): Transaction {
       sql`${sql.ref(column)} in (select value from json_each(${JSON.stringify([...values])}))`,
     cellsAsJson: columns =>
       sql`json_group_array(json_array(${sql.raw(columnList(columns))}))`,
+    columnAsJson: column => sql`json_group_array(${sql.ref(column)})`,
     async selectCells(query) {
       const compiled = query.compile();
       const statement = prepare(compiled.sql).raw();

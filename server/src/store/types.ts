@@ -20,6 +20,8 @@ export interface Reader {
   selectCells(query: Compilable<object>): Promise<Cell[][]>;
   /** An aggregate: the JSON text of all rows, each an array of these columns. */
   cellsAsJson(columns: readonly string[]): RawBuilder<string>;
+  /** An aggregate: the JSON text of one column's cells. */
+  columnAsJson(column: string): RawBuilder<string>;
 }
 
 export interface Transaction extends Reader {

@@ -1,71 +1,26 @@
-import { collections, fieldsOf, packRows } from '@waterops/domain';
+import { collections } from '@waterops/domain';
 import type { Collection, SyncPage } from '@waterops/domain';
 import { hasLost, latestCheckpoint, placeOf } from '../store/checkpoints';
 import type { Place } from '../store/checkpoints';
 import { readCounter } from '../store/counter';
-import { recordsOf } from '../store/records';
-import type { CollectionQuery } from '../store/records';
 import type { Reader, Store } from '../store/types';
 import { collectionsChanged, nextSpan, syncedRows } from './changes';
+import { denseTable, emptyTable, readTable } from './encodings';
+import type { Encoding } from './encodings';
 import { openWork } from './openWork';
 import { RecentRows } from './recentRows';
 import { spokenVocabulary } from './vocabulary';
 
-/** Shorter rows than these fit in a packet or two as they are. */
-const WORTH_PACKING_CHARACTERS = 8_000;
-
-interface Encoding {
-  defaultRows: number;
-  /** The JSON text of an array of the query's rows. */
-  rows(
-    reader: Reader,
-    name: Collection,
-    query: CollectionQuery,
-  ): Promise<string>;
-  table(name: Collection, rows: string, request: PageRequest): string;
-}
-
-const encodings = {
-  records: {
-    defaultRows: 2_000,
-    rows: async (reader, name, query) =>
-      JSON.stringify(await recordsOf(reader, name, query)),
-    table: (_name, rows) => rows,
-  },
-  dense: {
-    defaultRows: 5_000,
-    // The database writes the text, so no row ever becomes a JavaScript value.
-    async rows(reader, name, query) {
-      const [[text]] = await reader.selectCells(
-        reader.db
-          .selectFrom(query.selectAll().as('page'))
-          .select(reader.cellsAsJson(fieldsOf(name)).as('cells')),
-      );
-      return String(text);
-    },
-    table(name, rows, { packed }) {
-      const fields = fieldsOf(name);
-      return packed && rows.length >= WORTH_PACKING_CHARACTERS
-        ? JSON.stringify({
-            fields,
-            rows: [],
-            packed: packRows(name, JSON.parse(rows)),
-          })
-        : `{"fields":${JSON.stringify(fields)},"rows":${rows}}`;
-    },
-  },
-} satisfies Record<string, Encoding>;
+const DEFAULT_ROWS = { records: 2_000, dense: 5_000 };
 
 type Personal = Pick<SyncPage, 'me' | 'serverTime'>;
 
-export interface PageRequest {
+export interface PageRequest extends Encoding {
   since?: string;
   until?: string;
   seen?: string | null;
   only?: string;
-  encoding: keyof typeof encodings;
   limit?: number;
-  packed?: boolean;
   deferHistory?: boolean;
 }
 
@@ -81,21 +36,27 @@ async function startOf(
   return since ? placeOf(reader, since) : beginning;
 }
 
-async function pageMembers(
+export interface Page {
+  /** Its JSON text as far as it is the same for everyone. Rows and cursor are of one moment. */
+  beginning: string;
+  /** Its cursor, if more follows. */
+  continuesFrom?: string;
+}
+
+async function readPage(
   reader: Reader,
   request: PageRequest,
   recent: RecentRows,
-): Promise<string[]> {
-  const encoding: Encoding = encodings[request.encoding];
+): Promise<Page> {
   const counter = await readCounter(reader);
-  const limit = request.limit ?? encoding.defaultRows;
+  const limit = request.limit ?? DEFAULT_ROWS[request.encoding];
   // The horizon is fixed at the first page, so work that ends during the sync is seen to end.
-  const beginning = {
+  const start = {
     reached: 0,
     horizon: request.deferHistory ? counter.head - limit : 0,
   };
-  const place = await startOf(reader, request, beginning);
-  const { reached: after, horizon } = place ?? beginning;
+  const place = await startOf(reader, request, start);
+  const { reached: after, horizon } = place ?? start;
   const withoutHistory = after < horizon;
   const end =
     (await placeOf(reader, request.until ?? ''))?.reached ?? counter.head;
@@ -118,32 +79,31 @@ async function pageMembers(
       : undefined,
   };
   const members = [JSON.stringify(header).slice(1, -1)];
-  const rowsOf = (name: Collection): Promise<string> =>
-    request.encoding === 'dense' && recent.covers(name, span.after, counter)
-      ? recent.read(reader, name, span, counter)
-      : encoding.rows(
-          reader,
-          name,
-          syncedRows(reader, name, span).orderBy('seq'),
-        );
-  for (const name of collections) {
-    const rows = names.includes(name) ? await rowsOf(name) : '[]';
-    members.push(`"${name}":${encoding.table(name, rows, request)}`);
+  async function tableOf(name: Collection): Promise<string> {
+    if (!names.includes(name)) {
+      return emptyTable(name, request);
+    }
+    const isPlainDense = request.encoding === 'dense' && !request.packed;
+    if (isPlainDense && recent.covers(name, span.after, counter)) {
+      return denseTable(name, await recent.read(reader, name, span, counter));
+    }
+    const rows = syncedRows(reader, name, span).orderBy('seq');
+    return readTable(reader, name, rows, request);
   }
-  return members;
+  for (const name of collections) {
+    members.push(`"${name}":${await tableOf(name)}`);
+  }
+  return {
+    beginning: `{${members.join(',')},`,
+    continuesFrom: hasMore ? header.cursor : undefined,
+  };
 }
 
-/** Gives a page's JSON text as far as it is the same for everyone. Rows and cursor are of one moment. */
-export type PageReader = (request: PageRequest) => Promise<string>;
+export type PageReader = (request: PageRequest) => Promise<Page>;
 
 export function createPageReader(store: Store): PageReader {
   const recent = new RecentRows();
-  return async request => {
-    const members = await store.read(reader =>
-      pageMembers(reader, request, recent),
-    );
-    return `{${members.join(',')},`;
-  };
+  return request => store.read(reader => readPage(reader, request, recent));
 }
 
 export function pageEnding(personal: Personal): string {

@@ -15,6 +15,8 @@ import { createSharedPages, plainBeginning } from './sharedPages';
 import { gzipBeginning } from './splicedGzip';
 import { spokenVocabulary } from './vocabulary';
 
+const rowsSchema = z.coerce.number().int().min(1).max(20_000).optional();
+
 const querySchema = z.object({
   since: z.string().optional().describe("The last page's cursor."),
   until: z
@@ -29,17 +31,18 @@ const querySchema = z.object({
     .optional()
     .describe('The collections to read, with commas between. By default, all.'),
   encoding: encodingSchema,
-  limit: z.coerce
-    .number()
-    .int()
-    .min(1)
-    .max(20_000)
-    .optional()
-    .describe('The most rows that the page may hold.'),
+  limit: rowsSchema.describe('The most rows that the page may hold.'),
+  nextLimit: rowsSchema.describe(
+    'The `limit` that the next page will be asked with, so that it is ready by then.',
+  ),
   packed: z
     .stringbool()
     .optional()
     .describe('Lets a dense page give its long tables by column.'),
+  joins: z
+    .stringbool()
+    .optional()
+    .describe('Lets packed lines refer to earlier ends that they meet.'),
   deferHistory: z
     .stringbool()
     .optional()
@@ -51,12 +54,12 @@ const querySchema = z.object({
 const response = { 200: z.union([syncPageSchema, densePageSchema]) };
 
 export const syncRoutes: Routes = async (app, { store, clock }) => {
-  const readBeginning = createPageReader(store);
-  const gzipPage = createSharedPages(store, readBeginning, {
+  const readPage = createPageReader(store);
+  const gzipPage = createSharedPages(store, readPage, {
     pack: gzipBeginning,
     keptPages: 64,
   });
-  const plainPage = createSharedPages(store, readBeginning, {
+  const plainPage = createSharedPages(store, readPage, {
     pack: plainBeginning,
     keptPages: 4,
   });
@@ -83,15 +86,21 @@ export const syncRoutes: Routes = async (app, { store, clock }) => {
         querystring: querySchema,
       },
     },
-    async ({ query, caller, headers }, reply) => {
+    async ({ query: { nextLimit, ...request }, caller, headers }, reply) => {
       const takesGzip = negotiate(headers['accept-encoding'] ?? '', ['gzip']);
-      const page = await (takesGzip ? gzipPage(query) : plainPage(query));
+      const pageFor = takesGzip ? gzipPage : plainPage;
+      const { bytesWith, continuesFrom: since } = await pageFor(request);
+      if (since && nextLimit) {
+        const next = { ...request, since, seen: null, limit: nextLimit };
+        // A failure is reported when that page is asked for.
+        reply.raw.once('finish', () => pageFor(next).catch(() => undefined));
+      }
       const ending = pageEnding({
         me: caller.user,
         serverTime: isoTime(clock()),
       });
       reply.type('application/json; charset=utf-8');
-      const [shared, own] = page(ending);
+      const [shared, own] = bytesWith(ending);
       app.unreadAnswers.hold(shared, reply.raw);
       if (takesGzip) {
         reply.header('content-encoding', 'gzip');

@@ -1,19 +1,24 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import stableStringify from 'fast-json-stable-stringify';
 import pLimit from 'p-limit';
 import { hasLost } from '../store/checkpoints';
 import { readCounter } from '../store/counter';
 import type { Store } from '../store/types';
-import type { PageReader, PageRequest } from './pages';
+import type { Page, PageReader, PageRequest } from './pages';
 
 /** Gives a page's bytes for one caller's ending. The first part is never copied. */
-export type SharedPage = (ending: string) => [shared: Buffer, own: Buffer];
+export type PageBytes = (ending: string) => [shared: Buffer, own: Buffer];
+
+interface SharedPage extends Pick<Page, 'continuesFrom'> {
+  bytesWith: PageBytes;
+}
 
 interface Packing {
-  pack(beginning: string, request: PageRequest): Promise<SharedPage>;
+  pack(beginning: string, request: PageRequest): Promise<PageBytes>;
   keptPages: number;
 }
 
-export async function plainBeginning(text: string): Promise<SharedPage> {
+export async function plainBeginning(text: string): Promise<PageBytes> {
   const shared = Buffer.from(text);
   return ending => [shared, Buffer.from(ending)];
 }
@@ -24,7 +29,7 @@ export async function plainBeginning(text: string): Promise<SharedPage> {
  */
 export function createSharedPages(
   store: Store,
-  readBeginning: PageReader,
+  readPage: PageReader,
   { pack, keptPages }: Packing,
 ): (request: PageRequest) => Promise<SharedPage> {
   const pages = new Map<string, Promise<SharedPage>>();
@@ -35,14 +40,14 @@ export function createSharedPages(
     const { mark, head } = await readCounter(store);
     // Devices have seen different checkpoints, but a page depends only on whether theirs is lost.
     const seen = await hasLost(store, request.seen);
-    const key = JSON.stringify([mark, head, { ...request, seen }]);
+    const key = stableStringify([mark, head, { ...request, seen }]);
     let page = pages.get(key);
     if (!page) {
-      page = inTurn(() =>
-        nextTurn(request)
-          .then(readBeginning)
-          .then(text => pack(text, request)),
-      );
+      page = inTurn(async () => {
+        await nextTurn();
+        const { beginning, continuesFrom } = await readPage(request);
+        return { bytesWith: await pack(beginning, request), continuesFrom };
+      });
       page.catch(() => pages.delete(key));
       pages.set(key, page);
     }

@@ -1,7 +1,7 @@
 import { promisify } from 'node:util';
 import { constants, crc32, deflateRaw, deflateRawSync } from 'node:zlib';
 import type { PageRequest } from './pages';
-import type { SharedPage } from './sharedPages';
+import type { PageBytes } from './sharedPages';
 
 const GZIP_HEADER = Buffer.from([0x1f, 0x8b, 8, 0, 0, 0, 0, 0, 0, 0xff]);
 /** For the few changes that every device asks for all day. */
@@ -17,7 +17,7 @@ const THOROUGH = { level: 6, strategy: constants.Z_FILTERED };
 export async function gzipBeginning(
   text: string,
   { packed }: PageRequest,
-): Promise<SharedPage> {
+): Promise<PageBytes> {
   const effort = packed ? THOROUGH : QUICK;
   const beginning = Buffer.from(text);
   const { length } = beginning;

@@ -1,6 +1,9 @@
 import { openDatabase } from '../../../src/services/database';
-import { toDense } from '@waterops/domain';
-import { insertRows, layoutOf } from '../../../src/services/database/rowWrites';
+import { columnsOf, toDense } from '@waterops/domain';
+import {
+  insertRows,
+  withDerived,
+} from '../../../src/services/database/rowWrites';
 import { overlayOf } from '../../../src/services/database/tables';
 import { openNodeDriver } from '../../drivers/nodeDriver';
 
@@ -88,13 +91,12 @@ export async function planOf(db, read) {
 }
 
 function insertions(table, collection, records, ownColumns = []) {
-  const dense = toDense(collection, records, ownColumns);
-  return insertRows(
-    table,
-    layoutOf(collection, dense, dense.fields),
-    dense.rows.map(row => row.map(cell => cell ?? null)),
-    'REPLACE',
-  );
+  const { fields, rows } = toDense(collection, records, ownColumns);
+  const columns = columnsOf({
+    fields,
+    rows: rows.map(row => row.map(cell => cell ?? null)),
+  });
+  return insertRows(table, withDerived(collection, columns), 'REPLACE');
 }
 
 /** A device's database. A record with `unsent` goes into the twin, as the outbox would put it. */

@@ -33,6 +33,7 @@ export interface PageQuery {
   seen?: string | null;
   only?: string;
   limit: number;
+  nextLimit?: number;
   packed?: boolean;
   deferHistory?: boolean;
 }
@@ -78,7 +79,7 @@ export function serverApi(send: Send): ServerApi {
       send(
         {
           url: '/sync',
-          params: { ...query, ...params },
+          params: { ...query, ...params, joins: query.packed },
           timeout: PAGE_TIMEOUT_MS,
           signal,
         },

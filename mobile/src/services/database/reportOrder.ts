@@ -1,5 +1,5 @@
 import { isOpenStatus, priorities, searchForm } from '@waterops/domain';
-import type { Cell, Report, Stored } from '@waterops/domain';
+import type { Cell, Report } from '@waterops/domain';
 
 /** An open report's `listOrder` is at least this, and a finished one's is less. */
 export const OPEN_FROM = '1';
@@ -17,7 +17,12 @@ export function finishedAtOf(
  * `listOrder` and `searchText`. From the greatest down, the order is: open reports,
  * urgent and then newest first, and after them the rest, latest finished first.
  */
-export function reportListCells(report: Stored<Report>): Cell[] {
+export function reportListCells(
+  report: Pick<
+    Report,
+    'title' | 'priority' | 'status' | 'createdAt' | 'updatedAt' | 'resolvedAt'
+  >,
+): Cell[] {
   const finishedAt = finishedAtOf(report);
   return [
     finishedAt

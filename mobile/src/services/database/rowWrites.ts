@@ -1,41 +1,34 @@
-import { fieldsOf } from '@waterops/domain';
-import type { Cell, Collection, DenseTable } from '@waterops/domain';
+import type { Cell, Collection, Columns } from '@waterops/domain';
 import { derivedColumns } from './derivedColumns';
 import { MAX_VARIABLES, placeholders } from './statements';
-import { derivedNames } from './tables';
 import type { Statement } from './types';
 
 export type NamedCells = Record<string, Cell>;
 
-/** How the rows of a dense table fill a table's columns, the derived ones too. */
-export interface RowLayout {
-  columns: readonly string[];
-  appendCells(row: readonly Cell[], cells: Cell[]): void;
+/** All that a collection's table holds of these rows: their own columns, and the derived ones. */
+export function withDerived(collection: Collection, rows: Columns): Columns {
+  const derived = derivedColumns[collection];
+  if (!derived) {
+    return rows;
+  }
+  const compute = derived.compute as (rows: Columns, at: number) => Cell[];
+  const computed = rows.id.map((_, at) => compute(rows, at));
+  const all = { ...rows };
+  derived.names.forEach((name, at) => {
+    all[name] = computed.map(cells => cells[at]);
+  });
+  return all;
 }
 
-/** `columns` are those of the table's fields that are to be written. */
-export function layoutOf(
-  collection: Collection,
-  { fields }: DenseTable,
-  columns: readonly string[] = fieldsOf(collection),
-): RowLayout {
-  const positions = columns.map(field => fields.indexOf(field));
-  const derive = derivedColumns[collection]?.compute as
-    ((row: NamedCells) => Cell[]) | undefined;
-  const named = Object.fromEntries<Cell>(fields.map(field => [field, null]));
-  return {
-    columns: [...columns, ...derivedNames(collection)],
-    appendCells(row, cells) {
-      for (let column = 0; column < columns.length; column++) {
-        const cell = row[positions[column]];
-        named[columns[column]] = cell;
-        cells.push(cell);
-      }
-      if (derive) {
-        cells.push(...derive(named));
-      }
-    },
-  };
+/** The cells of the rows from `start` up to `end`, row after row. */
+function cellsOf(columns: Cell[][], start: number, end: number): Cell[] {
+  const cells: Cell[] = [];
+  for (let row = start; row < end; row++) {
+    for (let column = 0; column < columns.length; column++) {
+      cells.push(columns[column][row]);
+    }
+  }
+  return cells;
 }
 
 /**
@@ -44,43 +37,44 @@ export function layoutOf(
  */
 export function insertRows(
   table: string,
-  { columns, appendCells }: RowLayout,
-  rows: readonly Cell[][],
+  rows: Columns,
   onConflict: 'FAIL' | 'REPLACE',
 ): Statement[] {
-  const fullSize = Math.floor(MAX_VARIABLES / columns.length);
-  const tuple = placeholders(columns.length);
-  const single = `INSERT OR ${onConflict} INTO ${table} (${columns}) VALUES ${tuple}`;
+  // Many fields are empty in a whole page, and each one that is left out saves a bound value in every row.
+  const names = Object.keys(rows).filter(name =>
+    rows[name].some(cell => cell !== null),
+  );
+  if (names.length === 0) {
+    return [];
+  }
+  const columns = names.map(name => rows[name]);
+  const fullSize = Math.floor(MAX_VARIABLES / names.length);
+  const tuple = placeholders(names.length);
+  const single = `INSERT OR ${onConflict} INTO ${table} (${names}) VALUES ${tuple}`;
   const full = single + `,${tuple}`.repeat(fullSize - 1);
 
   const statements: Statement[] = [];
-  for (let next = 0; next < rows.length;) {
-    const isFull = rows.length - next >= fullSize;
-    const params: Cell[] = [];
-    for (const end = next + (isFull ? fullSize : 1); next < end; next++) {
-      appendCells(rows[next], params);
-    }
+  for (let next = 0; next < rows.id.length;) {
+    const isFull = rows.id.length - next >= fullSize;
+    const params = cellsOf(columns, next, (next += isFull ? fullSize : 1));
     statements.push({ sql: isFull ? full : single, params });
   }
   return statements;
 }
 
-/** Sets only the columns that differ, which leaves the others' indexes alone. */
-export function updateRow(
+/** Leaves out the columns that hold what `stored` does in every row, which spares their indexes. */
+export function updateRows(
   table: string,
-  { columns, appendCells }: RowLayout,
-  row: readonly Cell[],
-  stored: NamedCells,
-): Statement | undefined {
-  const cells: Cell[] = [];
-  appendCells(row, cells);
-  const differs = (_: unknown, at: number): boolean =>
-    cells[at] !== stored[columns[at]];
-  const names = columns.filter(differs);
-  return names.length === 0
-    ? undefined
-    : {
-        sql: `UPDATE ${table} SET ${names.join(' = ?, ')} = ? WHERE id = ?`,
-        params: [...cells.filter(differs), stored.id],
-      };
+  rows: Columns,
+  stored: readonly NamedCells[],
+): Statement[] {
+  const names = Object.keys(rows).filter(name =>
+    rows[name].some((cell, at) => cell !== stored[at][name]),
+  );
+  const columns = [...names, 'id'].map(name => rows[name]);
+  const sql = `UPDATE ${table} SET ${names.join(' = ?, ')} = ? WHERE id = ?`;
+  return rows.id.map((_, at) => ({
+    sql,
+    params: cellsOf(columns, at, at + 1),
+  }));
 }

@@ -1,16 +1,11 @@
 import {
   collectionEntry,
   collections,
-  fieldsOf,
+  rowsAt,
   slicesOf,
 } from '@waterops/domain';
-import type {
-  Cell,
-  Collection,
-  DenseTable,
-  DenseTables,
-} from '@waterops/domain';
-import { insertRows, layoutOf, updateRow } from '../database/rowWrites';
+import type { Cell, Collection, Columns, DenseTables } from '@waterops/domain';
+import { insertRows, updateRows, withDerived } from '../database/rowWrites';
 import type { NamedCells } from '../database/rowWrites';
 import {
   forList,
@@ -25,6 +20,8 @@ import type { Transaction } from '../state/types';
 /** Changes replace only older rows. The other two also replace those that they repeat. */
 type Source = 'changes' | 'firstSync' | 'refill';
 
+const FEW_ROWS = 100;
+
 /**
  * What is read of a stored row. An update leaves out the columns that it finds unchanged,
  * so reading the assets' indexed ones stores changes of status a fifth faster.
@@ -38,12 +35,32 @@ function comparedColumns(collection: Collection): string {
     : 'id';
 }
 
-function column({ fields, rows }: DenseTable, field: string): Cell[] {
-  const position = fields.indexOf(field);
-  return rows.map(row => row[position]);
+/** The rows that the device has under these ids. */
+async function storedAmong(
+  tx: Transaction,
+  collection: Collection,
+  ids: readonly Cell[],
+): Promise<Map<Cell, NamedCells>> {
+  // An import numbers its records in order, so one look rules out a whole slice of new ones.
+  if (ids.length > FEW_ROWS) {
+    const inOrder = [...ids].sort();
+    const between = await tx.query(
+      `SELECT 1 FROM ${collection} WHERE id BETWEEN ? AND ? LIMIT 1`,
+      [inOrder[0], inOrder[ids.length - 1]],
+    );
+    if (between.length === 0) {
+      return new Map();
+    }
+  }
+  const stored = await queryList<NamedCells>(
+    tx,
+    `SELECT ${comparedColumns(collection)} FROM ${collection} WHERE id IN ${LIST}`,
+    ids,
+  );
+  return new Map(stored.map(row => [row.id, row]));
 }
 
-function trimToRecent(collection: Collection, added: DenseTable): Statement[] {
+function trimToRecent(collection: Collection, added: Columns): Statement[] {
   const { recent, subject } = collectionEntry(collection);
   const [field] = subject;
   return recent
@@ -55,7 +72,7 @@ function trimToRecent(collection: Collection, added: DenseTable): Statement[] {
           SELECT id FROM ${collection} AS recent
           WHERE recent.${field} = ${collection}.${field}
           ORDER BY ${recent.by} DESC, id DESC LIMIT ${recent.count})`,
-        new Set(column(added, field)),
+        new Set(added[field]),
       )
     : [];
 }
@@ -64,75 +81,62 @@ function trimToRecent(collection: Collection, added: DenseTable): Statement[] {
 async function asOldest(
   tx: Transaction,
   collection: Collection,
-  { fields, rows }: DenseTable,
-): Promise<DenseTable> {
+  rows: Columns,
+): Promise<Columns> {
   const [{ lowest }] = await tx.query<{ lowest: number | null }>(
     `SELECT MIN(rowid) AS lowest FROM ${collection}`,
   );
-  const first = Math.min(lowest ?? 1, 1) - rows.length;
-  return {
-    fields: [...fields, 'rowid'],
-    rows: rows.map((row, at) => row.concat(first + at)),
-  };
+  const first = Math.min(lowest ?? 1, 1) - rows.id.length;
+  return { ...rows, rowid: rows.id.map((_, at) => first + at) };
 }
 
-/** Many fields are empty in a whole page, and each one that is left out saves a bound value in every row. */
-function insertNew(collection: Collection, table: DenseTable): Statement[] {
-  const filled = [...fieldsOf(collection), 'rowid'].filter(field => {
-    const at = table.fields.indexOf(field);
-    return at >= 0 && table.rows.some(row => row[at] !== null);
-  });
-  const layout = layoutOf(collection, table, filled);
-  return filled.length > 0
-    ? insertRows(collection, layout, table.rows, 'FAIL')
-    : [];
-}
-
-/** Stores the rows that are new or newer, and returns them. */
-async function storeTable(
+/** Stores the rows that are new or newer, and returns their places. */
+async function storeSlice(
   tx: Transaction,
   collection: Collection,
-  table: DenseTable,
+  slice: Columns,
   source: Source,
-): Promise<DenseTable> {
-  const { fields, rows } = table;
-  const { nature } = collectionEntry(collection);
-  const idAt = fields.indexOf('id');
-  const versionAt = fields.indexOf('version');
-  const layout = layoutOf(collection, table);
-  const stored = await queryList<NamedCells>(
-    tx,
-    `SELECT ${comparedColumns(collection)} FROM ${collection} WHERE id IN ${LIST}`,
-    column(table, 'id'),
-  );
-  const storedById = new Map(stored.map(row => [row.id, row]));
+): Promise<number[]> {
+  const stored = await storedAmong(tx, collection, slice.id);
   // A directory's rows have no version, but come only in pages, which arrive in order.
-  const leastGain = source !== 'changes' || nature === 'directory' ? 0 : 1;
-  const added: DenseTable = { fields, rows: [] };
-  const updates = new Map<Cell[], Statement>();
-  for (const row of rows) {
-    const old = storedById.get(row[idAt]);
+  const leastGain =
+    source !== 'changes' || collectionEntry(collection).nature === 'directory'
+      ? 0
+      : 1;
+  const added: number[] = [];
+  const revised: number[] = [];
+  const replaced: NamedCells[] = [];
+  slice.id.forEach((id, at) => {
+    const old = stored.get(id);
     if (!old) {
-      added.rows.push(row);
+      added.push(at);
     } else if (
-      Number(row[versionAt] ?? 0) - Number(old.version ?? 0) >=
+      Number(slice.version?.[at] ?? 0) - Number(old.version ?? 0) >=
       leastGain
     ) {
-      const update = updateRow(collection, layout, row, old);
-      if (update) {
-        updates.set(row, update);
-      }
+      revised.push(at);
+      replaced.push(old);
     }
+  });
+  const toWrite = (places: number[]): Columns =>
+    withDerived(collection, rowsAt(slice, places));
+  const statements: Statement[][] = [];
+  if (revised.length > 0) {
+    statements.push(updateRows(collection, toWrite(revised), replaced));
   }
-  await tx.execute([
-    ...insertNew(
-      collection,
-      source === 'refill' ? await asOldest(tx, collection, added) : added,
-    ),
-    ...updates.values(),
-    ...trimToRecent(collection, added),
-  ]);
-  return { fields, rows: [...added.rows, ...updates.keys()] };
+  if (added.length > 0) {
+    const rows = toWrite(added);
+    const placed =
+      source === 'refill' ? await asOldest(tx, collection, rows) : rows;
+    statements.push(
+      insertRows(collection, placed, 'FAIL'),
+      trimToRecent(collection, rows),
+    );
+  }
+  if (statements.length > 0) {
+    await tx.execute(statements.flat());
+  }
+  return added.concat(revised);
 }
 
 /** Returns the subjects of the rows that changed. */
@@ -146,11 +150,11 @@ export async function storeTables(
   for (const name of collections) {
     // A slice at a time, so that the screen gets its turn while SQLite stores each.
     for (const slice of slicesOf(name, tables[name], MAX_VARIABLES)) {
-      const written = await storeTable(tx, name, slice, source);
-      if (written.rows.length > 0) {
+      const written = await storeSlice(tx, name, slice, source);
+      if (written.length > 0) {
         changed.add(name);
         for (const field of collectionEntry(name).subject) {
-          subjects.push(column(written, field));
+          subjects.push(written.map(at => slice[field][at]));
         }
       }
     }

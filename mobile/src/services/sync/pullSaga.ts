@@ -48,8 +48,14 @@ interface Pull {
   signal: AbortSignal;
   /** Larger pages share a commit. Smaller ones fit through a slow link in time. */
   pageRows: number;
+  /** Whether the last page came quickly. */
+  isQuick: boolean;
   /** The id of the server's vocabulary, once it has been compared with the device's rows. */
   speaks?: string;
+}
+
+function nextPageRows({ pageRows, isQuick }: Pull): number {
+  return isQuick ? Math.min(pageRows * 2, MOST_ROWS) : pageRows;
 }
 
 function requestPage(
@@ -59,7 +65,10 @@ function requestPage(
 ): Promise<DensePage> {
   const { services, signal, pageRows } = pull;
   const limit = Math.min(pageRows, mostRows);
-  const request = services.api.syncPage({ ...query, limit }, signal);
+  const nextLimit = query.packed
+    ? Math.min(nextPageRows(pull), mostRows)
+    : undefined;
+  const request = services.api.syncPage({ ...query, limit, nextLimit }, signal);
   request.catch(error => {
     if (failureKind(error) === 'timeout') {
       pull.pageRows = Math.max(Math.ceil(pull.pageRows / 4), FEWEST_ROWS);
@@ -104,9 +113,8 @@ function* pullPages(pull: Pull): Saga {
     if (!page.hasMore) {
       return;
     }
-    if (services.clock.uptime() - requestedAt < QUICK_PAGE_MS) {
-      pull.pageRows = Math.min(pull.pageRows * 2, MOST_ROWS);
-    }
+    pull.isQuick = services.clock.uptime() - requestedAt < QUICK_PAGE_MS;
+    pull.pageRows = nextPageRows(pull);
     yield* put(pullingChanged(true));
     // Each pause lets a request leave. This page may need the vocabulary, so that goes first.
     yield* sleep(services, 0);
@@ -182,7 +190,7 @@ export function* pullChanges(
     yield* sleep(services, catchUpDelay(services.random()));
     yield* put(pullWanted());
   });
-  const pull = { services, user, signal, pageRows: USUAL_ROWS };
+  const pull = { services, user, signal, pageRows: USUAL_ROWS, isQuick: true };
   let failures = 0;
   while (true) {
     if (yield* select(selectSending)) {

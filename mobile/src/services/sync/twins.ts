@@ -1,6 +1,7 @@
 import {
   applyAct,
   collectionEntry,
+  columnsOf,
   statedTime,
   toDense,
   writtenCollections,
@@ -16,7 +17,7 @@ import type {
 } from '@waterops/domain';
 import { metaEntry } from '../database/meta';
 import type { Unsent } from '../database/records';
-import { insertRows, layoutOf } from '../database/rowWrites';
+import { insertRows, withDerived } from '../database/rowWrites';
 import { overlayOf } from '../database/tables';
 import { tablesChanged } from '../state/localApi';
 import type { Transaction } from '../state/types';
@@ -96,13 +97,8 @@ export async function layOver(
   await tx.execute([
     ...[...twins].flatMap(([collection, rows]) => {
       const table = toDense(collection, [...rows.values()], TWIN_COLUMNS);
-      const layout = layoutOf(collection, table, table.fields);
-      return insertRows(
-        overlayOf(collection).twin,
-        layout,
-        table.rows,
-        'REPLACE',
-      );
+      const columns = withDerived(collection, columnsOf(table));
+      return insertRows(overlayOf(collection).twin, columns, 'REPLACE');
     }),
     ...(isEntangled ? [storedEntanglement.write(true)] : []),
   ]);

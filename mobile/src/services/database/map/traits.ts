@@ -14,7 +14,12 @@ export const traits = {
   well: 16,
 } as const;
 
-export function traitsOf(asset: Stored<Asset>): number {
+type Traited = Pick<
+  Stored<Asset>,
+  'type' | 'kind' | 'status' | 'normalStatus' | 'underMaintenance' | 'retired'
+>;
+
+export function traitsOf(asset: Traited): number {
   return asset.retired
     ? 0
     : (isOffNormal(asset) ? traits.offNormal : 0) |
@@ -30,6 +35,9 @@ export function withAnyOf(wanted: number): string {
 }
 
 /** The code, a space and the name. Neither holds a space of its own. */
-export function searchTextOf({ code, name }: Stored<Asset>): string {
+export function searchTextOf({
+  code,
+  name,
+}: Pick<Asset, 'code' | 'name'>): string {
   return `${searchForm(code)} ${searchForm(name)}`;
 }
