@@ -42,7 +42,8 @@ async function storedAmong(
   ids: readonly Cell[],
 ): Promise<Map<Cell, NamedCells>> {
   // An import numbers its records in order, so one look rules out a whole slice of new ones.
-  if (ids.length > FEW_ROWS) {
+  // A zone's id can be any text, which SQLite may sort in another way.
+  if (ids.length > FEW_ROWS && collection !== 'zones') {
     const inOrder = [...ids].sort();
     const between = await tx.query(
       `SELECT 1 FROM ${collection} WHERE id BETWEEN ? AND ? LIMIT 1`,
