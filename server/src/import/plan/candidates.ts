@@ -31,6 +31,9 @@ export async function candidatesFor(
   entries: readonly Entry[],
   likelyIds: readonly string[],
 ): Promise<Match[]> {
+  if (entries.length + likelyIds.length === 0) {
+    return [];
+  }
   const importedRows = (
     column: keyof ImportedRow,
     values: string[],
@@ -49,7 +52,9 @@ export async function candidatesFor(
   const known = [
     ...(await importedRows(
       'key',
-      entries.flatMap(({ key }) => key ?? []),
+      entries.flatMap(({ key, formerKey }) =>
+        formerKey ? [key!, formerKey] : (key ?? []),
+      ),
     )),
     ...(await importedRows('code', codes)),
   ];

@@ -1,4 +1,3 @@
-import { headingKey } from '../headings';
 import type { Entry, Fields } from '../rows/interpret';
 import type { Difference } from '../summary';
 import type { PlannedRecord } from './edits';
@@ -52,7 +51,7 @@ export function planStanding(
   entry: Entry,
   zoneId: string | undefined,
   match: Match,
-  { options, interpreter: { isExport } }: Job,
+  { options, interpreter: { isExport, isOmitted } }: Job,
 ): EntryPlan {
   const { record, imported } = match;
   const { changes, brought, differences } = mergeRow(
@@ -61,7 +60,7 @@ export function planStanding(
     {
       overwrite: options.overwrite,
       isExport,
-      omitted: options.omit?.map(headingKey) ?? [],
+      isOmitted,
       isZoneDerived: !entry.zone && !options.zone,
     },
   );

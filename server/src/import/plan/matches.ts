@@ -1,63 +1,31 @@
-import { metresBetween } from '@waterops/domain';
-import type { Point } from '@waterops/domain';
 import type { Reader } from '../../store/types';
 import { quoted, RowProblem } from '../problems';
 import type { Entry, Interpreter } from '../rows/interpret';
 import { candidatesFor } from './candidates';
 import type { Match, NetworkCollection } from './candidates';
 import { keyAsCode } from './codes';
-import { placeOf } from './merge';
+import type { KeySwitch } from './keySwitch';
+import { ifNear, metresFrom, PRESUMED_METRES, typeOf } from './nearness';
 
-/** How far a row may lie from the record that it is only presumed to be. */
-const PRESUMED_METRES = 50;
-
-const typeOf = ({ record }: Match): Entry['type'] =>
-  'type' in record ? record.type : 'line';
-
-/** Lines that share a junction differ at their other end. Either may be drawn backwards. */
-function metresApart(one: readonly Point[], other: readonly Point[]): number {
-  const [[a, b], [c, d]] = [one, other].map(all => [
-    all[0],
-    all[all.length - 1],
-  ]);
-  return Math.min(
-    Math.max(metresBetween(a, c), metresBetween(b, d)),
-    Math.max(metresBetween(a, d), metresBetween(b, c)),
-  );
+export interface Matcher {
+  /** The record that an entry is about. */
+  matchOf(entry: Entry): Match | undefined;
+  /** The record that has an entry's key so far, which after a change of key column may be another. */
+  holderOf(entry: Entry): Match | undefined;
 }
 
-/** From where the record is, or where the last import put it if that is nearer. */
-function metresFrom({ record, brought }: Match, { points }: Entry): number {
-  return Math.min(
-    ...[record, brought]
-      .map(placeOf)
-      .map(place => (place ? metresApart(place, points) : Infinity)),
-  );
-}
-
-function ifNear(match: Match | undefined, entry: Entry): Match | undefined {
-  return match &&
-    typeOf(match) === entry.type &&
-    metresFrom(match, entry) <= PRESUMED_METRES
-    ? match
-    : undefined;
-}
-
-/** Returns a way to find the record that each of these entries is about. */
 export async function matcherFor(
   reader: Reader,
   collection: NetworkCollection,
   entries: readonly Entry[],
   { isExport, isKeyGuessed }: Interpreter,
-  idsByNewKey: ReadonlyMap<string, string>,
-): Promise<(entry: Entry) => Match | undefined> {
-  const likelyId = ({ exportedId, key = '' }: Entry): string | undefined =>
-    exportedId ?? idsByNewKey.get(key);
+  keySwitch: KeySwitch,
+): Promise<Matcher> {
   const candidates = await candidatesFor(
     reader,
     collection,
     entries,
-    entries.flatMap(entry => likelyId(entry) ?? []),
+    entries.flatMap(({ exportedId }) => exportedId ?? []),
   );
   const indexBy = (keyOf: (match: Match) => unknown): Map<unknown, Match> =>
     new Map(candidates.map(match => [keyOf(match) ?? null, match]));
@@ -91,17 +59,42 @@ export async function matcherFor(
     );
   }
 
-  return entry => {
-    const { type, key, code } = entry;
-    const keyed = key ? byKey.get(type + key) : undefined;
+  function holderOf({ type, key }: Entry): Match | undefined {
+    return key ? byKey.get(type + key) : undefined;
+  }
+
+  function withKey(entry: Entry): Match | undefined {
+    if (entry.formerKey !== undefined) {
+      return holderOf({ ...entry, key: entry.formerKey });
+    }
+    const holder = holderOf(entry);
+    return holder && keySwitch.isSameKey(holder, entry) ? holder : undefined;
+  }
+
+  const named = new Map(
+    entries.map(entry => [
+      entry,
+      withKey(entry) ?? (entry.code ? withCode(entry.code) : undefined),
+    ]),
+  );
+  const withNewKey = await keySwitch.finderFor(
+    entries.filter(entry => !named.get(entry)),
+  );
+
+  function matchOf(entry: Entry): Match | undefined {
+    const { type, key, code, formerKey } = entry;
+    const holder = formerKey === undefined ? holderOf(entry) : undefined;
     const match =
-      keyed ??
-      (code ? withCode(code) : withKeyAsCode(entry)) ??
-      ifNear(byId.get(likelyId(entry)), entry);
+      named.get(entry) ??
+      withNewKey(entry) ??
+      (code ? undefined : withKeyAsCode(entry)) ??
+      ifNear(byId.get(entry.exportedId), entry) ??
+      (holder && keySwitch.ifBorneOut(holder, entry));
     if (!match) {
       return undefined;
     }
     const { record, imported } = match;
+    const keyed = match === holder || Boolean(formerKey);
     if (typeOf(match) !== type) {
       throw new RowProblem(
         `code ${code} already belongs to a ${typeOf(match)}`,
@@ -121,7 +114,8 @@ export async function matcherFor(
         `key ${quoted(key!)} belongs to ${record.code}, and code ${code} to another record`,
       );
     }
-    const isCodeMadeUp = imported?.key && !imported.code;
+    const isCodeMadeUp =
+      record.code === code && imported?.key && !imported.code;
     const isPresumed = keyed ? isKeyGuessed : isCodeMadeUp && !isExport;
     if (isPresumed && metresFrom(match, entry) > PRESUMED_METRES) {
       throw new RowProblem(
@@ -129,5 +123,7 @@ export async function matcherFor(
       );
     }
     return match;
-  };
+  }
+
+  return { matchOf, holderOf };
 }

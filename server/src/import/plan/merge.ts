@@ -1,13 +1,12 @@
 import { metresBetween, SYSTEM_USER_ID } from '@waterops/domain';
 import type { Point } from '@waterops/domain';
-import { headingKey } from '../headings';
 import { tidyText } from '../readers/source';
 import type { Fields } from '../rows/interpret';
 import type { Difference } from '../summary';
 import type { Match } from './candidates';
 
 /** Saving in Excel or another format trims digits. That is not a move. */
-const SAME_PLACE_METRES = 0.1;
+export const SAME_PLACE_METRES = 0.1;
 const PLAIN_FIELDS = [
   'code',
   'name',
@@ -25,8 +24,7 @@ export interface MergeRules {
   isExport: boolean;
   /** The zone was worked out from the file's position. */
   isZoneDerived: boolean;
-  /** As `headingKey` gives them. */
-  omitted: readonly string[];
+  isOmitted(heading: string): boolean;
 }
 
 export interface Merged {
@@ -181,7 +179,7 @@ export function mergeRow(
     );
   }
   for (const [heading, held] of Object.entries(record.attributes)) {
-    if (rules.omitted.some(name => name === headingKey(heading))) {
+    if (rules.isOmitted(heading)) {
       changes.attributes = without(
         heading,
         changes.attributes ?? app.attributes,

@@ -2,6 +2,7 @@ import { lengthInMetres, traceLimits } from '@waterops/domain';
 import type { AssetType } from '@waterops/domain';
 import type { SourceRow } from '../readers/source';
 import type { Entry } from '../rows/interpret';
+import type { Match } from './candidates';
 import type { Job, Plan } from './plan';
 import { planRecords } from './records';
 
@@ -19,14 +20,28 @@ export function planLines(job: Job): Promise<Plan> {
   });
 }
 
+/** What a link takes from its valve's record. */
+type LinkOwner = Pick<Entry, 'zone' | 'formerKey'>;
+
+const linkKey = (name: string | null | undefined): string => `link:${name}`;
+
+/** A link is known by its valve's key, so it must follow a change of that. */
+function formerLinkKey({ key }: Entry, match?: Match): string | undefined {
+  const { imported } = match ?? {};
+  if (!key || key === imported?.key) {
+    return undefined;
+  }
+  return imported ? linkKey(imported.key ?? imported.code) : '';
+}
+
 /** A model's pipes stop at each end of a valve's link, so without a line there the valve would be on none. */
 function planLinks(
   job: Job,
   type: AssetType,
-  zonesByRow: Map<SourceRow, string | undefined>,
+  owners: Map<SourceRow, LinkOwner>,
 ): Promise<Plan> {
   return planRecords(
-    { ...job, rows: [...zonesByRow.keys()], identities: undefined },
+    { ...job, rows: [...owners.keys()], identities: undefined },
     {
       collection: 'waterLines',
       codeStem: 'LINK-',
@@ -35,11 +50,13 @@ function planLinks(
           row,
           type,
         );
+        const owner = owners.get(row)!;
         return [
           {
             type: 'line',
-            key: `link:${key ?? code}`,
-            zone: zone ?? zonesByRow.get(row),
+            key: linkKey(key ?? code),
+            formerKey: owner.formerKey,
+            zone: zone ?? owner.zone,
             points: link!,
             fields: { diameterMm: fields.diameterMm },
           },
@@ -50,16 +67,21 @@ function planLinks(
 }
 
 export async function planAssets(job: Job, assumed: AssetType): Promise<Plan> {
-  const linkZones = new Map<SourceRow, string | undefined>();
+  const linkOwners = new Map<SourceRow, LinkOwner>();
   let unkinded = 0;
   const assets = await planRecords(job, {
     collection: 'assets',
     codeStem: codeStemOf(job, assumed),
     entriesOf: row => [job.interpreter.asset(row, assumed)],
-    onValid(row, { type, link, fields }, match) {
+    onValid(row, entry, match) {
+      const { type, link, fields } = entry;
       unkinded += Number(type === 'valve' && !match && !fields.kind);
       if (link && lengthInMetres(link) > traceLimits.joinMetres) {
-        linkZones.set(row, match?.record.zoneId);
+        const formerKey = formerLinkKey(entry, match);
+        // A retired valve keeps its key, and so must its link.
+        if (!(formerKey && match?.record.retired)) {
+          linkOwners.set(row, { zone: match?.record.zoneId, formerKey });
+        }
       }
     },
   });
@@ -68,10 +90,10 @@ export async function planAssets(job: Job, assumed: AssetType): Promise<Plan> {
       `New valves with no kind, which count as shut-off valves: ${unkinded}. If a column says their kind, give --map kind=COLUMN.`,
     );
   }
-  if (linkZones.size === 0) {
+  if (linkOwners.size === 0) {
     return assets;
   }
-  const links = await planLinks(job, assumed, linkZones);
+  const links = await planLinks(job, assumed, linkOwners);
   return {
     ...assets,
     invalid: [...assets.invalid, ...links.invalid],

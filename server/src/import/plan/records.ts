@@ -12,7 +12,8 @@ import { hasChanges, writeRecords } from './edits';
 import type { PlannedRecord } from './edits';
 import { planNew, planStanding } from './entries';
 import type { EntryPlan } from './entries';
-import { idsByNewKey } from './formerKeys';
+import { giveUpKeys } from './formerKeys';
+import { KeySwitch } from './keySwitch';
 import { matcherFor } from './matches';
 import type { Match, NetworkCollection } from './candidates';
 import type { Job, Plan } from './plan';
@@ -57,13 +58,14 @@ export async function planRecords(job: Job, kind: RecordKind): Promise<Plan> {
     zones,
     row => kind.entriesOf(row)[0].points,
   );
-  const rekeyed = await idsByNewKey(store, collection, options);
+  const keySwitch = new KeySwitch(store, collection, interpreter);
   const [rowsByCode, rowsByKey, rowsByRecord] = [1, 2, 3].map(
     () => new Map<string, number>(),
   );
   const sources = new Set<string>();
   const invalid: InvalidRow[] = [];
   const toWrite: PlannedRecord[] = [];
+  const displacedIds: string[] = [];
   const differences: Difference[] = [];
   let validCount = 0;
 
@@ -112,12 +114,12 @@ export async function planRecords(job: Job, kind: RecordKind): Promise<Plan> {
         entriesByRow.set(row, claimedEntries(row)),
       );
     }
-    const matchOf = await matcherFor(
+    const { matchOf, holderOf } = await matcherFor(
       store,
       collection,
       [...entriesByRow.values()].flat(),
       interpreter,
-      rekeyed,
+      keySwitch,
     );
     for (const [row, entries] of entriesByRow) {
       tryRow(row.number, invalid, () => {
@@ -125,9 +127,13 @@ export async function planRecords(job: Job, kind: RecordKind): Promise<Plan> {
         const plans = entries.map((entry, part) =>
           planEntry(row.number, entry, matches[part]),
         );
-        for (const plan of plans) {
+        for (const [part, plan] of plans.entries()) {
           if (plan.planned) {
             toWrite.push(plan.planned);
+            const holder = holderOf(entries[part]);
+            if (holder && holder.record.id !== plan.planned.id) {
+              displacedIds.push(holder.record.id);
+            }
           }
           for (const difference of plan.differences) {
             if (options.dryRun || difference.outcome !== 'changed') {
@@ -160,7 +166,9 @@ export async function planRecords(job: Job, kind: RecordKind): Promise<Plan> {
     write:
       toWrite.length === 0
         ? undefined
-        : writer =>
-            writeRecords(writer, toWrite, { issuedAt, source, progress }),
+        : async writer => {
+            await giveUpKeys(writer, displacedIds);
+            await writeRecords(writer, toWrite, { issuedAt, source, progress });
+          },
   };
 }

@@ -25,7 +25,7 @@ import type { GeometryOf } from './geometrySource';
 import { boundaryOf, linesOf, linkOf, pointOf, readShape } from './shapes';
 import type { Boundary, Shape } from './shapes';
 import { readDiameter, readFlag, unitOfColumn } from './values';
-import { isMissing, typeMeant } from './words';
+import { isMissing, remembering, typeMeant } from './words';
 
 export type Fields = Partial<AssetFields & LineFields> & { retired?: boolean };
 
@@ -48,6 +48,8 @@ export interface Entry extends Identity {
   exportedId?: string;
   /** The row's own code, where this is one of its later parts. */
   partOf?: string;
+  /** The key to find its record by, where that is known to differ. Empty if it has no record yet. */
+  formerKey?: string;
 }
 
 export interface ZoneEntry {
@@ -65,6 +67,9 @@ export class Interpreter {
   readonly isExport: boolean;
   /** Whether the key is an id that nobody vouched for, and may be a mere row number. */
   readonly isKeyGuessed: boolean;
+  readonly keyHeading: string;
+  readonly keyPrefix: string;
+  readonly isOmitted: (heading: string) => boolean;
   readonly attributes: Attributes;
   private readonly assetFieldsOf;
   private readonly zoneOf;
@@ -77,7 +82,11 @@ export class Interpreter {
     { rowIdColumn }: Layout,
   ) {
     const { headings, columns, options } = cells;
-    const hasOwnKey = headingKey(cells.heading('key')) !== 'key';
+    this.keyHeading = cells.heading('key');
+    this.keyPrefix = options.codePrefix?.toUpperCase() ?? '';
+    const omitted = new Set(options.omit?.map(headingKey));
+    this.isOmitted = remembering(heading => omitted.has(headingKey(heading)));
+    const hasOwnKey = headingKey(this.keyHeading) !== 'key';
     this.isExport = EXPORT_MARKS.every(mark => headings.includes(mark));
     this.isKeyGuessed = hasOwnKey && !options.map?.key;
     // The file's own id stays among the attributes, where staff can see it.
@@ -130,7 +139,7 @@ export class Interpreter {
     const code = isBorrowed ? text.replace(/[\s_]+/g, '-') : text;
     return {
       code: code ? codePrefix + code : undefined,
-      key: key ? codePrefix.toUpperCase() + plainKey(key) : undefined,
+      key: key ? this.keyPrefix + plainKey(key) : undefined,
     };
   }
 
