@@ -134,6 +134,28 @@ test('a first sync, a refill and another user’s first sign-in raise none, and 
   expect(await listed(phone)).toEqual([]);
 });
 
+test('what was written offline before the last sync is news when a reset brings it', async () => {
+  const crew = await world.signedIn('inspector');
+  const known = await file(crew, 'Known');
+  await assign(await world.signedIn('manager'), known, 'supervisor');
+  const phone = await world.signedIn('supervisor');
+  crew.setAttached(false);
+  await file(crew, 'Offline');
+  await update(crew, known, { text: 'Worse' });
+  await world.time.pass(2 * MINUTE);
+
+  world.server.backUp();
+  await does(phone, 'command', { assetId: OPEN_VALVE, action: 'close' });
+  phone.setAttached(false);
+  await world.time.wait(world.server.restore({ announced: false }));
+  crew.setAttached(true);
+  await world.time.pass(MINUTE);
+  phone.link.pageRows = 2;
+  phone.setAttached(true);
+  await world.time.pass(MINUTE);
+  expect(await unread(phone)).toEqual(['urgent: Offline', 'news: Known']);
+});
+
 test('a job’s crew hears once when its held valve is opened, though not on a first sync', async () => {
   const crew = await world.signedIn('inspector');
   const other = await world.signedIn('nightInspector');

@@ -59,7 +59,9 @@ async function storeAlerts(
   if (fresh.length > 0) {
     await tx.execute([
       {
-        sql: 'DELETE FROM alerts WHERE raisedAt < ?',
+        // A user who has yet to look at what a restore brought again still needs theirs.
+        sql: `DELETE FROM alerts WHERE raisedAt < ?
+          AND userId NOT IN (SELECT userId FROM alertMarks WHERE madeAfter IS NOT NULL)`,
         params: [now - limits.keptItemsMs],
       },
       ...fresh.map(({ id, kind, aboutId, assetId, actorId, at }) => ({

@@ -24,9 +24,9 @@ export function isAboutJob({ kind }: Alert): boolean {
 export interface Marks {
   reports: number;
   reportUpdates: number;
-  /** Set during the sync after a restore, when the device last synced before it. */
+  /** Set during the sync after a restore, when every row comes again. Nothing older is news. */
   madeAfter: string | null;
 }
 
-/** `muted`: it stood already at the first sync, and is kept only so as not to be raised later. */
+/** `muted`: it stood already at the first sync or before a restore, and is kept only so as not to be raised later. */
 export type AlertState = 'new' | 'seen' | 'muted';

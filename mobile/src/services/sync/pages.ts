@@ -8,6 +8,7 @@ import { userChanged } from '../state/sessionSlice';
 import { storedSession } from '../state/storedSession';
 import { tablesChanged } from '../state/localApi';
 import type { Services, Transaction } from '../state/types';
+import { rewindAlertMarks } from './alertMarks';
 import { storeTables } from './incoming';
 import { rebuildOverlay, refreshUnsentAmong } from './overlay';
 import { itemsRetried } from '../state/syncSlice';
@@ -43,13 +44,11 @@ export async function storePage(
   }
   if (page.reset) {
     await tx.execute([
+      ...rewindAlertMarks(
+        before?.lastSyncAt ?? page.serverTime,
+        services.serverClock.now(),
+      ),
       ...collections.map(name => ({ sql: `DELETE FROM ${name}` })),
-      // Every report comes again, so only its time can tell whether it is news.
-      {
-        sql: `UPDATE alertMarks SET reports = 0, reportUpdates = 0,
-          madeAfter = COALESCE(madeAfter, ?)`,
-        params: [before?.lastSyncAt ?? page.serverTime],
-      },
       ...requeueKeptItems(services),
     ]);
     tx.publish(tablesChanged(collections));
