@@ -1,14 +1,16 @@
+import { END_OF_TIME } from '@waterops/domain';
 import type { Job, Report } from '@waterops/domain';
 import { readShown } from '../database';
 import type { LocalDatabase, Shown } from '../database';
 
-/** A crew may also shut the water off first, and report the burst afterwards. */
-function areLinked(job: Job, { id, lineId, createdAt }: Report): boolean {
+/** A job that was not started from a report still belongs with those that were open on its line while it ran. */
+function areLinked(job: Job, report: Report): boolean {
+  const { id, lineId, createdAt, resolvedAt } = report;
   return (
     job.reportId === id ||
     (lineId === job.lineId &&
       job.startedAt !== null &&
-      job.startedAt <= createdAt &&
+      job.startedAt <= (resolvedAt ?? END_OF_TIME) &&
       createdAt <= job.countsUntil)
   );
 }

@@ -32,7 +32,7 @@ export function AssetJobs({ assetId }: { assetId: string }): ReactElement {
   );
 }
 
-/** The jobs that came from a report. */
+/** The jobs that came from a report, or ran on its line while it was open. */
 export function ReportJobs({ reportId }: { reportId: string }): ReactElement {
   const { currentData: jobs = [] } = useJobsOfReportQuery(reportId);
   return (
