@@ -8,7 +8,7 @@ export const jobs = {
     reversed: '{{title}}، بالعكس',
   },
   underWay: 'مهامك ({{number}})',
-  tabs: { open: 'الجارية', lists: 'قوائم التحويل', ended: 'المنتهية' },
+  tabs: { open: 'الحالية', lists: 'قوائم التحويل', ended: 'المنتهية' },
   empty: {
     open: {
       title: 'لا توجد مهام جارية',

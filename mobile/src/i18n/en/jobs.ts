@@ -8,7 +8,7 @@ export const jobs = {
     reversed: '{{title}}, in reverse',
   },
   underWay: 'Your jobs ({{number}})',
-  tabs: { open: 'Under way', lists: 'Switching lists', ended: 'Finished' },
+  tabs: { open: 'Current', lists: 'Switching lists', ended: 'Finished' },
   empty: {
     open: {
       title: 'No jobs under way',

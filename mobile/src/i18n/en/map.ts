@@ -57,6 +57,7 @@ export const map = {
     marks: 'Marks',
     withFilters: 'Filters and legend',
     kinds: 'Kinds of valve',
+    job: 'Jobs under way or planned',
     cluster:
       'Several close together, in red if any is off normal. Tap to zoom in.',
     dot: 'From afar, an asset that needs no attention',

@@ -8,6 +8,7 @@ export const now = {
     stopped: 'Stopped wells',
     locked: 'Under maintenance',
     toVerify: 'Verify on site',
+    planned: 'Planned shutdowns',
     report: 'Open reports on lines',
   },
   sinceUnknown: 'No record of when or by whom',

@@ -25,10 +25,12 @@ export type OverlayLook =
   'draft' | 'area' | 'highlight' | 'warning' | 'doubt' | 'dry';
 export type Overlay = FeatureCollection<Geometry, { look: OverlayLook }>;
 
-/** Work under way at a place. It is drawn at every zoom, and listed in Now. */
+/** Work at a place. It is drawn at every zoom, and listed in Now. */
 export interface Pin extends Point {
   id: string;
   kind: 'job' | 'report';
+  /** For a job that no one has started yet. */
+  isPlanned?: boolean;
   title: string;
   meta?: string;
   zoneIds: readonly string[];

@@ -20,10 +20,11 @@ export function useJobsOnMap(): MapAddOn {
   const pins = useMemo(
     () =>
       views?.map((view): Pin => {
-        const { id, lat, lng, zoneId } = view.job;
+        const { id, lat, lng, zoneId, state } = view.job;
         return {
           id,
           kind: 'job',
+          isPlanned: state === 'planned',
           lat,
           lng,
           title: jobTitle(t, view.job),

@@ -102,11 +102,12 @@ function Legend(): ReactElement {
         <Entry label={t('now.part.toVerify')}>
           <MarkerIcon image="to-verify" size={24} />
         </Entry>
-        {(['job', 'report'] as const).map(kind => (
-          <Entry key={kind} label={t(`now.part.${kind}`)}>
-            <MarkerIcon image={`pin-${kind}`} />
-          </Entry>
-        ))}
+        <Entry label={t('map.legend.job')}>
+          <MarkerIcon image="pin-job" />
+        </Entry>
+        <Entry label={t('now.part.report')}>
+          <MarkerIcon image="pin-report" />
+        </Entry>
         <Entry label={t('map.legend.cluster')}>
           <View style={styles.cluster}>
             <AppText variant="label" style={styles.count}>

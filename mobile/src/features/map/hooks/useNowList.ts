@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo, useState } from 'react';
 import { concerns } from '../../../services/database/map';
-import type { Concern, NowEntry } from '../../../services/database/map';
+import type { NowEntry } from '../../../services/database/map';
 import type { Pin } from '../../../services/map';
 import { selectUser } from '../../../services/session';
 import { answerOnly, useAppSelector } from '../../../services/state';
@@ -10,9 +10,9 @@ import { selectConnection } from '../../../services/sync';
 import { useNowCountsQuery, useNowEntriesQuery } from '../queries';
 import { useChoice } from './useRemembered';
 
-const parts = ['job', ...concerns, 'report'] as const;
+const parts = ['job', ...concerns, 'planned', 'report'] as const;
 
-export type NowPart = Concern | Pin['kind'];
+export type NowPart = (typeof parts)[number];
 export type NowItem = { id: string; part: NowPart } & (
   { count: number } | { entry: NowEntry } | { pin: Pin } | { more: number }
 );
@@ -67,10 +67,11 @@ export function useNowList(allPins: Pin[], isOpen: boolean): NowListModel {
       counts &&
       entries &&
       parts.flatMap((part): NowItem[] => {
-        const isPinned = part === 'job' || part === 'report';
+        const isPinned =
+          part === 'job' || part === 'planned' || part === 'report';
         const rows: NowItem[] = isPinned
           ? pins
-              .filter(pin => pin.kind === part)
+              .filter(pin => (pin.isPlanned ? 'planned' : pin.kind) === part)
               .map(pin => ({ id: pin.id, part, pin }))
           : entries[part].map(entry => ({
               id: `${part} ${entry.asset.id}`,
