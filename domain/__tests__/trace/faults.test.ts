@@ -60,6 +60,35 @@ test('a valve where lines only cross is listed', async () => {
   expect(await faultsWith(over)).toEqual(['valve_on_crossing E']);
 });
 
+test('valves or wells at one place are listed, but not neighbours or a valve at a well', async () => {
+  expect(
+    await faultsWith(
+      valve('E2', [100, 0]),
+      valve('E3', [100.3, 0], { kind: 'air' }),
+      valve('NEXT', [-101, 0]),
+      valve('OLD', [-100, 0], { retired: true }),
+      valve('HEAD', [-300, 0]),
+      well('WELL2', [-300, 0]),
+    ),
+  ).toEqual([
+    'valves_at_one_place E E2 0',
+    'valves_at_one_place E E3 0',
+    'wells_at_one_place WELL WELL2 0',
+  ]);
+});
+
+test('two valves are at one place wherever the map’s squares part', async () => {
+  const pairs = [-125, 125].flatMap(x => [
+    valve(`A${x}`, [x - 0.2, 0]),
+    valve(`B${x}`, [x + 0.2, 0]),
+  ]);
+  const middle = [valve('N', [0, 50]), valve('S', [0, -50]), well('X', [0, 9])];
+  expect(await faultsWith(...pairs, ...middle)).toEqual([
+    'valves_at_one_place A-125 B-125 0',
+    'valves_at_one_place A125 B125 0',
+  ]);
+});
+
 test.each([
   [
     'the same points',

@@ -29,6 +29,10 @@ function offLine(type: string, { code, otherCode, metres }: Fault): string {
     : `${type} ${code} is on no line, and none is near.`;
 }
 
+function atOnePlace(types: string, { code, otherCode, metres }: Fault): string {
+  return `${types} ${code} and ${otherCode} are ${metres} m apart and may be one drawn twice.`;
+}
+
 const descriptions: Record<FaultKind, (fault: Fault) => string> = {
   stray_point: ({ code }) =>
     `Line ${code} is too long to follow. One of its points is probably misplaced.`,
@@ -38,6 +42,8 @@ const descriptions: Record<FaultKind, (fault: Fault) => string> = {
   well_off_line: fault => offLine('Well', fault),
   valve_on_crossing: ({ code }) =>
     `Valve ${code} lies on lines that do not join there, and can stop only one.`,
+  valves_at_one_place: fault => atOnePlace('Valves', fault),
+  wells_at_one_place: fault => atOnePlace('Wells', fault),
   drawn_twice: ({ code, otherCode, metres }) =>
     `Lines ${code} and ${otherCode} lie on each other for ${metres} m.`,
   island: ({ code }) =>

@@ -3,6 +3,7 @@ import type { Pipe } from '../pipe';
 import { distance } from '../plane';
 import { Survey } from '../survey';
 import type { NetworkSource, TraceAsset } from '../types';
+import { doubledAssets } from './doubles';
 import { islands, unboundedSections } from './groups';
 import { misplacedAssets, nearMisses } from './misses';
 import { twinsOf } from './twins';
@@ -54,6 +55,7 @@ export async function findFaults(
     ...strays.map(strayPoint),
     ...nearMisses(squares),
     ...squares.flatMap(misplacedAssets),
+    ...doubledAssets(squares),
     ...pipes.flatMap(twinsOf),
     ...islands(pipes),
     ...unboundedSections(pipes),

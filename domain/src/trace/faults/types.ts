@@ -8,6 +8,8 @@ export const faultKinds = [
   'valve_off_line',
   'well_off_line',
   'valve_on_crossing',
+  'valves_at_one_place',
+  'wells_at_one_place',
   'drawn_twice',
   'island',
   'unbounded_section',
