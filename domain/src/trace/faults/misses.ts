@@ -1,7 +1,7 @@
 import { isShutoff } from '../../valves';
 import { arePiped, isOnUnjoinedLines } from '../doubts';
-import { passesThrough } from '../pipe';
-import type { Pass, Pipe } from '../pipe';
+import { covers, passesThrough } from '../pipe';
+import type { Pass, Pipe, Place } from '../pipe';
 import { distance } from '../plane';
 import type { Xy } from '../plane';
 import { MARGIN_METRES } from '../squares';
@@ -16,6 +16,18 @@ function nearestFirst(passes: Pass[]): Pass[] {
   return passes.sort((a, b) => a.metres - b.metres);
 }
 
+/** True of nearly all that passes an end, and far cheaper to tell than whether pipes lead there. */
+function isJoinedAt(end: Place, pass: Pass): boolean {
+  const isOnPass = ({ pipe, at }: Place): boolean =>
+    pipe === pass.pipe && covers(pass, at);
+  return (
+    isOnPass(end) ||
+    end.pipe.joins.some(
+      ({ at, other }) => Math.abs(at - end.at) <= joinMetres && isOnPass(other),
+    )
+  );
+}
+
 /** Ends that stop just short of a line, or run just past it. */
 export function nearMisses(squares: Square<TraceAsset>[]): PlaneFault[] {
   const faults: PlaneFault[] = [];
@@ -27,7 +39,9 @@ export function nearMisses(squares: Square<TraceAsset>[]): PlaneFault[] {
       const isListed = (at: Pipe): boolean =>
         (listed.get(at) ?? []).some(gap => distance(gap, xy) <= doubtMetres);
       const missed = nearestFirst(
-        passesThrough(segments, xy, doubtMetres),
+        passesThrough(segments, xy, doubtMetres).filter(
+          pass => !isJoinedAt(end, pass),
+        ),
       ).find(pass => !arePiped(segments, xy, end, pass));
       if (missed && !isListed(pipe) && !isListed(missed.pipe)) {
         [pipe, missed.pipe].forEach(at =>
