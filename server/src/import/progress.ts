@@ -24,9 +24,11 @@ export async function drainInChunks<T>(
         })
       : undefined;
   bar?.start(list.length, 0);
+  // Taking from the front would move all that is left, each time.
+  list.reverse();
   try {
     while (list.length > 0) {
-      const chunk = list.splice(0, CHUNK_SIZE);
+      const chunk = list.splice(-CHUNK_SIZE).reverse();
       await work(chunk);
       bar?.increment(chunk.length);
       await yieldToEventLoop();

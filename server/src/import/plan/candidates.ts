@@ -34,18 +34,20 @@ export async function candidatesFor(
   if (entries.length + likelyIds.length === 0) {
     return [];
   }
-  const importedRows = (
+  const importedRows = async (
     column: keyof ImportedRow,
     values: string[],
   ): Promise<Imported[]> =>
-    reader.db
-      .selectFrom('importedRows as own')
-      .leftJoin('judgedItems', 'judgedItems.id', 'own.id')
-      .selectAll('own')
-      .select('content as creation')
-      .where(`own.${column}`, 'is not', null)
-      .where(reader.isAnyOf(`own.${column}`, values))
-      .execute();
+    values.length === 0
+      ? []
+      : reader.db
+          .selectFrom('importedRows as own')
+          .leftJoin('judgedItems', 'judgedItems.id', 'own.id')
+          .selectAll('own')
+          .select('content as creation')
+          .where(`own.${column}`, 'is not', null)
+          .where(reader.isAnyOf(`own.${column}`, values))
+          .execute();
   const codes = entries.flatMap(
     ({ code, key }) => code ?? keyAsCode(key!) ?? [],
   );

@@ -41,12 +41,14 @@ export interface ReadOptions {
 
 export type Reader = (path: string, options: ReadOptions) => Promise<Source>;
 
+const UNTIDY = /[\u00a0\u202f\r]/;
+
 /** Pasting and saving bring in spaces and line ends that look the same as plain ones. */
 export function tidyText(text: string): string {
-  return text
-    .trim()
-    .replace(/[\u00a0\u202f]/g, ' ')
-    .replace(/\r\n?/g, '\n');
+  const trimmed = text.trim();
+  return UNTIDY.test(trimmed)
+    ? trimmed.replace(/[\u00a0\u202f]/g, ' ').replace(/\r\n?/g, '\n')
+    : trimmed;
 }
 
 export function cellText(value: unknown): string {

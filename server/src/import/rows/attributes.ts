@@ -4,12 +4,16 @@ import type { SourceRow } from '../readers/source';
 import { filled } from './words';
 
 const UNSTORABLE = /[\0\ud800-\udfff]/gu;
+/** Also true of a whole surrogate pair, but much quicker to test. */
+const MAYBE_UNSTORABLE = /[\0\ud800-\udfff]/;
 /** The most that JSON makes of one character. */
 const LONGEST_ESCAPE = 6;
 
 function cut(text: string, length: number): string {
   const kept = text.length > length ? `${text.slice(0, length - 1)}…` : text;
-  return kept.replace(UNSTORABLE, '').trim();
+  return (
+    MAYBE_UNSTORABLE.test(kept) ? kept.replace(UNSTORABLE, '') : kept
+  ).trim();
 }
 
 /** Keeps a row's other columns as text. What passes a record's limits is cut, and the row noted. */

@@ -7,6 +7,7 @@ import {
   zoneIdInput,
 } from '@waterops/domain';
 import type { Point } from '@waterops/domain';
+import { compile } from 'zod';
 import type { z } from 'zod';
 import { quoted, RowProblem } from '../problems';
 
@@ -14,6 +15,10 @@ const FORMATTED_NUMBER = /^(\d{1,3}(?:[,٬]\d{3})+|\d+)(?:[.,٫]0+)?$/;
 /** What Excel leaves of Arabic when it saves a CSV in a Latin encoding. */
 const LOST_LETTERS = /\?{3}/;
 const LETTER = /\p{L}/u;
+
+// Every row has a code and most have a name.
+const compiledCode = compile(codeInput);
+const compiledName = compile(nameInput);
 
 function checked(
   input: z.ZodString,
@@ -34,7 +39,7 @@ export function readCode(text: string): string {
       ? 'Use --code-prefix'
       : 'For an id of any other shape, use --map key=COLUMN --map code=';
   return checked(
-    codeInput,
+    compiledCode,
     text,
     'code',
     `${limits.codeMin} to ${limits.codeMax} of A-Z, 0-9 and "-". ${advice}`,
@@ -66,7 +71,7 @@ function textReader(
   };
 }
 
-export const readName = textReader(nameInput, limits.nameMax);
+export const readName = textReader(compiledName, limits.nameMax);
 export const readNote = textReader(noteInput, limits.noteMax);
 
 /** A name often serves as the id, which cannot hold a comma. */
