@@ -6,13 +6,15 @@ export function useTheme(): Theme {
   return useColorScheme() === 'dark' ? darkTheme : lightTheme;
 }
 
-/** Builds a stylesheet for each theme, once, and returns the hook that picks between them. */
+/** Returns a hook that gives the present theme's stylesheet. Each is built when first needed, which spares the app's start. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (theme: Theme) => Styles,
 ): () => Styles {
-  const light = StyleSheet.create(build(lightTheme));
-  const dark = StyleSheet.create(build(darkTheme));
+  const sheets: Partial<Record<'light' | 'dark', Styles>> = {};
   return function useStyles(): Styles {
-    return useTheme().isDark ? dark : light;
+    const theme = useTheme();
+    return (sheets[theme.isDark ? 'dark' : 'light'] ??= StyleSheet.create(
+      build(theme),
+    ));
   };
 }

@@ -1,6 +1,10 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
 import { toPosition } from '@waterops/domain';
-import type { GeoJSONSource, StyleSpecification } from 'maplibre-gl';
+import type {
+  GeoJSONSource,
+  LayerSpecification,
+  StyleSpecification,
+} from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { createWebMap, viewportOf, watchPresses } from './webMap';
@@ -9,11 +13,34 @@ import { sourcesOf } from './shapes';
 import type { MapCanvasProps, Shapes, SourceId } from './types';
 import { FIT_MARGIN_PIXELS, MOVE_MS } from './viewport';
 
+function sourceOf(layer: LayerSpecification): SourceId | undefined {
+  return 'source' in layer ? (layer.source as SourceId) : undefined;
+}
+
+/** MapLibre cuts tiles from every source that a visible layer reads, even from an empty one. */
+function hiddenIfEmpty(
+  layer: LayerSpecification,
+  shapes: Shapes,
+): LayerSpecification {
+  const source = sourceOf(layer);
+  return source && shapes[source].features.length === 0
+    ? ({
+        ...layer,
+        layout: { ...layer.layout, visibility: 'none' },
+      } as LayerSpecification)
+    : layer;
+}
+
 export function MapCanvas(props: MapCanvasProps): ReactElement {
-  const { basemapStyle, layers, shapes, focus, label } = props;
+  const { basemapStyle, layers, shapes, awaitsShapes, focus, label } = props;
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<WebMap>();
   const sent = useRef<Partial<Shapes>>({});
+  // Frames and tiles of an empty map would only hold up the first real ones.
+  const [hasStarted, setStarted] = useState(false);
+  if (!hasStarted && !awaitsShapes) {
+    setStarted(true);
+  }
   const shownFocus = useRef(focus);
   const latest = useEffectEvent(() => props);
 
@@ -23,6 +50,9 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
       if (source && sent.current[id] !== shapes[id]) {
         sent.current[id] = shapes[id];
         void source.setData(shapes[id]);
+        for (const layer of layers.filter(one => sourceOf(one) === id)) {
+          map?.setLayoutProperty(layer.id, 'visibility', 'visible');
+        }
       }
     }
   });
@@ -54,15 +84,21 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
   }, []);
 
   useEffect(() => {
+    if (!hasStarted) {
+      return;
+    }
     const base = basemapStyle as StyleSpecification;
     const current = latest().shapes;
     sent.current = { ...current };
     map?.setStyle({
       ...base,
       sources: { ...base.sources, ...sourcesOf(current) },
-      layers: [...base.layers, ...layers],
+      layers: [
+        ...base.layers,
+        ...layers.map(layer => hiddenIfEmpty(layer, current)),
+      ],
     });
-  }, [map, basemapStyle, layers]);
+  }, [map, hasStarted, basemapStyle, layers]);
 
   useEffect(() => sendChangedShapes(), [shapes]);
 

@@ -72,6 +72,8 @@ export interface MapCanvasProps {
   basemapStyle: Basemap['style'];
   layers: LayerSpecification[];
   shapes: Shapes;
+  /** The first view's shapes are being read. The view must be reported all the same. */
+  awaitsShapes?: boolean;
   /** The map opens here, and moves again whenever this is a new object. */
   focus: Focus;
   label: string;

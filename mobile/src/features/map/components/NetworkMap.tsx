@@ -139,6 +139,7 @@ export function NetworkMap({
             basemapStyle={basemap.style}
             layers={layers}
             shapes={shapes}
+            awaitsShapes={network.isLoading && !network.isFilling}
             focus={move.target}
             label={t('map.canvas')}
             onPress={press}

@@ -22,6 +22,7 @@ export interface Network {
   lines: DrawnLines;
   zones: OutlinedZone[] | undefined;
   isLoading: boolean;
+  isFilling: boolean;
   hasFailed: boolean;
   follow(viewport: Viewport): void;
   retry(): void;
@@ -55,6 +56,7 @@ export function useNetwork(hidden: readonly MapFilter[] | null): Network {
     lines: (showsLines && lines.data) || NO_LINES,
     zones: zones.data,
     isLoading: !wanted || queries.some(query => query.isFetching),
+    isFilling,
     hasFailed: queries.some(query => query.isError),
     follow: useCallback(
       viewport => setWindow(loaded => nextWindow(loaded, viewport)),
