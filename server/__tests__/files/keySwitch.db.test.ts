@@ -80,6 +80,23 @@ test('a renamed key column still finds its records', async () => {
   expect(await places()).toEqual(['V-1 at 90']);
 });
 
+test.each([
+  ['', 'B-', 'id'],
+  ['A-', '', 'id'],
+  ['Z1', 'Z2', 'id'],
+  ['A-', 'B-', 'ref'],
+])(
+  'a file under the prefix "%s" keeps its records when one beside it comes under "%s", by %s',
+  async (first, second, key) => {
+    await load('id,ref', ['1,5,1'], { ...by('id'), codePrefix: first });
+    const result = await load('id,ref', ['1,5,2'], {
+      ...by(key),
+      codePrefix: second,
+    });
+    expect(counts(result)).toEqual({ added: 1 });
+  },
+);
+
 test('a far move during the change needs both columns to agree', async () => {
   await load('id,ref', ['1,a,1'], by('id'));
   expect(causes(await load('id,ref', ['2,a,90'], by('ref')))).toEqual([

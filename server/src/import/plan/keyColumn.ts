@@ -62,8 +62,11 @@ export class KeyColumn {
     const [part = ''] =
       LATER_PART.exec(unmarked(key).slice(stem?.length)) ?? [];
     const bare = plainKey(text) + part;
+    // 12 ends with 2 by chance.
+    const endsAsPrefixed =
+      key.endsWith(bare) && !/^\d+$/.test(key.slice(0, -bare.length));
     const isUnderOtherPrefix =
-      !former && key.endsWith(bare) && /\D$/.test(key.slice(0, -bare.length));
+      !former && (endsAsPrefixed || !key.startsWith(this.prefix));
     return isUnderOtherPrefix ? undefined : this.prefix + bare;
   }
 

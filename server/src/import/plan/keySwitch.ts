@@ -77,7 +77,7 @@ export class KeySwitch {
     }
     const former = column.formerHeading(holder);
     throw new RowProblem(
-      `key ${quoted(entry.key!)} is from the column ${quoted(column.heading)}, but ${holder.record.code} has that key from ${former ? quoted(former) : 'another'}, and lies elsewhere. Import the file with --map key= naming that column, after which the key can be changed. ${OTHER_FILE}`,
+      `key ${quoted(entry.key!)} is from the column ${quoted(column.heading)}, but ${holder.record.code} has that key from ${former ? quoted(former) : 'another'}, and lies elsewhere. Import the file with --map key= naming that column, after which the key can be changed. If the column was renamed, give it its old heading, and if it was omitted, omit it again. ${OTHER_FILE}`,
     );
   }
 
