@@ -173,6 +173,10 @@ test('a report is assigned, reopened and closed by a manager while an inspector 
     'Reopen',
     'Close report',
   ]);
+  await button(manager, 'Reopen and assign').click();
+  await expect(sheet(manager)).toContainText('under maintenance again');
+  await manager.keyboard.press('Escape');
+  await expect(sheet(manager)).toBeHidden();
   await operate(manager, 'Reopen');
   await expect(button(inspector, /V-1/)).toContainText('Under maintenance');
   await operate(manager, 'Close report');

@@ -42,7 +42,7 @@ export function effectsOf(
       isAsset(subject) &&
       subject.underMaintenance,
     locks:
-      step === 'reopen' &&
+      (step === 'reopen' || step === 'reopenAndAssign') &&
       locksAsset(report.priority) &&
       isAsset(subject) &&
       !subject.underMaintenance,

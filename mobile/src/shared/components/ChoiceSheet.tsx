@@ -1,6 +1,6 @@
 import { searchMatcher } from '@waterops/domain';
 import { useState } from 'react';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../i18n';
 import { corners, space, useTheme } from '../../theme';
@@ -19,6 +19,8 @@ interface ChoiceSheetProps<Value> {
   /** The sheet closes itself after a choice. */
   onChange(value: Value): void;
   onClose(): void;
+  /** Shown above the choices. */
+  children?: ReactNode;
 }
 
 const SEARCH_FROM = 10;
@@ -30,6 +32,7 @@ export function ChoiceSheet<Value extends string>({
   value,
   onChange,
   onClose,
+  children,
   ...sheet
 }: ChoiceSheetProps<Value>): ReactElement {
   const { t } = useTranslation();
@@ -44,6 +47,7 @@ export function ChoiceSheet<Value extends string>({
 
   return (
     <Sheet {...sheet} onClose={close}>
+      {children}
       {choices.length >= SEARCH_FROM && (
         <SearchField
           label={t('common.search')}

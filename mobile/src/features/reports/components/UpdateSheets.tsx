@@ -32,6 +32,11 @@ export function UpdateSheets({
   const title = t(
     change ? `reports.steps.${change.step}` : 'reports.detail.addUpdate',
   );
+  const effects =
+    change &&
+    effectsOf(change.step, records).map(effect => (
+      <AppText key={effect}>{t(`reports.effects.${effect}`)}</AppText>
+    ));
   return (
     <>
       <NoteSheet
@@ -56,10 +61,7 @@ export function UpdateSheets({
         onConfirm={detail.save}
         onClose={detail.close}
       >
-        {change &&
-          effectsOf(change.step, records).map(effect => (
-            <AppText key={effect}>{t(`reports.effects.${effect}`)}</AppText>
-          ))}
+        {effects}
       </NoteSheet>
       <ChoiceSheet
         visible={sheet === 'assignee'}
@@ -72,7 +74,9 @@ export function UpdateSheets({
         value={report.assigneeId}
         onChange={assigneeId => detail.save('', assigneeId)}
         onClose={detail.close}
-      />
+      >
+        {effects}
+      </ChoiceSheet>
     </>
   );
 }
