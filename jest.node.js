@@ -12,9 +12,23 @@ const esModules = [
   'pbf',
 ];
 
+// Jest's sandbox looks a global up through a slow hook, unless it is handed to each module.
+// A module cannot declare one of these names itself, which rules out `Symbol` and `Promise`.
+const sandboxInjectedGlobals = [
+  'Array',
+  'JSON',
+  'Map',
+  'Math',
+  'Number',
+  'Object',
+  'Set',
+  'String',
+];
+
 /** Shared by the suites that run in plain Node. */
 module.exports = {
   testEnvironment: 'node',
+  sandboxInjectedGlobals,
   testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
   transform: {
     '\\.m?[jt]sx?$': ['@swc/jest', { jsc: { target: 'es2022' } }],
