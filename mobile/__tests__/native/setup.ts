@@ -17,6 +17,9 @@ import {
   RNKeychainManager,
 } from './fakes/storage';
 
+// React records a stack for every element, and Jest lets each run to 100 frames.
+Error.stackTraceLimit = 10;
+
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,

@@ -1,13 +1,7 @@
-import { execFileSync } from 'node:child_process';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import {
-  accounts,
-  addZonesAndAccounts,
-  PASSWORD,
-  RunningServer,
-} from '../../../e2e/support/server';
+import { accounts, PASSWORD, RunningServer } from '../../../e2e/support/server';
 import { network } from './fakes/network';
 import { sqlite } from './fakes/sqlite';
 import { preferences } from './fakes/storage';
@@ -24,12 +18,7 @@ export function appWithServer(options = OWN_TILES) {
   jest.setTimeout(240_000);
 
   beforeAll(async () => {
-    execFileSync(
-      process.execPath,
-      ['-e', "require('./scripts/build').buildServer()"],
-      { cwd: path.join(__dirname, '../../..') },
-    );
-    await addZonesAndAccounts(folder);
+    cpSync(process.env.PREPARED_SERVER_DATA, folder, { recursive: true });
     await server.start();
     imitateHermes();
   });
