@@ -33,7 +33,7 @@ function owner() {
 }
 
 /** A cluster of its own on loopback. It skips fsync unless asked to be `durable`. */
-async function startScratchPostgres({ durable = false } = {}) {
+async function startScratchPostgres({ durable = false, vacuums = true } = {}) {
   if (!postgresPrograms) {
     throw new Error('PostgreSQL is not installed: apt-get install postgresql');
   }
@@ -52,7 +52,7 @@ async function startScratchPostgres({ durable = false } = {}) {
       },
     );
   const port = await freePort();
-  const settings = `-p ${port} -h 127.0.0.1 -k ${folder} -c fsync=${durable}`;
+  const settings = `-p ${port} -h 127.0.0.1 -k ${folder} -c fsync=${durable} -c autovacuum=${vacuums}`;
   run('initdb', [
     '-U',
     'postgres',
