@@ -40,7 +40,8 @@ export const CENTRE = { lat: 31.95, lng: 35.91 };
 
 function environment(dataFolder) {
   const { DATABASE_URL: _ignored, ...rest } = process.env;
-  return { ...rest, WATEROPS_DATA: dataFolder };
+  // Given extra certificates, Node parses all of its own at every start.
+  return { ...rest, WATEROPS_DATA: dataFolder, NODE_EXTRA_CA_CERTS: '' };
 }
 
 async function waterops(dataFolder, args, input = '') {

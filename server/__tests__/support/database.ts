@@ -30,7 +30,13 @@ export async function runSql(location, text) {
 /** An empty database of this project's kind, and the environment that names it. */
 export async function scratchDatabase() {
   const folder = scratchFolder();
-  const env = { ...process.env, WATEROPS_DATA: folder, DATABASE_URL: '' };
+  const env = {
+    ...process.env,
+    WATEROPS_DATA: folder,
+    DATABASE_URL: '',
+    // Given extra certificates, Node parses all of its own at every start.
+    NODE_EXTRA_CA_CERTS: '',
+  };
   if (!onPostgres) {
     return { folder, env, location: { file: join(folder, 'waterops.sqlite') } };
   }
