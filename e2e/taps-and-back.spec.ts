@@ -50,7 +50,8 @@ test('the second half of a double tap on Sign out confirms nothing, but a tap or
   const cancelBox = await button(sheet(page), 'Cancel').boundingBox();
   await button(sheet(page), 'Cancel').press('Enter');
   await expect(sheet(page)).toBeHidden();
-  const point = middleOfOverlap(await signOut.boundingBox(), confirmBox);
+  const signOutBox = await signOut.boundingBox();
+  const point = middleOfOverlap(signOutBox, confirmBox);
 
   const start = Date.now();
   await clickAt(page, point, start);
@@ -62,7 +63,9 @@ test('the second half of a double tap on Sign out confirms nothing, but a tap or
   await expect(banner(page)).toContainText('3 queued');
 
   // Playwright waits until the same place takes a click again.
-  await page.mouse.click(point.x, point.y);
+  await signOut.click({
+    position: { x: point.x - signOutBox.x, y: point.y - signOutBox.y },
+  });
   await confirm.click({
     position: { x: point.x - confirmBox.x, y: point.y - confirmBox.y },
   });
