@@ -3,6 +3,11 @@ const path = require('node:path');
 const { defineConfig } = require('@playwright/test');
 const { launchOptions } = require('./scripts/browser');
 
+const launch = launchOptions();
+// A test's page is closed before optimising its code has paid off.
+const NO_OPTIMISING =
+  '--js-flags=--no-opt --no-maglev --no-wasm-tier-up --no-wasm-dynamic-tiering';
+
 module.exports = defineConfig({
   testDir: 'e2e',
   outputDir: path.join(process.env.BUILD_DIR ?? '.', 'test-results'),
@@ -16,7 +21,7 @@ module.exports = defineConfig({
   reporter: 'list',
   use: {
     actionTimeout: 30_000,
-    launchOptions: launchOptions(),
+    launchOptions: { ...launch, args: [...launch.args, NO_OPTIMISING] },
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     timezoneId: 'Asia/Amman',

@@ -23,7 +23,7 @@ import { mapIdle, moveMap } from '../support/map';
 
 const PHONE = { viewport: { width: 390, height: 760 }, deviceScaleFactor: 1.5 };
 
-test.use({ serverArgs: ['demo'] });
+test.use({ serverArgs: ['demo'], mapResolution: 1 });
 
 async function save(page, name) {
   await page.mouse.move(0, 0);

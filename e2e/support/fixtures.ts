@@ -47,6 +47,11 @@ function deferServiceWorker() {
   };
 }
 
+/** The map sizes its canvas by this ratio. The rest of the page stays sharp. */
+function scalePixelRatio(factor) {
+  window.devicePixelRatio *= factor;
+}
+
 /** Cuts the connection, once the app has stored what it needs to reload without one. */
 export async function goOffline(page) {
   await page.waitForFunction(
@@ -65,6 +70,9 @@ export function goOnline(page) {
 export const test = base.extend({
   /** For example `test.use({ serverArgs: ['serve', '--basemap', file] })`. */
   serverArgs: [['serve'], { option: true }],
+
+  /** With no graphics card, each of the map's pixels costs processor time. */
+  mapResolution: [0.5, { option: true }],
 
   preparedData: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern to find dependencies.
@@ -87,7 +95,7 @@ export const test = base.extend({
     }),
 
   /** Opens the app in a browser of its own, signed in if an account is named. */
-  openDevice: async ({ browser, server }, use) => {
+  openDevice: async ({ browser, server, mapResolution }, use) => {
     const contexts = [];
     const uncaught = [];
     await use(async (account = undefined, options = {}) => {
@@ -99,6 +107,7 @@ export const test = base.extend({
       const page = await context.newPage();
       page.on('pageerror', error => uncaught.push(error.stack));
       await page.addInitScript(deferServiceWorker);
+      await page.addInitScript(scalePixelRatio, mapResolution);
       await page.goto('/');
       if (account) {
         await signIn(page, accounts[account].email);
