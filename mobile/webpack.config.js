@@ -80,7 +80,9 @@ module.exports = ({ live }, { mode, outputPath }) => {
           use: swc({ syntax: 'ecmascript', jsx: true }),
         },
         { test: /\.css$/, use: [CssPlugin.loader, 'css-loader'] },
-        { test: /\.(png|ttf)$/, type: 'asset/resource' },
+        // Markers are many and small, and must be there when the signal is not.
+        { test: /\.png$/, type: 'asset/inline' },
+        { test: /\.ttf$/, type: 'asset/resource' },
       ],
     },
     plugins: [

@@ -4,7 +4,6 @@ import { Map as WebMap, prewarm, setWorkerUrl } from 'maplibre-gl';
 import type { MapMouseEvent } from 'maplibre-gl';
 import { IMAGE_PIXELS, TAPPABLE_LAYERS } from './layers';
 import { markerImages } from './markerImages';
-import type { MarkerImage } from './markerImages';
 import type { Focus, Viewport } from './types';
 import { FIT_MARGIN_PIXELS, zooms } from './viewport';
 
@@ -18,29 +17,27 @@ setWorkerUrl(
 // The worker starts up while the database opens, and outlives each map.
 prewarm();
 
-const bitmaps = new Map<string, Promise<ImageBitmap>>();
-
 /** WebGL shrinks images coarsely, so they are brought near their drawn size first. */
-async function loadBitmap(name: MarkerImage): Promise<ImageBitmap> {
-  const response = await fetch(String(markerImages[name]));
+async function bitmapOf(address: string): Promise<ImageBitmap> {
+  const image = new Image();
+  await new Promise((onload, onerror) =>
+    Object.assign(image, { onload, onerror, src: address }),
+  );
   const side = Math.min(IMAGE_PIXELS, Math.round(40 * devicePixelRatio));
-  return createImageBitmap(await response.blob(), {
+  return createImageBitmap(image, {
     resizeWidth: side,
     resizeHeight: side,
     resizeQuality: 'high',
   });
 }
 
-/** A load that failed is tried again when the image is next needed. */
-function bitmapOf(name: MarkerImage): Promise<ImageBitmap> {
-  const bitmap = bitmaps.get(name) ?? loadBitmap(name);
-  bitmaps.set(name, bitmap);
-  bitmap.catch(() => bitmaps.delete(name));
-  return bitmap;
-}
-
-// All are fetched now: markers wait for theirs, and the first pending mark is often needed just after the signal has gone.
-(Object.keys(markerImages) as MarkerImage[]).forEach(bitmapOf);
+// All are decoded now, since markers wait for theirs.
+const bitmaps = new Map(
+  Object.entries(markerImages).map(([name, source]) => [
+    name,
+    bitmapOf(String(source)),
+  ]),
+);
 
 export function createWebMap(container: HTMLElement, focus: Focus): WebMap {
   const map = new WebMap({
@@ -63,8 +60,7 @@ export function createWebMap(container: HTMLElement, focus: Focus): WebMap {
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
   map.setMissingStyleImageResolver(async name => {
-    const bitmap =
-      name in markerImages && (await bitmapOf(name as MarkerImage));
+    const bitmap = await bitmaps.get(name);
     if (bitmap && !map.hasImage(name)) {
       map.addImage(name, bitmap, { pixelRatio: bitmap.width / IMAGE_PIXELS });
     }
