@@ -15,13 +15,15 @@ export interface Encoding {
   joins?: boolean;
 }
 
-/** `rows` is the JSON text of an array of them. */
-export function denseTable(name: Collection, rows: string): string {
-  return `{"fields":${JSON.stringify(fieldsOf(name))},"rows":${rows}}`;
+/** A stretch of JSON text, in parts. */
+export type Json = (string | Buffer)[];
+
+export function denseTable(name: Collection, rows: Json): Json {
+  return [`{"fields":${JSON.stringify(fieldsOf(name))},"rows":`, ...rows, '}'];
 }
 
-export function emptyTable(name: Collection, { encoding }: Encoding): string {
-  return encoding === 'dense' ? denseTable(name, '[]') : '[]';
+export function emptyTable(name: Collection, { encoding }: Encoding): Json {
+  return encoding === 'dense' ? denseTable(name, ['[]']) : ['[]'];
 }
 
 async function aggregated(
@@ -40,11 +42,11 @@ async function plainTable(
   reader: Reader,
   name: Collection,
   query: CollectionQuery,
-): Promise<string> {
+): Promise<Json> {
   const [rows] = await aggregated(reader, query, [
     reader.cellsAsJson(fieldsOf(name)).as('cells'),
   ]);
-  return denseTable(name, rows);
+  return denseTable(name, [rows]);
 }
 
 async function packedTable(
@@ -52,7 +54,7 @@ async function packedTable(
   name: Collection,
   query: CollectionQuery,
   encoding: Encoding,
-): Promise<string> {
+): Promise<Json> {
   const fields = fieldsOf(name);
   const texts = await aggregated(
     reader,
@@ -65,7 +67,7 @@ async function packedTable(
   }
   const columns = texts.map((text): Cell[] => JSON.parse(text));
   const packed = packColumns(name, columns, encoding);
-  return JSON.stringify({ fields, rows: [], packed });
+  return [JSON.stringify({ fields, rows: [], packed })];
 }
 
 /** The JSON text of the query's rows, as they stand in a page. */
@@ -74,9 +76,9 @@ export async function readTable(
   name: Collection,
   query: CollectionQuery,
   encoding: Encoding,
-): Promise<string> {
+): Promise<Json> {
   if (encoding.encoding === 'records') {
-    return JSON.stringify(await recordsOf(reader, name, query));
+    return [JSON.stringify(await recordsOf(reader, name, query))];
   }
   return encoding.packed
     ? packedTable(reader, name, query, encoding)

@@ -6,7 +6,7 @@ import { readCounter } from '../store/counter';
 import type { Reader, Store } from '../store/types';
 import { collectionsChanged, nextSpan, syncedRows } from './changes';
 import { denseTable, emptyTable, readTable } from './encodings';
-import type { Encoding } from './encodings';
+import type { Encoding, Json } from './encodings';
 import { openWork } from './openWork';
 import { RecentRows } from './recentRows';
 import { spokenVocabulary } from './vocabulary';
@@ -38,7 +38,7 @@ async function startOf(
 
 export interface Page {
   /** Its JSON text as far as it is the same for everyone. Rows and cursor are of one moment. */
-  beginning: string;
+  beginning: Buffer;
   /** Its cursor, if more follows. */
   continuesFrom?: string;
 }
@@ -78,23 +78,26 @@ async function readPage(
       ? names.filter(name => name in openWork)
       : undefined,
   };
-  const members = [JSON.stringify(header).slice(1, -1)];
-  async function tableOf(name: Collection): Promise<string> {
+  async function tableOf(name: Collection): Promise<Json> {
     if (!names.includes(name)) {
       return emptyTable(name, request);
     }
     const isPlainDense = request.encoding === 'dense' && !request.packed;
     if (isPlainDense && recent.covers(name, span.after, counter)) {
-      return denseTable(name, await recent.read(reader, name, span, counter));
+      const rows = await recent.read(reader, name, span, counter);
+      return denseTable(name, ['[', rows, ']']);
     }
     const rows = syncedRows(reader, name, span).orderBy('seq');
     return readTable(reader, name, rows, request);
   }
+  const parts: Json = [JSON.stringify(header).slice(0, -1), ','];
   for (const name of collections) {
-    members.push(`"${name}":${await tableOf(name)}`);
+    parts.push(`"${name}":`, ...(await tableOf(name)), ',');
   }
   return {
-    beginning: `{${members.join(',')},`,
+    beginning: Buffer.concat(
+      parts.map(part => (typeof part === 'string' ? Buffer.from(part) : part)),
+    ),
     continuesFrom: hasMore ? header.cursor : undefined,
   };
 }

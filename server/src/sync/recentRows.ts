@@ -9,27 +9,29 @@ import type { Span } from './changes';
 const KEPT_CHANGES = 10_000;
 /** What a shift changes all day, in rows that are short. */
 const keptCollections: Collection[] = ['assets', 'commands'];
+// A small Buffer would keep the whole pool that it was cut from.
+const utf8 = new TextEncoder();
 
 /**
- * The dense text of rows that changed lately. Every device fetches each of them,
+ * The dense bytes of rows that changed lately. Every device fetches each of them,
  * but from a cursor of its own, so no page can be shared. The database still says
  * which rows a page holds, and a row never changes under one number.
  */
 export class RecentRows {
   private checkpoint = '';
-  private texts = new Map<number, string>();
+  private texts = new Map<number, Uint8Array>();
 
   covers(name: Collection, after: number, { head }: Counter): boolean {
     return keptCollections.includes(name) && head - after <= KEPT_CHANGES;
   }
 
-  /** The JSON text of an array of the span's rows. */
+  /** The JSON text of the span's rows, with commas between. */
   async read(
     reader: Reader,
     name: Collection,
     span: Span,
     counter: Counter,
-  ): Promise<string> {
+  ): Promise<Buffer> {
     const checkpoint = latestCheckpoint(counter);
     if (
       this.texts.size > 2 * KEPT_CHANGES ||
@@ -60,9 +62,9 @@ export class RecentRows {
         }).select<string>(['seq', ...fieldsOf(name)]),
       );
       for (const [seq, ...cells] of rows) {
-        texts.set(Number(seq), JSON.stringify(cells));
+        texts.set(Number(seq), utf8.encode(`,${JSON.stringify(cells)}`));
       }
     }
-    return `[${numbers.map(([seq]) => texts.get(seq))}]`;
+    return Buffer.concat(numbers.map(([seq]) => texts.get(seq)!)).subarray(1);
   }
 }

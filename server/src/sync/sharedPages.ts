@@ -14,12 +14,11 @@ interface SharedPage extends Pick<Page, 'continuesFrom'> {
 }
 
 interface Packing {
-  pack(beginning: string, request: PageRequest): Promise<PageBytes>;
+  pack(beginning: Buffer, request: PageRequest): Promise<PageBytes>;
   keptPages: number;
 }
 
-export async function plainBeginning(text: string): Promise<PageBytes> {
-  const shared = Buffer.from(text);
+export async function plainBeginning(shared: Buffer): Promise<PageBytes> {
   return ending => [shared, Buffer.from(ending)];
 }
 

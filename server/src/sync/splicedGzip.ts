@@ -15,11 +15,10 @@ const THOROUGH = { level: 6, strategy: constants.Z_FILTERED };
  * whole gzip members would be simpler, but browsers read only the first.
  */
 export async function gzipBeginning(
-  text: string,
+  beginning: Buffer,
   { packed }: PageRequest,
 ): Promise<PageBytes> {
   const effort = packed ? THOROUGH : QUICK;
-  const beginning = Buffer.from(text);
   const { length } = beginning;
   const checksum = crc32(beginning);
   const deflated = await promisify(deflateRaw)(beginning, {
