@@ -36,7 +36,10 @@ export function pointsColumnOf(lines: Position[][]): Cell[] {
 
 /** The positions of every line in a column of points. */
 export function linesIn(column: readonly Cell[]): Position[][] {
-  const lines = linesByColumn.get(column) ?? JSON.parse(`[${column}]`);
-  linesByColumn.set(column, lines);
+  let lines = linesByColumn.get(column);
+  if (!lines) {
+    lines = JSON.parse(`[${column}]`) as Position[][];
+    linesByColumn.set(column, lines);
+  }
   return lines;
 }

@@ -62,6 +62,11 @@ export function fitsScale(value: number, scale: number): boolean {
   );
 }
 
+/** Whether the point at this place in a line has an entry in `joins`. */
+export function isLineEnd(at: number, length: number): boolean {
+  return at === 0 || at === length - 1;
+}
+
 /** Turns numbers into steps, or steps back into numbers. */
 export class RunningSum {
   private sum = 0;

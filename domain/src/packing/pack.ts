@@ -3,7 +3,7 @@ import type { Cell } from '../codecs';
 import { collectionEntry, fieldsOf } from '../collections';
 import type { Collection } from '../collections';
 import { linesIn } from '../columns';
-import { fitsScale, RunningSum } from './format';
+import { fitsScale, isLineEnd, RunningSum } from './format';
 import type { PackedColumn, PackedRows, Step } from './format';
 
 /** An import keeps eight decimals of a degree, and many files have fewer. */
@@ -43,7 +43,7 @@ function asLines(cells: readonly Cell[], withJoins: boolean): PackedColumn {
   for (const line of lines) {
     line.forEach((point, at) => {
       const [east, north] = [lng.stepTo(point[0]), lat.stepTo(point[1])];
-      if (joins && (at === 0 || at === line.length - 1)) {
+      if (joins && isLineEnd(at, line.length)) {
         const join = findJoin(point);
         joins.push(join);
         if (join > 0) {

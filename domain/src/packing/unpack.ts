@@ -1,7 +1,7 @@
 import type { Cell } from '../codecs';
 import { pointsColumnOf } from '../columns';
 import type { Position } from '../geometry';
-import { RunningSum } from './format';
+import { isLineEnd, RunningSum } from './format';
 import type { PackedColumn, PackedLines } from './format';
 
 /** Gives a column's cells from `start` up to `end`. Each call must begin where the last one ended. */
@@ -24,6 +24,7 @@ function linesReader({
   function lineEnd(): Position {
     const join = joins?.[ends.length];
     const end = join ? ends[ends.length - join] : move();
+    // The sums go on from a joined end as from any other point.
     east.stepTo(end[0]);
     north.stepTo(end[1]);
     ends.push(end);
@@ -33,7 +34,7 @@ function linesReader({
   function line(length: number): Position[] {
     const points: Position[] = [];
     for (let at = 0; at < length; at++) {
-      points.push(at === 0 || at === length - 1 ? lineEnd() : move());
+      points.push(isLineEnd(at, length) ? lineEnd() : move());
     }
     return points;
   }

@@ -56,8 +56,10 @@ export function insertRows(
   const statements: Statement[] = [];
   for (let next = 0; next < rows.id.length;) {
     const isFull = rows.id.length - next >= fullSize;
-    const params = cellsOf(columns, next, (next += isFull ? fullSize : 1));
+    const end = next + (isFull ? fullSize : 1);
+    const params = cellsOf(columns, next, end);
     statements.push({ sql: isFull ? full : single, params });
+    next = end;
   }
   return statements;
 }
